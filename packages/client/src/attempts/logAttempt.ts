@@ -1,0 +1,79 @@
+import type { Attempt, Outcome, Session } from '@logbook/core/entities/entities';
+import { newProblem, type ProblemDraft } from '@logbook/core/problems/newProblem';
+import { Refusal } from '@logbook/core/refusal';
+import { removeProblems } from '../problems/removeProblems';
+import { autoEndSessions } from '../sessions/endSession';
+import { loadOpenSession, ownSessionSlot } from '../sessions/openSession';
+import type { Writer } from '../store/Writer';
+import { claimAttemptTime } from './attemptTime';
+import { removeAttempts } from './removeAttempts';
+
+export interface LoggedAttempt {
+  attempt: Attempt;
+  createdProblem: boolean;
+}
+
+/** Only one session is open at a time, so the climber is asked to end that one first. */
+export class SessionOpenElsewhere extends Refusal {
+  readonly gymName: string;
+
+  constructor(gymName: string) {
+    super(`End your session at ${gymName} first.`);
+    this.gymName = gymName;
+  }
+}
+
+async function sessionAt(tx: Writer, gymId: string, at: number): Promise<Session> {
+  await autoEndSessions(tx);
+  const open = await loadOpenSession(tx);
+  if (!open) return tx.insert('sessions', { gymId, startedAt: at, endedAt: null, state: 'open' });
+  if (open.session.gymId === gymId) return open.session;
+  const gym = await tx.find('gyms', open.session.gymId);
+  throw new SessionOpenElsewhere(gym?.name ?? 'another gym');
+}
+
+/** Stores an attempt on a known problem (its id) or a draft, opening a session if none is open. */
+export async function logAttempt(
+  tx: Writer,
+  target: string | ProblemDraft,
+  outcome: Outcome,
+): Promise<LoggedAttempt> {
+  const createdProblem = typeof target !== 'string';
+  const problem = createdProblem
+    ? await tx.insert('problems', newProblem(target, tx.now))
+    : await tx.get('problems', target);
+  const at = await claimAttemptTime(tx);
+  const session = await sessionAt(tx, problem.gymId, at);
+  await tx.remember(ownSessionSlot, session.id);
+  const attempt = await tx.insert('attempts', {
+    sessionId: session.id,
+    problemId: problem.id,
+    outcome,
+    quality: null,
+    at,
+  });
+  return { attempt, createdProblem };
+}
+
+export async function rateAttempt(
+  tx: Writer,
+  attemptId: string,
+  quality: number | null,
+): Promise<void> {
+  await tx.update('attempts', [await tx.get('attempts', attemptId)], { quality });
+}
+
+/** Takes an attempt back, with the session and the problem that exist only because of it. */
+export async function undoAttempt(
+  tx: Writer,
+  { attempt, createdProblem }: LoggedAttempt,
+): Promise<{ removedProblem: boolean }> {
+  await removeAttempts(tx, await tx.liveWith('attempts', 'id', [attempt.id]));
+  const { problemId } = attempt;
+  const removedProblem =
+    createdProblem &&
+    (await tx.count('attempts', 'problemId = ?', [problemId])) === 0 &&
+    (await tx.count('problems', 'mergedInto = ?', [problemId])) === 0;
+  if (removedProblem) await removeProblems(tx, [problemId]);
+  return { removedProblem };
+}

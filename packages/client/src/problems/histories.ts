@@ -1,0 +1,58 @@
+import { compareAttempts } from '@logbook/core/attempts/order';
+import { byId, distinct, groupBy } from '@logbook/core/collections';
+import type { Problem } from '@logbook/core/entities/entities';
+import { problemStats, type ProblemHistory } from '@logbook/core/problems/history';
+import type { Reader } from '../store/Reader';
+import { loadMerges, withDuplicates } from './merges';
+
+async function withHistories(
+  db: Reader,
+  problems: Problem[],
+  merges: Map<string, string>,
+): Promise<ProblemHistory[]> {
+  const survivors = problems.filter(({ id }) => !merges.has(id));
+  const ids = survivors.map(({ id }) => id);
+  const levelIds = distinct(survivors.map(({ gradeLevelId }) => gradeLevelId));
+  const areaIds = distinct(survivors.flatMap(({ areaId }) => areaId ?? []));
+  // Tombstones too: a level deleted on another device must not hide the problems that use it.
+  const levels = byId(
+    await db.stored('gradeLevels', 'id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(levelIds),
+    ]),
+  );
+  const areas = byId(await db.liveWith('areas', 'id', areaIds));
+  const attemptsByProblem = groupBy(
+    await db.liveWith('attempts', 'problemId', withDuplicates(ids, merges)),
+    ({ problemId }) => merges.get(problemId) ?? problemId,
+  );
+  return survivors.flatMap((problem) => {
+    const level = levels.get(problem.gradeLevelId);
+    // Part-way through a pull, a problem can be here before its level.
+    if (!level) return [];
+    const attempts = attemptsByProblem.get(problem.id)?.sort(compareAttempts) ?? [];
+    const area = areas.get(problem.areaId ?? '') ?? null;
+    return [{ problem, level, area, attempts, stats: problemStats(problem, attempts) }];
+  });
+}
+
+/** The histories of these problems. A merged duplicate's id gives the problem it was merged into. */
+export async function loadHistories(db: Reader, problemIds: string[]): Promise<ProblemHistory[]> {
+  const merges = await loadMerges(db);
+  const ids = distinct(problemIds.map((id) => merges.get(id) ?? id));
+  return withHistories(db, await db.liveWith('problems', 'id', ids), merges);
+}
+
+export async function loadHistory(db: Reader, problemId: string): Promise<ProblemHistory | null> {
+  const [history] = await loadHistories(db, [problemId]);
+  return history ?? null;
+}
+
+/** The histories of what is on a gym's walls, or of what has been taken down. */
+export async function loadGymHistories(
+  db: Reader,
+  gymId: string,
+  status: Problem['status'],
+): Promise<ProblemHistory[]> {
+  const problems = await db.live('problems', 'gymId = ? AND status = ?', [gymId, status]);
+  return withHistories(db, problems, await loadMerges(db));
+}

@@ -1,0 +1,66 @@
+import { migrate } from './migrate';
+import type { LogbookPorts } from './ports';
+import { Reader } from './Reader';
+import { inTransaction } from './sql';
+import { Writer, type Change } from './Writer';
+
+export type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Promise<Result>;
+export type Command<Args extends unknown[], Result> = (
+  tx: Writer,
+  ...args: Args
+) => Promise<Result>;
+
+/** One owner's logbook on this device. Queries and commands are plain functions passed to it. */
+export class Logbook {
+  readonly ports: LogbookPorts;
+  private readonly listeners = new Set<(change: Change) => void>();
+  private queue: Promise<unknown> = Promise.resolve();
+
+  private constructor(ports: LogbookPorts) {
+    this.ports = ports;
+  }
+
+  static async open(ports: LogbookPorts): Promise<Logbook> {
+    try {
+      await migrate(ports.sql);
+    } catch (error) {
+      await ports.sql.close();
+      throw error;
+    }
+    return new Logbook(ports);
+  }
+
+  read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result> {
+    return this.inTurn(() => query(new Reader(this.ports.sql, this.ports.clock()), ...args));
+  }
+
+  /** Runs a command as one durable transaction. */
+  write<Args extends unknown[], Result>(
+    command: Command<Args, Result>,
+    ...args: Args
+  ): Promise<Result> {
+    return this.inTurn(async () => {
+      const tx = new Writer(this.ports);
+      const result = await inTransaction(tx.sql, () => command(tx, ...args));
+      if (tx.change.visible) for (const listener of this.listeners) listener(tx.change);
+      return result;
+    });
+  }
+
+  /** Calls the listener after each commit that changed something. Returns how to stop. */
+  subscribe(listener: (change: Change) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.inTurn(() => this.ports.sql.close());
+  }
+
+  // Reads take turns too: on the one connection they would see a command's uncommitted rows.
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.queue.then(work);
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+}

@@ -1,0 +1,92 @@
+import { schemaOf, type EntityName, type Fields, type Row } from '@logbook/core/entities/entities';
+import { nextStamp } from '@logbook/core/entities/mergeOrder';
+import { tombstone } from '@logbook/core/entities/tombstone';
+import { parseOrRefuse } from '@logbook/core/refusal';
+import type { DeviceSlot } from './deviceSlot';
+import type { LogbookPorts } from './ports';
+import { Reader } from './Reader';
+import { tables } from './tables';
+
+export type SyncState = 'pending' | 'synced' | 'refused';
+
+/** What a committed command did. */
+export interface Change {
+  /** Something that a screen may show is different. */
+  visible: boolean;
+  /** There are new rows to push. */
+  pending: boolean;
+}
+
+/** Bounds the JSON that one statement has to hold. */
+const ROWS_PER_STATEMENT = 5000;
+
+/** What a command is handed. Everything done through it commits together or not at all. */
+export class Writer extends Reader {
+  readonly change: Change = { visible: false, pending: false };
+  readonly newId: () => string;
+  readonly userId: string;
+
+  constructor({ sql, clock, newId, userId }: LogbookPorts) {
+    super(sql, clock());
+    this.newId = newId;
+    this.userId = userId;
+  }
+
+  /** Validates and stamps a new row without storing it, for `put` to store many at once. */
+  build<E extends EntityName>(entity: E, fields: Fields<E>, id = this.newId()): Row<E> {
+    return parseOrRefuse(schemaOf(entity), { ...fields, id, updatedAt: this.now, deleted: false });
+  }
+
+  async insert<E extends EntityName>(entity: E, fields: Fields<E>, id?: string): Promise<Row<E>> {
+    const row = this.build(entity, fields, id);
+    await this.put(entity, [row]);
+    return row;
+  }
+
+  /** Edits rows. One that the patch leaves as it was is not stamped, so it can't win a merge. */
+  async update<E extends EntityName>(
+    entity: E,
+    rows: readonly Row<E>[],
+    patch: Partial<Fields<E>> | ((row: Row<E>, index: number) => Partial<Fields<E>>),
+  ): Promise<void> {
+    const table = tables[entity];
+    const edited = rows.flatMap((row, index) => {
+      const fields = typeof patch === 'function' ? patch(row, index) : patch;
+      const next = parseOrRefuse(schemaOf(entity), { ...row, ...fields, id: row.id });
+      const unchanged = table.encode([next]) === table.encode([row]);
+      return unchanged ? [] : [{ ...next, updatedAt: nextStamp(this.now, row) }];
+    });
+    await this.put(entity, edited);
+  }
+
+  /** Replaces rows with their tombstones. The caller removes their children first. */
+  remove<E extends EntityName>(entity: E, rows: readonly Row<E>[]): Promise<void> {
+    return this.put(
+      entity,
+      rows.map((row) => ({ ...tombstone(entity, row), updatedAt: nextStamp(this.now, row) })),
+    );
+  }
+
+  /** Stores rows that are already valid and stamped, over any with the same ids. */
+  async put<E extends EntityName>(
+    entity: E,
+    rows: readonly Row<E>[],
+    syncState: SyncState = 'pending',
+  ): Promise<void> {
+    const table = tables[entity];
+    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+      const encoded = table.encode(rows.slice(start, start + ROWS_PER_STATEMENT));
+      await this.sql.execute(table.upsert, [this.userId, syncState, encoded]);
+      this.change.visible = true;
+      this.change.pending ||= syncState === 'pending';
+    }
+  }
+
+  async remember<T>(slot: DeviceSlot<T>, value: T | null): Promise<void> {
+    await this.sql.execute('INSERT OR REPLACE INTO deviceState (key, value) VALUES (?, ?)', [
+      slot.key,
+      JSON.stringify(value),
+    ]);
+    this.change.visible ||= !slot.quiet;
+  }
+}

@@ -1,0 +1,41 @@
+import type { Attempt, Problem } from '../entities/entities';
+
+export type SendKind = 'flash' | 'firstSend' | 'repeat';
+
+export interface Breakthrough {
+  kind: Exclude<SendKind, 'repeat'>;
+  attempt: Attempt;
+  /** Logged attempts up to and including the send. */
+  attemptsTaken: number;
+}
+
+export function isSend(attempt: Attempt): boolean {
+  return attempt.outcome === 'send';
+}
+
+/** A problem's first ever send, given all its attempts in order. Every other send is a repeat. */
+export function breakthrough(problem: Problem, attempts: Attempt[]): Breakthrough | null {
+  const index = attempts.findIndex(isSend);
+  const attempt = attempts[index];
+  if (!attempt || problem.climbedBefore === 'sent') return null;
+  const flashed = index === 0 && problem.climbedBefore === 'no';
+  return { kind: flashed ? 'flash' : 'firstSend', attempt, attemptsTaken: index + 1 };
+}
+
+/** The highest rating among the attempts, or null if none is rated. */
+export function bestRating(attempts: Attempt[]): number | null {
+  const best = attempts.reduce((highest, { quality }) => Math.max(highest, quality ?? 0), 0);
+  return best === 0 ? null : best;
+}
+
+/** How a session's best send beat the best rated send of all earlier sessions, if it did. */
+export function improvement(
+  attempts: Attempt[],
+  sessionId: string,
+): { from: number; to: number } | null {
+  const sends = attempts.filter(isSend);
+  const firstInSession = sends.findIndex((send) => send.sessionId === sessionId);
+  const from = bestRating(sends.slice(0, Math.max(0, firstInSession)));
+  const to = bestRating(sends.filter((send) => send.sessionId === sessionId));
+  return from !== null && to !== null && to > from ? { from, to } : null;
+}
