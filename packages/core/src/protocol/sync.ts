@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { EntityName, Row } from '../entities/entities';
+import { packedRows } from './packedRows';
+
+export type PushedRow = { [E in EntityName]: { entity: E; row: Row<E> } }[EntityName];
+
+const revision = z.int().min(0);
+
+/** The mark that a push left on the server. Null until the device has seen one. */
+const tag = z
+  .string()
+  .regex(/^[\w.-]{1,64}$/)
+  .nullable();
+
+export const pushRequest = z.object({
+  tag,
+  // Checked one by one, so that a bad row is refused alone.
+  rows: z.array(z.unknown().meta({ description: '{ entity, row }' })),
+});
+
+export const pushReply = z.object({
+  tag,
+  /** By position in the push. Every other row was stored, or lost to the server's version. */
+  refused: z.array(z.object({ index: z.int().min(0), reason: z.string() })),
+});
+export type PushReply = z.infer<typeof pushReply>;
+
+export const cursor = z.object({ revision, tag });
+export type Cursor = z.infer<typeof cursor>;
+
+export const FIRST_CURSOR: Cursor = { revision: 0, tag: null };
+
+export const pullReply = z.object({
+  /** An entity with no change is left out. */
+  rows: packedRows,
+  /** Where the next pull starts. Commit it together with the rows. */
+  cursor,
+  /** The account's newest revision. The pull is complete when the cursor has reached it. */
+  latest: revision,
+});
+export type PullReply = z.infer<typeof pullReply>;
+
+/**
+ * One account's rows on the server. Both methods reject with a `ServiceError`, and are safe to
+ * repeat. Both take the tag of the last reply, whether to a push or a pull, and reject with
+ * `server_restored` if the server doesn't know it.
+ */
+export interface SyncService {
+  /** Stores up to `PUSH_MAX_ROWS` rows in one transaction. */
+  push(rows: readonly PushedRow[], tag: Cursor['tag']): Promise<PushReply>;
+  /** Up to `PULL_PAGE_ROWS` rows changed after the cursor, the device's own pushes included. */
+  pull(since: Cursor): Promise<PullReply>;
+}
