@@ -1,3 +1,5 @@
+import { distinct } from '@logbook/core/collections';
+import type { Problem } from '@logbook/core/entities/entities';
 import { resolveMerges } from '@logbook/core/problems/merges';
 import type { Reader } from '../store/Reader';
 
@@ -18,4 +20,15 @@ export function withDuplicates(ids: string[], merges: Map<string, string>): stri
   const survivors = new Set(ids);
   const duplicates = Array.from(merges).filter(([, survivor]) => survivors.has(survivor));
   return [...ids, ...duplicates.map(([duplicate]) => duplicate)];
+}
+
+/** The problem that a command acts on. It may have been merged on another device meanwhile. */
+export async function getSurvivor(db: Reader, id: string): Promise<Problem> {
+  return db.get('problems', (await loadMerges(db)).get(id) ?? id);
+}
+
+/** Like `getSurvivor`, for many. Deleted problems are left out. */
+export async function loadSurvivors(db: Reader, ids: string[]): Promise<Problem[]> {
+  const merges = await loadMerges(db);
+  return db.liveWith('problems', 'id', distinct(ids.map((id) => merges.get(id) ?? id)));
 }

@@ -1,0 +1,46 @@
+import type { Fields, Problem } from '@logbook/core/entities/entities';
+import { newProblem, type ProblemDraft } from '@logbook/core/problems/newProblem';
+import { distinctTags } from '@logbook/core/problems/tags';
+import { Refusal } from '@logbook/core/refusal';
+import type { Reader } from '../store/Reader';
+import type { Writer } from '../store/Writer';
+import { getSurvivor } from './merges';
+
+export type ProblemPatch = Partial<
+  Omit<Fields<'problems'>, 'gymId' | 'status' | 'mergedInto' | 'createdAt'>
+>;
+
+async function checkLevel(db: Reader, gymId: string, levelId: string): Promise<void> {
+  const gym = await db.get('gyms', gymId);
+  const level = await db.find('gradeLevels', levelId);
+  if (level?.systemId !== gym.systemId) {
+    throw Refusal.of('gradeLevelId', 'Choose one of this gym’s grades');
+  }
+}
+
+async function checkArea(db: Reader, gymId: string, areaId: string | null): Promise<void> {
+  if (areaId !== null && (await db.find('areas', areaId))?.gymId !== gymId) {
+    throw Refusal.of('areaId', 'Choose one of this gym’s areas');
+  }
+}
+
+export async function addProblem(tx: Writer, draft: ProblemDraft): Promise<Problem> {
+  const fields = newProblem(draft, tx.now);
+  await checkLevel(tx, fields.gymId, fields.gradeLevelId);
+  await checkArea(tx, fields.gymId, fields.areaId);
+  return tx.insert('problems', { ...fields, tags: distinctTags(fields.tags) });
+}
+
+/** A level or an area that the patch leaves alone may be one that the gym no longer has. */
+export async function editProblem(tx: Writer, id: string, patch: ProblemPatch): Promise<void> {
+  const problem = await getSurvivor(tx, id);
+  const { gymId, gradeLevelId, areaId, tags } = { ...problem, ...patch };
+  if (gradeLevelId !== problem.gradeLevelId) await checkLevel(tx, gymId, gradeLevelId);
+  if (areaId !== problem.areaId) await checkArea(tx, gymId, areaId);
+  await tx.update('problems', [problem], { ...patch, tags: distinctTags(tags) });
+}
+
+/** "Not for me", or its reversal. */
+export function setDismissed(tx: Writer, id: string, dismissed: boolean): Promise<void> {
+  return editProblem(tx, id, { dismissed });
+}

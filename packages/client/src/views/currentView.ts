@@ -1,0 +1,68 @@
+import { id } from '@logbook/core/entities/fields';
+import type { ProblemHistory } from '@logbook/core/problems/history';
+import { parseOrRefuse } from '@logbook/core/refusal';
+import {
+  definitionKey,
+  filterSchema,
+  sortSchema,
+  type ViewDefinition,
+} from '@logbook/core/views/definition';
+import type { GymParts } from '@logbook/core/views/gymParts';
+import { applyView, resolveView, type View } from '@logbook/core/views/view';
+import { z } from 'zod';
+import { loadGymLayout } from '../gyms/currentGym';
+import { loadGymHistories } from '../problems/histories';
+import type { DeviceSlot } from '../store/deviceSlot';
+import type { Reader } from '../store/Reader';
+import type { Writer } from '../store/Writer';
+
+const selectionSchema = z.object({
+  viewId: id.nullable(),
+  changes: z.object({ filter: filterSchema, sort: sortSchema }).nullable(),
+});
+
+function selectionSlot(gymId: string): DeviceSlot<z.infer<typeof selectionSchema>> {
+  return { key: `view:${gymId}`, schema: selectionSchema };
+}
+
+export interface CurrentView extends View {
+  /** Changes when another view is selected, or its filter or sort changes. */
+  key: string;
+  /** The gym's active problems, and its archived ones if the view asks for them. */
+  all: ProblemHistory[];
+  matching: ProblemHistory[];
+}
+
+/** Selects a saved view, or Up next with null, and any changes to it that aren't saved. */
+export function selectView(
+  tx: Writer,
+  gymId: string,
+  viewId: string | null,
+  changes: ViewDefinition | null = null,
+): Promise<void> {
+  return tx.remember(selectionSlot(gymId), parseOrRefuse(selectionSchema, { viewId, changes }));
+}
+
+/** The view selected in a gym or, if that is gone or now belongs to another gym, Up next. */
+export async function loadSelectedView(db: Reader, gymId: string, gym: GymParts): Promise<View> {
+  const selection = await db.recall(selectionSlot(gymId));
+  if (!selection?.viewId) return resolveView(null, selection?.changes ?? null, gym);
+  const saved = await db.find('savedViews', selection.viewId);
+  const offered = saved !== null && (saved.gymId ?? gymId) === gymId;
+  return offered ? resolveView(saved, selection.changes, gym) : resolveView(null, null, gym);
+}
+
+export async function loadCurrentView(db: Reader, gymId: string): Promise<CurrentView> {
+  const gym = (await loadGymLayout(db, gymId)) ?? { levels: [], areas: [] };
+  const view = await loadSelectedView(db, gymId, gym);
+  const active = await loadGymHistories(db, gymId, 'active');
+  const all = view.filter.status.includes('archived')
+    ? active.concat(await loadGymHistories(db, gymId, 'archived'))
+    : active;
+  return {
+    ...view,
+    key: `${gymId} ${view.saved?.id ?? ''} ${definitionKey(view)}`,
+    all,
+    matching: applyView(view, all, gym, db.now),
+  };
+}

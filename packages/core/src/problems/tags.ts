@@ -1,0 +1,27 @@
+import { groupBy } from '../collections';
+import type { Problem } from '../entities/entities';
+import { nameKey } from '../text/names';
+
+/** Each tag once, as it was first spelled. */
+export function distinctTags(tags: string[]): string[] {
+  return Array.from(groupBy(tags, nameKey).values()).flatMap((spellings) => spellings.slice(0, 1));
+}
+
+export function withoutTag(tags: string[], unwanted: string): string[] {
+  return tags.filter((tag) => nameKey(tag) !== nameKey(unwanted));
+}
+
+/** The tags on these problems, the most used first. */
+export function tagsByUse(problems: Pick<Problem, 'tags'>[]): string[] {
+  const tags = problems.flatMap((problem) => problem.tags);
+  return Array.from(groupBy(tags, nameKey).values())
+    .sort((a, b) => b.length - a.length)
+    .flatMap((spellings) => spellings.slice(0, 1));
+}
+
+/** The used tags that contain what has been typed and aren't chosen already. */
+export function completeTag(typed: string, used: string[], chosen: string[]): string[] {
+  const taken = new Set(chosen.map(nameKey));
+  const part = nameKey(typed);
+  return used.filter((tag) => !taken.has(nameKey(tag)) && nameKey(tag).includes(part));
+}

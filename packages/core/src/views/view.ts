@@ -1,0 +1,105 @@
+import type { z } from 'zod';
+import type { SavedView } from '../entities/entities';
+import type { ProblemHistory } from '../problems/history';
+import {
+  NO_FILTER,
+  UP_NEXT,
+  UP_NEXT_NAME,
+  definitionKey,
+  filterKey,
+  filterSchema,
+  sortSchema,
+  type Filter,
+  type ViewDefinition,
+} from './definition';
+import type { GymParts } from './gymParts';
+import { matcher } from './matches';
+import { sortProblems } from './order';
+
+/** Up next or a saved view, with any changes that haven't been saved. */
+export interface View extends ViewDefinition {
+  /** The saved view that it starts from, or null for Up next. */
+  saved: SavedView | null;
+  name: string;
+  /** What differs from the view that it starts from. A changed filter outweighs a changed sort. */
+  unsaved: 'filter' | 'sort' | null;
+  isUpNext: boolean;
+  /** The stored filter can't be read. The view then holds nothing, rather than everything. */
+  unreadable: boolean;
+  fault: string | null;
+}
+
+function parseStored<T>(schema: z.ZodType<T>, json: string): T | undefined {
+  try {
+    return schema.safeParse(JSON.parse(json)).data;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The filter without the grades and areas that the gym no longer has. */
+export function withoutDeleted(filter: Filter, { levels, areas }: GymParts): Filter {
+  const ifPresent = (levelId: string | null): string | null =>
+    levels.some(({ id }) => id === levelId) ? levelId : null;
+  return {
+    ...filter,
+    gradeMinId: ifPresent(filter.gradeMinId),
+    gradeMaxId: ifPresent(filter.gradeMaxId),
+    areaIds: filter.areaIds.filter((areaId) => areas.some(({ id }) => id === areaId)),
+  };
+}
+
+function deletedPartFault(filter: Filter, gym: GymParts): string | null {
+  const intact = withoutDeleted(filter, gym);
+  if (intact.gradeMinId !== filter.gradeMinId || intact.gradeMaxId !== filter.gradeMaxId) {
+    return 'This view names a grade that the gym no longer has.';
+  }
+  return intact.areaIds.length < filter.areaIds.length
+    ? 'This view names an area that has been deleted.'
+    : null;
+}
+
+export function resolveView(
+  saved: SavedView | null,
+  changes: ViewDefinition | null,
+  gym: GymParts,
+): View {
+  const storedFilter = saved ? parseStored(filterSchema, saved.filter) : UP_NEXT.filter;
+  const storedSort = saved ? parseStored(sortSchema, saved.sort) : UP_NEXT.sort;
+  const stored = { filter: storedFilter ?? NO_FILTER, sort: storedSort ?? UP_NEXT.sort };
+  const { filter, sort } = changes ?? stored;
+
+  const readable = storedFilter !== undefined && storedSort !== undefined;
+  const refiltered =
+    changes !== null && (!readable || filterKey(filter) !== filterKey(stored.filter));
+  const changed = definitionKey({ filter, sort }) !== definitionKey(stored);
+  const unreadable = !readable && changes === null;
+  const editedName = saved ? `${saved.name} (edited)` : 'Filtered';
+  return {
+    filter,
+    sort,
+    saved,
+    name: refiltered ? editedName : (saved?.name ?? UP_NEXT_NAME),
+    unsaved: refiltered ? 'filter' : changed ? 'sort' : null,
+    isUpNext: saved === null && !refiltered,
+    unreadable,
+    fault: unreadable
+      ? 'This view’s filter can’t be read. It may come from a newer version of the app.'
+      : deletedPartFault(filter, gym),
+  };
+}
+
+/** The problems that a view holds, in its order. The list and the deck both come from here. */
+export function applyView(
+  view: View,
+  histories: ProblemHistory[],
+  gym: GymParts,
+  now: number,
+): ProblemHistory[] {
+  if (view.unreadable) return [];
+  const matches = matcher(view.filter, gym.levels, now);
+  const held = histories.filter(
+    (history) => matches(history) && !(view.isUpNext && history.problem.dismissed),
+  );
+  return sortProblems(held, view.sort, gym);
+}
