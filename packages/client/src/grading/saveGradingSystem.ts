@@ -1,0 +1,46 @@
+import { sorted } from '@logbook/core/collections';
+import type { GradingSystem } from '@logbook/core/entities/entities';
+import { compareLevels } from '@logbook/core/grades/order';
+import { gradingSystemInput, type GradingSystemInput } from '@logbook/core/grades/systemInput';
+import { Refusal, parseOrRefuse } from '@logbook/core/refusal';
+import { nameIsTaken } from '@logbook/core/text/uniqueNames';
+import { saveList } from '../store/saveList';
+import type { Writer } from '../store/Writer';
+import { removeLevels } from './removeGrades';
+
+/** Creates a grading system (with a null id) or edits one. A level's place gives its rank. */
+export async function saveGradingSystem(
+  tx: Writer,
+  systemId: string | null,
+  input: GradingSystemInput,
+): Promise<GradingSystem> {
+  const stored = systemId === null ? [] : await tx.live('gradeLevels', 'systemId = ?', [systemId]);
+  const removed = stored.filter(({ id }) => input.removedLevelIds?.includes(id));
+  const kept = stored.filter((level) => !removed.includes(level)).sort(compareLevels);
+  const unlisted = kept.filter(({ id }) => !input.levels.some((level) => level.id === id));
+  const { name, levels } = parseOrRefuse(gradingSystemInput, {
+    ...input,
+    levels: [...input.levels, ...unlisted],
+  });
+  if (nameIsTaken(await tx.live('gradingSystems'), systemId, name)) {
+    throw Refusal.of('name', 'Another grading system has this name');
+  }
+
+  const system =
+    systemId === null
+      ? await tx.insert('gradingSystems', { name, createdAt: tx.now })
+      : await tx.get('gradingSystems', systemId);
+  await tx.update('gradingSystems', [system], { name });
+  await removeLevels(tx, system.id, removed);
+  const ordered = sorted(levels, (a, b) => Number(a.unranked) - Number(b.unranked));
+  await saveList(
+    tx,
+    'gradeLevels',
+    kept,
+    ordered.map(({ id, ...level }, index) => ({
+      id,
+      fields: { ...level, systemId: system.id, rank: index + 1 },
+    })),
+  );
+  return tx.get('gradingSystems', system.id);
+}

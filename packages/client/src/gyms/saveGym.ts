@@ -1,0 +1,58 @@
+import type { GradingSystem, Gym } from '@logbook/core/entities/entities';
+import { isPresetName, preset } from '@logbook/core/grades/presets';
+import { gymInput, type GymInput } from '@logbook/core/gyms/gymInput';
+import { Refusal, parseOrRefuse } from '@logbook/core/refusal';
+import { findNamed, nameIsTaken } from '@logbook/core/text/uniqueNames';
+import { saveGradingSystem } from '../grading/saveGradingSystem';
+import { saveList } from '../store/saveList';
+import type { Writer } from '../store/Writer';
+import { removeAreas } from './areas';
+import { regradeActiveProblems } from './changeSystem';
+import { loadGymLayout, selectGym } from './currentGym';
+
+/** A preset is stored the first time that a gym chooses it, and shared from then on. */
+async function chosenSystem(tx: Writer, choice: string): Promise<GradingSystem> {
+  const systems = await tx.live('gradingSystems');
+  if (isPresetName(choice)) {
+    return findNamed(systems, choice) ?? saveGradingSystem(tx, null, preset(choice));
+  }
+  const system = systems.find(({ id }) => id === choice);
+  if (!system) throw Refusal.of('system', 'Choose a grading system');
+  return system;
+}
+
+/** Creates a gym (with a null id), which becomes the current one, or edits a gym. */
+export async function saveGym(tx: Writer, gymId: string | null, input: GymInput): Promise<Gym> {
+  const stored = gymId === null ? [] : ((await loadGymLayout(tx, gymId))?.areas ?? []);
+  const listed = input.areas ?? [];
+  const removed = stored.filter(({ id }) => input.removedAreaIds?.includes(id));
+  const kept = stored.filter((area) => !removed.includes(area));
+  const unlisted = kept.filter(({ id }) => !listed.some((area) => area.id === id));
+  const { name, system, areas, levelMapping } = parseOrRefuse(gymInput, {
+    ...input,
+    areas: [...listed, ...unlisted],
+  });
+  if (nameIsTaken(await tx.live('gyms'), gymId, name)) {
+    throw Refusal.of('name', 'Another gym has this name');
+  }
+
+  const { id: systemId } = await chosenSystem(tx, system);
+  const gym =
+    gymId === null
+      ? await tx.insert('gyms', { name, systemId, archived: false, createdAt: tx.now })
+      : await tx.get('gyms', gymId);
+  if (gym.systemId !== systemId) await regradeActiveProblems(tx, gym.id, systemId, levelMapping);
+  await tx.update('gyms', [gym], { name, systemId });
+  await removeAreas(tx, gym.id, removed);
+  await saveList(
+    tx,
+    'areas',
+    kept,
+    areas.map((area, sortOrder) => ({
+      id: area.id,
+      fields: { gymId: gym.id, name: area.name, sortOrder },
+    })),
+  );
+  if (gymId === null) await selectGym(tx, gym.id);
+  return tx.get('gyms', gym.id);
+}

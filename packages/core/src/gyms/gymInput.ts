@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { entities } from '../entities/entities';
+import { id } from '../entities/fields';
+import { presetNames } from '../grades/presets';
+import { namedOnce } from '../text/uniqueNames';
+
+const areaInput = entities.areas.pick({ name: true }).extend({
+  /** Null for an area that isn't stored yet. */
+  id: id.nullable(),
+});
+
+/** What the gym form saves. */
+export const gymInput = entities.gyms.pick({ name: true }).extend({
+  /** A stored grading system's id, or the name of a preset. */
+  system: z.union([z.enum(presetNames), id], 'Choose a grading system'),
+  areas: z.array(areaInput).check(namedOnce('name', 'Another area has this name')).default([]),
+  /** Named outright, so that an area which synced in while the form was open is not deleted. */
+  removedAreaIds: z.array(id).default([]),
+  /** For a change of system: the label of the level that each old level (by id) becomes. */
+  levelMapping: z.record(id, z.string()).default({}),
+});
+
+export type AreaInput = z.infer<typeof areaInput>;
+export type GymInput = z.input<typeof gymInput>;
