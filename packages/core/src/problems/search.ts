@@ -1,0 +1,24 @@
+import { nameKey } from '../text/names';
+import type { PlacedProblem } from './history';
+import { dotted } from './naming';
+
+const LATIN_ACCENTS = /[\u0300-\u036f]/g;
+
+function folded(text: string): string {
+  return nameKey(text).normalize('NFD').replace(LATIN_ACCENTS, '');
+}
+
+function searchable({ problem, level, area }: PlacedProblem): string {
+  const { label, holdColor, note, tags } = problem;
+  return folded(dotted(level.label, area?.name, label, holdColor, note, ...tags));
+}
+
+/** The problems whose text holds every word of the query, whatever the case and accents. */
+export function searchProblems<T extends PlacedProblem>(problems: T[], query: string): T[] {
+  const words = folded(query).split(' ').filter(Boolean);
+  if (words.length === 0) return problems;
+  return problems.filter((placed) => {
+    const text = searchable(placed);
+    return words.every((word) => text.includes(word));
+  });
+}
