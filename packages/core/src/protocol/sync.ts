@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { EntityName, Row } from '../entities/entities';
+import { PULL_PAGE_ROWS } from './limits';
 import { packedRows } from './packedRows';
 
 export type PushedRow = { [E in EntityName]: { entity: E; row: Row<E> } }[EntityName];
@@ -19,7 +20,10 @@ export const pushRequest = z.object({
 });
 
 export const pushReply = z.object({
+  /** The account's newest, whether or not this push stored anything. */
   tag,
+  /** The account's, equal if nothing was stored. A cursor at `before` may move to `after`. */
+  revisions: z.object({ before: revision, after: revision }),
   /** By position in the push. Every other row was stored, or lost to the server's version. */
   refused: z.array(z.object({ index: z.int().min(0), reason: z.string() })),
 });
@@ -29,6 +33,10 @@ export const cursor = z.object({ revision, tag });
 export type Cursor = z.infer<typeof cursor>;
 
 export const FIRST_CURSOR: Cursor = { revision: 0, tag: null };
+
+export const pullRequest = cursor.extend({
+  limit: z.int().min(1).max(PULL_PAGE_ROWS).default(PULL_PAGE_ROWS),
+});
 
 export const pullReply = z.object({
   /** An entity with no change is left out. */
@@ -48,6 +56,6 @@ export type PullReply = z.infer<typeof pullReply>;
 export interface SyncService {
   /** Stores up to `PUSH_MAX_ROWS` rows in one transaction. */
   push(rows: readonly PushedRow[], tag: Cursor['tag']): Promise<PushReply>;
-  /** Up to `PULL_PAGE_ROWS` rows changed after the cursor, the device's own pushes included. */
-  pull(since: Cursor): Promise<PullReply>;
+  /** The rows changed after the cursor, up to `limit`, which is `PULL_PAGE_ROWS` or fewer. */
+  pull(since: Cursor, limit?: number): Promise<PullReply>;
 }
