@@ -1,10 +1,12 @@
 import type { Attempt, Session } from '@logbook/core/entities/entities';
-import { newProblem, type ProblemDraft } from '@logbook/core/problems/newProblem';
+import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { Refusal } from '@logbook/core/refusal';
 import { distanceFrom, refitted } from '@logbook/core/sessions/amending';
 import { sessionSpan } from '@logbook/core/sessions/lifecycle';
 import { DAY, localDay } from '@logbook/core/time';
 import { removeAttempts } from '../attempts/removeAttempts';
+import { addProblem } from '../problems/editProblem';
+import { getSurvivor } from '../problems/merges';
 import { autoEndSessions } from '../sessions/endSession';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
@@ -50,8 +52,8 @@ async function problemIn(
 ): Promise<string> {
   const problem =
     typeof target === 'string'
-      ? await tx.get('problems', target)
-      : await tx.insert('problems', newProblem({ setDate: localDay(at), ...target }, tx.now));
+      ? await getSurvivor(tx, target)
+      : await addProblem(tx, { setDate: localDay(at), ...target });
   if (problem.gymId !== session.gymId) {
     throw Refusal.of('problem', 'Choose a problem at the gym of this session');
   }

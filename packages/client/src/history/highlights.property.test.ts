@@ -1,10 +1,10 @@
-import { newProblem } from '@logbook/core/problems/newProblem';
 import { Refusal } from '@logbook/core/refusal';
 import { DAY, MINUTE } from '@logbook/core/time';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
 import { logAttempt, rateAttempt } from '../attempts/logAttempt';
+import { addProblem } from '../problems/editProblem';
 import { endSession } from '../sessions/endSession';
 import { addAttempt, deleteAttempt, editAttempt } from './editAttempts';
 import { addPastSession, deleteSession, moveSession } from './editSessions';
@@ -142,12 +142,7 @@ it('lists flashes, first sends and improved sends as a paper log would, after an
     const { gym, blue } = await logbook.write(seedGym);
     const problems = await Promise.all(
       befores.map((climbedBefore) =>
-        logbook.write((tx) =>
-          tx.insert(
-            'problems',
-            newProblem({ gymId: gym.id, gradeLevelId: blue.id, climbedBefore }, tx.now),
-          ),
-        ),
+        logbook.write(addProblem, { gymId: gym.id, gradeLevelId: blue.id, climbedBefore }),
       ),
     );
     let paper = [];

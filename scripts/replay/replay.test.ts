@@ -1,0 +1,79 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openDevice } from '@logbook/client/testing/device';
+import { MINUTE } from '@logbook/core/time';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { readLog } from './readLog';
+import { replayLog } from './replayLog';
+import { loadReport } from './report';
+
+const LOGS = join(import.meta.dirname, '../../../shared/logs');
+const HEADER =
+  'time,session,gym,area,problem,grade,grade_rank,hold_colour,set_date,outcome,quality';
+const ROW = '2026-03-02T18:00:00Z,monday,Harbour,Cave,roof,Blue,3,Pink,2026-03-01,send,2';
+const log = (...rows) => [HEADER, ...rows, ''].join('\n');
+
+async function replay(csv) {
+  const device = await openDevice();
+  const report = await device.logbook.read(loadReport, await replayLog(device, readLog(csv)));
+  return { ...device, report };
+}
+
+describe.skipIf(!existsSync(LOGS))('a real climber’s log', () => {
+  it.each(['real-log', 'rated-log'])('%s gives every expected summary', async (name) => {
+    const { report, logbook } = await replay(readFileSync(join(LOGS, `${name}.csv`), 'utf8'));
+    const expected = JSON.parse(readFileSync(join(LOGS, `${name}.expected.json`), 'utf8'));
+    expect(report.sessions).toEqual(expected.sessions);
+    expect(report.totals).toEqual(expected.totals);
+    const autoEnded = 'endedAt - ? = (SELECT max(at) FROM attempts WHERE sessionId = sessions.id)';
+    expect(await logbook.read((db) => db.count('sessions', autoEnded, [MINUTE]))).toBe(44);
+  });
+});
+
+it('replays rows in order of time, and keeps sessions apart that follow closely', async () => {
+  const { report } = await replay(
+    log(
+      '2026-03-02T19:00:00Z,later,Harbour,Cave,roof,Blue,3,Pink,2026-03-01,send,4',
+      ROW,
+      '2026-03-02T21:00:00+01:00,later,Quarry,,roof,Blue,3,,2026-03-01,fail,',
+    ),
+  );
+  expect(report.sessions).toMatchObject([
+    { session: 'monday', gym: 'Harbour', flashes: ['roof'] },
+    { session: 'later', gym: 'Harbour', flashes: [], improvedSends: ['roof'] },
+    { session: 'later', gym: 'Quarry', startedAt: '2026-03-02T20:00:00Z', sendRate: 0 },
+  ]);
+  expect(report.totals).toMatchObject({ gyms: 2, problems: 2, problemsSent: 1 });
+});
+
+it.each([
+  ['', /header lacks: time, session/],
+  [log(), /no attempts/],
+  [log(ROW, '', ROW.replace('send', 'top')), /^Row 4, outcome: Use fail or send/],
+  [log(ROW.replace('T18:00:00Z', '')), /^Row 2, time/],
+  [log(ROW.replace(/2$/, '6')), /^Row 2, quality/],
+  [log(`${ROW},extra`), /^Row 2: Expected 11 cells, found 12/],
+  [log(ROW.replace('Cave', '"Cave')), /^Row 2: Quoted field unterminated/],
+  [log(ROW, ROW.replace('Blue', 'Red')), /^Row 3, grade: Differs from row 2/],
+])('says what is wrong with a bad log (%#)', (csv, message) => {
+  expect(() => readLog(csv)).toThrow(message);
+});
+
+it('finds the file from where npm was called, and keeps errors out of the JSON', () => {
+  const folder = mkdtempSync(join(tmpdir(), 'replay-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  writeFileSync(join(folder, 'log.csv'), `\ufeff${log(ROW).replaceAll('\n', '\r\n')}`);
+  const run = (file) =>
+    spawnSync(process.execPath, ['--import', 'tsx', 'scripts/replay.ts', file], {
+      env: { ...process.env, INIT_CWD: folder },
+      encoding: 'utf8',
+    });
+  expect(JSON.parse(run('log.csv').stdout).totals).toMatchObject({ attempts: 1, flashes: 1 });
+  expect(run('missing.csv')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringMatching(/Can’t replay missing.csv.*no such file/),
+  });
+});
