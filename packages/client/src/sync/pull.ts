@@ -1,0 +1,71 @@
+import { byId } from '@logbook/core/collections';
+import { entityNames, type EntityName } from '@logbook/core/entities/entities';
+import { beats } from '@logbook/core/entities/mergeOrder';
+import { PULL_PAGE_ROWS } from '@logbook/core/protocol/limits';
+import { packRows, unpackRows, type PackedRow } from '@logbook/core/protocol/packedRows';
+import type { Cursor, PullReply } from '@logbook/core/protocol/sync';
+import type { Reader } from '../store/Reader';
+import { tables } from '../store/tables';
+import type { Writer } from '../store/Writer';
+import { cursorSlot, loadCursor, loadHasPulled } from './bookmarks';
+import type { Round } from './round';
+import { keepTextOfDeleted } from './settle/lostText';
+import { notePulled } from './settle/unsettled';
+import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
+
+/** A swipe may have to wait for one page to commit, so pages are small once the app is in use. */
+const BACKGROUND_PAGE_ROWS = 1000;
+
+/** Leaves out the rows that lose to a change made here. A tie goes to the server. */
+async function withoutLosers(
+  db: Reader,
+  entity: EntityName,
+  packed: PackedRow[],
+): Promise<PackedRow[]> {
+  const pulled = unpackRows(entity, packed);
+  const ours = byId(
+    await db.stored(entity, `id IN (SELECT value FROM json_each(?)) AND +${UNSYNCED}`, [
+      JSON.stringify(pulled.map(({ id }) => id)),
+    ]),
+  );
+  const winners = pulled.filter((row) => {
+    const own = ours.get(row.id);
+    return !own || !beats(own, row);
+  });
+  return packRows(entity, winners);
+}
+
+async function storePage(tx: Writer, { rows, cursor }: PullReply): Promise<void> {
+  const contested = await loadUnsyncedEntities(tx);
+  await keepTextOfDeleted(tx, rows);
+  for (const entity of entityNames) {
+    const pulled = rows[entity];
+    if (!pulled) continue;
+    const kept = contested.includes(entity) ? await withoutLosers(tx, entity, pulled) : pulled;
+    await tx.sql.execute(tables[entity].upsert, [tx.userId, 'synced', JSON.stringify(kept)]);
+    tx.change.visible ||= kept.length > 0;
+  }
+  await notePulled(tx, rows);
+  await tx.remember(cursorSlot, cursor);
+}
+
+function isSameCursor(a: Cursor, b: Cursor): boolean {
+  return a.revision === b.revision && a.tag === b.tag;
+}
+
+/** Pulls until the device has all that the server has, fetching each page as the last is stored. */
+export async function pullAll(round: Round, onProgress: (share: number) => void): Promise<void> {
+  const limit = (await round.read(loadHasPulled)) ? BACKGROUND_PAGE_ROWS : PULL_PAGE_ROWS;
+  const start = await round.read(loadCursor);
+  let page = await round.pull(start, limit);
+  if (isSameCursor(page.cursor, start)) return;
+  while (page.cursor.revision < page.latest) {
+    const next = round.pull(page.cursor, limit);
+    // If storing fails first, nobody awaits this.
+    next.catch(() => undefined);
+    await round.write(storePage, page);
+    onProgress(page.cursor.revision / page.latest);
+    page = await next;
+  }
+  await round.write(storePage, page);
+}

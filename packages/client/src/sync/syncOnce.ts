@@ -1,0 +1,61 @@
+import { entityNames } from '@logbook/core/entities/entities';
+import { ServiceError } from '@logbook/core/protocol/errors';
+import { FIRST_CURSOR, type SyncService } from '@logbook/core/protocol/sync';
+import type { Logbook } from '../store/Logbook';
+import type { Writer } from '../store/Writer';
+import { cursorSlot, lastSyncedSlot } from './bookmarks';
+import { addNotice } from './notices';
+import { pullAll } from './pull';
+import { pushAll } from './push';
+import { requeueRefused } from './refusals';
+import { startRound, type Round } from './round';
+import { settleAfterPull } from './settle/settle';
+
+export interface SyncOptions {
+  signal?: AbortSignal;
+  /** Called with the share done, from 0 to 1, during a pull of more than one page. */
+  onProgress?: (share: number) => void;
+  /** Also offer the rows that the server refused before. */
+  retryRefused?: boolean;
+}
+
+/** The pull that follows marks as synced whatever the server still has, and the rest is pushed. */
+async function startOver(tx: Writer): Promise<void> {
+  for (const entity of entityNames) {
+    await tx.sql.execute(`UPDATE ${entity} SET syncState = 'pending'`);
+  }
+  await tx.remember(cursorSlot, FIRST_CURSOR);
+  await addNotice(
+    tx,
+    'serverRestored',
+    'The server was restored from a backup. This device sends it whatever it lost.',
+  );
+}
+
+// Pulling first lets a device mend its own conflicts before any other device sees them.
+async function exchange(round: Round, { onProgress }: SyncOptions): Promise<void> {
+  await pullAll(round, (share) => onProgress?.(share));
+  await round.write(settleAfterPull);
+  await pushAll(round);
+  await round.write((tx) => tx.remember(lastSyncedSlot, tx.now));
+}
+
+/**
+ * One round: pull everything, settle conflicts, push everything. It is safe to interrupt at any
+ * point. Run one at a time on a logbook.
+ */
+export async function syncOnce(
+  logbook: Logbook,
+  service: SyncService,
+  options: SyncOptions = {},
+): Promise<void> {
+  const round = startRound(logbook, service, options.signal);
+  if (options.retryRefused) await round.write(requeueRefused);
+  try {
+    await exchange(round, options);
+  } catch (error) {
+    if (!(error instanceof ServiceError && error.code === 'server_restored')) throw error;
+    await round.write(startOver);
+    await exchange(round, options);
+  }
+}

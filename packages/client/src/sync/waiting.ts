@@ -1,0 +1,100 @@
+import type { EntityName } from '@logbook/core/entities/entities';
+import { plural } from '@logbook/core/text/plural';
+import type { Reader } from '../store/Reader';
+import { lastSyncedSlot } from './bookmarks';
+import { loadNotices, type Notice } from './notices';
+import { counted } from './nouns';
+import { loadRefused } from './refusals';
+import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
+
+export interface SyncDetails {
+  lastSyncedAt: number | null;
+  /** What the badge counts, in words: "3 attempts", "1 deletion". */
+  waiting: string[];
+  /** Those of them that the server refused: `what` is such as "1 problem". */
+  refused: { what: string; reason: string }[];
+  notices: Notice[];
+}
+
+const unsynced = (entity: EntityName, column: string, deleted: 0 | 1): string =>
+  `SELECT ${column} FROM ${entity} WHERE ${UNSYNCED} AND deleted = ${deleted}`;
+
+const without = (ids: string, ...covered: string[]): string => [ids, ...covered].join(' EXCEPT ');
+
+const underLiveParent = (entity: EntityName, column: string, parent: EntityName): string =>
+  `${unsynced(entity, 'id', 1)} AND coalesce(${column}, '') NOT IN (${unsynced(parent, 'id', 1)})`;
+
+// Levels count as an edit of their system and areas as an edit of their gym.
+const editedWith = (parent: EntityName, child: EntityName, column: string): string =>
+  without(
+    `${unsynced(parent, 'id', 0)} UNION SELECT ${column} FROM ${child} WHERE ${UNSYNCED}`,
+    unsynced(parent, 'id', 1),
+  );
+
+/** One id for each thing that the climber did. What an attempt or a gym brought along has none. */
+const SAVED: [EntityName, string][] = [
+  ['attempts', unsynced('attempts', 'id', 0)],
+  ['sessions', without(unsynced('sessions', 'id', 0), unsynced('attempts', 'sessionId', 0))],
+  ['problems', without(unsynced('problems', 'id', 0), unsynced('attempts', 'problemId', 0))],
+  ['photos', unsynced('photos', 'id', 0)],
+  ['gyms', editedWith('gyms', 'areas', 'gymId')],
+  [
+    'gradingSystems',
+    without(
+      editedWith('gradingSystems', 'gradeLevels', 'systemId'),
+      unsynced('gyms', 'systemId', 0),
+    ),
+  ],
+  ['savedViews', unsynced('savedViews', 'id', 0)],
+  ['settings', unsynced('settings', 'id', 0)],
+];
+
+/** One id for each deletion. What went along with its parent has none. */
+const DELETED = [
+  underLiveParent('attempts', 'problemId', 'problems'),
+  without(underLiveParent('sessions', 'gymId', 'gyms'), unsynced('attempts', 'sessionId', 1)),
+  underLiveParent('problems', 'gymId', 'gyms'),
+  underLiveParent('photos', 'problemId', 'problems'),
+  underLiveParent('savedViews', 'gymId', 'gyms'),
+  unsynced('gyms', 'id', 1),
+  unsynced('gradingSystems', 'id', 1),
+];
+
+const countOf = (ids: string): string => `(SELECT count(*) FROM (${ids}))`;
+
+const COUNTS = `SELECT ${SAVED.map(([entity, ids]) => `${countOf(ids)} AS ${entity}`).join(', ')},
+  ${DELETED.map(countOf).join(' + ')} AS deletions`;
+
+async function loadWaiting(db: Reader): Promise<{ count: number; words: string }[]> {
+  const [counts = {}] = await db.sql.execute(COUNTS);
+  const saved = SAVED.map(([entity]) => {
+    const count = Number(counts[entity]);
+    return { count, words: counted(entity, count) };
+  });
+  const deletions = Number(counts.deletions);
+  return [...saved, { count: deletions, words: plural(deletions, 'deletion') }].filter(
+    ({ count }) => count > 0,
+  );
+}
+
+/** The number on the badge. It is zero only when the server has everything. */
+export async function loadBadgeCount(db: Reader): Promise<number> {
+  return (await loadWaiting(db)).reduce((sum, { count }) => sum + count, 0);
+}
+
+/** Whether erasing this device's copy would lose nothing. */
+export async function isAllSynced(db: Reader): Promise<boolean> {
+  return (await loadUnsyncedEntities(db)).length === 0;
+}
+
+export async function loadSyncDetails(db: Reader): Promise<SyncDetails> {
+  return {
+    lastSyncedAt: await db.recall(lastSyncedSlot),
+    waiting: (await loadWaiting(db)).map(({ words }) => words),
+    refused: (await loadRefused(db)).map(({ entity, count, reason }) => ({
+      what: counted(entity, count),
+      reason,
+    })),
+    notices: await loadNotices(db),
+  };
+}
