@@ -41,7 +41,8 @@ export function httpBackend(server: string, send: Fetch = fetch): Backend {
 
     sync: (token) => ({
       push: (rows, tag) => ask(pushReply, { path: paths.push, token, json: { rows, tag } }),
-      pull: (since) => ask(pullReply, { path: paths.pull, token, json: since }),
+      pull: (since, limit) =>
+        ask(pullReply, { path: paths.pull, token, json: { ...since, limit } }),
     }),
 
     photos: (token) => ({
