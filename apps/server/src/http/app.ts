@@ -1,0 +1,57 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { ServiceError } from '@logbook/core/protocol/errors';
+import { KB } from '@logbook/core/protocol/limits';
+import { API_ROOT } from '@logbook/core/protocol/paths';
+import { MINUTE } from '@logbook/core/time';
+import type { Context } from '../Context';
+import { VERSION } from '../version';
+import { serveApi } from './api';
+import { sendError } from './errors';
+import { loggerOptions, logRequests, type LogStream } from './logging';
+import { secureHeaders } from './security';
+import { isPage, serveWebApp } from './webApp';
+
+export async function buildApp(
+  context: Context,
+  { webRoot, logStream }: { webRoot?: string; logStream?: LogStream } = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    ...loggerOptions(context.settings, logStream),
+    trustProxy: context.settings.TRUST_PROXY ?? false,
+    // A push and a photo set their own. Each is measured after decompression.
+    bodyLimit: 16 * KB,
+    requestTimeout: 2 * MINUTE,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  logRequests(app);
+  await secureHeaders(app);
+
+  app.get('/health', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    try {
+      await sql`select 1`.execute(context.database.connection.admin);
+      return { status: 'ok', version: VERSION };
+    } catch (err) {
+      request.log.error({ err }, 'the database is unreachable');
+      return reply.code(503).send({ status: 'unavailable', version: VERSION });
+    }
+  });
+  await app.register((api) => serveApi(api, context));
+  if (webRoot) await serveWebApp(app, webRoot);
+
+  app.setNotFoundHandler((request, reply) => {
+    if (/^\/api(\/|\?|$)/.test(request.url)) {
+      const otherVersion =
+        /^\/api\/v\d+\//.test(request.url) && !request.url.startsWith(`${API_ROOT}/`);
+      throw new ServiceError(otherVersion ? 'version_mismatch' : 'not_found');
+    }
+    if (!webRoot || !isPage(request)) throw new ServiceError('not_found');
+    return reply.sendFile('index.html');
+  });
+  return app;
+}

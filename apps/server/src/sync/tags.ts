@@ -1,0 +1,36 @@
+import { randomBytes } from 'node:crypto';
+import { ServiceError } from '@logbook/core/protocol/errors';
+import type { Account } from '../auth/tokens';
+import type { Tx } from '../database/tables';
+
+/** A device that missed more pushes than this syncs everything again, which is slow but safe. */
+export const TAGS_KEPT = 5000;
+const PRUNE_EVERY = 100;
+
+/**
+ * A tag that we don't know came from a history that a restore has undone. Revisions can't show
+ * that: other devices push the same numbers again.
+ */
+export async function checkTag(tx: Tx, account: Account, tag: string | null): Promise<void> {
+  if (tag === null || tag === account.tag) return;
+  const known = await tx
+    .selectFrom('push_tags')
+    .select('tag')
+    .where('user_id', '=', account.userId)
+    .where('tag', '=', tag)
+    .executeTakeFirst();
+  if (!known) throw new ServiceError('server_restored');
+}
+
+export async function leaveTag(tx: Tx, userId: string, push: number): Promise<string> {
+  const tag = randomBytes(12).toString('base64url');
+  await tx.insertInto('push_tags').values({ user_id: userId, tag, push }).execute();
+  if (push % PRUNE_EVERY === 0) {
+    await tx
+      .deleteFrom('push_tags')
+      .where('user_id', '=', userId)
+      .where('push', '<=', push - TAGS_KEPT)
+      .execute();
+  }
+  return tag;
+}

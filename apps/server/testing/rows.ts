@@ -1,0 +1,50 @@
+import { v7 } from 'uuid';
+import type { EntityName, Fields, Row } from '@logbook/core/entities/entities';
+import type { PushedRow } from '@logbook/core/protocol/sync';
+
+const AT = 1_800_000_000_000;
+const PARENT = '00000000-0000-7000-8000-0000000000aa';
+
+const samples: { [E in EntityName]: Fields<E> } = {
+  settings: { autoEndMinutes: 90 },
+  gradingSystems: { name: 'Colours', createdAt: AT },
+  gradeLevels: { systemId: PARENT, label: 'Blue', colorHex: '#2F6FD6', rank: 2, unranked: false },
+  gyms: { name: 'Kletterhöhle 壁 🧗', systemId: PARENT, archived: false, createdAt: AT },
+  areas: { gymId: PARENT, name: `The "Cave" \\ O'Neill`, sortOrder: 0 },
+  problems: {
+    gymId: PARENT,
+    areaId: null,
+    gradeLevelId: PARENT,
+    label: 'Dyno',
+    holdColor: 'Mint',
+    tags: ['crimpy', 'a,b', '{"NULL"}', 'NULL'],
+    note: 'Left heel\nthen go',
+    setDate: '2027-01-15',
+    status: 'active',
+    climbedBefore: 'no',
+    dismissed: false,
+    mergedInto: null,
+    createdAt: AT,
+  },
+  photos: { problemId: PARENT, createdAt: AT },
+  sessions: { gymId: PARENT, startedAt: AT, endedAt: null, state: 'open' },
+  attempts: { sessionId: PARENT, problemId: PARENT, outcome: 'send', quality: 4, at: AT },
+  savedViews: { gymId: null, name: 'Projects', filter: '{"tags":[]}', sort: '{}', sortOrder: 1 },
+};
+
+/** A valid row with a new id, ready to push. */
+export function sample<E extends EntityName>(entity: E, changes: Partial<Row<E>> = {}): PushedRow {
+  const row = { id: v7(), updatedAt: AT, deleted: false, ...samples[entity], ...changes };
+  return { entity, row } as PushedRow;
+}
+
+export function edited({ entity, row }: PushedRow, changes: object): PushedRow {
+  return { entity, row: { ...row, updatedAt: row.updatedAt + 1, ...changes } } as PushedRow;
+}
+
+/** Bytes that start as a JPEG does. */
+export function jpeg(size = 1000, filler = 7): Uint8Array {
+  const bytes = new Uint8Array(size).fill(filler);
+  bytes.set([0xff, 0xd8, 0xff]);
+  return bytes;
+}
