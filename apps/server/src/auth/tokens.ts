@@ -25,7 +25,6 @@ interface Grant extends Account {
   tokenId: string;
   hash: string;
   previousHash: string | null;
-  salt: string | null;
   issuedAt: number;
 }
 
@@ -33,7 +32,7 @@ const hashOf = (token: string): string => createHash('sha256').update(token).dig
 const random = (): string => randomBytes(32).toString('base64url');
 
 /** A token is `<user id>.<secret>`: it is looked up under its user's row-level security and shard. */
-export function userIdOf(token: string): string | undefined {
+function userIdOf(token: string): string | undefined {
   return id.safeParse(token.split('.', 1)[0]).data;
 }
 
@@ -68,7 +67,7 @@ function withGrant<T>(
     const grant = await tx
       .selectFrom('tokens')
       .innerJoin('users', 'users.user_id', 'tokens.user_id')
-      .select(['users.user_id as userId', 'email', 'rev', 'tag', 'id as tokenId', 'hash', 'salt'])
+      .select(['users.user_id as userId', 'email', 'rev', 'tag', 'id as tokenId', 'hash'])
       .select(['previous_hash as previousHash', 'issued_at as issuedAt'])
       .where('tokens.user_id', '=', userId)
       .where((is) => is('hash', '=', hash).or('previous_hash', '=', hash))
@@ -113,7 +112,7 @@ export function renewToken(context: Context, token: string): Promise<Credentials
     const now = context.clock();
     if (now - grant.issuedAt >= RENEWABLE_FOR) throw new ServiceError('unauthorized');
     const previous_hash = hashOf(token);
-    // With its row locked, read the salt again: the same request may have just been answered.
+    // Locks the row and reads it afresh: the same request may have just been answered.
     const row = tx.updateTable('tokens').where('user_id', '=', userId).where('id', '=', tokenId);
     const held = await row.set({ issued_at: now }).returningAll().executeTakeFirst();
     const salt = held?.hash === previous_hash ? random() : held?.salt;

@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely';
+import { sql, type IsolationLevel, type Kysely } from 'kysely';
 import { escapeLiteral } from 'pg';
 import type { Tables, Tx } from './tables';
 
@@ -27,10 +27,14 @@ export class Database {
   ) {}
 
   /** Runs one transaction that can see and write only the rows of the scope. */
-  as<T>(scope: Scope, work: (tx: Tx) => Promise<T>): Promise<T> {
+  as<T>(
+    scope: Scope,
+    work: (tx: Tx) => Promise<T>,
+    isolation: IsolationLevel = 'read committed',
+  ): Promise<T> {
     return this.connection.admin
       .transaction()
-      .setIsolationLevel('read committed')
+      .setIsolationLevel(isolation)
       .execute(async (tx) => {
         await this.enter(tx, scope);
         return work(tx);
@@ -42,6 +46,7 @@ export class Database {
     // SET LOCAL, because Citus doesn't pass set_config on to its workers. It takes no parameters,
     // so the values are escaped.
     const statements = [
+      ...(this.connection.embedded ? [] : ['set local citus.propagate_set_commands = local']),
       ...(this.role ? [`set local role ${this.role}`] : []),
       `set local logbook.user_id = ${escapeLiteral(userId)}`,
       `set local logbook.email = ${escapeLiteral(email)}`,

@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import type { Tables } from './tables';
+import type { Tables, Tx } from './tables';
 
 /** The tables that sign-in looks into before it knows the account. */
 export const DIRECTORY_TABLES = ['mailboxes', 'deleted_accounts'];
@@ -10,4 +10,10 @@ export async function accountTables(db: Kysely<Tables>): Promise<string[]> {
     select relname as name from pg_constraint join pg_class on pg_class.oid = conrelid
     where confrelid = 'users'::regclass order by name`.execute(db);
   return ['users', ...rows.map(({ name }) => name)];
+}
+
+/** Needs the operator's scope. */
+export async function accountIds(tx: Tx): Promise<string[]> {
+  const mailboxes = await tx.selectFrom('mailboxes').select('user_id').orderBy('user_id').execute();
+  return mailboxes.flatMap(({ user_id }) => user_id ?? []);
 }

@@ -17,9 +17,13 @@ const migrations: Record<string, Migration> = { '0001-first': migration(first) }
 
 export const schemaVersions = Object.keys(migrations);
 
+function migratorFor(db: Kysely<Tables>): Migrator {
+  return new Migrator({ db, provider: { getMigrations: async () => migrations } });
+}
+
 /** Brings the schema up to a version, by default the newest. Processes that start together take turns. */
 export async function migrate(db: Kysely<Tables>, version?: string): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const migrator = migratorFor(db);
   const { error } = await (version ? migrator.migrateTo(version) : migrator.migrateToLatest());
   if (!error) return;
   const { message } = error as Error;
@@ -29,4 +33,9 @@ export async function migrate(db: Kysely<Tables>, version?: string): Promise<voi
       : `The database could not be set up, and was left as it was: ${message}`,
     { cause: error },
   );
+}
+
+export async function schemaVersionOf(db: Kysely<Tables>): Promise<string | undefined> {
+  const known = await migratorFor(db).getMigrations();
+  return known.findLast(({ executedAt }) => executedAt)?.name;
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { OperatorError } from '../OperatorError';
 import type { Settings } from '../settings';
 import { Database, type Connection } from './Database';
+import { openEmbedded } from './embedded';
 import { migrate } from './migrate';
 import { connectToPostgres } from './postgres';
 import { restrictedRole } from './restrictedRole';
@@ -19,12 +20,11 @@ async function checkPostgres({ admin }: Connection): Promise<void> {
   }
 }
 
-async function connect(settings: Settings): Promise<Connection> {
+async function connect(settings: Settings, options: { create: boolean }): Promise<Connection> {
   if (settings.DATABASE_URL) {
     return connectToPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   }
-  const { openEmbedded } = await import('./embedded');
-  return openEmbedded(settings.DATA_DIR);
+  return openEmbedded(settings.DATA_DIR, options);
 }
 
 /** Migrates to a schema version, by default the newest, and puts row-level security in force. */
@@ -37,9 +37,10 @@ export async function prepare(connection: Connection, version?: string): Promise
 /** Opens the database that the settings name, for as long as the work takes. */
 export async function withConnection<T>(
   settings: Settings,
+  options: { create: boolean },
   work: (connection: Connection) => Promise<T>,
 ): Promise<T> {
-  const connection = await connect(settings);
+  const connection = await connect(settings, options);
   try {
     return await work(connection);
   } finally {

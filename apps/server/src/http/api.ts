@@ -3,7 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { errorReply } from '@logbook/core/protocol/errors';
+import { errorReply, ServiceError } from '@logbook/core/protocol/errors';
 import { API_ROOT } from '@logbook/core/protocol/paths';
 import { MINUTE } from '@logbook/core/time';
 import { accountRoutes, signInRoutes } from '../auth/routes';
@@ -15,7 +15,15 @@ import type { Api } from './routing';
 
 /** One allowance per client address, shared by all the routes of the scope. */
 function limitRate(scope: FastifyInstance, max: number): void {
-  if (max > 0) scope.addHook('onRequest', scope.rateLimit({ max, timeWindow: MINUTE }));
+  if (max === 0) return;
+  // Not the plugin's own hook, which applies only the first limit that a request meets.
+  const count = scope.createRateLimit({ max, timeWindow: MINUTE });
+  scope.addHook('onRequest', async (request) => {
+    const use = await count(request);
+    if (!use.isAllowed && use.isExceeded) {
+      throw new ServiceError('rate_limited', { retryAfter: use.ttl });
+    }
+  });
 }
 
 async function describeRoutes(api: FastifyInstance): Promise<void> {

@@ -23,6 +23,8 @@ export async function buildApp(
     // A push and a photo set their own. Each is measured after decompression.
     bodyLimit: 16 * KB,
     requestTimeout: 2 * MINUTE,
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -44,12 +46,13 @@ export async function buildApp(
   await app.register((api) => serveApi(api, context));
   if (webRoot) await serveWebApp(app, webRoot);
 
-  app.setNotFoundHandler((request, reply) => {
-    if (/^\/api(\/|\?|$)/.test(request.url)) {
-      const otherVersion =
-        /^\/api\/v\d+\//.test(request.url) && !request.url.startsWith(`${API_ROOT}/`);
-      throw new ServiceError(otherVersion ? 'version_mismatch' : 'not_found');
+  // Before the body is read, so that its size or type can't hide the reason.
+  app.addHook('onRequest', async ({ url }) => {
+    if (/^\/api\/v\d+\//.test(url) && !url.startsWith(`${API_ROOT}/`)) {
+      throw new ServiceError('version_mismatch');
     }
+  });
+  app.setNotFoundHandler((request, reply) => {
     if (!webRoot || !isPage(request)) throw new ServiceError('not_found');
     return reply.sendFile('index.html');
   });

@@ -6,7 +6,6 @@ const codesByStatus: Record<number, ErrorCode> = {
   404: 'not_found',
   413: 'too_large',
   415: 'unsupported_type',
-  429: 'rate_limited',
 };
 
 function asServiceError(error: FastifyError | ServiceError): ServiceError {

@@ -23,5 +23,6 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
 /** The app's own addresses all open its one page. A missing script or image stays a 404. */
 export function isPage({ method, url }: FastifyRequest): boolean {
   const [pathname = ''] = url.split('?', 1);
-  return (method === 'GET' || method === 'HEAD') && path.posix.extname(pathname) === '';
+  const isApi = pathname.split('/')[1] === 'api';
+  return ['GET', 'HEAD'].includes(method) && !isApi && path.posix.extname(pathname) === '';
 }

@@ -1,0 +1,44 @@
+import { describe, expect, test } from 'vitest';
+import { errorFromReply } from './errors';
+import { packedRows, packRows, unpackRows } from './packedRows';
+
+describe('a failed reply', () => {
+  test('keeps the server’s own code, message and wait', () => {
+    const error = errorFromReply(429, { code: 'rate_limited', message: 'Wait' }, '30');
+    expect(error).toMatchObject({ code: 'rate_limited', message: 'Wait', retryAfter: 30_000 });
+  });
+
+  test.each([
+    [503, '<html>', 'server_error'],
+    [413, null, 'too_large'],
+    [401, null, 'unauthorized'],
+    [404, '<html>', 'version_mismatch'],
+    [400, { code: 'from_a_newer_server', message: '' }, 'version_mismatch'],
+  ])('%i from something else is judged by its status', (status, body, code) => {
+    expect(errorFromReply(status, body, 'soon')).toMatchObject({ code, retryAfter: null });
+  });
+
+  test('erases a device only if both the status and the body say so', () => {
+    const body = { code: 'account_deleted', message: '' };
+    expect(errorFromReply(410, body, null).code).toBe('account_deleted');
+    expect(errorFromReply(410, '<html>', null).code).toBe('version_mismatch');
+    expect(errorFromReply(500, body, null).code).toBe('server_error');
+  });
+});
+
+describe('packed rows', () => {
+  const row = { id: 'a', updatedAt: 1, deleted: false, autoEndMinutes: 5 };
+
+  test('unpack to what was packed', () => {
+    const { settings = [] } = packedRows.parse({ settings: packRows('settings', [row]) });
+    expect(unpackRows('settings', settings)).toEqual([row]);
+  });
+
+  test.each([
+    ['an extra column', { settings: [['a', 1, false, 5, 6]] }],
+    ['a missing column', { settings: [['a', 1, false]] }],
+    ['a wrong type', { settings: [['a', '1', false, 5]] }],
+    ['a null', { settings: [['a', 1, false, null]] }],
+    ['an unknown entity', { routes: [] }],
+  ])('%s is refused', (_, rows) => expect(packedRows.safeParse(rows).success).toBe(false));
+});
