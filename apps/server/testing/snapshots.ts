@@ -15,7 +15,8 @@ export async function snapshots(database: Database) {
   )})::text as json`;
   const copyIn = `with copy as (select $1::jsonb as json), ${tables.map(
     (table) => `into_${table} as (insert into ${table} select t.* from copy,
-      jsonb_populate_recordset(null::${table}, nullif(json -> '${table}', 'null')) t)`,
+      jsonb_populate_recordset(null::${table}, nullif(json -> '${table}', 'null')) t
+      on conflict do nothing)`,
   )} select 1`;
 
   return {

@@ -94,9 +94,10 @@ describe('a query with no user_id filter', () => {
       const [own] = await run({ userId }, `select to_jsonb(t) as row from ${table} t`);
       const row = JSON.stringify({ deleted_at: 1, ...(own?.row as object), user_id: other.userId });
       const insert = sql`insert into ${sql.id(table)}
-        select * from json_populate_record(null::${sql.id(table)}, ${row}::json)`;
+        select * from json_populate_record(null::${sql.id(table)}, ${row}::json)
+        on conflict do nothing`;
       await expect(server.database.as({ userId }, (tx) => insert.execute(tx))).rejects.toThrow(
-        'row-level security',
+        'violates row-level security',
       );
       await run({ userId }, `delete from ${table}`);
     }
