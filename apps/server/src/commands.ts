@@ -99,8 +99,8 @@ export const commands: Record<string, Command> = {
     summary: 'spread the tables over a Citus cluster by user_id',
     needsData: true,
     async run(connection) {
-      await prepare(connection);
-      console.log(`${plural(await distribute(connection), 'table')} distributed by user_id.`);
+      const tables = await distribute(await prepare(connection));
+      console.log(`${plural(tables, 'table')} distributed by user_id.`);
     },
   },
 };

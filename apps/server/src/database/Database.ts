@@ -23,7 +23,7 @@ export class Database {
   constructor(
     readonly connection: Connection,
     /** The role to switch to, where the connecting one would bypass row-level security. */
-    private readonly role: string | null,
+    readonly role: string | null,
   ) {}
 
   /** Runs one transaction that can see and write only the rows of the scope. */
