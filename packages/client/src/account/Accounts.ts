@@ -1,0 +1,199 @@
+import type { Credentials } from '@logbook/core/protocol/auth';
+import { takingTurns } from '../store/takingTurns';
+import { isAllSynced } from '../sync/waiting';
+import { notices, type AccountState, type Opened } from './accountState';
+import type { Entry } from './catalogue';
+import { connect, disconnect, whenPulled, type Connection } from './connection';
+import { isSameAccount, type Account } from './identity';
+import { findOffers, finishMove, type Offer } from './offers';
+import type { AccountPorts } from './ports';
+import { Shelf } from './Shelf';
+import { storeToken } from './storedToken';
+
+/**
+ * Decides which logbook is open. Every change is written to the catalogue and then carried out by
+ * `resume`, which is also all that a start does, so a crash at any point loses no step.
+ */
+export class Accounts {
+  readonly ports: AccountPorts;
+  private readonly shelf: Shelf;
+  private readonly listeners = new Set<() => void>();
+  private readonly inTurn = takingTurns();
+  private state: AccountState = { phase: 'starting' };
+  private opened: Opened | null = null;
+
+  constructor(ports: AccountPorts) {
+    this.ports = ports;
+    this.shelf = new Shelf(ports);
+  }
+
+  readonly getState = (): AccountState => this.state;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** The server last signed in to from this device. */
+  get lastServer(): string | null {
+    return this.shelf.catalogue.lastServer;
+  }
+
+  /** Opens whatever was open last. It never waits for the network. */
+  start(): Promise<void> {
+    return this.change(() => this.shelf.load());
+  }
+
+  startWithoutAccount(): Promise<void> {
+    return this.change(async () => {
+      await this.shelf.record({ current: (await this.shelf.claim(null)).file });
+    });
+  }
+
+  /** Takes a server's answer to a sign-in. For the account that is open, nothing is interrupted. */
+  async admit(server: string, { userId, email, token }: Credentials): Promise<void> {
+    const account = { server, userId, email };
+    const connection = this.opened?.connection;
+    if (connection && isSameAccount(connection.account, account)) {
+      await connection.access.replaceToken(token);
+      connection.sync.syncNow().catch(() => undefined);
+      return;
+    }
+    await this.change(async (left) => {
+      await left?.connection?.access.signOut();
+      await storeToken(this.ports.vault, account, token);
+      const { file } = await this.shelf.claim(account);
+      const arrival = { from: left?.entry.file ?? null };
+      await this.shelf.record({ current: file, arrival, lastServer: server });
+    });
+  }
+
+  /** Gives up a sign-in whose first pull hasn't finished, and goes back to what was open before. */
+  cancelRestore(): Promise<void> {
+    return this.change(async (left) => {
+      if (left?.entry.status !== 'new') return;
+      await this.leave(left, [left.entry], this.shelf.catalogue.arrival?.from);
+    });
+  }
+
+  offers(account: Account): Promise<Offer[]> {
+    return this.inTurn(() => findOffers(this.shelf, account));
+  }
+
+  acceptOffer({ from }: Offer): Promise<void> {
+    return this.change(() => this.shelf.record({ moving: from.file }));
+  }
+
+  declineOffer(): Promise<void> {
+    return this.change(() => this.shelf.record({ arrival: null }));
+  }
+
+  /** Syncs, then signs out and erases the copy. False, with nothing done, if that could lose data. */
+  async signOut(): Promise<boolean> {
+    const { opened } = this;
+    if (!opened?.connection) return false;
+    const safe = await opened.connection.sync.syncNow().then(
+      () => opened.logbook.read(isAllSynced),
+      () => false,
+    );
+    if (!safe) return this.opened !== opened;
+    await this.changeOpened(opened, async () => {
+      // Asked again now that it is closed: an attempt may have been logged in between.
+      const synced = await this.shelf.visit(opened.entry, (logbook) => logbook.read(isAllSynced));
+      await this.leave(opened, synced ? [opened.entry] : []);
+      return synced ? undefined : notices.kept;
+    });
+    return true;
+  }
+
+  /** The copy stays on the device, and opens only for this account. */
+  signOutKeepingCopy(): Promise<void> {
+    return this.changeOpened(this.opened, async (opened) => {
+      await this.leave(opened, []);
+      return notices.kept;
+    });
+  }
+
+  /** Erases the open logbook for good: first from its server, if it has one. */
+  async deleteEverything(): Promise<void> {
+    const { opened } = this;
+    await opened?.connection?.access.deleteAccount();
+    await this.erase(opened, opened?.connection ? notices.deleted : undefined);
+  }
+
+  private erase(opened: Opened | null, notice?: string): Promise<void> {
+    return this.changeOpened(opened, async (left) => {
+      await this.leave(left, [left.entry]);
+      return notice;
+    });
+  }
+
+  private async leave(opened: Opened, erased: Entry[], next: number | null = null): Promise<void> {
+    const logbooks = this.shelf.marked('erasing', erased);
+    await this.shelf.record({ logbooks, current: next, arrival: null });
+    await opened.connection?.access.signOut();
+  }
+
+  /** Closes the open logbook, takes a step that may give a notice, and shows where that leads. */
+  private change(step: (left: Opened | null) => Promise<string | void>): Promise<void> {
+    return this.inTurn(() => this.changeNow(step));
+  }
+
+  /** A `change` that is dropped if another has closed that logbook first. */
+  private changeOpened(
+    opened: Opened | null,
+    step: (left: Opened) => Promise<string | void>,
+  ): Promise<void> {
+    return this.inTurn(async () => {
+      if (opened && opened === this.opened) await this.changeNow(() => step(opened));
+    });
+  }
+
+  private async changeNow(step: (left: Opened | null) => Promise<string | void>): Promise<void> {
+    const left = this.opened;
+    this.opened = null;
+    if (this.state.phase !== 'starting') this.show({ phase: 'switching' });
+    try {
+      if (left?.connection) disconnect(left.connection);
+      await left?.logbook.close();
+      await this.resume((await step(left)) ?? null);
+    } catch (error) {
+      this.show({ phase: 'failed', error });
+    }
+  }
+
+  private async resume(notice: string | null): Promise<void> {
+    await finishMove(this.shelf).catch(() => (notice = notices.notMoved));
+    await this.shelf.finishErasing().catch(() => (notice = notices.notErased));
+    const entry = this.shelf.at(this.shelf.catalogue.current);
+    if (!entry) return this.show({ phase: 'signedOut', notice });
+
+    const logbook = await this.shelf.open(entry);
+    const onDeleted = (): void => void this.erase(opened, notices.deletedElsewhere);
+    const connection = entry.owner && connect(this.ports, logbook, entry.owner, onDeleted);
+    const opened = { entry, logbook, connection };
+    this.opened = opened;
+    if (connection && entry.status === 'new') return this.restore(opened, connection);
+
+    if (connection && this.shelf.catalogue.arrival) {
+      const [offer] = notice ? [] : await findOffers(this.shelf, connection.account);
+      if (offer) return this.show({ phase: 'offering', connection, offer });
+      await this.shelf.record({ arrival: null });
+    }
+    this.show({ phase: 'open', opened, notice });
+  }
+
+  private restore(opened: Opened, connection: Connection): void {
+    this.show({ phase: 'restoring', connection });
+    whenPulled(connection, () => {
+      void this.changeOpened(opened, ({ entry }) =>
+        this.shelf.record({ logbooks: this.shelf.marked('held', [entry]) }),
+      );
+    });
+  }
+
+  private show(state: AccountState): void {
+    this.state = state;
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { UnreadableLogbook } from '../store/migrate';
+import type { Sql } from '../store/sql';
+import { account } from './identity';
+
+const file = z.int();
+
+const entry = z.object({
+  file,
+  /** Null for the logbook that has no account. */
+  owner: account.nullable(),
+  /** A `new` file has never been shown: it holds nothing that isn't on the server. */
+  status: z.enum(['new', 'held', 'erasing']),
+});
+export type Entry = z.infer<typeof entry>;
+
+const catalogue = z.object({
+  logbooks: z.array(entry),
+  /** The one to open at start. Null once the climber has signed out. */
+  current: file.nullable(),
+  /** From a sign-in until its logbook is shown. Cancelling a restore goes back to `from`. */
+  arrival: z.object({ from: file.nullable() }).nullable(),
+  /** A logbook that the climber agreed to move into the current one, until that is done. */
+  moving: file.nullable(),
+  /** A self-hoster's server, offered again at the next sign-in. */
+  lastServer: z.string().nullable(),
+});
+
+/** Which logbooks are on this device. Each step is recorded first, so a crash can't lose it. */
+export type Catalogue = z.infer<typeof catalogue>;
+
+export const EMPTY_CATALOGUE: Catalogue = {
+  logbooks: [],
+  current: null,
+  arrival: null,
+  moving: null,
+  lastServer: null,
+};
+
+export async function readCatalogue(sql: Sql): Promise<Catalogue> {
+  await sql.execute('CREATE TABLE IF NOT EXISTS catalogue (id INTEGER PRIMARY KEY, json TEXT)');
+  const [row] = await sql.execute('SELECT json FROM catalogue');
+  if (!row) return EMPTY_CATALOGUE;
+  const { data } = catalogue.safeParse(JSON.parse(row.json as string));
+  if (data) return data;
+  throw new UnreadableLogbook(
+    'A newer version of the app was used on this device. Update the app to open your logbook. Nothing has been changed.',
+  );
+}
+
+export async function writeCatalogue(sql: Sql, next: Catalogue): Promise<void> {
+  // Or an erased account's e-mail address would linger in the file's free space.
+  await sql.execute('PRAGMA secure_delete = ON');
+  await sql.execute('INSERT OR REPLACE INTO catalogue VALUES (1, ?)', [JSON.stringify(next)]);
+}

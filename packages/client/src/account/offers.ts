@@ -1,0 +1,37 @@
+import type { Entry } from './catalogue';
+import { isSameAccount, type Account } from './identity';
+import { loadContents, moveLogbook, type Contents } from './moveLogbook';
+import type { Shelf } from './Shelf';
+
+/** A logbook on this device that could move into the account. */
+export interface Offer {
+  from: Entry;
+  contents: Contents;
+}
+
+/** The logbook with no account, and those of the same address under another id or server. */
+export async function findOffers(shelf: Shelf, account: Account): Promise<Offer[]> {
+  const offers: Offer[] = [];
+  for (const from of shelf.logbooks) {
+    const { owner } = from;
+    if (owner && (owner.email !== account.email || isSameAccount(owner, account))) continue;
+    // One that can't be read stays as it is, and mustn't keep the climber out of this account.
+    const contents = await shelf.visit(from, (other) => other.read(loadContents)).catch(() => null);
+    if (contents) offers.push({ from, contents });
+  }
+  return offers;
+}
+
+/** Does, or does again, the move that was agreed to. If it fails, the source is left whole. */
+export async function finishMove(shelf: Shelf): Promise<void> {
+  const from = shelf.at(shelf.catalogue.moving);
+  const into = shelf.at(shelf.catalogue.current);
+  if (!from || !into) return;
+  try {
+    await shelf.visit(from, (source) => shelf.visit(into, (target) => moveLogbook(source, target)));
+  } catch (error) {
+    await shelf.record({ moving: null });
+    throw error;
+  }
+  await shelf.record({ moving: null, logbooks: shelf.marked('erasing', [from]) });
+}
