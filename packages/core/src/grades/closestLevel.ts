@@ -5,11 +5,11 @@ import { nameKey } from '../text/names';
  * What a level of one system most likely is in another: the level of the same name, or else
  * the one as far up its scale. Both lists are in order.
  */
-export function closestLevel(
+export function closestLevel<Target extends Pick<GradeLevel, 'label' | 'unranked'>>(
   level: GradeLevel,
   from: GradeLevel[],
-  to: GradeLevel[],
-): GradeLevel | undefined {
+  to: Target[],
+): Target | undefined {
   const namesake = to.find(({ label }) => nameKey(label) === nameKey(level.label));
   if (namesake) return namesake;
   if (level.unranked) return to.find(({ unranked }) => unranked) ?? to[0];

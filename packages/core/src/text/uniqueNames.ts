@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { NAME_MAX } from '../entities/fields';
 import { nameKey } from './names';
 
 interface Named {
@@ -37,6 +38,10 @@ export function nameIsTaken(rows: Named[], rowId: string | null, name: string): 
 /** The name itself or, if it is taken, the first free one of "Colours 2", "Colours 3"… */
 export function freeName(rows: { name: string }[], name: string): string {
   let candidate = name;
-  for (let number = 2; findNamed(rows, candidate); number++) candidate = `${name} ${number}`;
+  for (let number = 2; findNamed(rows, candidate); number++) {
+    const suffix = ` ${number}`;
+    const stem = Array.from(name).slice(0, NAME_MAX - suffix.length);
+    candidate = stem.join('').trimEnd() + suffix;
+  }
   return candidate;
 }
