@@ -1,0 +1,73 @@
+import { compareAttempts } from '@logbook/core/attempts/order';
+import { byId, groupBy, sorted } from '@logbook/core/collections';
+import { csvLines } from '@logbook/core/csv/cells';
+import {
+  exportCells,
+  exportHeadings,
+  type ExportedProblem,
+  type ExportedRow,
+} from '@logbook/core/csv/exportColumns';
+import { compareLevels } from '@logbook/core/grades/order';
+import type { Held } from '@logbook/core/import/matchProblems';
+import type { FileSink } from '@logbook/core/transfer/files';
+import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
+import { loadMerges } from '../problems/merges';
+import type { Logbook } from '../store/Logbook';
+import { loadHeld } from '../transfer/loadHeld';
+
+/** Without it Excel reads UTF-8 as the system's old code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+function describeProblems(held: Held, merges: Map<string, string>): Map<string, ExportedProblem> {
+  const [gyms, systems, levels, areas] = [
+    byId(held.gyms),
+    byId(held.gradingSystems),
+    byId(held.gradeLevels),
+    byId(held.areas),
+  ];
+  const scales = groupBy(sorted(held.gradeLevels, compareLevels), ({ systemId }) => systemId);
+  const subjects = new Map<string, ExportedProblem>();
+  for (const problem of held.problems) {
+    const level = levels.get(problem.gradeLevelId);
+    // Part-way through a pull, a problem can be here before its level.
+    if (!level || merges.has(problem.id)) continue;
+    subjects.set(problem.id, {
+      key: `p${subjects.size + 1}`,
+      problem,
+      level,
+      area: areas.get(problem.areaId ?? '') ?? null,
+      gymName: gyms.get(problem.gymId)?.name ?? '',
+      systemName: systems.get(level.systemId)?.name ?? '',
+      rank: level.unranked ? null : (scales.get(level.systemId)?.indexOf(level) ?? 0) + 1,
+    });
+  }
+  return subjects;
+}
+
+function exportedRows(held: Held, merges: Map<string, string>): ExportedRow[] {
+  const subjects = describeProblems(held, merges);
+  const sessions = byId(held.sessions);
+  const sessionKeys = new Map<string, string>();
+  const unclimbed = new Set(subjects.values());
+  const climbed = held.attempts.sort(compareAttempts).flatMap((attempt) => {
+    const subject = subjects.get(merges.get(attempt.problemId) ?? attempt.problemId);
+    if (!subject) return [];
+    unclimbed.delete(subject);
+    const sessionKey = sessionKeys.get(attempt.sessionId) ?? `s${sessionKeys.size + 1}`;
+    sessionKeys.set(attempt.sessionId, sessionKey);
+    return { subject, attempt, sessionKey, session: sessions.get(attempt.sessionId) };
+  });
+  return [...climbed, ...Array.from(unclimbed, (subject) => ({ subject }))];
+}
+
+/** Writes a row for each attempt, oldest first, and then one for each problem without any. */
+export async function exportCsv(logbook: Logbook, write: FileSink, pace: Pace): Promise<void> {
+  const rows = await logbook.read(async (db) =>
+    exportedRows(await loadHeld(db, stretch(pace, 0, 0.4)), await loadMerges(db)),
+  );
+  const encoder = new TextEncoder();
+  await write(encoder.encode(BYTE_ORDER_MARK + csvLines([exportHeadings])));
+  await inSteps(rows, stretch(pace, 0.4, 1), (some) =>
+    write(encoder.encode(csvLines(some.map(exportCells)))),
+  );
+}

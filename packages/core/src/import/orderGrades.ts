@@ -1,0 +1,37 @@
+import { sorted } from '../collections';
+import type { FileGrade } from './climbLog';
+import { difficulties, isUnranked, type Difficulty } from './gradeScales';
+
+const SCALE_ORDER = { Colours: 0, Numbers: 1, 'Kyu/dan': 2, 'V scale': 3, Font: 3 };
+
+export function isUnrankedGrade({ label, rank }: FileGrade): boolean {
+  return rank === undefined ? isUnranked(label) : rank === null;
+}
+
+function compareDifficulties(a: Difficulty | null = null, b: Difficulty | null = null): number {
+  if (!a || !b) return Number(!a) - Number(!b);
+  return SCALE_ORDER[a.scale] - SCALE_ORDER[b.scale] || a.value - b.value;
+}
+
+/**
+ * The ranked labels of a system, easiest first, with new grades put among those it has. The file's
+ * ranks decide, or else what the labels say. A label that says nothing goes last.
+ */
+export function orderGrades(existing: string[], added: FileGrade[]): string[] {
+  const labels = [...existing, ...added.map(({ label }) => label)];
+  const found = difficulties(labels);
+  const hardness = new Map(labels.map((label, index) => [label, found[index]]));
+  const compare = (a: string, b: string): number =>
+    compareDifficulties(hardness.get(a), hardness.get(b));
+  const incoming = sorted(
+    added,
+    (a, b) => (a.rank ?? 0) - (b.rank ?? 0) || compare(a.label, b.label),
+  );
+  if (existing.length === 0) return incoming.map(({ label }) => label);
+  const order = [...existing];
+  for (const { label } of incoming) {
+    const harder = order.findIndex((other) => hardness.get(other) && compare(other, label) > 0);
+    order.splice(harder === -1 ? order.length : harder, 0, label);
+  }
+  return order;
+}
