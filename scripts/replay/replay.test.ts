@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { openDevice } from '@logbook/client/testing/device';
 import { MINUTE } from '@logbook/core/time';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { loadChartReport } from './charts';
 import { readLog } from './readLog';
 import { replayLog } from './replayLog';
 import { loadReport } from './report';
@@ -17,16 +18,20 @@ const log = (...rows) => [HEADER, ...rows, ''].join('\n');
 
 async function replay(csv) {
   const device = await openDevice();
-  const report = await device.logbook.read(loadReport, await replayLog(device, readLog(csv)));
-  return { ...device, report };
+  const rows = readLog(csv);
+  const report = await device.logbook.read(loadReport, await replayLog(device, rows));
+  return { ...device, report, charts: await device.logbook.read(loadChartReport, rows) };
 }
 
 describe.skipIf(!existsSync(LOGS))('a real climber’s log', () => {
-  it.each(['real-log', 'rated-log'])('%s gives every expected summary', async (name) => {
-    const { report, logbook } = await replay(readFileSync(join(LOGS, `${name}.csv`), 'utf8'));
+  it.each(['real-log', 'rated-log'])('%s gives every expected summary and chart', async (name) => {
+    const { report, charts, logbook } = await replay(
+      readFileSync(join(LOGS, `${name}.csv`), 'utf8'),
+    );
     const expected = JSON.parse(readFileSync(join(LOGS, `${name}.expected.json`), 'utf8'));
     expect(report.sessions).toEqual(expected.sessions);
     expect(report.totals).toEqual(expected.totals);
+    expect(charts).toEqual({ weeks: expected.weeks, sendsPerGrade: expected.sendsPerGrade });
     const autoEnded = 'endedAt - ? = (SELECT max(at) FROM attempts WHERE sessionId = sessions.id)';
     expect(await logbook.read((db) => db.count('sessions', autoEnded, [MINUTE]))).toBe(44);
   });
@@ -46,6 +51,16 @@ it('replays rows in order of time, and keeps sessions apart that follow closely'
     { session: 'later', gym: 'Quarry', startedAt: '2026-03-02T20:00:00Z', sendRate: 0 },
   ]);
   expect(report.totals).toMatchObject({ gyms: 2, problems: 2, problemsSent: 1 });
+});
+
+it('reports a week in the log’s own ranks, and leaves blank what it has no value for', async () => {
+  const failed = '2026-03-16T18:00:00Z,later,Harbour,Cave,prow,Red,7,,2026-03-01,fail,4';
+  const { charts } = await replay(log(ROW, failed));
+  expect(charts.sendsPerGrade).toEqual({ Blue: 1 });
+  expect(charts.weeks.map(Object.values)).toEqual([
+    ['2026-03-02', 1, 1, 2, 1, 3],
+    ['2026-03-16', 1, 0, null, null, null],
+  ]);
 });
 
 it.each([
