@@ -16,8 +16,10 @@ export interface SyncDetails {
   notices: Notice[];
 }
 
+// Left to itself, SQLite answers EXCEPT by walking the whole table in order of the column.
 const unsynced = (entity: EntityName, column: string, deleted: 0 | 1): string =>
-  `SELECT ${column} FROM ${entity} WHERE ${UNSYNCED} AND deleted = ${deleted}`;
+  `SELECT ${column} FROM ${entity} INDEXED BY ${entity}Unsynced
+   WHERE ${UNSYNCED} AND deleted = ${deleted}`;
 
 const without = (ids: string, ...covered: string[]): string => [ids, ...covered].join(' EXCEPT ');
 
@@ -27,7 +29,9 @@ const underLiveParent = (entity: EntityName, column: string, parent: EntityName)
 // Levels count as an edit of their system and areas as an edit of their gym.
 const editedWith = (parent: EntityName, child: EntityName, column: string): string =>
   without(
-    `${unsynced(parent, 'id', 0)} UNION SELECT ${column} FROM ${child} WHERE ${UNSYNCED}`,
+    [unsynced(parent, 'id', 0), unsynced(child, column, 0), unsynced(child, column, 1)].join(
+      ' UNION ',
+    ),
     unsynced(parent, 'id', 1),
   );
 
