@@ -1,0 +1,134 @@
+import { seedGym } from '@logbook/client/testing/device';
+import { ServiceError } from '@logbook/core/protocol/errors';
+import { Refusal } from '@logbook/core/refusal';
+import { DAY, HOUR, MINUTE, SECOND } from '@logbook/core/time';
+import { expect } from 'vitest';
+import { converge } from '../support/devices';
+import { choices, commands } from './commands';
+import { seededDice } from './dice';
+import { expectSoundLogbook } from './invariants';
+import { unreliable } from './network';
+import { Killed, SimulatedPhone } from './phone';
+
+const STEPS = 120;
+const SKEWS = [0, 0, SECOND, -MINUTE, HOUR, -HOUR, DAY, -DAY];
+const PAUSES = [0, SECOND, SECOND, 20 * SECOND, 20 * SECOND, 3 * MINUTE, 3 * MINUTE, 20 * MINUTE];
+
+const liveAttemptIds = async (db) => (await db.live('attempts')).map(({ id }) => id);
+
+function tolerate(...kinds) {
+  return (error) => {
+    if (!kinds.some((kind) => error instanceof kind)) throw error;
+  };
+}
+
+function tolerateOutage(error) {
+  const outages = ['offline', 'timeout', 'server_restored'];
+  if (!(error instanceof ServiceError && outages.includes(error.code))) throw error;
+}
+
+class World {
+  now = Date.UTC(2027, 0, 6, 18);
+  stepsLeft = STEPS;
+  strays = [];
+  logged = new Set();
+  removed = new Set();
+  /** The names of the steps that took effect, in order. */
+  trace = [];
+
+  constructor(account, seed, rewriteSql) {
+    this.account = account;
+    this.dice = seededDice(seed);
+    this.rewriteSql = rewriteSql;
+    this.phones = Array.from({ length: 2 + this.dice.below(3) }, () => new SimulatedPhone(this));
+  }
+
+  steps = [
+    { weight: 60, run: (phone) => this.runCommand(phone) },
+    { weight: 24, run: (phone) => this.sync(phone) },
+    { weight: 3, run: (phone) => this.killDuringSync(phone) },
+    { weight: 3, run: () => this.strays.pop()?.().catch(tolerateOutage) },
+    { weight: 2, run: (phone) => (phone.skew = this.dice.pick(SKEWS)) },
+    { weight: 1, run: () => (this.now += this.dice.pick([4 * HOUR, DAY])) },
+    { weight: 2, run: async () => (this.backup = await this.account.backup()) },
+    { weight: 2, run: () => this.restoreServer() },
+  ];
+
+  async step(phone = this.dice.pick(this.phones)) {
+    if (this.stepsLeft-- <= 0) return;
+    this.now += this.dice.pick(PAUSES);
+    await this.dice.weighted(this.steps).run(phone);
+  }
+
+  async runCommand({ app, memory }) {
+    const { name, run, deletes } = this.dice.weighted(commands);
+    const before = await app.read(liveAttemptIds);
+    const done = await app
+      .write(async (tx) => {
+        await run(tx, choices(tx, this.dice), memory);
+        return true;
+      })
+      .catch(tolerate(Refusal));
+    if (!done) return;
+    this.trace.push(name);
+    const after = await app.read(liveAttemptIds);
+    const gone = before.filter((id) => !after.includes(id));
+    if (!deletes) expect(gone, `attempts removed by "${name}"`).toEqual([]);
+    for (const id of gone) this.removed.add(id);
+    for (const id of after) this.logged.add(id);
+  }
+
+  async sync(phone, meanwhile = () => this.interleave(phone)) {
+    if (phone.syncing) return;
+    const { account, dice, strays } = this;
+    const network = unreliable(account.service, { dice, meanwhile, strays });
+    phone.syncing = true;
+    await phone.app.sync(network).catch(tolerateOutage).catch(tolerate(Killed));
+    await network.drained();
+    phone.syncing = false;
+  }
+
+  /** While a message is on its way, the same device or another may do anything. */
+  async interleave(phone) {
+    // Lets the page that arrived last be stored first, so that a seed always takes the same course.
+    await new Promise(setImmediate);
+    if (this.dice.chance(0.25)) await this.step(this.dice.chance(0.6) ? phone : undefined);
+  }
+
+  async killDuringSync(phone) {
+    if (phone.syncing) return;
+    phone.statementsLeft = this.dice.below(40);
+    await this.sync(phone, () => new Promise(setImmediate));
+    await phone.start();
+    this.trace.push('restart');
+  }
+
+  async restoreServer() {
+    await this.account.restore(this.backup);
+    this.trace.push('server restore');
+  }
+}
+
+/**
+ * Runs one seed on an empty account, and expects that the devices converge and that every attempt
+ * which nobody deleted is visible. Returns the names of the steps that took effect.
+ */
+export async function simulate(account, seed, rewriteSql = (statement) => statement) {
+  const world = new World(account, seed, rewriteSql);
+  for (const phone of world.phones) {
+    phone.skew = world.dice.pick(SKEWS);
+    await phone.start();
+  }
+  world.backup = await account.backup();
+  await world.phones[0].app.write(seedGym);
+  for (const { app } of world.phones) await app.sync();
+
+  while (world.stepsLeft > 0) await world.step();
+
+  const apps = world.phones.map(({ app }) => app);
+  await converge(account, ...apps);
+  const kept = [...world.logged].filter((id) => !world.removed.has(id)).sort();
+  await apps[0].read(expectSoundLogbook, kept);
+  for (const { logbook } of apps) await logbook.close();
+  return world.trace;
+}
