@@ -129,6 +129,12 @@ describe('after a failure', () => {
     expect(await gaps(1)).toEqual([2]);
   });
 
+  it('a timeout is followed by smaller pages', async () => {
+    pull.mockRejectedValueOnce(new ServiceError('timeout'));
+    await gaps(3);
+    expect(pull.mock.calls.map(([, limit]) => limit)).toEqual([5000, 1000, 200, 1000]);
+  });
+
   it('a 429 is waited out', async () => {
     failWith('rate_limited', { retryAfter: 45 * SECOND });
     await gaps(1);

@@ -114,7 +114,8 @@ export class SyncScheduler {
     this.report({ state: 'syncing' });
     try {
       const onProgress = (progress: number): void => this.report({ progress });
-      await syncOnce(logbook, service, { signal, retryRefused, onProgress });
+      const weakSignal = this.current.failure?.code === 'timeout';
+      await syncOnce(logbook, service, { signal, retryRefused, onProgress, weakSignal });
       this.report({ state: 'finishing', progress: null });
       if (!signal.aborted) await afterRows?.(signal);
     } catch (error) {

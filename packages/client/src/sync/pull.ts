@@ -15,6 +15,14 @@ import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
 /** A swipe may have to wait for one page to commit, so pages are small once the app is in use. */
 const BACKGROUND_PAGE_ROWS = 1000;
+const WEAK_SIGNAL_PAGE_ROWS = 200;
+
+export interface PullOptions {
+  /** Called with the share done, from 0 to 1, during a pull of more than one page. */
+  onProgress?: (share: number) => void;
+  /** Ask for small pages: a page that always takes longer than the timeout would never arrive. */
+  weakSignal?: boolean;
+}
 
 /** Leaves out the rows that lose to a change made here. A tie goes to the server. */
 async function withoutLosers(
@@ -54,8 +62,12 @@ function isSameCursor(a: Cursor, b: Cursor): boolean {
 }
 
 /** Pulls until the device has all that the server has, fetching each page as the last is stored. */
-export async function pullAll(round: Round, onProgress: (share: number) => void): Promise<void> {
-  const limit = (await round.read(loadHasPulled)) ? BACKGROUND_PAGE_ROWS : PULL_PAGE_ROWS;
+export async function pullAll(
+  round: Round,
+  { onProgress, weakSignal }: PullOptions,
+): Promise<void> {
+  const usual = (await round.read(loadHasPulled)) ? BACKGROUND_PAGE_ROWS : PULL_PAGE_ROWS;
+  const limit = weakSignal ? WEAK_SIGNAL_PAGE_ROWS : usual;
   const start = await round.read(loadCursor);
   let page = await round.pull(start, limit);
   if (isSameCursor(page.cursor, start)) return;
@@ -64,7 +76,7 @@ export async function pullAll(round: Round, onProgress: (share: number) => void)
     // If storing fails first, nobody awaits this.
     next.catch(() => undefined);
     await round.write(storePage, page);
-    onProgress(page.cursor.revision / page.latest);
+    onProgress?.(page.cursor.revision / page.latest);
     page = await next;
   }
   await round.write(storePage, page);

@@ -5,16 +5,14 @@ import type { Logbook } from '../store/Logbook';
 import type { Writer } from '../store/Writer';
 import { cursorSlot, lastSyncedSlot } from './bookmarks';
 import { addNotice } from './notices';
-import { pullAll } from './pull';
+import { pullAll, type PullOptions } from './pull';
 import { pushAll } from './push';
 import { requeueRefused } from './refusals';
 import { startRound, type Round } from './round';
 import { settleAfterPull } from './settle/settle';
 
-export interface SyncOptions {
+export interface SyncOptions extends PullOptions {
   signal?: AbortSignal;
-  /** Called with the share done, from 0 to 1, during a pull of more than one page. */
-  onProgress?: (share: number) => void;
   /** Also offer the rows that the server refused before. */
   retryRefused?: boolean;
 }
@@ -33,8 +31,8 @@ async function startOver(tx: Writer): Promise<void> {
 }
 
 // Pulling first lets a device mend its own conflicts before any other device sees them.
-async function exchange(round: Round, { onProgress }: SyncOptions): Promise<void> {
-  await pullAll(round, (share) => onProgress?.(share));
+async function exchange(round: Round, options: PullOptions): Promise<void> {
+  await pullAll(round, options);
   await round.write(settleAfterPull);
   await pushAll(round);
   await round.write((tx) => tx.remember(lastSyncedSlot, tx.now));
