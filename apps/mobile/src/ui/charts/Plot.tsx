@@ -1,0 +1,114 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg from 'react-native-svg';
+import { radius, space } from '../theme';
+import { nearest, type Spot } from './geometry';
+
+/** What a chart is handed by its card. */
+export interface Frame {
+  label: string;
+  width: number;
+  selected: number | null;
+  /** The point that the first key press selects. */
+  entry: number;
+  valueText: string;
+  select: (index: number) => void;
+}
+
+interface PlotProps {
+  frame: Frame;
+  height: number;
+  /** Where each point is drawn. */
+  spots: Spot[];
+  /** How much a touch's height counts in finding its point. */
+  verticalWeight?: number;
+  labels: ReactNode;
+  children: ReactNode;
+}
+
+const SCRUB_DISTANCE = 8;
+
+/**
+ * A drawing that is one large slider, so no point is too small to reach: a tap or a sideways drag
+ * selects the nearest, and keys and screen-reader gestures step through them all.
+ */
+export function Plot({
+  frame,
+  height,
+  spots,
+  verticalWeight = 1,
+  labels,
+  children,
+}: PlotProps): ReactNode {
+  const { selected, entry, select } = frame;
+  const touchDown = useRef<Spot>({ x: 0, y: 0 });
+  const last = spots.length - 1;
+
+  function step(by: number): void {
+    const jump = Math.abs(by) >= spots.length;
+    select(selected === null && !jump ? entry : Math.max(0, Math.min(last, (selected ?? 0) + by)));
+  }
+
+  function selectTouched({ nativeEvent }: GestureResponderEvent): void {
+    select(nearest(spots, { x: nativeEvent.locationX, y: nativeEvent.locationY }, verticalWeight));
+  }
+
+  const page = Math.ceil(spots.length / 20);
+  const stepsByKey: Record<string, number> = {
+    ArrowLeft: -1,
+    ArrowUp: -1,
+    ArrowRight: 1,
+    ArrowDown: 1,
+    PageUp: -page,
+    PageDown: page,
+    Home: -spots.length,
+    End: spots.length,
+  };
+
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={frame.label}
+      aria-valuemin={0}
+      aria-valuemax={last}
+      aria-valuenow={selected ?? entry}
+      aria-valuetext={frame.valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        step(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      onKeyDown={(event) => {
+        const by = stepsByKey[event.nativeEvent.key];
+        if (by === undefined) return;
+        event.preventDefault();
+        step(by);
+      }}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent }) => {
+        touchDown.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+      }}
+      onResponderMove={(event) => {
+        const across = Math.abs(event.nativeEvent.pageX - touchDown.current.x);
+        const along = Math.abs(event.nativeEvent.pageY - touchDown.current.y);
+        if (across > Math.max(along, SCRUB_DISTANCE)) selectTouched(event);
+      }}
+      onResponderRelease={selectTouched}
+      style={[styles.plot, { height }]}
+    >
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
+        <Svg width={frame.width} height={height}>
+          {children}
+        </Svg>
+        {labels}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { borderRadius: radius.sm, cursor: 'pointer', outlineOffset: space.xs },
+  // A touch's location is measured from the view that it lands on, which must be the plot.
+  drawing: { pointerEvents: 'none' },
+});

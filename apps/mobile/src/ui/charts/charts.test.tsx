@@ -1,0 +1,96 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { BarChart } from './BarChart';
+import { CalendarChart } from './CalendarChart';
+import { ChartCard } from './ChartCard';
+import { TimeChart } from './TimeChart';
+import { timeTicks } from './timeTicks';
+
+const day = (number) => new Date(2017, 0, 1 + number).getTime();
+const tenYears = { start: day(0), end: day(7 * 522) };
+const days = Array.from({ length: 3650 }, (_, index) => index);
+const ticks = [1, 0].map((value) => ({ value, label: String(value) }));
+
+async function show(points, draw, overTime = true) {
+  const describe = (point) => ({ name: `No. ${point}`, value: 'value', detail: 'detail' });
+  await render(
+    <ChartCard
+      title="Chart"
+      reading="Reading"
+      points={points}
+      overTime={overTime}
+      describe={describe}
+      action={() => null}
+    >
+      {draw}
+    </ChartCard>,
+  );
+  await fireEvent(screen.getByText('Reading').parent, 'layout', {
+    nativeEvent: { layout: { width: 300 } },
+  });
+}
+
+const plot = () => screen.getByRole('slider');
+const tap = (locationX, locationY) =>
+  fireEvent(plot(), 'responderRelease', { nativeEvent: { locationX, locationY } });
+const swipe = (actionName) =>
+  fireEvent(plot(), 'accessibilityAction', { nativeEvent: { actionName } });
+const selected = () => Number(screen.getByText(/^No\./).props.children.slice(4));
+
+test('each of ten years’ points can be reached by thumb and by screen reader', async () => {
+  const points = days.map((number) => ({ at: day(number), value: 0.5, afterGap: false }));
+  await show(days, (frame) => (
+    <TimeChart frame={frame} span={tenYears} points={points} ticks={ticks} />
+  ));
+  await swipe('decrement');
+  expect(selected()).toBe(3649);
+  await swipe('decrement');
+  expect(selected()).toBe(3648);
+  await tap(0, 0);
+  expect(selected()).toBe(0);
+  await fireEvent.press(screen.getByRole('button', { name: 'Next point' }));
+  expect(selected()).toBe(1);
+});
+
+test('a tap beside a short bar selects it', async () => {
+  const bars = [1, 0, 40].map((count) => ({
+    label: 'White',
+    color: '#FFFFFF',
+    parts: [count],
+    figure: `${count}`,
+  }));
+  await show([0, 1, 2], (frame) => <BarChart frame={frame} bars={bars} />, false);
+  await tap(290, 5);
+  expect(selected()).toBe(0);
+});
+
+test('a tap on the calendar selects the nearest marked day', async () => {
+  const span = { start: day(0), end: day(28) };
+  const marked = [0, 6, 21];
+  await show(marked, (frame) => (
+    <CalendarChart frame={frame} span={span} days={marked.map(day)} today={day(23)} />
+  ));
+  await tap(40, 200);
+  expect(selected()).toBe(6);
+  await tap(290, 0);
+  expect(selected()).toBe(21);
+});
+
+test('a chart with no points shows its reading alone', async () => {
+  await show([], () => {
+    throw new Error('There is nothing to draw');
+  });
+  expect(screen.getByText('Reading')).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
+test('the time axis names week starts when it is short, and years when it is long', () => {
+  const twelveWeeks = timeTicks({ start: day(3), end: day(3 + 84) }, 4);
+  expect(twelveWeeks.map(({ at }) => at)).toEqual([3, 24, 45, 66].map(day));
+  expect(timeTicks(tenYears, 4).map(({ label }) => label)).toEqual([
+    '2018',
+    '2020',
+    '2022',
+    '2024',
+    '2026',
+  ]);
+});

@@ -1,0 +1,96 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+test.use({ locale: 'en-GB', timezoneId: 'Europe/London' });
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const chart = (page, name) => page.getByRole('group', { name, exact: true });
+const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+/** Logs a session on one new problem for each grade, and ends it. */
+async function climb(page, when, goesByGrade) {
+  await page.clock.setSystemTime(new Date(when));
+  await openTab(page, 'Climb');
+  for (const [grade, goes] of Object.entries(goesByGrade)) {
+    await button(page, `New ${grade}`).click();
+    for (const go of goes) {
+      await button(page, go === 'fail' ? 'Fail' : 'Send').click();
+      await button(page, go === 'fail' ? 'Skip' : go).click();
+      await page.clock.fastForward('01:00');
+    }
+  }
+  await button(page, 'End session').click();
+  await button(page, 'Done').click();
+}
+
+/** The values that a reader would take from the dots, between the top rule and the bottom one. */
+async function drawnValues(card, top, bottom) {
+  const heights = (testId, attribute) =>
+    card
+      .getByTestId(testId)
+      .evaluateAll(
+        (marks, name) => marks.map((mark) => Number(mark.getAttribute(name))),
+        attribute,
+      );
+  const rules = await heights('chart-rule', 'y1');
+  const share = (y) => (y - rules[0]) / (rules.at(-1) - rules[0]);
+  return (await heights('chart-point', 'cy')).map((y) =>
+    Math.round(top + share(y) * (bottom - top)),
+  );
+}
+
+test('check 11: the fail-rate chart shows two points that match the attempts', async ({ page }) => {
+  await page.clock.install({ time: new Date('2027-01-10T17:00Z') });
+  await page.goto('/');
+  await button(page, 'Start without an account').click();
+  await button(page, 'Add gym').click();
+  await page.getByLabel('Gym name').fill('Harbour');
+  await button(page, 'Save').click();
+  await openTab(page, 'Progress');
+  await expect(page.getByText('Log a session to see charts')).toBeVisible();
+
+  // A Sunday and the Monday after it, which are different weeks in Britain.
+  await climb(page, '2027-01-10T18:00Z', { Blue: ['fail', 'fail', 'fail', '2 stars'] });
+  await climb(page, '2027-01-11T18:00Z', { Green: ['5 stars'], Blue: ['fail', '3 stars'] });
+  await openTab(page, 'Progress');
+  const failRate = chart(page, 'Fail rate per session');
+  const plot = failRate.getByRole('slider');
+  await expect.poll(() => drawnValues(failRate, 100, 0)).toEqual([75, 33]);
+  await expect(failRate).toContainText('57% in 2 sessions, too few to show a trend');
+  expect(await drawnValues(chart(page, 'Average send quality per week'), 5, 1)).toEqual([2, 4]);
+
+  await test.step('points are reached by touch, by key and as a table', async () => {
+    await plot.click({ position: { x: 60, y: 30 } });
+    await expect(failRate).toContainText('3 of 4 attempts');
+    await plot.press('ArrowRight');
+    await expect(failRate).toContainText('1 of 3 attempts');
+    await button(failRate, 'Previous point').click();
+    await expect(plot).toHaveAttribute('aria-valuetext', /10 Jan.*Harbour: 75% failed/);
+    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await button(failRate, 'Fail rate per session as a table').click();
+    await expect(page.getByRole('row')).toHaveText([/11 Jan.*33% failed/, /10 Jan.*75% failed/]);
+    await button(page, 'Close').click();
+  });
+
+  await test.step('the grade filter redraws the charts', async () => {
+    await button(page, 'Filter by grade').click();
+    await button(page, 'Blue').click();
+    await button(page, 'Done').click();
+    await expect.poll(() => drawnValues(failRate, 100, 0)).toEqual([75, 50]);
+    await expect(chart(page, 'Sends per grade')).toContainText('2 sends on Blue');
+  });
+
+  await test.step('a point leads to its session', async () => {
+    await plot.press('Home');
+    await button(failRate, 'Open session').click();
+    await expect(page).toHaveURL(/\/session\//);
+    await page.goBack();
+  });
+
+  await test.step('a range with no sessions offers the earlier ones', async () => {
+    await page.clock.setSystemTime(new Date('2027-03-01T18:00Z'));
+    await button(page, '4 weeks').click();
+    await button(page, 'Show earlier sessions').click();
+    await expect(failRate.getByTestId('chart-point')).toHaveCount(2);
+  });
+});
