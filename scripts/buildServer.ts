@@ -1,8 +1,11 @@
-import { fileURLToPath } from 'node:url';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { build } from 'esbuild';
 
-await build({
-  absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
+const root = path.resolve(import.meta.dirname, '..');
+
+const { metafile } = await build({
+  absWorkingDir: root,
   entryPoints: ['apps/server/src/cli.ts'],
   outfile: 'dist/server/cli.js',
   bundle: true,
@@ -19,5 +22,22 @@ await build({
       'const require = bundleRequire(import.meta.url);',
     ].join('\n'),
   },
+  metafile: true,
   logLevel: 'warning',
 });
+
+// The bundled libraries ask that their licences travel with their code.
+const libraries = new Set(
+  Object.keys(metafile.inputs).flatMap(
+    (input) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(input)?.[0] ?? [],
+  ),
+);
+const notices = [...libraries].sort().flatMap((library) =>
+  readdirSync(path.join(root, library))
+    .filter((file) => /^licen[cs]e/i.test(file))
+    .map((file) => {
+      const name = library.split('node_modules/').at(-1);
+      return `== ${name}\n\n${readFileSync(path.join(root, library, file), 'utf8')}`;
+    }),
+);
+writeFileSync(path.join(root, 'dist/server/LICENCES.txt'), notices.join('\n\n'));
