@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 
@@ -12,8 +12,8 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // PGlite loads its WebAssembly from beside its own files. pg-native is optional, and unused.
-  external: ['@electric-sql/pglite', 'pg-native'],
+  // Optional, and unused.
+  external: ['pg-native'],
   banner: {
     js: [
       '#!/usr/bin/env node',
@@ -25,6 +25,12 @@ const { metafile } = await build({
   metafile: true,
   logLevel: 'warning',
 });
+
+// PGlite looks for these beside its code. With them, the package needs no dependency.
+for (const file of ['pglite.wasm', 'pglite.data', 'initdb.wasm']) {
+  const source = new URL(file, import.meta.resolve('@electric-sql/pglite'));
+  copyFileSync(source, path.join(root, 'dist/server', file));
+}
 
 // The bundled libraries ask that their licences travel with their code.
 const libraries = new Set(
