@@ -44,6 +44,15 @@ export class Accounts {
     return this.change(() => this.shelf.load());
   }
 
+  /** Closes the logbook until the next `start`. */
+  stop(): Promise<void> {
+    this.show({ phase: 'starting' });
+    return this.inTurn(async () => {
+      await this.closeOpened();
+      this.show({ phase: 'starting' });
+    });
+  }
+
   startWithoutAccount(): Promise<void> {
     return this.change(async () => {
       await this.shelf.record({ current: (await this.shelf.claim(null)).file });
@@ -151,15 +160,20 @@ export class Accounts {
 
   private async changeNow(step: (left: Opened | null) => Promise<string | void>): Promise<void> {
     const left = this.opened;
-    this.opened = null;
     if (this.state.phase !== 'starting') this.show({ phase: 'switching' });
     try {
-      if (left?.connection) disconnect(left.connection);
-      await left?.logbook.close();
+      await this.closeOpened();
       await this.resume((await step(left)) ?? null);
     } catch (error) {
       this.show({ phase: 'failed', error });
     }
+  }
+
+  private async closeOpened(): Promise<void> {
+    const { opened } = this;
+    this.opened = null;
+    if (opened?.connection) disconnect(opened.connection);
+    await opened?.logbook.close();
   }
 
   private async resume(notice: string | null): Promise<void> {
