@@ -1,0 +1,61 @@
+import { dotted, holdsName } from '@logbook/core/problems/naming';
+import { effort } from '@logbook/core/sessions/headline';
+import type { Highlight } from '@logbook/core/sessions/highlights';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProblemRow } from '@/shared/problems/ProblemRow';
+import { Section } from '@/ui/Section';
+import { Rating } from '@/ui/Stars';
+import { space, useColors } from '@/ui/theme';
+
+const lists = [
+  { kind: 'flash', title: 'Flashes', testID: 'flashes' },
+  { kind: 'firstSend', title: 'First sends', testID: 'first-sends' },
+  { kind: 'improvedSend', title: 'Improved sends', testID: 'improved-sends' },
+] as const;
+
+function Stars({ highlight }: { highlight: Highlight }): ReactNode {
+  const { muted } = useColors();
+  if (highlight.quality === null) return null;
+  if (highlight.kind !== 'improvedSend') return <Rating stars={highlight.quality} />;
+  const label = `from ${highlight.previousQuality} to ${highlight.quality} stars`;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.improved}>
+      <Rating stars={highlight.previousQuality} />
+      <ArrowRight aria-hidden size={13} color={muted} />
+      <Rating stars={highlight.quality} />
+    </View>
+  );
+}
+
+/** The summary's three lists. An empty one is left out. */
+export function Highlights({ highlights }: { highlights: Highlight[] }): ReactNode {
+  return lists.map(({ kind, title, testID }) => {
+    const listed = highlights.filter((highlight) => highlight.kind === kind);
+    if (listed.length === 0) return null;
+    return (
+      <View key={kind} testID={testID}>
+        <Section title={title}>
+          {listed.map((highlight) => {
+            const { problem } = highlight.history;
+            return (
+              <ProblemRow
+                key={problem.id}
+                of={highlight.history}
+                detail={dotted(holdsName(problem.holdColor), effort(highlight))}
+                trailing={<Stars highlight={highlight} />}
+                onPress={() => router.push(`/problem/${problem.id}`)}
+              />
+            );
+          })}
+        </Section>
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  improved: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+});

@@ -1,0 +1,84 @@
+import type { SessionEntry } from '@logbook/client/history/summaries';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCurrentGym } from '@/shared/gyms/currentGym';
+import { GymHeader } from '@/shared/gyms/GymHeader';
+import { Button } from '@/ui/Button';
+import { formatMonth } from '@/ui/dates';
+import { EmptyState, Loading } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { TabScreen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { SessionRow } from './SessionRow';
+import { useHistory } from './useHistory';
+
+const enterSession = (): void => router.push('/session/new');
+const headingOf = ({ open, startedAt }: SessionEntry): string =>
+  open ? 'Now' : formatMonth(startedAt);
+
+/** The sessions, with a heading before each month's first. */
+function withHeadings(entries: SessionEntry[]): (SessionEntry | string)[] {
+  const headings = entries.map(headingOf);
+  return entries.flatMap((entry, index) =>
+    headings[index] === headings[index - 1] ? [entry] : [headingOf(entry), entry],
+  );
+}
+
+function Sessions(): ReactNode {
+  const { entries, loadMore } = useHistory();
+  if (!entries) return <Loading />;
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarClock}
+        title="No sessions yet"
+        detail="Your first attempt on Climb starts one."
+      >
+        <Button label="Enter a past session" onPress={enterSession} />
+      </EmptyState>
+    );
+  }
+  return (
+    <FlashList
+      data={withHeadings(entries)}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.session.id)}
+      getItemType={(item) => typeof item}
+      // A new session belongs in sight at the top, not above the row that was there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Text variant="caption" tone="muted" role="heading" aria-level={2} style={styles.month}>
+            {item}
+          </Text>
+        ) : (
+          <SessionRow entry={item} />
+        )
+      }
+    />
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const layout = useCurrentGym();
+  return (
+    <TabScreen>
+      <GymHeader title={layout?.gym.name ?? 'Gyms'} detail="Sessions at all your gyms">
+        <IconButton icon={Plus} label="Add a forgotten session" onPress={enterSession} />
+      </GymHeader>
+      <Sessions />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  month: { paddingTop: space.lg, fontWeight: '600' },
+});

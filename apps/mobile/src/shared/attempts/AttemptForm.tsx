@@ -1,0 +1,125 @@
+import type { AttemptInput } from '@logbook/client/history/editAttempts';
+import type { ProblemHistory } from '@logbook/core/problems/history';
+import { holdsName } from '@logbook/core/problems/naming';
+import { Refusal } from '@logbook/core/refusal';
+import { timeNear, type Span } from '@logbook/core/sessions/amending';
+import { useRef, useState, type ReactNode } from 'react';
+import { Button } from '@/ui/Button';
+import { DateField } from '@/ui/DateField';
+import { formatDay } from '@/ui/dates';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { confirmDiscard } from '../forms/useDiscardGuard';
+import { failureMessage, useWrite, type Write } from '../logbook/useCommand';
+import { ProblemRow } from '../problems/ProblemRow';
+import { ProblemPicker, type ProblemChoice } from './ProblemPicker';
+import { ResultFields } from './ResultFields';
+
+interface Values extends Omit<AttemptInput, 'problem'> {
+  choice: ProblemChoice | null;
+}
+
+interface AttemptFormProps {
+  title: string;
+  gymId: string;
+  /** The session, so that a time of day lands on the right side of midnight. */
+  span: Span;
+  /** The session's problems, which are offered first. */
+  climbed: ProblemHistory[];
+  initial: Values;
+  save: (write: Write, input: AttemptInput) => Promise<unknown>;
+  onDelete?: () => void;
+  onClose: () => void;
+}
+
+/** A sheet with an attempt's problem, outcome, rating and time. */
+export function AttemptForm({
+  title,
+  gymId,
+  span,
+  climbed,
+  initial,
+  save,
+  onDelete,
+  onClose,
+}: AttemptFormProps): ReactNode {
+  const write = useWrite();
+  const [changes, setChanges] = useState<Partial<Values>>({});
+  const [picking, setPicking] = useState(false);
+  const [failure, setFailure] = useState<{ time?: string; other?: string }>({});
+  const saving = useRef(false);
+  const { choice, ...fields } = { ...initial, ...changes };
+
+  const change = (more: Partial<Values>): void => {
+    setChanges({ ...changes, ...more });
+    setFailure({});
+  };
+  const close = async (): Promise<void> => {
+    if (Object.keys(changes).length === 0 || (await confirmDiscard())) onClose();
+  };
+
+  if (picking || !choice) {
+    return (
+      <Sheet title="Which problem?" onClose={() => (choice ? setPicking(false) : onClose())}>
+        <ProblemPicker
+          gymId={gymId}
+          at={fields.at}
+          climbed={climbed}
+          onPick={(picked) => {
+            change({ choice: picked });
+            setPicking(false);
+          }}
+        />
+      </Sheet>
+    );
+  }
+
+  const submit = (): void => {
+    if (saving.current) return;
+    saving.current = true;
+    // A toast would be hidden behind the sheet, so a failure is shown in it.
+    save(write, { ...fields, problem: choice.target }).then(onClose, (error: unknown) => {
+      saving.current = false;
+      const time = error instanceof Refusal ? error.fields.at : undefined;
+      setFailure(time ? { time } : { other: failureMessage(error) });
+    });
+  };
+
+  return (
+    <Sheet
+      title={title}
+      onClose={() => void close()}
+      footer={
+        <>
+          {failure.other !== undefined && (
+            <Text variant="caption" tone="danger" role="alert">
+              {failure.other}
+            </Text>
+          )}
+          <Button large kind="primary" label="Save" onPress={submit} />
+        </>
+      }
+    >
+      <ProblemRow
+        of={choice.placed}
+        detail={holdsName(choice.placed.problem.holdColor)}
+        action={
+          <Button label="Change" aria-label="Change problem" onPress={() => setPicking(true)} />
+        }
+      />
+      <ResultFields {...fields} onChange={change} />
+      <DateField
+        label="Time"
+        mode="time"
+        value={fields.at}
+        hint={formatDay(fields.at)}
+        error={failure.time}
+        onChange={(picked) => {
+          const time = new Date(picked);
+          change({ at: timeNear(span, time.getHours(), time.getMinutes()) });
+        }}
+      />
+      {onDelete && <Button kind="danger" label="Delete attempt" onPress={onDelete} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { loadAttempt, problemsClimbed } from '@logbook/client/history/attemptChoices';
+import { deleteAttempt, editAttempt } from '@logbook/client/history/editAttempts';
+import { problemName } from '@logbook/core/problems/naming';
+import { useEffect, type ReactNode } from 'react';
+import { confirm } from '@/ui/confirm';
+import { formatTime } from '@/ui/dates';
+import { useCommand } from '../logbook/useCommand';
+import { useLogbookQuery } from '../logbook/useLogbookQuery';
+import { AttemptForm } from './AttemptForm';
+
+interface AttemptSheetProps {
+  attemptId: string;
+  onClose: () => void;
+}
+
+/** Edits, moves or deletes one attempt. Render it only while it is open. */
+export function AttemptSheet({ attemptId, onClose }: AttemptSheetProps): ReactNode {
+  const run = useCommand();
+  const found = useLogbookQuery(loadAttempt, attemptId);
+  useEffect(() => {
+    if (found === null) onClose();
+  }, [found, onClose]);
+  if (found?.attempt.id !== attemptId) return null;
+  const { attempt, history, entry } = found;
+  const { outcome, quality, at } = attempt;
+
+  const remove = async (): Promise<void> => {
+    const alone = entry.goes.length === 1 ? ' It is the only one, so its session goes too.' : '';
+    const agreed = await confirm({
+      title: 'Delete this attempt?',
+      message: `Your ${outcome} on ${problemName(history)} at ${formatTime(at)} will be removed.${alone}`,
+      action: 'Delete',
+      danger: true,
+    });
+    if (agreed) await run(deleteAttempt, attemptId);
+  };
+
+  return (
+    <AttemptForm
+      title="Edit attempt"
+      gymId={entry.session.gymId}
+      span={entry}
+      climbed={problemsClimbed(entry.goes)}
+      initial={{ outcome, quality, at, choice: { target: history.problem.id, placed: history } }}
+      save={(write, input) => write(editAttempt, attemptId, input)}
+      onDelete={() => void remove()}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { loadGymLayout } from '@logbook/client/gyms/currentGym';
+import { loadProblemsAround } from '@logbook/client/history/attemptChoices';
+import type { AttemptInput } from '@logbook/client/history/editAttempts';
+import type { GradeLevel } from '@logbook/core/entities/entities';
+import type { PlacedProblem, ProblemHistory } from '@logbook/core/problems/history';
+import { dotted, holdsName } from '@logbook/core/problems/naming';
+import { plural } from '@logbook/core/text/plural';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { ChipGrid } from '@/ui/ChipRow';
+import { formatShortDay } from '@/ui/dates';
+import { Field } from '@/ui/Field';
+import { Section } from '@/ui/Section';
+import { useLogbookQuery } from '../logbook/useLogbookQuery';
+import { ProblemRow } from '../problems/ProblemRow';
+import { NewProblemFields } from './NewProblemFields';
+
+const PAGE_SIZE = 20;
+
+export interface ProblemChoice {
+  target: AttemptInput['problem'];
+  placed: PlacedProblem;
+}
+
+interface PickerProps {
+  gymId: string;
+  /** When the attempt was made. */
+  at: number;
+  onPick: (choice: ProblemChoice) => void;
+}
+
+function Choices({
+  title,
+  problems,
+  onPick,
+}: Pick<PickerProps, 'onPick'> & { title: string; problems: ProblemHistory[] }): ReactNode {
+  if (problems.length === 0) return null;
+  return (
+    <Section title={title}>
+      {problems.map((history) => {
+        const { problem, stats } = history;
+        return (
+          <ProblemRow
+            key={problem.id}
+            of={history}
+            detail={dotted(
+              holdsName(problem.holdColor),
+              plural(stats.attemptCount, 'attempt'),
+              stats.lastClimbedAt !== null && formatShortDay(stats.lastClimbedAt),
+              problem.status === 'archived' && 'Archived',
+            )}
+            onPress={() => onPick({ target: problem.id, placed: history })}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+function ChoicesOfLevel({
+  gymId,
+  at,
+  level,
+  onPick,
+}: PickerProps & { level: GradeLevel }): ReactNode {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const found = useLogbookQuery(loadProblemsAround, { gymId, levelId: level.id, at, limit });
+  return (
+    <>
+      <Choices title="Or one you know" problems={found?.problems ?? []} onPick={onPick} />
+      {found?.more && <Button label="Show more" onPress={() => setLimit(limit + PAGE_SIZE)} />}
+    </>
+  );
+}
+
+/** Offers the session's problems and, by grade, a new one or any other at the gym. */
+export function ProblemPicker({
+  climbed,
+  ...props
+}: PickerProps & { climbed: ProblemHistory[] }): ReactNode {
+  const layout = useLogbookQuery(loadGymLayout, props.gymId);
+  const [level, setLevel] = useState<GradeLevel | null>(null);
+  const [drafting, setDrafting] = useState(false);
+  if (!layout) return null;
+  return (
+    <>
+      <Field label="Grade">
+        <ChipGrid>
+          {layout.levels.map((each) => (
+            <Chip
+              key={each.id}
+              label={each.label}
+              dot={each.colorHex}
+              selected={each.id === level?.id}
+              onPress={() => {
+                setLevel(each.id === level?.id ? null : each);
+                setDrafting(false);
+              }}
+            />
+          ))}
+        </ChipGrid>
+      </Field>
+      {!level && (
+        <Choices title="Or one from this session" problems={climbed} onPick={props.onPick} />
+      )}
+      {level && drafting && <NewProblemFields {...props} level={level} areas={layout.areas} />}
+      {level && !drafting && (
+        <>
+          <Button
+            icon={Plus}
+            label={`New ${level.label} problem`}
+            onPress={() => setDrafting(true)}
+          />
+          <ChoicesOfLevel key={level.id} {...props} level={level} />
+        </>
+      )}
+    </>
+  );
+}
