@@ -2,8 +2,10 @@ import { DAY, HOUR, MINUTE } from '@logbook/core/time';
 import { describe, expect, it } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
 import { logAttempt } from '../attempts/logAttempt';
+import { addProblem } from '../problems/editProblem';
 import { endSession } from '../sessions/endSession';
 import { loadOpenSession } from '../sessions/openSession';
+import { loadProblemsAround } from './attemptChoices';
 import { addAttempt, deleteAttempt, editAttempt } from './editAttempts';
 import { addPastSession, moveSession } from './editSessions';
 import { loadSummary } from './summaries';
@@ -105,4 +107,14 @@ describe('a forgotten session', () => {
     expect(await minutes()).toEqual([-60, -45]);
     expect((await summary()).goes[1].attempt.at).toBe(fail.at - 50 * MINUTE);
   });
+});
+
+it('offers a level’s problems, archived too, by how near the day they were set', async () => {
+  const { logbook, gym, draft, fail } = await setUp();
+  const add = (setDate) => logbook.write(addProblem, { ...draft, setDate, status: 'archived' });
+  const [, may] = [await add('2025-01-01'), await add('2026-05-01')];
+  const around = { gymId: gym.id, levelId: draft.gradeLevelId, at: Date.UTC(2026, 5, 1), limit: 2 };
+  const { problems, more } = await logbook.read(loadProblemsAround, around);
+  expect(problems.map(({ problem }) => problem.id)).toEqual([may.id, fail.problemId]);
+  expect(more).toBe(true);
 });
