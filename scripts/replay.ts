@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { openDevice } from '@logbook/client/testing/device';
+import { loadChartReport } from './replay/charts';
 import { readLog } from './replay/readLog';
 import { replayLog } from './replay/replayLog';
 import { loadReport } from './replay/report';
@@ -19,7 +20,8 @@ try {
   const rows = readLog(await readFile(resolve(process.env.INIT_CWD ?? '.', file), 'utf8'));
   const device = await openDevice();
   const report = await device.logbook.read(loadReport, await replayLog(device, rows));
-  console.log(JSON.stringify(report, null, 2));
+  const charts = await device.logbook.read(loadChartReport, rows);
+  console.log(JSON.stringify({ ...report, ...charts }, null, 2));
 } catch (error) {
   console.error(`Can’t replay ${file}. ${error instanceof Error ? error.message : String(error)}`);
   process.exitCode = 1;
