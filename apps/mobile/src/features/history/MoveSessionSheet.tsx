@@ -1,7 +1,8 @@
 import { moveSession } from '@logbook/client/history/editSessions';
 import type { SessionEntry } from '@logbook/client/history/summaries';
 import { useState, type ReactNode } from 'react';
-import { failureMessage, useWrite } from '@/shared/logbook/useCommand';
+import { failureMessage } from '@/shared/logbook/failureMessage';
+import { useWrite } from '@/shared/logbook/useCommand';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
