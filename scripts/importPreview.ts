@@ -2,11 +2,10 @@
 import { openAsBlob, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { previewImport } from '@logbook/client/import/importLog';
+import { readForImport } from '@logbook/client/import/reading';
 import { openDevice } from '@logbook/client/testing/device';
 import { Question, type Answers, type Topic } from '@logbook/core/import/answers';
-import { readLog } from '@logbook/core/import/readLog';
-import { encodingSample, readTable } from '@logbook/core/import/table';
+import { encodingSample } from '@logbook/core/import/table';
 import { Refusal } from '@logbook/core/refusal';
 import { blobSource, type FileSource } from '@logbook/core/transfer/files';
 import { unpaced } from '@logbook/core/transfer/pace';
@@ -51,15 +50,16 @@ async function readArguments(): Promise<{ file: FileSource; answers: Answers }> 
 
 async function main(): Promise<void> {
   const { file, answers } = await readArguments();
-  const table = await readTable(file, answers.encoding, unpaced);
-  const log = await readLog(table, answers, unpaced);
   const { logbook } = await openDevice({ clock: Date.now });
-  const { totals, skipped, adjusted } = await logbook.read(previewImport, log, answers, unpaced);
+  const reading = await readForImport(logbook, { file, answers, table: null }, unpaced);
+  if (reading.obstacle) throw reading.obstacle;
+  const { table } = reading;
+  const { totals, skipped, adjusted } = reading.preview;
 
-  const sample = encodingSample(table);
+  const sample = table && encodingSample(table);
   if (sample !== null && !answers.encoding) {
     console.error(
-      `Read as ${table.encoding}, which gives “${sample}”. If that is wrong, pass --encoding LABEL.`,
+      `Read as ${table?.encoding}, which gives “${sample}”. If that is wrong, pass --encoding LABEL.`,
     );
   }
   for (const { row, reason } of skipped.slice(0, REMARKS_SHOWN))

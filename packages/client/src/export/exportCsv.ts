@@ -8,7 +8,7 @@ import {
   type ExportedRow,
 } from '@logbook/core/csv/exportColumns';
 import { compareLevels } from '@logbook/core/grades/order';
-import type { Held } from '@logbook/core/import/matchProblems';
+import type { Held } from '@logbook/core/import/NewRows';
 import type { FileSink } from '@logbook/core/transfer/files';
 import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
 import { loadMerges } from '../problems/merges';

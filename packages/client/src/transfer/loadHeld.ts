@@ -1,4 +1,4 @@
-import type { Held } from '@logbook/core/import/matchProblems';
+import type { Held } from '@logbook/core/import/NewRows';
 import { stretch, type Pace } from '@logbook/core/transfer/pace';
 import type { Reader } from '../store/Reader';
 import { loadAll } from './bulk';

@@ -1,5 +1,4 @@
 import type { Fields, Row } from '../entities/entities';
-import type { Held } from './matchProblems';
 
 /** What an import writes, parents before children. */
 export const importedEntities = [
@@ -10,11 +9,14 @@ export const importedEntities = [
   'problems',
   'sessions',
   'attempts',
-] as const satisfies (keyof Held)[];
+] as const;
 
 export type ImportedEntity = (typeof importedEntities)[number];
 
-export function noRows(): Held {
+/** The live rows that a file is compared with. */
+export type Held = { [E in ImportedEntity]: Row<E>[] };
+
+function noRows(): Held {
   return {
     gradingSystems: [],
     gradeLevels: [],
@@ -28,7 +30,7 @@ export function noRows(): Held {
 
 /** The rows that an import will add. */
 export class NewRows {
-  readonly added: { [E in ImportedEntity]: Row<E>[] } = noRows();
+  readonly added: Held = noRows();
   readonly now: number;
   private readonly newId: () => string;
 

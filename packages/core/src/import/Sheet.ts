@@ -68,9 +68,10 @@ export class Sheet {
     const first = row.cells.find((cell) => cell !== '' && !isPlaceholder(cell));
     const repeatsHeadings = date !== '' && date === this.table.headings[this.mapping.date ?? 0];
     // A column of tick boxes fills the unused rows below a table with FALSE.
-    const unused = row.cells.every(
-      (cell) => cell === '' || isPlaceholder(cell) || /^false$/i.test(cell),
-    );
+    const unused = Object.values(this.mapping).every((column) => {
+      const cell = row.cells[column] ?? '';
+      return isPlaceholder(cell) || /^(false)?$/i.test(cell);
+    });
     return unused || repeatsHeadings || TOTAL.test(first ?? '');
   }
 }

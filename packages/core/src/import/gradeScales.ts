@@ -32,7 +32,7 @@ const colourOrder = preset('Colours').levels.map(({ colorHex }) => colorHex);
 
 /** How hard a grade is, as far as its label tells. A range lies between its ends. */
 export function difficulty(label: string): Difficulty | null {
-  const key = matchKey(label.normalize('NFKC'));
+  const key = matchKey(label);
   let match = V_GRADE.exec(key);
   if (match) {
     const low = match[1] === 'b' ? -1 : Number(match[1]);

@@ -26,7 +26,10 @@ const hasSome = ({ values }: Column, test: (cell: string) => unknown): boolean =
 
 /** Some headings mean several things, and only the values below them tell which. */
 const checks: Partial<Record<Field, Check>> = {
-  date: (column) => column.key === 'date' || hasSome(column, readStamp),
+  date: (column, _, keys) =>
+    column.key === 'date' ||
+    hasSome(column, readStamp) ||
+    (column.values.length === 0 && keys.includes('setdate')),
   timeOfDay: (column) => mostly(column, readClock),
   grade: (column) =>
     column.key !== 'rating' ||

@@ -35,3 +35,10 @@ export function orderGrades(existing: string[], added: FileGrade[]): string[] {
   }
   return order;
 }
+
+/** The climber's order, as long as it is an order of these very labels. */
+export function chosenOrder(labels: string[], chosen: string[] | undefined): string[] {
+  return chosen?.length === labels.length && labels.every((label) => chosen.includes(label))
+    ? chosen
+    : labels;
+}

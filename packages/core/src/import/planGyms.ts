@@ -7,9 +7,8 @@ import { Refusal } from '../refusal';
 import { freeName } from '../text/uniqueNames';
 import type { FileGrade, FileProblem } from './climbLog';
 import { UNGRADED, colourFor, difficulties } from './gradeScales';
-import type { Held } from './matchProblems';
-import { isUnrankedGrade, orderGrades } from './orderGrades';
-import type { NewRows } from './NewRows';
+import { chosenOrder, isUnrankedGrade, orderGrades } from './orderGrades';
+import type { Held, NewRows } from './NewRows';
 import { matchKey } from './words';
 
 /** A grading system that gains levels, as it will be afterwards. */
@@ -200,9 +199,7 @@ export class GymPlanner {
       ? this.gradeOrders[systemName]
       : undefined;
     const order = [
-      ...(chosen?.length === ranked.length && ranked.every((label) => chosen.includes(label))
-        ? chosen
-        : ranked),
+      ...chosenOrder(ranked, chosen),
       ...labelsOf(existing.filter(({ unranked }) => unranked)),
       ...labelsOf(missing.filter(isUnrankedGrade)),
     ];

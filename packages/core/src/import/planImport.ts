@@ -6,8 +6,8 @@ import { eachPaced, stretch, type Pace } from '../transfer/pace';
 import type { Answers } from './answers';
 import { dayText, localDayNumber } from './calendar';
 import type { ClimbLog, FileAttempt, FileProblem } from './climbLog';
-import { matchProblems, type Held, type Matches } from './matchProblems';
-import type { NewRows } from './NewRows';
+import { matchProblems, type Matches } from './matchProblems';
+import type { Held, NewRows } from './NewRows';
 import { GymPlanner, type GradeChange, type Placement } from './planGyms';
 
 const ARCHIVE_AFTER = 60 * DAY;

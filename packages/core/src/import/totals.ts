@@ -2,7 +2,7 @@ import { compareAttempts } from '../attempts/order';
 import { breakthrough, improvement, isSend } from '../attempts/sends';
 import { distinct, groupBy } from '../collections';
 import { localDay } from '../time';
-import type { Held } from './matchProblems';
+import type { Held } from './NewRows';
 
 export interface ImportTotals {
   gyms: number;

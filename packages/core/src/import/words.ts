@@ -1,8 +1,8 @@
 import { nameKey } from '../text/names';
 
-/** Equal for two spellings of a gym, grade, area or problem: case and spaces don't count. */
+/** Equal for two spellings of a gym, grade, area or problem: case, spaces and a last dot don't count. */
 export function matchKey(name: string | null): string {
-  return name === null ? '' : nameKey(name).replaceAll(' ', '');
+  return name === null ? '' : nameKey(name.normalize('NFKC')).replace(/ |\.$/g, '');
 }
 
 /** A heading or keyword without its case, accents, spaces and punctuation. */

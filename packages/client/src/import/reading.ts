@@ -1,0 +1,39 @@
+import { Question, type Answers } from '@logbook/core/import/answers';
+import type { ClimbLog } from '@logbook/core/import/climbLog';
+import { readLog } from '@logbook/core/import/readLog';
+import { readTable, type Table } from '@logbook/core/import/table';
+import { Refusal } from '@logbook/core/refusal';
+import type { FileSource } from '@logbook/core/transfer/files';
+import { stretch, type Pace } from '@logbook/core/transfer/pace';
+import type { Logbook } from '../store/Logbook';
+import { previewImport, type ImportPreview } from './importLog';
+
+/** How far a file could be read with the answers given so far. */
+export type Reading = {
+  file: FileSource;
+  answers: Answers;
+  /** Null until the encoding is known. */
+  table: Table | null;
+} & ({ obstacle: Refusal } | { obstacle: null; log: ClimbLog; preview: ImportPreview });
+
+/**
+ * Takes a file as far as a preview, or to the obstacle that another answer could remove. It throws
+ * for a file that no answer would help. An earlier reading saves parsing the file again.
+ */
+export async function readForImport(
+  logbook: Logbook,
+  { file, answers, table }: Pick<Reading, 'file' | 'answers' | 'table'>,
+  pace: Pace,
+): Promise<Reading> {
+  if (answers.encoding !== undefined && answers.encoding !== table?.encoding) table = null;
+  try {
+    table ??= await readTable(file, answers.encoding, stretch(pace, 0, 0.25));
+    const log = await readLog(table, answers, stretch(pace, 0.25, 0.75));
+    const preview = await logbook.read(previewImport, log, answers, stretch(pace, 0.75, 1));
+    return { file, answers, table, obstacle: null, log, preview };
+  } catch (error) {
+    if (error instanceof Question || (table && error instanceof Refusal))
+      return { file, answers, table, obstacle: error };
+    throw error;
+  }
+}

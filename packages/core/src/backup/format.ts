@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { entityNames, type EntityName } from '../entities/entities';
+import { id, instant } from '../entities/fields';
+import type { PhotoFile } from '../protocol/photos';
+import { Refusal } from '../refusal';
+
+export const BACKUP_FORMAT = 'bouldering-logbook-backup';
+export const BACKUP_VERSION = 1;
+export const MANIFEST_PATH = 'manifest.json';
+
+const header = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+
+const manifestSchema = header.extend({
+  createdAt: instant,
+  /** How many files of rows each entity has. */
+  pages: z.record(z.enum(entityNames), z.int().min(0)),
+  /** The photos whose files are in the archive. */
+  photos: z.array(id),
+  /** For a row that was deleted and brought back, the id that it had at first. */
+  origins: z.record(id, id),
+});
+
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export const pagePath = (entity: EntityName, page: number): string => `rows/${entity}-${page}.json`;
+export const photoPath = ({ id, variant }: PhotoFile): string => `photos/${id}-${variant}.jpg`;
+
+export function notABackup(): Refusal {
+  return new Refusal(
+    'This isn’t a logbook backup. Choose the .zip file that “Back up” made, or use Import for a CSV file.',
+  );
+}
+
+export function damagedBackup(): Refusal {
+  return new Refusal(
+    'This backup is damaged or incomplete. Nothing has been changed. Try another copy.',
+  );
+}
+
+export function parseManifest(json: unknown): Manifest {
+  const version = header.safeParse(json).data?.version;
+  if (version === undefined) throw notABackup();
+  if (version > BACKUP_VERSION) {
+    throw new Refusal(
+      'This backup was made by a newer version of the app. Update the app to restore it. Nothing has been changed.',
+    );
+  }
+  const manifest = manifestSchema.safeParse(json).data;
+  if (!manifest) throw damagedBackup();
+  return manifest;
+}

@@ -1,0 +1,127 @@
+import { compareAttempts } from '../attempts/order';
+import { byId, groupBy, sorted } from '../collections';
+import type { Attempt, Problem } from '../entities/entities';
+import { resolveMerges } from '../problems/merges';
+import { eachPaced, type Pace } from '../transfer/pace';
+import { localDayNumber } from './calendar';
+import type { FileProblem } from './climbLog';
+import type { Held } from './NewRows';
+import { matchKey } from './words';
+
+/** A problem of the logbook that one of a file's could be. */
+export interface Candidate {
+  /** The problem itself, or the one that it was merged into. */
+  survivor: Problem;
+  /** The survivor's attempts, in order. */
+  attempts: Attempt[];
+  /** Label, hold colour, area and note. */
+  details: (string | null)[];
+  claimed: boolean;
+}
+
+/** Rows keep no ids from a file, so a problem is looked up by gym, grade and one more fact. */
+export interface ProblemIndex {
+  /** Those climbed at the same time, or with the same goes on the same day, or else set that day. */
+  climbedLike(
+    problem: FileProblem,
+    accepts: (candidate: Candidate) => boolean,
+  ): Candidate | undefined;
+  namedLike(problem: FileProblem): Candidate | undefined;
+}
+
+/** A day's goes are recognised by this many of the first, since more may have been logged later. */
+const GOES_COMPARED = 20;
+
+export function outcomes(attempts: { outcome: string }[]): string {
+  return attempts.map(({ outcome }) => outcome[0]).join('');
+}
+
+const onDay = (day: number, goes: { outcome: string }[], count: number): string =>
+  `on ${day} ${outcomes(goes.slice(0, count))}`;
+
+function factsOf({ attempts, setDate }: FileProblem): (string | number)[] {
+  if (attempts.length === 0) return [`set ${setDate}`];
+  const days = groupBy(
+    attempts.filter(({ timed }) => !timed),
+    ({ day }) => day,
+  );
+  return [
+    ...attempts.filter(({ timed }) => timed).map(({ at }) => at),
+    ...Array.from(days, ([day, goes]) => onDay(day, goes, GOES_COMPARED)),
+  ];
+}
+
+function dayFacts(attempts: Attempt[]): string[] {
+  return Array.from(groupBy(attempts, ({ at }) => localDayNumber(at))).flatMap(([day, goes]) =>
+    goes.slice(0, GOES_COMPARED).map((_, index) => onDay(day, goes, index + 1)),
+  );
+}
+
+function mergesOf(problems: Map<string, Problem>): Map<string, string> {
+  const links = new Map<string, string>();
+  for (const { id, mergedInto } of problems.values()) {
+    if (mergedInto !== null && problems.has(mergedInto)) links.set(id, mergedInto);
+  }
+  return resolveMerges(links);
+}
+
+export async function indexProblems(
+  held: Held,
+  filed: FileProblem[],
+  pace: Pace,
+): Promise<ProblemIndex> {
+  const [problems, gyms, levels, areas] = [
+    byId(held.problems),
+    byId(held.gyms),
+    byId(held.gradeLevels),
+    byId(held.areas),
+  ];
+  const merges = mergesOf(problems);
+  const ordered = sorted(held.attempts, compareAttempts);
+  const own = groupBy(ordered, ({ problemId }) => problemId);
+  const joint =
+    merges.size === 0
+      ? own
+      : groupBy(ordered, ({ problemId }) => merges.get(problemId) ?? problemId);
+  const hasBareDays = filed.some(({ attempts }) => attempts.some(({ timed }) => !timed));
+
+  type Shelf = Map<string | number, Candidate[]>;
+  const shelves = new Map<string, Shelf>();
+  function shelfOf(gym = '', grade = ''): Shelf {
+    const key = `${matchKey(gym)} ${matchKey(grade)}`;
+    const shelf = shelves.get(key) ?? (new Map() as Shelf);
+    shelves.set(key, shelf);
+    return shelf;
+  }
+
+  await eachPaced(held.problems, pace, (problem) => {
+    const { id, label, holdColor, note } = problem;
+    const survivor = problems.get(merges.get(id) ?? '') ?? problem;
+    const details = [label, holdColor, areas.get(problem.areaId ?? '')?.name ?? null, note];
+    const candidate = { survivor, attempts: joint.get(survivor.id) ?? [], details, claimed: false };
+    const shelf = shelfOf(gyms.get(problem.gymId)?.name, levels.get(problem.gradeLevelId)?.label);
+    for (const fact of [
+      `set ${problem.setDate}`,
+      `named ${matchKey(label)}`,
+      ...(joint.get(id) ?? own.get(id) ?? []).map(({ at }) => at),
+      ...(hasBareDays ? dayFacts(own.get(id) ?? []) : []),
+    ]) {
+      const others = shelf.get(fact);
+      if (others) others.push(candidate);
+      else shelf.set(fact, [candidate]);
+    }
+  });
+
+  return {
+    climbedLike(problem, accepts) {
+      const shelf = shelfOf(problem.gym, problem.grade.label);
+      let found: Candidate | undefined;
+      for (const fact of factsOf(problem)) found ??= shelf.get(fact)?.find(accepts);
+      return found;
+    },
+    namedLike: ({ gym, grade, label }) =>
+      shelfOf(gym, grade.label)
+        .get(`named ${matchKey(label)}`)
+        ?.at(-1),
+  };
+}
