@@ -1,0 +1,1 @@
+export { EditSystemScreen as default } from '@/features/grading/EditSystemScreen';

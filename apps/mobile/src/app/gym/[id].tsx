@@ -1,0 +1,1 @@
+export { EditGymScreen as default } from '@/features/gyms/GymScreens';

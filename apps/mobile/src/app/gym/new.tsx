@@ -1,0 +1,1 @@
+export { NewGymScreen as default } from '@/features/gyms/GymScreens';

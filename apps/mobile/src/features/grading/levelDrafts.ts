@@ -1,0 +1,34 @@
+import { swatchNames, swatches } from '@logbook/core/grades/swatches';
+import { MIN_LEVELS, type LevelInput } from '@logbook/core/grades/systemInput';
+
+export interface LevelDraft extends LevelInput {
+  /** Until a new level is given a colour, typing "Pink" as its label makes it pink. */
+  colorFollowsLabel: boolean;
+}
+
+export interface SystemValues {
+  name: string;
+  levels: LevelDraft[];
+  removedLevelIds: string[];
+}
+
+export function levelDraft({ id, label, colorHex, unranked }: LevelInput): LevelDraft {
+  return { id, label, colorHex, unranked, colorFollowsLabel: id === null };
+}
+
+/** A level with no label yet, in a colour that the others don't have. */
+export function blankLevel(others: LevelInput[]): LevelDraft {
+  const free = swatchNames.find((name) => others.every((l) => l.colorHex !== swatches[name]));
+  return levelDraft({ id: null, label: '', colorHex: swatches[free ?? 'Grey'], unranked: false });
+}
+
+export function blankLevels(): LevelDraft[] {
+  const levels: LevelDraft[] = [];
+  while (levels.length < MIN_LEVELS) levels.push(blankLevel(levels));
+  return levels;
+}
+
+/** What a level is called in titles and to a screen reader, even before it has a label. */
+export function levelName(label: string, index: number): string {
+  return label.trim() || `level ${index + 1}`;
+}

@@ -1,0 +1,96 @@
+import type { SystemLayout } from '@logbook/client/grading/systems';
+import { loadGymList } from '@logbook/client/gyms/gymList';
+import type { Gym } from '@logbook/core/entities/entities';
+import { dotted } from '@logbook/core/problems/naming';
+import { plural } from '@logbook/core/text/plural';
+import { router } from 'expo-router';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { Button } from '@/ui/Button';
+import { EmptyState, Loading } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { space } from '@/ui/theme';
+import { GymRow } from './GymRow';
+import { SystemStripes } from './SystemStripes';
+
+function GradingSystems({ systems }: { systems: SystemLayout[] }): ReactNode {
+  return (
+    <Section title="Grading systems">
+      {systems.map(({ system, levels, gyms }) => (
+        <ListRow
+          key={system.id}
+          chevron
+          title={system.name}
+          detail={dotted(
+            plural(levels.length, 'level'),
+            gyms.length > 0 ? plural(gyms.length, 'gym') : 'Not in use',
+          )}
+          leading={<SystemStripes levels={levels} />}
+          onPress={() => router.push(`/grading/${system.id}`)}
+        />
+      ))}
+      <Button
+        icon={Plus}
+        label="New grading system"
+        onPress={() => router.push('/grading/new')}
+        style={styles.add}
+      />
+    </Section>
+  );
+}
+
+export function GymListScreen(): ReactNode {
+  const list = useLogbookQuery(loadGymList);
+  if (!list) return <Loading />;
+  const { gyms, systems, currentGymId } = list;
+  const inUse = gyms.filter(({ archived }) => !archived);
+  const archived = gyms.filter(({ archived }) => archived);
+  const row = (gym: Gym): ReactNode => (
+    <GymRow
+      key={gym.id}
+      gym={gym}
+      grading={systems.find(({ system }) => system.id === gym.systemId)}
+      current={gym.id === currentGymId}
+    />
+  );
+  return (
+    <Screen
+      title="Gyms"
+      back={currentGymId !== null}
+      actions={
+        <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+      }
+      footer={
+        <>
+          <Button large kind="primary" label="Add gym" onPress={() => router.push('/gym/new')} />
+          {inUse.length === 0 && (
+            <Button kind="quiet" label="Import a logbook" onPress={() => router.push('/import')} />
+          )}
+        </>
+      }
+    >
+      {gyms.length === 0 && (
+        <EmptyState
+          icon={Mountain}
+          title="Add your first gym"
+          detail="Its name is all you need. Problems are added as you climb them."
+        />
+      )}
+      {gyms.length > 0 && inUse.length === 0 && (
+        <EmptyState title="No gym to climb in" detail="Restore an archived gym, or add another." />
+      )}
+      {inUse.length > 0 && <View>{inUse.map(row)}</View>}
+      {archived.length > 0 && <Section title="Archived">{archived.map(row)}</Section>}
+      {systems.length > 0 && <GradingSystems systems={systems} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ add: { alignSelf: 'flex-start', marginTop: space.md } });
