@@ -3,11 +3,12 @@ import { removeGradingSystem } from '@logbook/client/grading/removeGrades';
 import { saveGradingSystem } from '@logbook/client/grading/saveGradingSystem';
 import { archiveGym, restoreGym } from '@logbook/client/gyms/archiveGym';
 import { addArea } from '@logbook/client/gyms/areas';
-import { loadGymLayout } from '@logbook/client/gyms/currentGym';
 import { removeGym } from '@logbook/client/gyms/removeGym';
 import { saveGym } from '@logbook/client/gyms/saveGym';
 import { addAttempt, deleteAttempt, editAttempt } from '@logbook/client/history/editAttempts';
 import { addPastSession, deleteSession, moveSession } from '@logbook/client/history/editSessions';
+import { importLog } from '@logbook/client/import/importLog';
+import { undoImport } from '@logbook/client/import/undoImport';
 import { archiveProblems, restoreProblems } from '@logbook/client/problems/archive';
 import { addProblem, editProblem, setDismissed } from '@logbook/client/problems/editProblem';
 import { mergeProblems, separateProblems } from '@logbook/client/problems/mergeProblems';
@@ -16,52 +17,12 @@ import { tagProblems } from '@logbook/client/problems/tags';
 import { autoEndSessions, endSession } from '@logbook/client/sessions/endSession';
 import { loadOpenSession } from '@logbook/client/sessions/openSession';
 import { setAutoEndMinutes } from '@logbook/client/settings/settings';
+import { fileOf } from '@logbook/client/testing/files';
 import * as views from '@logbook/client/views/savedViews';
-import { Refusal } from '@logbook/core/refusal';
+import { readLog } from '@logbook/core/import/readLog';
+import { readTable } from '@logbook/core/import/table';
 import { DAY } from '@logbook/core/time';
-import { NO_FILTER, UP_NEXT } from '@logbook/core/views/definition';
-
-// Few, so that devices often choose the same one. The last is as long as a name can be.
-const NAMES = ['North', 'north', 'South', 'Скала', 'W'.repeat(40)];
-
-/** What a climber could choose on this device's screens. With nothing to choose, it refuses. */
-export function choices(tx, dice) {
-  function oneOf(items) {
-    if (items.length === 0) throw new Refusal('Nothing to choose from');
-    return dice.pick(items);
-  }
-  const all = (entity, where = 'true', ...params) =>
-    tx.live(entity, `${where} ORDER BY id`, params);
-  const any = async (entity, ...filter) => oneOf(await all(entity, ...filter));
-  const anyId = async (entity, ...filter) => (await any(entity, ...filter)).id;
-  async function draft(gymId) {
-    const layout = await loadGymLayout(tx, gymId);
-    const gradeLevelId = oneOf(layout?.levels ?? []).id;
-    return { gymId, gradeLevelId, areaId: dice.pick(layout.areas)?.id ?? null, label: 'Sloper' };
-  }
-  const problemAt = (gymId) =>
-    dice.chance(0.5) ? draft(gymId) : anyId('problems', 'gymId = ?', gymId);
-  const outcome = () => dice.pick(['fail', 'send']);
-  return {
-    ...dice,
-    all,
-    any,
-    anyId,
-    draft,
-    problemAt,
-    outcome,
-    name: () => dice.pick(NAMES),
-    someIds: async (...filter) => dice.some(await all(...filter)).map(({ id }) => id),
-    attempt: async (gymId, at) => {
-      return { problem: await problemAt(gymId), outcome: outcome(), quality: null, at };
-    },
-    level: (label) => ({ id: null, label, colorHex: '#2F6FD6', unranked: dice.chance(0.1) }),
-    async view(gymId) {
-      const areaIds = dice.some(await all('areas', 'gymId = ?', gymId)).map(({ id }) => id);
-      return { ...UP_NEXT, filter: { ...NO_FILTER, areaIds } };
-    },
-  };
-}
+import { unpaced } from '@logbook/core/transfer/pace';
 
 /**
  * The app's commands, each with how often it is tried. `run` gets a transaction, the `choices` and
@@ -204,4 +165,23 @@ const savedViews = [
   ),
 ];
 
-export const commands = [...climbing, ...history, ...problems, ...gyms, ...savedViews];
+const transfers = [
+  command('import', 2, async (tx, choose) => {
+    const gym = choose.pick(['Harbour', choose.name()]);
+    const row = () =>
+      `2026-03-0${1 + choose.below(2)},${gym},${choose.pick(['Blue', 'Red', 'Black'])},Cave,2,send`;
+    const csv = ['date,gym,grade,area,attempts,outcome', row(), row(), row()].join('\n');
+    const log = await readLog(await readTable(fileOf(csv), undefined, unpaced), {}, unpaced);
+    await importLog(tx, 'log.csv', log, {}, unpaced);
+  }),
+  deletion('undo import', 4, (tx) => undoImport(tx, unpaced)),
+];
+
+export const commands = [
+  ...climbing,
+  ...history,
+  ...problems,
+  ...gyms,
+  ...savedViews,
+  ...transfers,
+];
