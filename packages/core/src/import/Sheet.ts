@@ -5,7 +5,6 @@ import type { Table, TableRow } from './table';
 import { isPlaceholder } from './words';
 
 // Terminal colour codes, control characters other than tab and line ends, and stray BOMs.
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0b\x0c\x0e-\x1f\ufeff]/g;
 const TOTAL = /^((grand |sub)?totals?|sum|summe|gesamt|average)\b:?$|^```/i;
 

@@ -1,0 +1,155 @@
+import { derivedId } from '@logbook/core/entities/derivedId';
+import { entityNames } from '@logbook/core/entities/entities';
+import { MINUTE } from '@logbook/core/time';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import { openDevice, seedGym } from '../../testing/device';
+import { backupOf, restoreInto } from '../../testing/transfers';
+import { logAttempt } from '../attempts/logAttempt';
+import { removeAttempts } from '../attempts/removeAttempts';
+import { removeGradingSystem } from '../grading/removeGrades';
+import { removeGym } from '../gyms/removeGym';
+import { removeProblems } from '../problems/removeProblems';
+import { endSession } from '../sessions/endSession';
+
+const live = (logbook, entity) => logbook.read((db) => db.live(entity, 'true ORDER BY id'));
+const counts = (logbook) =>
+  Promise.all(
+    entityNames.map(async (entity) => `${(await live(logbook, entity)).length} ${entity}`),
+  );
+
+async function setUp() {
+  const { logbook, clock } = await openDevice();
+  const seeded = await logbook.write(seedGym);
+  const { gym, blue, cave } = seeded;
+  const draft = { gymId: gym.id, gradeLevelId: blue.id, areaId: cave.id, label: 'Fin' };
+  const { attempt } = await logbook.write(logAttempt, draft, 'fail');
+  const { problemId } = attempt;
+  await logbook.write(logAttempt, problemId, 'send');
+  const photo = await logbook.write(async (tx) => {
+    await endSession(tx);
+    const filter = JSON.stringify({ areaIds: [cave.id] });
+    await tx.insert('savedViews', {
+      gymId: gym.id,
+      name: 'Cave',
+      filter,
+      sort: '{}',
+      sortOrder: 0,
+    });
+    const row = await tx.insert('photos', { problemId, createdAt: tx.now });
+    return row;
+  });
+  const archive = await backupOf(logbook);
+  clock.now += MINUTE;
+  return { logbook, clock, archive, attempt, problemId, photo, ...seeded };
+}
+
+const relabel = (logbook, id, label) =>
+  logbook.write(async (tx) => tx.update('problems', [await tx.get('problems', id)], { label }));
+
+describe('restoring', () => {
+  it('keeps the newer version of a row, whichever side has it', async () => {
+    const { logbook, archive, problemId } = await setUp();
+    const { logbook: other } = await openDevice();
+    await restoreInto(other, archive);
+    await relabel(logbook, problemId, 'Newer');
+    await restoreInto(logbook, archive);
+    await restoreInto(other, await backupOf(logbook));
+    for (const one of [logbook, other])
+      expect((await live(one, 'problems'))[0].label).toBe('Newer');
+  });
+
+  it('lists a deleted gym as one item, and brings back all of it only when picked', async () => {
+    const { logbook, archive, gym, cave, photo } = await setUp();
+    const before = await counts(logbook);
+    await logbook.write(removeGym, gym.id);
+    await logbook.write(removeGradingSystem, gym.systemId);
+    const { deleted } = await restoreInto(logbook, archive);
+    expect(deleted).toMatchObject([
+      { entity: 'gradingSystems' },
+      { title: 'Harbour', problems: 1, attempts: 2 },
+    ]);
+    expect(await live(logbook, 'gyms')).toEqual([]);
+    await restoreInto(logbook, archive, [gym.id]);
+    expect(await counts(logbook)).toEqual(before);
+    expect((await live(logbook, 'savedViews'))[0].filter).toContain(derivedId(cave.id));
+    expect((await live(logbook, 'photos'))[0].id).toBe(derivedId(photo.id));
+  });
+
+  it('lists a single deleted attempt', async () => {
+    const { logbook, archive, attempt } = await setUp();
+    await logbook.write(removeAttempts, [attempt]);
+    expect((await restoreInto(logbook, archive)).deleted).toMatchObject([
+      { entity: 'attempts', title: 'Blue · Cave · Fin · Harbour', at: attempt.at },
+    ]);
+  });
+
+  it('writes the same rows on two devices', async () => {
+    const { logbook, archive, problemId } = await setUp();
+    const { logbook: other, clock } = await openDevice();
+    await restoreInto(other, archive);
+    clock.now += MINUTE;
+    for (const one of [logbook, other]) {
+      await one.write(removeProblems, [problemId]);
+      await restoreInto(one, archive, [problemId]);
+    }
+    expect(await live(other, 'attempts')).toEqual(await live(logbook, 'attempts'));
+    expect(await live(other, 'attempts')).toHaveLength(2);
+  });
+
+  it('doubles nothing from backups made before and after a row came back', async () => {
+    const { logbook, archive, problemId } = await setUp();
+    await logbook.write(removeProblems, [problemId]);
+    await restoreInto(logbook, archive, [problemId]);
+    const later = await backupOf(logbook);
+    for (const archives of [
+      [archive, later],
+      [later, archive],
+    ]) {
+      const { logbook: fresh } = await openDevice();
+      for (const one of archives) await restoreInto(fresh, one);
+      expect(await counts(fresh)).toEqual(await counts(logbook));
+    }
+  });
+
+  it('joins a gym that was set up again on a new phone', async () => {
+    const { logbook, archive } = await setUp();
+    const { logbook: fresh } = await openDevice();
+    const { gym } = await fresh.write(seedGym);
+    await restoreInto(fresh, archive);
+    await restoreInto(fresh, archive);
+    expect(await counts(fresh)).toEqual(await counts(logbook));
+    expect((await live(fresh, 'problems'))[0].gymId).toBe(gym.id);
+  });
+});
+
+describe('a file that can’t be restored', () => {
+  const edited = (archive, path, edit) => {
+    const files = unzipSync(archive);
+    return zipSync({ ...files, [path]: strToU8(edit(strFromU8(files[path]))) });
+  };
+  const flipped = (archive, at) => archive.map((byte, index) => (index === at ? byte ^ 1 : byte));
+
+  it.each([
+    ['a CSV file', () => strToU8('Date,Gym'), /isn’t a logbook backup/],
+    ['another zip file', () => zipSync({ a: strToU8('a') }), /isn’t a logbook backup/],
+    [
+      'a newer format',
+      (zip) => edited(zip, 'manifest.json', (json) => json.replace('"version":1', '"version":2')),
+      /newer version/,
+    ],
+    ['a file cut short', (zip) => zip.subarray(0, zip.length - 40), /damaged/],
+    ['a changed bit in the rows', (zip) => flipped(zip, 80), /damaged/],
+    [
+      'an invalid row',
+      (zip) => edited(zip, 'rows/attempts-1.json', (json) => json.replace('fail', 'fell')),
+      /damaged/,
+    ],
+  ])('%s is refused, with nothing changed', async (_, spoil, message) => {
+    const { archive } = await setUp();
+    const { logbook } = await openDevice();
+    const before = await counts(logbook);
+    await expect(restoreInto(logbook, spoil(archive))).rejects.toThrow(message);
+    expect(await counts(logbook)).toEqual(before);
+  });
+});

@@ -1,0 +1,139 @@
+import type { DeletedItem } from '@logbook/core/backup/deletedItems';
+import { planRestore, type Place, type RestorePlan } from '@logbook/core/backup/planRestore';
+import { derivedId } from '@logbook/core/entities/derivedId';
+import { entityNames, type EntityName, type Row } from '@logbook/core/entities/entities';
+import { joinTwins, type RowSet } from '@logbook/core/entities/joinTwins';
+import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
+import type { Reader } from '../store/Reader';
+import type { Writer } from '../store/Writer';
+import { settleEverything } from '../sync/settle/settle';
+import { loadSuccessors } from '../sync/successors';
+import type { Backup } from './openBackup';
+import { hasRevivedRows } from './origins';
+
+export interface RestoreSummary {
+  /** How many rows of each entity are added or brought up to date. */
+  counts: Record<EntityName, number>;
+  deleted: DeletedItem[];
+}
+
+const isKnown = (place?: Place): place is Place => Boolean(place?.live ?? place?.tombstone);
+
+async function locate(
+  db: Reader,
+  rows: RowSet,
+  origins: Record<string, string>,
+  pace: Pace,
+): Promise<Map<string, Place>> {
+  const places = new Map<string, Place>();
+  const total = entityNames.reduce((sum, entity) => sum + rows[entity].length, 0);
+  for (const entity of entityNames) {
+    const revivals = await hasRevivedRows(db, entity);
+    await inSteps<Row>(
+      rows[entity],
+      () => pace(places.size / total),
+      async (some) => {
+        const found = await loadSuccessors(
+          db,
+          entity,
+          some.map(({ id }) => id),
+        );
+        // Another backup may have put the row here under an earlier id or a later one.
+        const aliases = Array.from(found)
+          .filter(([, place]) => !isKnown(place))
+          .map(([id]) => ({
+            id,
+            earlier: origins[id],
+            later: revivals ? derivedId(id) : undefined,
+          }));
+        const others = await loadSuccessors(
+          db,
+          entity,
+          aliases.flatMap(({ earlier, later }) => [earlier ?? [], later ?? []].flat()),
+        );
+        for (const [id, place] of found) places.set(id, place);
+        for (const { id, earlier = '', later = '' } of aliases) {
+          const place = others.get(earlier)?.live ? others.get(earlier) : others.get(later);
+          if (isKnown(place)) places.set(id, place);
+        }
+      },
+    );
+  }
+  return places;
+}
+
+interface Work {
+  plan: RestorePlan;
+}
+
+async function compare(
+  db: Reader,
+  backup: Backup,
+  picked: ReadonlySet<string>,
+  pace: Pace,
+): Promise<Work> {
+  const { origins } = backup.manifest;
+  const places = await locate(db, backup.rows, origins, pace);
+  // A gym set up afresh on a new phone is the backup's gym of that name. One that is here is itself.
+  const known = <E extends EntityName>(entity: E): Row<E>[] =>
+    backup.rows[entity]
+      .filter(({ id }) => isKnown(places.get(id)))
+      .map((row) => ({ ...row, deleted: true }));
+  const held = async <E extends EntityName>(entity: E): Promise<Row<E>[]> => [
+    ...(await db.live(entity)),
+    ...known(entity),
+  ];
+  const { rows } = joinTwins(backup.rows, {
+    gradingSystems: await held('gradingSystems'),
+    gradeLevels: await held('gradeLevels'),
+    gyms: await held('gyms'),
+    areas: await held('areas'),
+    savedViews: await held('savedViews'),
+  });
+  const plan = planRestore(rows, places, picked);
+  return { plan };
+}
+
+function summarise({ plan }: Work): RestoreSummary {
+  const counts = Object.fromEntries(
+    entityNames.map((entity) => [entity, plan.rows[entity].length]),
+  );
+  return {
+    counts: counts as RestoreSummary['counts'],
+    deleted: plan.deleted,
+  };
+}
+
+/** What restoring would add, and what of the backup has been deleted since. */
+export async function previewRestore(
+  db: Reader,
+  backup: Backup,
+  pace: Pace,
+): Promise<RestoreSummary> {
+  return summarise(await compare(db, backup, new Set(), pace));
+}
+
+/** Merges a backup into the logbook, bringing back the picked ones of the deleted items. */
+export async function restoreBackup(
+  tx: Writer,
+  backup: Backup,
+  picked: ReadonlySet<string>,
+  pace: Pace,
+): Promise<RestoreSummary> {
+  const work = await compare(tx, backup, picked, stretch(pace, 0, 0.3));
+  const { rows } = work.plan;
+  const total = entityNames.reduce((sum, entity) => sum + rows[entity].length, 0);
+  let written = 0;
+  for (const entity of entityNames) {
+    await inSteps<Row>(
+      rows[entity],
+      () => stretch(pace, 0.3, 1)(written / total),
+      (some) => {
+        written += some.length;
+        return tx.put(entity, some);
+      },
+    );
+  }
+  if (total > 0) await settleEverything(tx);
+  return summarise(work);
+}

@@ -1,0 +1,45 @@
+import type { Answers } from '@logbook/core/import/answers';
+import type { ClimbLog } from '@logbook/core/import/climbLog';
+import { readLog } from '@logbook/core/import/readLog';
+import { readTable } from '@logbook/core/import/table';
+import { unpaced } from '@logbook/core/transfer/pace';
+import { openBackup } from '../src/backup/openBackup';
+import { restoreBackup, type RestoreSummary } from '../src/backup/restore';
+import { writeBackup } from '../src/backup/writeBackup';
+import { exportCsv } from '../src/export/exportCsv';
+import { importLog } from '../src/import/importLog';
+import type { LastImport } from '../src/import/lastImport';
+import type { Logbook } from '../src/store/Logbook';
+import { fileOf, written } from './files';
+
+type Content = string | Uint8Array;
+
+export async function logOf(content: Content, answers: Answers = {}): Promise<ClimbLog> {
+  return readLog(await readTable(fileOf(content), answers.encoding, unpaced), answers, unpaced);
+}
+
+export async function importInto(
+  logbook: Logbook,
+  content: Content,
+  answers: Answers = {},
+): Promise<LastImport> {
+  return logbook.write(importLog, 'log.csv', await logOf(content, answers), answers, unpaced);
+}
+
+export function exportOf(logbook: Logbook): Promise<Buffer> {
+  return written((write) => exportCsv(logbook, write, unpaced));
+}
+
+export function backupOf(logbook: Logbook): Promise<Buffer> {
+  return written((write) => writeBackup(logbook, write, unpaced));
+}
+
+/** Restores a backup, with the deleted items of these ids. */
+export async function restoreInto(
+  logbook: Logbook,
+  archive: Uint8Array,
+  picked: string[] = [],
+): Promise<RestoreSummary> {
+  const backup = await openBackup(fileOf(archive), unpaced);
+  return logbook.write(restoreBackup, backup, new Set(picked), unpaced);
+}
