@@ -6,29 +6,20 @@ import type { Tx } from '../database/tables';
 import { entityTables, type EntityTable } from './entityTables';
 import { checkTag } from './tags';
 
-const CHANGED = 'user_id = $1 and rev > 0 and rev > $2::bigint';
-
 function packedRows({ entity, name, columns }: EntityTable): string {
   const values = columns.map(({ sqlName }) => sqlName).join();
   return `(
     select '"${entity}":[' || string_agg(json_build_array(${values})::text, ',') || ']'
-    from ${name} where ${CHANGED} and rev <= page.revision)`;
+    from ${name} where user_id = $1 and rev > $2::bigint and rev <= $3::bigint)`;
 }
 
-const nextRevisions = entityTables
-  .map(({ name }) => `(select rev from ${name} where ${CHANGED} order by rev limit $3::bigint)`)
-  .join(' union all ');
-
-// One statement, so that the rows, the cursor and the tag are of one moment. Postgres writes the
-// JSON, and it goes out unparsed.
+// One statement, so that the rows, the cursor and the tag are of one moment. Each row has its own
+// revision, so a page is a range of them. Postgres writes the JSON, and it goes out unparsed.
 const PAGE = `
-  with page as materialized (
-    select tag, rev as latest, case when rev - $2::bigint <= $3::bigint then rev else coalesce(
-      (select rev from (${nextRevisions}) as changed order by rev offset $3::bigint - 1 limit 1),
-      rev) end as revision
-    from users where user_id = $1)
   select tag, latest, revision, concat_ws(',', ${entityTables.map(packedRows).join()}) as rows
-  from page`;
+  from (
+    select tag, rev as latest, least(rev, $3::bigint) as revision from users where user_id = $1
+  ) as page`;
 
 interface Page extends Cursor {
   latest: number;
@@ -36,7 +27,9 @@ interface Page extends Cursor {
 }
 
 async function readPage(tx: Tx, userId: string, since: number, limit: number): Promise<Page> {
-  const { rows } = await tx.executeQuery<Page>(CompiledQuery.raw(PAGE, [userId, since, limit]));
+  const { rows } = await tx.executeQuery<Page>(
+    CompiledQuery.raw(PAGE, [userId, since, since + limit]),
+  );
   if (!rows[0]) throw new ServiceError('unauthorized');
   return rows[0];
 }
