@@ -24,12 +24,14 @@ async function heldVersions(
   pushed: PushedRow[],
 ): Promise<Map<string, Version>> {
   if (pushed.length === 0) return new Map();
+  // One lookup an id. Given `id = any(…)`, Postgres reads the whole of an account it takes for small.
   const selects = byTable(pushed).map(
     ([{ entity, name }, rows]) => sql`
       select ${sql.lit(entity)} as entity, id, deleted, updated_at as "updatedAt",
         ${sql.raw(entity === 'sessions' ? 'state' : 'null::text')} as state
-      from ${sql.id(name)}
-      where user_id = ${userId} and id = any(${rows.map(({ row }) => row.id)}::uuid[])`,
+      from unnest(${rows.map(({ row }) => row.id)}::uuid[]) as pushed_id, lateral (
+        select * from ${sql.id(name)} where user_id = ${userId} and id = pushed_id limit 1
+      ) as held`,
   );
   const { rows } = await sql<Version & { entity: string; id: string }>`
     ${sql.join(selects, sql` union all `)}`.execute(tx);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { entityNames } from '@logbook/core/entities/entities';
 import { PULL_PAGE_ROWS, PUSH_MAX_ROWS } from '@logbook/core/protocol/limits';
@@ -5,6 +6,7 @@ import { FIRST_CURSOR } from '@logbook/core/protocol/sync';
 import { caller } from '../../testing/caller';
 import { edited, sample } from '../../testing/rows';
 import { startTestServer, type TestServer } from '../../testing/server';
+import { push } from './push';
 import { TAGS_KEPT } from './tags';
 
 let server: TestServer;
@@ -57,6 +59,19 @@ describe('push and pull', () => {
     for (let sent = 0; sent <= PULL_PAGE_ROWS; sent += 200) await account.push(attempts(200));
     const { rows, cursor, latest } = (await account.pull()).body;
     expect([rows.attempts.length, cursor.revision, latest]).toEqual([5000, 5000, 5200]);
+  });
+
+  test('a push reads the rows that it names, not the whole account', async () => {
+    const { userId, push: send } = await newAccount();
+    for (let sent = 0; sent < 3000; sent += 200) await send(attempts(200));
+    const read = await server.database.as({ userId }, async (tx) => {
+      const soFar = sql<{ rows: number }>`select seq_tup_read + idx_tup_fetch as rows
+        from pg_stat_xact_user_tables where relname = 'attempts'`;
+      const before = await soFar.execute(tx);
+      await push(tx, { userId, rev: 0, tag: null }, { rows: attempts(200), tag: null }, Infinity);
+      return (await soFar.execute(tx)).rows[0].rows - before.rows[0].rows;
+    });
+    expect(read).toBeLessThan(200);
   });
 
   test('a reader misses nothing while eight writers push at once', async () => {
