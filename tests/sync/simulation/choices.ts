@@ -6,7 +6,7 @@ import { NO_FILTER, UP_NEXT } from '@logbook/core/views/definition';
 const NAMES = ['North', 'north', 'South', 'Скала', 'W'.repeat(40)];
 
 /** What a climber could choose on this device's screens. With nothing to choose, it refuses. */
-export function choices(tx, dice) {
+export function choices(tx, { dice, backupFiles }) {
   function oneOf(items) {
     if (items.length === 0) throw new Refusal('Nothing to choose from');
     return dice.pick(items);
@@ -31,6 +31,7 @@ export function choices(tx, dice) {
     draft,
     problemAt,
     outcome,
+    backup: () => oneOf(backupFiles),
     name: () => dice.pick(NAMES),
     someIds: async (...filter) => dice.some(await all(...filter)).map(({ id }) => id),
     attempt: async (gymId, at) => {

@@ -1,4 +1,5 @@
 import { logAttempt, rateAttempt, undoAttempt } from '@logbook/client/attempts/logAttempt';
+import { previewRestore, restoreBackup } from '@logbook/client/backup/restore';
 import { removeGradingSystem } from '@logbook/client/grading/removeGrades';
 import { saveGradingSystem } from '@logbook/client/grading/saveGradingSystem';
 import { archiveGym, restoreGym } from '@logbook/client/gyms/archiveGym';
@@ -17,10 +18,8 @@ import { tagProblems } from '@logbook/client/problems/tags';
 import { autoEndSessions, endSession } from '@logbook/client/sessions/endSession';
 import { loadOpenSession } from '@logbook/client/sessions/openSession';
 import { setAutoEndMinutes } from '@logbook/client/settings/settings';
-import { fileOf } from '@logbook/client/testing/files';
+import { logOf } from '@logbook/client/testing/transfers';
 import * as views from '@logbook/client/views/savedViews';
-import { readLog } from '@logbook/core/import/readLog';
-import { readTable } from '@logbook/core/import/table';
 import { DAY } from '@logbook/core/time';
 import { unpaced } from '@logbook/core/transfer/pace';
 
@@ -171,10 +170,14 @@ const transfers = [
     const row = () =>
       `2026-03-0${1 + choose.below(2)},${gym},${choose.pick(['Blue', 'Red', 'Black'])},Cave,2,send`;
     const csv = ['date,gym,grade,area,attempts,outcome', row(), row(), row()].join('\n');
-    const log = await readLog(await readTable(fileOf(csv), undefined, unpaced), {}, unpaced);
-    await importLog(tx, 'log.csv', log, {}, unpaced);
+    await importLog(tx, 'log.csv', await logOf(csv), {}, unpaced);
   }),
   deletion('undo import', 4, (tx) => undoImport(tx, unpaced)),
+  command('restore backup', 5, async (tx, choose) => {
+    const backup = choose.backup();
+    const { deleted } = await previewRestore(tx, backup, unpaced);
+    await restoreBackup(tx, backup, new Set(choose.some(deleted).map(({ id }) => id)), unpaced);
+  }),
 ];
 
 export const commands = [

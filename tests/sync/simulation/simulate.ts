@@ -1,7 +1,11 @@
+import { openBackup } from '@logbook/client/backup/openBackup';
 import { seedGym } from '@logbook/client/testing/device';
+import { fileOf } from '@logbook/client/testing/files';
+import { backupOf } from '@logbook/client/testing/transfers';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { Refusal } from '@logbook/core/refusal';
 import { DAY, HOUR, MINUTE, SECOND } from '@logbook/core/time';
+import { unpaced } from '@logbook/core/transfer/pace';
 import { expect } from 'vitest';
 import { converge } from '../support/devices';
 import { choices } from './choices';
@@ -32,6 +36,8 @@ class World {
   now = Date.UTC(2027, 0, 6, 18);
   stepsLeft = STEPS;
   strays = [];
+  /** Made on any device, and restored on any. */
+  backupFiles = [];
   logged = new Set();
   removed = new Set();
   /** The names of the steps that took effect, in order. */
@@ -49,9 +55,10 @@ class World {
     { weight: 24, run: (phone) => this.sync(phone) },
     { weight: 3, run: (phone) => this.killDuringSync(phone) },
     { weight: 3, run: () => this.strays.pop()?.().catch(tolerateOutage) },
+    { weight: 3, run: (phone) => this.makeBackupFile(phone) },
     { weight: 2, run: (phone) => (phone.skew = this.dice.pick(SKEWS)) },
     { weight: 1, run: () => (this.now += this.dice.pick([4 * HOUR, DAY])) },
-    { weight: 2, run: async () => (this.backup = await this.account.backup()) },
+    { weight: 2, run: async () => (this.serverBackup = await this.account.backup()) },
     { weight: 2, run: () => this.restoreServer() },
   ];
 
@@ -66,7 +73,7 @@ class World {
     const before = await app.read(liveAttemptIds);
     const done = await app
       .write(async (tx) => {
-        await run(tx, choices(tx, this.dice), memory);
+        await run(tx, choices(tx, this), memory);
         return true;
       })
       .catch(tolerate(Refusal));
@@ -104,8 +111,12 @@ class World {
     this.trace.push('restart');
   }
 
+  async makeBackupFile({ app }) {
+    this.backupFiles.push(await openBackup(fileOf(await backupOf(app.logbook)), unpaced));
+  }
+
   async restoreServer() {
-    await this.account.restore(this.backup);
+    await this.account.restore(this.serverBackup);
     this.trace.push('server restore');
   }
 }
@@ -120,7 +131,7 @@ export async function simulate(account, seed, rewriteSql = (statement) => statem
     phone.skew = world.dice.pick(SKEWS);
     await phone.start();
   }
-  world.backup = await account.backup();
+  world.serverBackup = await account.backup();
   await world.phones[0].app.write(seedGym);
   for (const { app } of world.phones) await app.sync();
 
