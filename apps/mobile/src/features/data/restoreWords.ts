@@ -1,0 +1,24 @@
+import type { RestoreSummary } from '@logbook/client/backup/restore';
+import { counted, nouns } from '@logbook/client/sync/nouns';
+import type { DeletedItem } from '@logbook/core/backup/deletedItems';
+import { entityNames } from '@logbook/core/entities/entities';
+import { dotted } from '@logbook/core/problems/naming';
+import { plural } from '@logbook/core/text/plural';
+import { formatDay, formatTime } from '@/ui/dates';
+
+/** "1 gym, 12 problems, 30 attempts". Empty when a restore changes nothing. */
+export function restoredWords({ counts }: RestoreSummary): string {
+  return entityNames
+    .filter((entity) => counts[entity] > 0)
+    .map((entity) => (entity === 'settings' ? 'your settings' : counted(entity, counts[entity])))
+    .join(', ');
+}
+
+export function deletedDetail({ entity, at, problems, attempts }: DeletedItem): string {
+  return dotted(
+    nouns[entity].replace(/^./, (letter) => letter.toUpperCase()),
+    at !== null && `${formatDay(at)}, ${formatTime(at)}`,
+    entity === 'gyms' && plural(problems, 'problem'),
+    entity !== 'attempts' && attempts > 0 && plural(attempts, 'attempt'),
+  );
+}

@@ -1,0 +1,56 @@
+import { Refusal } from '@logbook/core/refusal';
+import type { Pace } from '@logbook/core/transfer/pace';
+import { useEffect, useRef, useState } from 'react';
+
+/** The longest that work goes on before the screen gets a turn, in milliseconds. */
+const TURN = 40;
+const FAILED =
+  'That didn’t work, and nothing has been changed. Check that the device has free storage, then try again.';
+
+export interface Task {
+  running: { label: string; done: number } | null;
+  failure: string | null;
+  /** Runs long work with progress. If it fails, `failure` says why. */
+  run: (label: string, work: (pace: Pace) => Promise<void>) => void;
+  cancel: () => void;
+}
+
+class Cancelled extends Error {}
+
+function pacer(signal: AbortSignal, report: (done: number) => void): Pace {
+  let turnStart = Date.now();
+  return async (done) => {
+    if (Date.now() - turnStart >= TURN) {
+      report(done);
+      await new Promise((resolve) => setTimeout(resolve));
+      turnStart = Date.now();
+    }
+    if (signal.aborted) throw new Cancelled();
+  };
+}
+
+/** One piece of long work at a time. Cancelling it, or leaving the screen, rolls it back. */
+export function useTask(): Task {
+  const [running, setRunning] = useState<Task['running']>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const current = useRef<AbortController | null>(null);
+  useEffect(() => () => current.current?.abort(), []);
+
+  const run: Task['run'] = (label, work) => {
+    if (current.current) return;
+    const { signal } = (current.current = new AbortController());
+    setFailure(null);
+    setRunning({ label, done: 0 });
+    void work(pacer(signal, (done) => setRunning({ label, done })))
+      .catch((error: unknown) => {
+        if (error instanceof Cancelled) return;
+        if (!(error instanceof Refusal)) console.error(error);
+        setFailure(error instanceof Refusal ? error.message : FAILED);
+      })
+      .finally(() => {
+        current.current = null;
+        setRunning(null);
+      });
+  };
+  return { running, failure, run, cancel: () => current.current?.abort() };
+}
