@@ -48,7 +48,7 @@ export class Access {
 
   /** Takes the token of a new sign-in to the same account. */
   async replaceToken(token: string): Promise<void> {
-    const previous = await this.currentToken();
+    const previous = this.token;
     await this.keep(token);
     if (previous !== token) this.revoke(previous);
   }
@@ -61,7 +61,8 @@ export class Access {
 
   /** Forgets the token and, if the server can be reached, has it revoked. */
   async signOut(): Promise<void> {
-    const token = await this.currentToken();
+    // A vault that can't be read mustn't stand in the way of clearing it.
+    const token = await this.currentToken().catch(() => null);
     await this.vault.clear();
     this.revoke(token);
   }

@@ -1,0 +1,38 @@
+import type { Offer } from '@logbook/client/account/offers';
+import type { ReactNode } from 'react';
+import { accounts } from '@/shared/account/accounts';
+import { MOVE_EFFECT, offerContents, offerTitle } from '@/shared/account/offerWords';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { Panel } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+export function OfferScreen({ offer, email }: { offer: Offer; email: string }): ReactNode {
+  return (
+    <Screen
+      title="Move your logbook?"
+      back={false}
+      footer={
+        <>
+          <Button
+            large
+            kind="primary"
+            label="Move into my account"
+            onPress={() => void accounts.acceptOffer(offer)}
+          />
+          <Button large label="Not now" onPress={() => void accounts.declineOffer()} />
+        </>
+      }
+    >
+      <Text tone="muted">Signed in as {email}</Text>
+      <Panel>
+        <Text variant="heading">{offerTitle(offer)}</Text>
+        <Text tone="muted">{offerContents(offer)}</Text>
+      </Panel>
+      <Text>{MOVE_EFFECT}</Text>
+      <Text tone="muted">
+        If you don’t move it now, it stays on this device, and Settings can move it later.
+      </Text>
+    </Screen>
+  );
+}

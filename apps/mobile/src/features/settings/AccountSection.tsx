@@ -1,0 +1,104 @@
+import type { Connection } from '@logbook/client/account/connection';
+import type { Offer } from '@logbook/client/account/offers';
+import { serverName } from '@logbook/client/account/serverAddress';
+import { useEffect, useState, type ReactNode } from 'react';
+import { accounts } from '@/shared/account/accounts';
+import { useSyncStatus } from '@/shared/account/connection';
+import { MOVE_EFFECT, offerContents, offerTitle } from '@/shared/account/offerWords';
+import { SignInFields } from '@/shared/account/SignInFields';
+import { SyncSheet } from '@/shared/account/SyncSheet';
+import { statusWords } from '@/shared/account/syncWords';
+import { useSyncDetails } from '@/shared/account/useSyncDetails';
+import { confirm } from '@/ui/confirm';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { PasswordSheet } from './PasswordSheet';
+
+async function askToMove(offer: Offer): Promise<void> {
+  const agreed = await confirm({
+    title: 'Move this logbook?',
+    message: `${offerContents(offer)}. ${MOVE_EFFECT}`,
+    action: 'Move into my account',
+  });
+  if (agreed) await accounts.acceptOffer(offer);
+}
+
+function SyncRow({
+  connection,
+  onPress,
+}: {
+  connection: Connection;
+  onPress: () => void;
+}): ReactNode {
+  const status = useSyncStatus(connection);
+  const details = useSyncDetails(connection);
+  if (status.failure?.code === 'unauthorized') {
+    const detail = 'Nothing syncs until you do';
+    return (
+      <ListRow chevron tone="danger" title="Sign in again" detail={detail} onPress={onPress} />
+    );
+  }
+  const words = details && [
+    statusWords(status, details.lastSyncedAt),
+    status.failure?.message,
+    details.waiting.length > 0 && `${details.waiting.join(', ')} waiting`,
+    details.notices[0]?.message,
+  ];
+  return (
+    <ListRow
+      chevron
+      title="Sync"
+      detail={words?.filter(Boolean).join(' · ') ?? ' '}
+      onPress={onPress}
+    />
+  );
+}
+
+export function AccountSection({ connection }: { connection: Connection }): ReactNode {
+  const { account } = connection;
+  const [sheet, setSheet] = useState<'sync' | 'password' | 'server' | null>(null);
+  const [offers, setOffers] = useState<Offer[]>([]);
+  useEffect(() => void accounts.offers(account).then(setOffers), [account]);
+  const close = (): void => setSheet(null);
+  return (
+    <Section title="Account">
+      <ListRow title={account.email} detail="Only you can see this logbook" />
+      <SyncRow connection={connection} onPress={() => setSheet('sync')} />
+      {offers.map((offer) => (
+        <ListRow
+          key={offer.from.file}
+          chevron
+          title={offerTitle(offer)}
+          detail="Still on this device. Move it into this account"
+          onPress={() => void askToMove(offer)}
+        />
+      ))}
+      <ListRow
+        chevron
+        title="Set password"
+        detail="Optional: a code by e-mail always works"
+        onPress={() => setSheet('password')}
+      />
+      <ListRow
+        chevron
+        title="Server"
+        detail={serverName(account.server)}
+        onPress={() => setSheet('server')}
+      />
+
+      {sheet === 'sync' && <SyncSheet connection={connection} onClose={close} />}
+      {sheet === 'password' && <PasswordSheet account={account} onClose={close} />}
+      {sheet === 'server' && (
+        <Sheet title="Change server" onClose={close}>
+          <Text tone="muted">
+            Once you are signed in there, you can bring this logbook along. The old server keeps its
+            copy, and any photos that this device hasn’t fetched.
+          </Text>
+          <SignInFields account={account} showServer onSignedIn={close} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { loadAutoEndMinutes } from '@logbook/client/settings/settings';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useConnection } from '@/shared/account/connection';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { AccountSection } from './AccountSection';
+import { AutoEndForm } from './AutoEndForm';
+import { LeavingRows } from './LeavingRows';
+import { NoAccountSection } from './NoAccountSection';
+
+export function SettingsScreen(): ReactNode {
+  const connection = useConnection();
+  const autoEndMinutes = useLogbookQuery(loadAutoEndMinutes);
+  if (autoEndMinutes === undefined) return <Screen title="Settings" />;
+  return (
+    <Screen title="Settings">
+      {connection ? <AccountSection connection={connection} /> : <NoAccountSection />}
+      <AutoEndForm minutes={autoEndMinutes} />
+      <Section title="Logbook">
+        <ListRow
+          chevron
+          title="Gyms"
+          detail="Areas and grading systems"
+          onPress={() => router.push('/gyms')}
+        />
+        <ListRow
+          chevron
+          title="Export and backup"
+          detail="Your logbook as CSV, or a full copy"
+          onPress={() => router.push('/data')}
+        />
+        <ListRow
+          chevron
+          title="Import"
+          detail="From a spreadsheet or another app"
+          onPress={() => router.push('/import')}
+        />
+      </Section>
+      <LeavingRows connection={connection} />
+      <Text variant="caption" tone="muted">
+        Bouldering Logbook {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { addNetworkStateListener } from 'expo-network';
+
+/** The server that the app itself came from. */
+export const homeServer: string | null = null;
+
+/** Calls back when the device gets a connection. Returns how to stop. */
+export function onReconnect(callback: () => void): () => void {
+  const subscription = addNetworkStateListener(({ isConnected }) => isConnected && callback());
+  return () => subscription.remove();
+}

@@ -1,0 +1,28 @@
+import { CODE_LENGTH, CODE_LIFE_MINUTES } from '@logbook/core/protocol/limits';
+import type { ReactNode } from 'react';
+import { TextField } from '@/ui/TextField';
+import type { SignInControls } from './useSignInForm';
+
+const hints = {
+  email: `Check your inbox for ${CODE_LENGTH} digits. They work for ${CODE_LIFE_MINUTES} minutes.`,
+  console: `This server sends no mail, so the ${CODE_LENGTH} digits are printed in its console.`,
+};
+
+interface CodeFieldProps {
+  form: SignInControls;
+  onSubmit: () => void;
+}
+
+export function CodeField({ form, onSubmit }: CodeFieldProps): ReactNode {
+  return (
+    <TextField
+      {...form.field('code')}
+      label="Code"
+      hint={hints[form.delivery ?? 'email']}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      autoFocus
+      onSubmitEditing={onSubmit}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Text } from '@/ui/Text';
+
+export function FormFailure({ message }: { message: string | undefined }): ReactNode {
+  if (message === undefined) return null;
+  return (
+    <Text variant="label" tone="danger" role="alert">
+      {message}
+    </Text>
+  );
+}

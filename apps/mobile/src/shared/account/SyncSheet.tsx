@@ -1,0 +1,79 @@
+import type { Connection } from '@logbook/client/account/connection';
+import { dismissNotices } from '@logbook/client/sync/notices';
+import type { SyncDetails } from '@logbook/client/sync/waiting';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/Button';
+import { ListRow } from '@/ui/ListRow';
+import { Panel, Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { useCommand } from '../logbook/useCommand';
+import { syncNow, useSyncStatus } from './connection';
+import { SignInFields } from './SignInFields';
+import { failureWords, statusWords } from './syncWords';
+import { useSyncDetails } from './useSyncDetails';
+
+function Details({ waiting, refused, notices }: SyncDetails): ReactNode {
+  const run = useCommand();
+  return (
+    <>
+      <Section title="Waiting to sync">
+        <Text>{waiting.length > 0 ? waiting.join(', ') : 'Nothing. It is all on the server.'}</Text>
+      </Section>
+      {refused.length > 0 && (
+        <Section title="Refused by the server, and kept on this device">
+          {refused.map(({ what, reason }) => (
+            <ListRow key={what + reason} title={what} detail={reason} />
+          ))}
+        </Section>
+      )}
+      {notices.length > 0 && (
+        <Section title="What sync changed">
+          <Panel>
+            {notices.map(({ message }) => (
+              <Text key={message}>{message}</Text>
+            ))}
+            <Button label="Dismiss" onPress={() => void run(dismissNotices)} />
+          </Panel>
+        </Section>
+      )}
+    </>
+  );
+}
+
+interface SyncSheetProps {
+  connection: Connection;
+  onClose: () => void;
+}
+
+export function SyncSheet({ connection, onClose }: SyncSheetProps): ReactNode {
+  const status = useSyncStatus(connection);
+  const details = useSyncDetails(connection);
+  const { failure, state } = status;
+  const expired = failure?.code === 'unauthorized';
+  const syncButton = (
+    <Button
+      large
+      kind="primary"
+      icon={RefreshCw}
+      label="Sync now"
+      busy={state === 'syncing'}
+      onPress={() => syncNow(connection)}
+    />
+  );
+  return (
+    <Sheet title="Sync" onClose={onClose} footer={expired ? undefined : syncButton}>
+      <Panel aria-live="polite">
+        <Text variant="heading">{details ? statusWords(status, details.lastSyncedAt) : ' '}</Text>
+        {failure && (
+          <Text tone="muted">
+            {expired ? 'Nothing is lost, and you can keep logging.' : failureWords(failure)}
+          </Text>
+        )}
+      </Panel>
+      {details && <Details {...details} />}
+      {expired && <SignInFields account={connection.account} onSignedIn={onClose} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { Accounts } from '@logbook/client/account/Accounts';
+import type { Backend } from '@logbook/client/services/Backend';
+import { httpBackend } from '@logbook/client/services/httpBackend';
+import type * as Local from '@logbook/client/services/local/localBackend';
+import { homeServer } from '@/platform/network';
+import { openSql } from '@/platform/openSql';
+import { clock, newId } from '@/platform/ports';
+import { vault } from '@/platform/vault';
+
+/** In development this address stands for the local services, whose code is 000000. */
+const IN_MEMORY = 'http://in-memory.localhost';
+
+let inMemory: Backend | undefined;
+
+function backendAt(server: string): Backend {
+  if (__DEV__ && server === IN_MEMORY) {
+    // Metro drops this branch from a release build, and with it the module. An import would stay.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const local = require('@logbook/client/services/local/localBackend') as typeof Local;
+    return (inMemory ??= local.localBackend(newId));
+  }
+  return httpBackend(server);
+}
+
+export const accounts = new Accounts({
+  openSql,
+  vault,
+  backendAt,
+  clock,
+  newId,
+  setTimer(callback, delay) {
+    const timer = setTimeout(callback, delay);
+    return () => clearTimeout(timer);
+  },
+});
+
+/** Empty in a phone build that was given no server: the climber then has to name one. */
+export function suggestedServer(): string {
+  const fromBuild = process.env.EXPO_PUBLIC_SERVER_URL;
+  return accounts.lastServer ?? (fromBuild || (__DEV__ ? IN_MEMORY : (homeServer ?? '')));
+}

@@ -1,0 +1,21 @@
+import { serverName } from '@logbook/client/account/serverAddress';
+import type { Offer } from '@logbook/client/account/offers';
+import { plural } from '@logbook/core/text/plural';
+
+export const MOVE_EFFECT =
+  'Moving adds it to what your account already holds. Gyms with the same name and grades become one.';
+
+export function offerTitle({ from: { owner } }: Offer): string {
+  return owner
+    ? `Your earlier logbook from ${serverName(owner.server)}`
+    : 'The logbook you kept without an account';
+}
+
+export function offerContents({ contents }: Offer): string {
+  return [
+    plural(contents.gyms, 'gym'),
+    plural(contents.problems, 'problem'),
+    plural(contents.sessions, 'session'),
+    plural(contents.attempts, 'attempt'),
+  ].join(' · ');
+}
