@@ -1,4 +1,5 @@
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'esbuild';
 
@@ -27,9 +28,9 @@ const { metafile } = await build({
 });
 
 // PGlite looks for these beside its code. With them, the package needs no dependency.
+const pglite = createRequire(path.join(root, 'apps/server/')).resolve('@electric-sql/pglite');
 for (const file of ['pglite.wasm', 'pglite.data', 'initdb.wasm']) {
-  const source = new URL(file, import.meta.resolve('@electric-sql/pglite'));
-  copyFileSync(source, path.join(root, 'dist/server', file));
+  copyFileSync(path.join(pglite, '..', file), path.join(root, 'dist/server', file));
 }
 
 // The bundled libraries ask that their licences travel with their code.
