@@ -104,7 +104,7 @@ test('export: the file downloads offline, keeps text as text, and imports as not
   await button(page, /^Import a log/).click();
   await choose(page, 'Choose a file', name, bytes);
   await shown(page, 'Nothing new to import');
-  await shown(page, 'Already in your logbook: 6 attempts');
+  await shown(page, '6 attempts already in your logbook');
 });
 
 test('backup: a damaged file is refused, and a whole one brings back what is picked', async ({

@@ -16,7 +16,7 @@ import { saveFile } from '@/platform/files';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
-import { Section } from '@/ui/Section';
+import { Panel, Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { chooseFile } from './chooseFile';
@@ -85,7 +85,13 @@ export function DataScreen(): ReactNode {
       title="Your data"
       footer={
         <TaskFooter task={task}>
-          {outcome !== null && <Text aria-live="polite">{outcome}</Text>}
+          {outcome !== null && (
+            <Panel>
+              <Text variant="label" role="alert">
+                {outcome}
+              </Text>
+            </Panel>
+          )}
         </TaskFooter>
       }
     >

@@ -39,7 +39,7 @@ export function ImportReview({ reading, onAnswer, onGradeOrders }: ImportReviewP
         )}
       </Panel>
       {shows('gym') && (
-        <Section title="Gym of rows that name none">
+        <Section title="Where you climbed">
           <GymChoice value={answers.gym} onChange={(gym) => onAnswer({ gym })} />
         </Section>
       )}

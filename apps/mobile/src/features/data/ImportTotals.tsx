@@ -4,6 +4,7 @@ import { dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { formatDay } from '@/ui/dates';
 import { Text } from '@/ui/Text';
 
@@ -11,32 +12,49 @@ export function ImportTotals({ preview }: { preview: ImportPreview }): ReactNode
   const { totals, knownAttempts, archivedProblems, skipped } = preview;
   const { problems, attempts, sessions, gymNames } = totals;
   const days = distinct([totals.firstDay ?? [], totals.lastDay ?? []].flat());
-  const isEmpty = problems + attempts === 0;
-  const lines = [
-    attempts > 0 &&
-      dotted(
-        plural(totals.sends, 'send'),
-        plural(totals.flashes, 'flash', 'flashes'),
-        plural(totals.firstSends, 'first send'),
-      ),
-    dotted(
-      sessions > 0 && plural(sessions, 'session'),
-      days.map((day) => formatDay(parseISO(day).getTime())).join(' to '),
-    ),
-    gymNames.length > 0 && `New ${gymNames.length === 1 ? 'gym' : 'gyms'}: ${gymNames.join(', ')}`,
-    archivedProblems > 0 &&
-      `${plural(archivedProblems, 'older problem')} will be archived, and still count in charts`,
-    knownAttempts > 0 && `Already in your logbook: ${plural(knownAttempts, 'attempt')}`,
-    skipped.length > 0 && `${plural(skipped.length, 'row')} skipped, listed below`,
-  ];
+  const span = days.map((day) => formatDay(parseISO(day).getTime())).join(' to ');
+  const firsts = dotted(
+    plural(totals.flashes, 'flash', 'flashes'),
+    plural(totals.firstSends, 'first send'),
+  );
+  const fact = (count: number, headline: string, detail: string): ReactNode =>
+    count > 0 && (
+      <View>
+        <Text variant="label">{headline}</Text>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    );
   return (
     <>
       <Text variant="title" aria-live="polite">
-        {isEmpty
+        {problems + attempts === 0
           ? 'Nothing new to import'
           : `Adds ${plural(attempts, 'attempt')} and ${plural(problems, 'problem')}`}
       </Text>
-      <Text tone="muted">{lines.filter(Boolean).join('\n')}</Text>
+      {fact(
+        attempts,
+        sessions > 0 ? plural(sessions, 'session') : 'In sessions that you have',
+        span,
+      )}
+      {fact(totals.sends, plural(totals.sends, 'send'), firsts)}
+      {fact(gymNames.length, plural(gymNames.length, 'new gym'), gymNames.join(', '))}
+      {fact(
+        archivedProblems,
+        `${plural(archivedProblems, 'problem')} archived`,
+        'Off the wall, but still in History and Progress',
+      )}
+      {fact(
+        knownAttempts,
+        `${plural(knownAttempts, 'attempt')} already in your logbook`,
+        'Nothing is added twice',
+      )}
+      {fact(
+        skipped.length,
+        `${plural(skipped.length, 'row')} skipped`,
+        'The reasons are listed below',
+      )}
     </>
   );
 }
