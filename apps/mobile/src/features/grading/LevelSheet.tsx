@@ -37,10 +37,10 @@ export function LevelSheet({ level, levels, onClose }: LevelSheetProps): ReactNo
   };
   const pick = (name: SwatchName): void => {
     typeHex(swatches[name]);
-    // A level that is named after its colour keeps being so.
+    // A new level is named after its colour, until it is given another label.
     const namedByColor = level.label.trim() === '' || swatchHex(level.label) === level.colorHex;
     const taken = levels.some(({ label }) => swatchHex(label) === swatches[name]);
-    if (namedByColor && !taken) level.change({ label: name });
+    if (level.id === null && namedByColor && !taken) level.change({ label: name });
   };
   const finish = (): void => {
     const message = parseHex(hex).error?.issues[0]?.message;

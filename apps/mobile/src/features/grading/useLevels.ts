@@ -9,7 +9,6 @@ export interface EditableLevel extends LevelDraft {
   key: string;
   index: number;
   name: string;
-  problemCount: number;
   /** Why it can't be deleted, if problems use it. */
   protection: string | null;
   /** Missing where the level can go no further. */
@@ -63,7 +62,6 @@ export function useLevels(
       key: field.key,
       index,
       name,
-      problemCount,
       protection: problemCount > 0 ? levelInUseMessage(name, problemCount) : null,
       moveUp: index > 0 && index < rankedCount ? () => move(index, index - 1) : undefined,
       moveDown: index < rankedCount - 1 ? () => move(index, index + 1) : undefined,
