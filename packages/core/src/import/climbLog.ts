@@ -48,7 +48,7 @@ export interface RowRemark {
   reason: string;
 }
 
-export interface SkippedRow extends RowRemark {
+interface SkippedRow extends RowRemark {
   kind: Skip['kind'];
 }
 

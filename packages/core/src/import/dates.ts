@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time';
 import type { DayOrder } from './answers';
 import { bare } from './words';
 
-export interface Clock {
+interface Clock {
   /** Milliseconds since midnight. */
   time: number;
   /** Milliseconds ahead of UTC, or null for the device's time zone. */

@@ -4,7 +4,7 @@ import { matchKey, vocabulary } from './words';
 
 export const UNGRADED = 'Ungraded';
 
-export type Scale = 'V scale' | 'Font' | 'Kyu/dan' | 'Numbers' | 'Colours';
+type Scale = 'V scale' | 'Font' | 'Kyu/dan' | 'Numbers' | 'Colours';
 
 /** Only V and Font values compare with each other: both are on the V scale. */
 export interface Difficulty {

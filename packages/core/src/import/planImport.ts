@@ -12,7 +12,7 @@ import { GymPlanner, type GradeChange, type Placement } from './planGyms';
 
 const ARCHIVE_AFTER = 60 * DAY;
 
-export interface ImportPlan {
+interface ImportPlan {
   added: Held;
   reranked: GradeLevel[];
   gradeChanges: GradeChange[];

@@ -20,7 +20,7 @@ export interface Candidate {
 }
 
 /** Rows keep no ids from a file, so a problem is looked up by gym, grade and one more fact. */
-export interface ProblemIndex {
+interface ProblemIndex {
   /** Those climbed at the same time, or with the same goes on the same day, or else set that day. */
   climbedLike(
     problem: FileProblem,
