@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 import { notices } from '@logbook/client/account/accountState';
 import * as actions from '@logbook/client/account/signIn';
 import { paths } from '@logbook/core/protocol/paths';
@@ -141,6 +142,7 @@ describe('signing out', () => {
     const { token } = JSON.parse(phone.secret!);
     await phone.log('Secret beta');
     expect(phone.holds('Secret beta')).toBe(true);
+    writeFileSync(phone.exportPath, 'Secret beta');
     expect(await phone.accounts.signOut()).toBe(true);
     expect([phone.holds('Secret beta'), phone.holds(email), phone.secret]).toEqual([
       false,

@@ -26,6 +26,7 @@ export class Phone {
   /** The app dies at this many more writes to its files or its vault. */
   writesLeft = Infinity;
   private readonly directory = mkdtempSync(join(tmpdir(), 'phone-'));
+  readonly exportPath = join(this.directory, 'export.csv');
   private kill = async () => {};
 
   constructor(network: Fetch) {
@@ -53,6 +54,7 @@ export class Phone {
       clock: Date.now,
       newId: idSource(Date.now, () => randomBytes(16)),
       setTimer: () => () => {},
+      discardSavedFiles: async () => rmSync(this.exportPath, { force: true }),
       openSql: async (name) => {
         await step(false);
         const file = nodeSql(join(this.directory, name));

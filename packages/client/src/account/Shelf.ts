@@ -78,6 +78,7 @@ export class Shelf {
   async finishErasing(): Promise<void> {
     for (const entry of this.catalogue.logbooks.filter(({ status }) => status === 'erasing')) {
       await this.withFile(fileName(entry), emptyFile);
+      await this.ports.discardSavedFiles();
       await this.record({
         logbooks: this.catalogue.logbooks.filter(({ file }) => file !== entry.file),
       });

@@ -13,6 +13,8 @@ export interface AccountPorts {
   /** Opens a SQLite file, creating it if need be. */
   openSql: (fileName: string) => Promise<Sql>;
   vault: Vault;
+  /** Removes the copies that exports and backups leave behind. */
+  discardSavedFiles: () => Promise<void>;
   backendAt: (server: string) => Backend;
   setTimer: SchedulerPorts['setTimer'];
   clock: () => number;

@@ -2,6 +2,7 @@ import { Accounts } from '@logbook/client/account/Accounts';
 import type { Backend } from '@logbook/client/services/Backend';
 import { httpBackend } from '@logbook/client/services/httpBackend';
 import type * as Local from '@logbook/client/services/local/localBackend';
+import { discardSavedFiles } from '@/platform/files';
 import { homeServer } from '@/platform/network';
 import { openSql } from '@/platform/openSql';
 import { clock, newId } from '@/platform/ports';
@@ -25,6 +26,7 @@ function backendAt(server: string): Backend {
 export const accounts = new Accounts({
   openSql,
   vault,
+  discardSavedFiles,
   backendAt,
   clock,
   newId,
