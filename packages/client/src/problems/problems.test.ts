@@ -1,3 +1,4 @@
+import { parseTags } from '@logbook/core/problems/tags';
 import { resetTargets } from '@logbook/core/problems/wallReset';
 import { NO_FILTER, UP_NEXT } from '@logbook/core/views/definition';
 import * as fc from 'fast-check';
@@ -71,7 +72,7 @@ describe('adding and editing', () => {
   it('tags and untags several at once, and offers the most used tag first', async () => {
     const { logbook, add } = await setUp();
     const ids = [await add({ tags: ['slab', 'Dyno'] }), await add(), await add()];
-    await logbook.write(tagProblems, ids, 'dyno');
+    await logbook.write(tagProblems, ids, ...parseTags(' dyno, ,Dyno'));
     expect(await logbook.read(loadUsedTags)).toEqual(['dyno', 'slab']);
     await logbook.write(untagProblems, ids, 'DYNO');
     expect(await logbook.read(loadUsedTags)).toEqual(['slab']);

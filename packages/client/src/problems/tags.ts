@@ -13,9 +13,9 @@ export async function loadUsedTags(db: Reader): Promise<string[]> {
   );
 }
 
-export async function tagProblems(tx: Writer, ids: string[], tag: string): Promise<void> {
+export async function tagProblems(tx: Writer, ids: string[], ...added: string[]): Promise<void> {
   await tx.update('problems', await loadSurvivors(tx, ids), ({ tags }) => ({
-    tags: distinctTags([...tags, tag]),
+    tags: distinctTags([...tags, ...added]),
   }));
 }
 

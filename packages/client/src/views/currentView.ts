@@ -8,7 +8,7 @@ import {
   type ViewDefinition,
 } from '@logbook/core/views/definition';
 import type { GymParts } from '@logbook/core/views/gymParts';
-import { applyView, resolveView, type View } from '@logbook/core/views/view';
+import { applyView, isOfferedIn, resolveView, type View } from '@logbook/core/views/view';
 import { z } from 'zod';
 import { loadGymLayout } from '../gyms/currentGym';
 import { loadGymHistories } from '../problems/histories';
@@ -43,22 +43,33 @@ export function selectView(
   return tx.remember(selectionSlot(gymId), parseOrRefuse(selectionSchema, { viewId, changes }));
 }
 
+export async function loadGymParts(db: Reader, gymId: string): Promise<GymParts> {
+  return (await loadGymLayout(db, gymId)) ?? { levels: [], areas: [] };
+}
+
 /** The view selected in a gym or, if that is gone or now belongs to another gym, Up next. */
 export async function loadSelectedView(db: Reader, gymId: string, gym: GymParts): Promise<View> {
   const selection = await db.recall(selectionSlot(gymId));
   if (!selection?.viewId) return resolveView(null, selection?.changes ?? null, gym);
   const saved = await db.find('savedViews', selection.viewId);
-  const offered = saved !== null && (saved.gymId ?? gymId) === gymId;
+  const offered = saved !== null && isOfferedIn(gymId, saved);
   return offered ? resolveView(saved, selection.changes, gym) : resolveView(null, null, gym);
 }
 
-export async function loadCurrentView(db: Reader, gymId: string): Promise<CurrentView> {
-  const gym = (await loadGymLayout(db, gymId)) ?? { levels: [], areas: [] };
-  const view = await loadSelectedView(db, gymId, gym);
+/** What a view chooses from: the gym's active problems, and its archived ones if asked for. */
+export async function loadViewProblems(
+  db: Reader,
+  gymId: string,
+  withArchived: boolean,
+): Promise<ProblemHistory[]> {
   const active = await loadGymHistories(db, gymId, 'active');
-  const all = view.filter.status.includes('archived')
-    ? active.concat(await loadGymHistories(db, gymId, 'archived'))
-    : active;
+  return withArchived ? active.concat(await loadGymHistories(db, gymId, 'archived')) : active;
+}
+
+export async function loadCurrentView(db: Reader, gymId: string): Promise<CurrentView> {
+  const gym = await loadGymParts(db, gymId);
+  const view = await loadSelectedView(db, gymId, gym);
+  const all = await loadViewProblems(db, gymId, view.filter.status.includes('archived'));
   return {
     ...view,
     key: `${gymId} ${view.saved?.id ?? ''} ${definitionKey(view)}`,

@@ -1,6 +1,6 @@
 import type { Fields, SavedView } from '@logbook/core/entities/entities';
 import { Refusal, parseOrRefuse } from '@logbook/core/refusal';
-import { nameKey } from '@logbook/core/text/names';
+import { findNamed } from '@logbook/core/text/uniqueNames';
 import {
   MAX_VIEWS,
   UP_NEXT_NAME,
@@ -9,13 +9,27 @@ import {
   sortSchema,
   type ViewDefinition,
 } from '@logbook/core/views/definition';
+import { isOfferedIn, type View } from '@logbook/core/views/view';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { selectView } from './currentView';
+import { loadGymParts, loadSelectedView, selectView } from './currentView';
 
 /** Every saved view of every gym, in the climber's order. */
 export function loadViews(db: Reader): Promise<SavedView[]> {
   return db.live('savedViews', 'true ORDER BY sortOrder, id');
+}
+
+export interface ViewChoices {
+  /** The saved views that this gym's picker offers. */
+  offered: SavedView[];
+  selected: View;
+}
+
+export async function loadViewChoices(db: Reader, gymId: string): Promise<ViewChoices> {
+  return {
+    offered: (await loadViews(db)).filter((view) => isOfferedIn(gymId, view)),
+    selected: await loadSelectedView(db, gymId, await loadGymParts(db, gymId)),
+  };
 }
 
 function storedForm(
@@ -31,10 +45,9 @@ function storedForm(
 
 /** Two views may share a name only if no picker offers both. */
 function checkName(name: string, gymId: string | null, others: SavedView[]): void {
-  const neighbours = others.filter((other) => gymId === null || (other.gymId ?? gymId) === gymId);
-  const names = [UP_NEXT_NAME, ...neighbours.map((other) => other.name)];
-  const taken = names.find((other) => nameKey(other) === nameKey(name));
-  if (taken !== undefined) throw Refusal.of('name', `You already have a view called “${taken}”`);
+  const neighbours = others.filter((other) => gymId === null || isOfferedIn(gymId, other));
+  const taken = findNamed([{ name: UP_NEXT_NAME }, ...neighbours], name);
+  if (taken) throw Refusal.of('name', `You already have a view called “${taken.name}”`);
 }
 
 async function otherViews(db: Reader, viewId: string): Promise<SavedView[]> {

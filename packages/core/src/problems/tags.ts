@@ -1,5 +1,8 @@
+import { z } from 'zod';
 import { groupBy } from '../collections';
 import type { Problem } from '../entities/entities';
+import { name } from '../entities/fields';
+import { parseOrRefuse } from '../refusal';
 import { nameKey } from '../text/names';
 
 /** Each tag once, as it was first spelled. */
@@ -24,4 +27,19 @@ export function completeTag(typed: string, used: string[], chosen: string[]): st
   const taken = new Set(chosen.map(nameKey));
   const part = nameKey(typed);
   return used.filter((tag) => !taken.has(nameKey(tag)) && nameKey(tag).includes(part));
+}
+
+/** The tags in what was typed, split at commas. A refusal belongs to the field `newTag`. */
+export function parseTags(typed: string): string[] {
+  return typed
+    .split(',')
+    .filter((part) => part.trim() !== '')
+    .map((newTag) => parseOrRefuse(z.object({ newTag: name }), { newTag }).newTag);
+}
+
+/** The tags that every one of these problems has. */
+export function tagsOnAll(problems: Pick<Problem, 'tags'>[]): string[] {
+  return (problems[0]?.tags ?? []).filter((tag) =>
+    problems.every(({ tags }) => tags.some((other) => nameKey(other) === nameKey(tag))),
+  );
 }

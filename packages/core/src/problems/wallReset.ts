@@ -19,7 +19,7 @@ export function resetTargets(active: ProblemHistory[], gym: GymParts): ResetTarg
   const byArea = groupBy(inOrder('grade'), ({ area }) => area?.id ?? null);
   const byLevel = groupBy(inOrder('area'), ({ level }) => level.id);
   const noArea = { id: null, name: gym.areas.length > 0 ? 'No area' : 'Whole gym' };
-  const areas = byArea.has(null) ? [...gym.areas, noArea] : gym.areas;
+  const areas = byArea.has(null) || gym.areas.length === 0 ? [...gym.areas, noArea] : gym.areas;
   return [
     ...areas.map(({ id, name }): ResetTarget => ({
       kind: 'area',
@@ -34,4 +34,25 @@ export function resetTargets(active: ProblemHistory[], gym: GymParts): ResetTarg
       problems: byLevel.get(id) ?? [],
     })),
   ];
+}
+
+export interface NewSetChoice {
+  name: string;
+  colorHex?: string;
+  place: { gradeLevelId: string; areaId: string | null };
+}
+
+/** What is left to say about a new problem: its grade in a reset area, its area in a reset grade. */
+export function newSetChoices({ kind, id }: ResetTarget, gym: GymParts): NewSetChoice[] {
+  if (kind === 'grade' && id !== null) {
+    return [...gym.areas, { id: null, name: 'No area' }].map((area) => ({
+      name: area.name,
+      place: { gradeLevelId: id, areaId: area.id },
+    }));
+  }
+  return gym.levels.map((level) => ({
+    name: level.label,
+    colorHex: level.colorHex,
+    place: { gradeLevelId: level.id, areaId: id },
+  }));
 }

@@ -10,28 +10,23 @@ export const statusNames: Record<Status, string> = {
   archived: 'Archived',
 };
 
-/** Each sort's name, its two directions in words, and the one that a climber expects first. */
-export const sortNames: Record<
-  Sort['field'],
-  { name: string; asc: string; desc: string; first: Sort['dir'] }
-> = {
-  upNext: { name: 'Suggested', asc: 'Unsent first', desc: 'Sent first', first: 'asc' },
-  grade: { name: 'Grade', asc: 'Easiest first', desc: 'Hardest first', first: 'desc' },
-  area: { name: 'Area', asc: 'First area first', desc: 'Last area first', first: 'asc' },
+/** Each sort's name, and its two directions in words. */
+export const sortNames: Record<Sort['field'], { name: string; asc: string; desc: string }> = {
+  upNext: { name: 'Suggested', asc: 'Unsent first', desc: 'Sent first' },
+  grade: { name: 'Grade', asc: 'Easiest first', desc: 'Hardest first' },
+  area: { name: 'Area', asc: 'Areas in order', desc: 'Areas in reverse' },
   attempts: {
     name: 'Attempts',
     asc: 'Fewest attempts first',
     desc: 'Most attempts first',
-    first: 'desc',
   },
-  quality: { name: 'Quality', asc: 'Roughest first', desc: 'Smoothest first', first: 'desc' },
+  quality: { name: 'Quality', asc: 'Roughest first', desc: 'Smoothest first' },
   lastClimbed: {
     name: 'Last climbed',
     asc: 'Longest ago first',
     desc: 'Most recent first',
-    first: 'desc',
   },
-  added: { name: 'Date added', asc: 'Oldest first', desc: 'Newest first', first: 'desc' },
+  added: { name: 'Date added', asc: 'Oldest first', desc: 'Newest first' },
 };
 
 /** One part of a filter in words, with the change that removes it. */

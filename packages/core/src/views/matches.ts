@@ -29,7 +29,7 @@ function hasStatus({ problem, stats }: ProblemHistory, wanted: Status[]): boolea
   return wanted.includes('sent') || (stats.flashed && wanted.includes('flashed'));
 }
 
-function within(value: number | null, min: number | null, max: number | null): boolean {
+export function within(value: number | null, min: number | null, max: number | null): boolean {
   if (min === null && max === null) return true;
   return value !== null && value >= (min ?? value) && value <= (max ?? value);
 }

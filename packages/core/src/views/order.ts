@@ -25,7 +25,10 @@ function sortValue(field: Exclude<Sort['field'], 'upNext'>, gym: GymParts): Sort
   return values[field];
 }
 
-function compareAdded({ problem: a }: ProblemHistory, { problem: b }: ProblemHistory): number {
+export function compareAdded(
+  { problem: a }: ProblemHistory,
+  { problem: b }: ProblemHistory,
+): number {
   return a.createdAt - b.createdAt || compareIds(a, b);
 }
 

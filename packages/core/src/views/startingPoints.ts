@@ -1,5 +1,5 @@
 import type { SavedView } from '../entities/entities';
-import { nameKey } from '../text/names';
+import { findNamed } from '../text/uniqueNames';
 import { NO_FILTER, type ViewDefinition } from './definition';
 import { ROUGH_QUALITY } from './upNext';
 
@@ -32,6 +32,5 @@ const startingPoints: StartingPoint[] = [
 
 /** The starting points that the climber has no view for yet. */
 export function unusedStartingPoints(views: SavedView[]): StartingPoint[] {
-  const taken = new Set(views.map(({ name }) => nameKey(name)));
-  return startingPoints.filter(({ name }) => !taken.has(nameKey(name)));
+  return startingPoints.filter(({ name }) => !findNamed(views, name));
 }

@@ -29,6 +29,10 @@ export interface View extends ViewDefinition {
   fault: string | null;
 }
 
+export function isOfferedIn(gymId: string, view: SavedView): boolean {
+  return view.gymId === null || view.gymId === gymId;
+}
+
 function parseStored<T>(schema: z.ZodType<T>, json: string): T | undefined {
   try {
     return schema.safeParse(JSON.parse(json)).data;

@@ -1,0 +1,1 @@
+export { ViewsScreen as default } from '@/features/problems/views/ViewsScreen';

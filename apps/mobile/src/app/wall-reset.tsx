@@ -1,0 +1,1 @@
+export { WallResetScreen as default } from '@/features/problems/reset/WallResetScreen';

@@ -1,0 +1,114 @@
+import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import { addArea } from '@logbook/client/gyms/areas';
+import type { GradeLevel } from '@logbook/core/entities/entities';
+import { swatchHex } from '@logbook/core/grades/swatches';
+import { dotted } from '@logbook/core/problems/naming';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { HoldColorSwatches } from '@/shared/problems/HoldColorSwatches';
+import { Chip } from '@/ui/Chip';
+import { ChipGrid } from '@/ui/ChipRow';
+import { Field } from '@/ui/Field';
+import { NameSheet } from '../NameSheet';
+import type { ProblemValues } from './problemValues';
+
+interface InForm {
+  form: UseFormReturn<ProblemValues>;
+}
+
+export function GradeField({ form, levels }: InForm & { levels: GradeLevel[] }): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'gradeLevelId' });
+  return (
+    <Field label="Grade" error={fieldState.error?.message}>
+      <ChipGrid>
+        {levels.map(({ id, label, colorHex }) => (
+          <Chip
+            key={id}
+            label={label}
+            dot={colorHex}
+            selected={id === field.value}
+            onPress={() => {
+              field.onChange(id);
+              form.clearErrors('gradeLevelId');
+            }}
+          />
+        ))}
+      </ChipGrid>
+    </Field>
+  );
+}
+
+export function AreaField({ form, layout }: InForm & { layout: GymLayout }): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'areaId' });
+  const [adding, setAdding] = useState(false);
+  return (
+    <Field label="Area" error={fieldState.error?.message}>
+      <ChipGrid>
+        {layout.areas.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            selected={id === field.value}
+            onPress={() => field.onChange(id === field.value ? null : id)}
+          />
+        ))}
+        <Chip icon={Plus} label="New area" onPress={() => setAdding(true)} />
+      </ChipGrid>
+      {adding && (
+        <NameSheet
+          title="New area"
+          label="Area name"
+          action="Add area"
+          save={async (write, name) =>
+            field.onChange((await write(addArea, layout.gym.id, name)).id)
+          }
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+export function HoldColorField({ form }: InForm): ReactNode {
+  const { value, onChange } = useController({ control: form.control, name: 'holdColor' }).field;
+  return (
+    <Field label={dotted('Hold colour', value)}>
+      <ChipGrid>
+        <HoldColorSwatches value={value} onChange={onChange} />
+        {value !== null && swatchHex(value) === undefined && (
+          <Chip selected label={value} onPress={() => onChange(null)} />
+        )}
+      </ChipGrid>
+    </Field>
+  );
+}
+
+const climbedBefore = [
+  { value: 'no', label: 'No', hint: undefined },
+  { value: 'tried', label: 'Tried', hint: 'A send won’t count as a flash.' },
+  {
+    value: 'sent',
+    label: 'Sent',
+    hint: 'It counts as sent, and a send won’t count as a first send.',
+  },
+] as const;
+
+export function ClimbedBeforeField({ form }: InForm): ReactNode {
+  const { field } = useController({ control: form.control, name: 'climbedBefore' });
+  const hint = climbedBefore.find(({ value }) => value === field.value)?.hint;
+  return (
+    <Field label="Climbed before this logbook" hint={hint}>
+      <ChipGrid>
+        {climbedBefore.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            selected={value === field.value}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </ChipGrid>
+    </Field>
+  );
+}

@@ -1,0 +1,52 @@
+import { editProblem } from '@logbook/client/problems/editProblem';
+import type { ProblemDetails } from '@logbook/client/problems/problemDetails';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCommandForm } from '@/shared/forms/useCommandForm';
+import { Button } from '@/ui/Button';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/Screen';
+import { space } from '@/ui/theme';
+import { useProblemActions } from '../useProblemActions';
+import { withProblem } from '../withProblem';
+import { ProblemFields } from './ProblemFields';
+import { changesOf, valuesOf, type ProblemValues } from './problemValues';
+import { SaveFooter } from './SaveFooter';
+
+function EditProblem({ history, layout }: ProblemDetails): ReactNode {
+  const { problem, level } = history;
+  const actions = useProblemActions();
+  const [values] = useState(() => valuesOf(problem));
+  const { form, submit, release } = useCommandForm({
+    values,
+    save: async (write, entered: ProblemValues) =>
+      write(editProblem, problem.id, changesOf(values, entered)),
+    onSaved: goBack,
+  });
+  const remove = async (): Promise<void> => {
+    if (!(await actions.remove(history))) return;
+    release();
+    router.dismissAll();
+  };
+  // An archived problem may still have a level of the gym's former system.
+  const current = layout.levels.some(({ id }) => id === level.id);
+  const levels = current ? layout.levels : [level, ...layout.levels];
+  return (
+    <Screen title="Edit problem" footer={<SaveFooter form={form} submit={submit} />}>
+      <ProblemFields form={form} layout={{ ...layout, levels }} />
+      <View style={styles.actions}>
+        {problem.status === 'active' ? (
+          <Button label="Archive" onPress={() => void actions.archive([problem.id])} />
+        ) : (
+          <Button label="Restore" onPress={() => void actions.restore([problem.id])} />
+        )}
+        <Button kind="danger" label="Delete problem" onPress={() => void remove()} />
+      </View>
+    </Screen>
+  );
+}
+
+export const EditProblemScreen = withProblem(EditProblem);
+
+const styles = StyleSheet.create({ actions: { gap: space.sm } });

@@ -1,0 +1,51 @@
+import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import { NAME_MAX, NOTE_MAX } from '@logbook/core/entities/fields';
+import { localDay } from '@logbook/core/time';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { FormTextField } from '@/shared/forms/FormTextField';
+import { DateField } from '@/ui/DateField';
+import { AreaField, ClimbedBeforeField, GradeField, HoldColorField } from './ChoiceFields';
+import { FormTagsField } from './FormTagsField';
+import type { ProblemValues } from './problemValues';
+
+interface ProblemFieldsProps {
+  form: UseFormReturn<ProblemValues>;
+  layout: GymLayout;
+}
+
+export function ProblemFields({ form, layout }: ProblemFieldsProps): ReactNode {
+  const setDate = useController({ control: form.control, name: 'setDate' });
+  return (
+    <>
+      <GradeField form={form} levels={layout.levels} />
+      <AreaField form={form} layout={layout} />
+      <HoldColorField form={form} />
+      <FormTextField
+        form={form}
+        name="label"
+        label="Label"
+        placeholder="Such as Big sloper"
+        hint={`Optional, up to ${NAME_MAX} characters`}
+      />
+      <FormTagsField form={form} />
+      <FormTextField
+        form={form}
+        name="note"
+        label="Note"
+        multiline
+        placeholder="Your beta, or what to try next"
+        hint={`Optional, up to ${NOTE_MAX} characters`}
+      />
+      <DateField
+        label="Set date"
+        mode="date"
+        value={parseISO(setDate.field.value).getTime()}
+        error={setDate.fieldState.error?.message}
+        onChange={(instant) => setDate.field.onChange(localDay(instant))}
+      />
+      <ClimbedBeforeField form={form} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ProblemHistory } from '@logbook/core/problems/history';
+import { dotted, holdsName } from '@logbook/core/problems/naming';
+import { plural } from '@logbook/core/text/plural';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Hold } from '@/shared/problems/Hold';
+import { edgeOf, textOn } from '@/ui/contrast';
+import { formatDay } from '@/ui/dates';
+import { Text } from '@/ui/Text';
+import { radius, space, themedStyles, useColors } from '@/ui/theme';
+import { SendStatus } from '../SendStatus';
+
+const before = { no: null, tried: 'Tried before this logbook', sent: 'Sent before this logbook' };
+
+export function ProblemCard({ history }: { history: ProblemHistory }): ReactNode {
+  const styles = useStyles();
+  const { problem, level, area, stats } = history;
+  const borderColor = edgeOf(level.colorHex, useColors());
+  const onColor = { color: textOn(level.colorHex) };
+  const subtitle = dotted(holdsName(problem.holdColor), problem.label);
+  const state =
+    problem.status === 'archived' ? 'Archived' : problem.dismissed && 'Left out of Up next';
+  return (
+    <View testID="problem-card" style={styles.card}>
+      <View style={[styles.face, { backgroundColor: level.colorHex, borderColor }]}>
+        {state && (
+          <Text variant="label" style={onColor}>
+            {state}
+          </Text>
+        )}
+        <View style={styles.hold}>
+          <Hold holdColor={problem.holdColor} ground={level.colorHex} width={96} />
+        </View>
+        <Text variant="display" role="heading" aria-level={2} style={onColor}>
+          {dotted(level.label, area?.name)}
+        </Text>
+        {subtitle !== '' && (
+          <Text variant="label" style={onColor}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.facts}>
+        <View style={styles.effort}>
+          <Text variant="heading" style={styles.count}>
+            {stats.attemptCount === 0
+              ? 'No attempts yet'
+              : `${plural(stats.attemptCount, 'attempt')} over ${plural(stats.sessionCount, 'session')}`}
+          </Text>
+          <SendStatus stats={stats} />
+        </View>
+        {problem.note !== null && <Text selectable>{problem.note}</Text>}
+        {problem.tags.length > 0 && (
+          <Text variant="label" tone="muted">
+            {problem.tags.map((tag) => `#${tag}`).join('  ')}
+          </Text>
+        )}
+        <Text variant="caption" tone="muted">
+          {dotted(
+            `Set ${formatDay(parseISO(problem.setDate).getTime())}`,
+            before[problem.climbedBefore],
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { borderRadius: radius.lg, backgroundColor: colors.surface },
+  face: {
+    padding: space.lg,
+    borderWidth: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  hold: { alignItems: 'center', paddingVertical: space.lg },
+  facts: { padding: space.lg, gap: space.sm },
+  effort: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  count: { flex: 1 },
+}));

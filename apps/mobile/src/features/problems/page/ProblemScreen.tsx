@@ -1,0 +1,42 @@
+import type { ProblemDetails } from '@logbook/client/problems/problemDetails';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Screen } from '@/ui/Screen';
+import { useProblemActions } from '../useProblemActions';
+import { withProblem } from '../withProblem';
+import { AttemptsBySession } from './AttemptsBySession';
+import { ProblemCard } from './ProblemCard';
+import { ProblemMenu } from './ProblemMenu';
+
+function ProblemPage(details: ProblemDetails): ReactNode {
+  const { history, layout } = details;
+  const { id, status } = history.problem;
+  const { restore } = useProblemActions();
+  const footer = status === 'archived' && (
+    <Button large label="Put back on the wall" onPress={() => void restore([id])} />
+  );
+  return (
+    <Screen
+      title={layout.gym.name}
+      footer={!layout.gym.archived && footer}
+      actions={
+        <>
+          <IconButton
+            icon={Pencil}
+            label="Edit problem"
+            onPress={() => router.push(`/problem/${id}/edit`)}
+          />
+          <ProblemMenu {...details} />
+        </>
+      }
+    >
+      <ProblemCard history={history} />
+      <AttemptsBySession attempts={history.attempts} />
+    </Screen>
+  );
+}
+
+export const ProblemScreen = withProblem(ProblemPage);

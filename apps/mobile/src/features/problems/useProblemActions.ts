@@ -1,0 +1,78 @@
+import { archiveProblems, restoreProblems } from '@logbook/client/problems/archive';
+import { mergeProblems } from '@logbook/client/problems/mergeProblems';
+import { removeProblems } from '@logbook/client/problems/removeProblems';
+import type { ProblemHistory } from '@logbook/core/problems/history';
+import { problemName } from '@logbook/core/problems/naming';
+import { plural } from '@logbook/core/text/plural';
+import { useWindowDimensions } from 'react-native';
+import { useCommand } from '@/shared/logbook/useCommand';
+import { ask, confirm } from '@/ui/confirm';
+import { toast } from '@/ui/toast';
+
+/** Toasts sit above the tab bar or footer here: at the top they would cover the list's tools. */
+const TOAST_RISE = 190;
+
+/** Each asks what it has to, says what it did, and resolves to whether it was done. */
+interface ProblemActions {
+  archive: (ids: string[]) => Promise<boolean>;
+  restore: (ids: string[]) => Promise<boolean>;
+  remove: (history: ProblemHistory) => Promise<boolean>;
+  merge: (duplicate: ProblemHistory, into: ProblemHistory) => Promise<boolean>;
+}
+
+export function useProblemActions(): ProblemActions {
+  const run = useCommand();
+  const top = useWindowDimensions().height - TOAST_RISE;
+
+  const restore = async (ids: string[]): Promise<boolean> => {
+    const done = await run(restoreProblems, ids);
+    if (!done) return false;
+    const { ids: restored, regraded } = done.result;
+    const note =
+      regraded > 0
+        ? `. ${regraded} now ${regraded === 1 ? 'has' : 'have'} the closest of the gym’s new grades.`
+        : '';
+    toast({ top, message: `${plural(restored.length, 'problem')} back on the wall${note}` });
+    return true;
+  };
+
+  const archive = async (ids: string[]): Promise<boolean> => {
+    const archived = (await run(archiveProblems, ids))?.result ?? [];
+    if (archived.length === 0) return false;
+    toast({
+      top,
+      message: `${plural(archived.length, 'problem')} archived`,
+      action: { label: 'Undo', onPress: () => void restore(archived) },
+    });
+    return true;
+  };
+
+  const remove = async (history: ProblemHistory): Promise<boolean> => {
+    const { problem, stats } = history;
+    const climbed = stats.attemptCount > 0;
+    const loss = climbed
+      ? `${plural(stats.attemptCount, 'attempt')} will be deleted with it, from your history and charts too.`
+      : 'It has no attempts.';
+    const answer = await ask({
+      title: `Delete ${problemName(history)}?`,
+      message: `${loss} This can’t be undone.`,
+      action: 'Delete',
+      danger: true,
+      alternative: climbed && problem.status === 'active' ? 'Archive instead' : undefined,
+    });
+    if (answer === 'alternative') await archive([problem.id]);
+    return answer === 'yes' && (await run(removeProblems, [problem.id])) !== null;
+  };
+
+  const merge = async (duplicate: ProblemHistory, into: ProblemHistory): Promise<boolean> => {
+    const attempts = plural(duplicate.stats.attemptCount + into.stats.attemptCount, 'attempt');
+    const agreed = await confirm({
+      title: 'Merge these two?',
+      message: `${problemName(duplicate)} becomes part of ${problemName(into)}, with ${attempts} in all. Flashes and first sends are worked out again. You can separate them later.`,
+      action: 'Merge',
+    });
+    return agreed && (await run(mergeProblems, duplicate.problem.id, into.problem.id)) !== null;
+  };
+
+  return { archive, restore, remove, merge };
+}

@@ -1,0 +1,74 @@
+import { selectView } from '@logbook/client/views/currentView';
+import { loadViewChoices } from '@logbook/client/views/savedViews';
+import { UP_NEXT_NAME } from '@logbook/core/views/definition';
+import { router } from 'expo-router';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '@/ui/Chip';
+import { TARGET, space } from '@/ui/theme';
+import { useCommand } from '../logbook/useCommand';
+import { useLogbookQuery } from '../logbook/useLogbookQuery';
+
+/** How much of the row stays in sight before the selected chip. */
+const LEAD_IN = 120;
+
+interface ViewPickerProps {
+  gymId: string;
+  /** Chips that follow the views. */
+  children?: ReactNode;
+}
+
+/** Up next and the gym's saved views. What it selects drives both the list and the deck. */
+export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
+  const run = useCommand();
+  const choices = useLogbookQuery(loadViewChoices, gymId);
+  const row = useRef<ComponentRef<typeof ScrollView>>(null);
+  const selectedChip = useRef<ComponentRef<typeof View>>(null);
+  const selectedName = choices?.selected.name;
+  useEffect(() => {
+    selectedChip.current?.measure((x) => row.current?.scrollTo({ x: Math.max(0, x - LEAD_IN) }));
+  }, [selectedName]);
+  if (!choices) return <View style={styles.row} />;
+
+  const { offered, selected } = choices;
+  const chips = [{ id: null, name: UP_NEXT_NAME }, ...offered].map(({ id, name }) => {
+    const current = id === (selected.saved?.id ?? null);
+    // An unsaved filter gets a chip of its own, so that the view it came from is one tap away.
+    const edited = current && selected.unsaved === 'filter';
+    return (
+      <View key={id} ref={current ? selectedChip : null} collapsable={false} style={styles.chips}>
+        <Chip
+          label={name}
+          selected={current && !edited}
+          onPress={() => void run(selectView, gymId, id)}
+        />
+        {edited && (
+          <Chip
+            label={selected.name}
+            selected
+            onPress={() => router.navigate('/problems?filter=open')}
+          />
+        )}
+      </View>
+    );
+  });
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {chips}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET, flexGrow: 0, flexShrink: 0 },
+  content: { paddingHorizontal: space.lg, gap: space.sm },
+  chips: { flexDirection: 'row', gap: space.sm },
+});
