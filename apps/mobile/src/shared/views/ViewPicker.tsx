@@ -31,26 +31,19 @@ export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
   if (!choices) return <View style={styles.row} />;
 
   const { offered, selected } = choices;
-  const chips = [{ id: null, name: UP_NEXT_NAME }, ...offered].map(({ id, name }) => {
+  const chip = (key: string, label: string, chosen: boolean, onPress: () => void): ReactNode => (
+    <View key={key} ref={chosen ? selectedChip : null} collapsable={false}>
+      <Chip label={label} selected={chosen} onPress={onPress} />
+    </View>
+  );
+  const chips = [{ id: null, name: UP_NEXT_NAME }, ...offered].flatMap(({ id, name }) => {
     const current = id === (selected.saved?.id ?? null);
     // An unsaved filter gets a chip of its own, so that the view it came from is one tap away.
     const edited = current && selected.unsaved === 'filter';
-    return (
-      <View key={id} ref={current ? selectedChip : null} collapsable={false} style={styles.chips}>
-        <Chip
-          label={name}
-          selected={current && !edited}
-          onPress={() => void run(selectView, gymId, id)}
-        />
-        {edited && (
-          <Chip
-            label={selected.name}
-            selected
-            onPress={() => router.navigate('/problems?filter=open')}
-          />
-        )}
-      </View>
-    );
+    return [
+      chip(id ?? name, name, current && !edited, () => void run(selectView, gymId, id)),
+      edited && chip('edited', selected.name, true, () => router.navigate('/problems?filter=open')),
+    ];
   });
   return (
     <ScrollView
@@ -70,5 +63,4 @@ export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: space.lg, gap: space.sm },
-  chips: { flexDirection: 'row', gap: space.sm },
 });

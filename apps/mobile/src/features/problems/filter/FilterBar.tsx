@@ -43,7 +43,7 @@ export function FilterBar({ listed, layout, onOpenFilter, onSelect }: FilterBarP
           kind="quiet"
           iconAfter
           icon={sort.dir === 'asc' ? ArrowUp : ArrowDown}
-          label={sortName.name}
+          label={sort.field === 'upNext' ? 'Sort' : sortName.name}
           aria-label={`Sort: ${sortName.name}, ${sortName[sort.dir]}`}
           disabled={view.unreadable}
           onPress={() => setSorting(true)}
@@ -56,6 +56,10 @@ export function FilterBar({ listed, layout, onOpenFilter, onSelect }: FilterBarP
       )}
       {conditions.length > 0 && (
         <ChipRow>
+          <Text variant="caption" tone="muted" aria-live="polite">
+            {matching.length} matching
+          </Text>
+          <Button kind="quiet" label="Clear" onPress={() => apply({ filter: NO_FILTER, sort })} />
           {conditions.map(({ text, removal }) => (
             <Chip
               key={Object.keys(removal).join()}
@@ -67,17 +71,7 @@ export function FilterBar({ listed, layout, onOpenFilter, onSelect }: FilterBarP
           ))}
         </ChipRow>
       )}
-      {(conditions.length > 0 || view.unsaved !== null) && (
-        <View style={styles.result}>
-          <Text variant="caption" tone="muted" aria-live="polite">
-            {matching.length} matching
-          </Text>
-          {conditions.length > 0 && (
-            <Button kind="quiet" label="Clear" onPress={() => apply({ filter: NO_FILTER, sort })} />
-          )}
-          {view.unsaved !== null && <SaveViewButtons view={view} layout={layout} />}
-        </View>
-      )}
+      {view.unsaved !== null && <SaveViewButtons view={view} layout={layout} />}
       {sorting && (
         <SortSheet
           sort={sort}
@@ -97,11 +91,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   fault: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  result: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingHorizontal: space.lg,
-    columnGap: space.sm,
-  },
 });

@@ -85,6 +85,6 @@ export function FilterSheet({ listed, layout, onClose }: FilterSheetProps): Reac
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
-  show: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: space.sm, paddingTop: space.sm },
+  show: { flex: 1 },
 });

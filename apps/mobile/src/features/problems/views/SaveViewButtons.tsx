@@ -1,32 +1,28 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { saveView, updateView } from '@logbook/client/views/savedViews';
 import { describeView } from '@logbook/core/views/conditions';
-import type { View as ProblemView } from '@logbook/core/views/view';
+import type { View } from '@logbook/core/views/view';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { Chip } from '@/ui/Chip';
-import { space } from '@/ui/theme';
+import { ChipRow } from '@/ui/ChipRow';
 import { NameSheet } from '../NameSheet';
 
 /** Keeps unsaved changes: in the saved view that they started from, or as a new one. */
-export function SaveViewButtons({
-  view,
-  layout,
-}: {
-  view: ProblemView;
-  layout: GymLayout;
-}): ReactNode {
+export function SaveViewButtons({ view, layout }: { view: View; layout: GymLayout }): ReactNode {
   const run = useCommand();
   const [naming, setNaming] = useState(false);
   const { saved } = view;
   const gymId = layout.gym.id;
   return (
-    <View style={styles.buttons}>
-      {saved && (
-        <Chip label="Update view" onPress={() => void run(updateView, gymId, saved.id, view)} />
-      )}
-      <Chip label="Save as view" onPress={() => setNaming(true)} />
+    <>
+      <ChipRow>
+        {saved && (
+          <Chip label="Update view" onPress={() => void run(updateView, gymId, saved.id, view)} />
+        )}
+        <Chip icon={BookmarkPlus} label="Save as view" onPress={() => setNaming(true)} />
+      </ChipRow>
       {naming && (
         <NameSheet
           title="New view"
@@ -36,17 +32,6 @@ export function SaveViewButtons({
           onClose={() => setNaming(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: space.sm,
-  },
-});
