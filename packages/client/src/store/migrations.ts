@@ -9,7 +9,7 @@ const SYNCED_COLUMNS = `
 function syncedTable(name: string, columns: string): string[] {
   return [
     `CREATE TABLE ${name} (${SYNCED_COLUMNS}, ${columns}) STRICT`,
-    `CREATE INDEX ${name}Unsynced ON ${name} (syncState) WHERE syncState <> 'synced'`,
+    `CREATE INDEX ${name}Unsynced ON ${name} (syncState, deleted) WHERE syncState <> 'synced'`,
   ];
 }
 
