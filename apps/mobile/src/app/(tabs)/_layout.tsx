@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { TabsLayout } from '@/features/shell/TabsLayout';
+import Gyms from '../gyms';
+
+export default function Layout(): ReactNode {
+  return <TabsLayout withoutGym={<Gyms />} />;
+}

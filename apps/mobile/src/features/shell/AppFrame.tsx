@@ -1,0 +1,23 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ConfirmHost } from '@/ui/confirm';
+import { useColors } from '@/ui/theme';
+import { ToastHost } from '@/ui/ToastHost';
+import { StorageGate } from './StorageGate';
+
+/** What every screen sits in, whether or not a logbook is open. */
+export function AppFrame({ children }: { children: ReactNode }): ReactNode {
+  const { background } = useColors();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+        <StatusBar style="auto" />
+        <ConfirmHost />
+        <StorageGate>{children}</StorageGate>
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones use the system's typeface. */
+export const fontFamily: string | undefined = undefined;

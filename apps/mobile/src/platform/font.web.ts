@@ -1,0 +1,2 @@
+/** Inter is declared in public/index.html. */
+export const fontFamily = 'Inter, system-ui, sans-serif';

@@ -1,0 +1,48 @@
+import type { Command } from '@logbook/client/store/Logbook';
+import { Refusal } from '@logbook/core/refusal';
+import { useQueryClient } from '@tanstack/react-query';
+import { toast } from '@/ui/toast';
+import { useLogbook } from './LogbookProvider';
+
+export type Write = <Args extends unknown[], Result>(
+  command: Command<Args, Result>,
+  ...args: Args
+) => Promise<Result>;
+
+export type Run = <Args extends unknown[], Result>(
+  command: Command<Args, Result>,
+  ...args: Args
+) => Promise<{ result: Result } | null>;
+
+export function reportFailure(error: unknown): void {
+  if (!(error instanceof Refusal)) console.error(error);
+  const message =
+    error instanceof Refusal
+      ? error.message
+      : 'That wasn’t saved. Check that the device has free storage, then try again.';
+  toast({ message, error: true });
+}
+
+/** Runs a command, and resolves once what is on screen has been read again. Failures are thrown. */
+export function useWrite(): Write {
+  const logbook = useLogbook();
+  const queryClient = useQueryClient();
+  return async (command, ...args) => {
+    const result = await logbook.write(command, ...args);
+    await queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    return result;
+  };
+}
+
+/** Like `useWrite`, but a failure is shown to the climber and gives null. */
+export function useCommand(): Run {
+  const write = useWrite();
+  return (command, ...args) =>
+    write(command, ...args).then(
+      (result) => ({ result }),
+      (error: unknown) => {
+        reportFailure(error);
+        return null;
+      },
+    );
+}

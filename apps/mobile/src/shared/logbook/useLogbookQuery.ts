@@ -1,0 +1,31 @@
+import type { Query } from '@logbook/client/store/Logbook';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useLogbook } from './LogbookProvider';
+
+// Names don't survive minifying, so each query function is given a number.
+const queryNumbers = new Map<unknown, number>();
+
+function numberOf(query: unknown): number {
+  const number = queryNumbers.get(query) ?? queryNumbers.size;
+  queryNumbers.set(query, number);
+  return number;
+}
+
+/**
+ * Runs a client query, and again after every commit. Undefined until the first result.
+ * A screen that is out of sight reads nothing, and catches up when it comes back.
+ * The query is a module-level function, its arguments are JSON, and it returns null for "none".
+ */
+export function useLogbookQuery<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  const logbook = useLogbook();
+  return useQuery<Result>({
+    queryKey: [numberOf(query), ...args],
+    queryFn: () => logbook.read(query, ...args),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  }).data;
+}

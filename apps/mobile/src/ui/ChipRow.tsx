@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from './theme';
+
+/** One line of chips that scrolls sideways. It brings its own side margins. */
+export function ChipRow({ children, gap = space.sm }: { children: ReactNode; gap?: number }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={[styles.content, { gap }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Chips that wrap onto more lines, for forms. */
+export function ChipGrid({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { paddingHorizontal: space.lg, alignItems: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

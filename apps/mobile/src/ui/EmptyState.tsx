@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { space, useColors } from './theme';
+
+interface EmptyStateProps {
+  icon?: LucideIcon;
+  title: string;
+  detail?: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+/** Fills the space where there is nothing to show, or where something went wrong. */
+export function EmptyState({ icon: Icon, title, detail, children }: EmptyStateProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.centred}>
+      {Icon && <Icon aria-hidden size={40} strokeWidth={1.5} color={colors.muted} />}
+      <Text variant="title" role="heading" aria-level={2} style={styles.text}>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text tone="muted" style={styles.text}>
+          {detail}
+        </Text>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+export function Loading(): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.centred}>
+      <ActivityIndicator aria-label="Loading" color={colors.muted} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, padding: space.xl, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  text: { textAlign: 'center', maxWidth: 360 },
+  actions: { marginTop: space.sm, gap: space.sm },
+});

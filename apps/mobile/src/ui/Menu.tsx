@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { useColors } from './theme';
+
+export interface MenuItem {
+  label: string;
+  icon: LucideIcon;
+  danger?: boolean;
+  onPress: () => void;
+}
+
+interface MenuProps {
+  title: string;
+  /** `false` leaves an item out. */
+  items: (MenuItem | false)[];
+  onClose: () => void;
+}
+
+/** A sheet of actions. It closes as one is picked. */
+export function Menu({ title, items, onClose }: MenuProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {items
+          .filter((item) => item !== false)
+          .map(({ label, icon: Icon, danger, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              tone={danger ? 'danger' : 'ink'}
+              leading={<Icon aria-hidden size={20} color={danger ? colors.danger : colors.ink} />}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+            />
+          ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { column, radius, space, themedStyles } from './theme';
+
+export interface SheetProps {
+  title: string;
+  /** Called for the close button, the backdrop, Escape and Android's back button. */
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Off for a sheet that brings its own list; it is then as tall as it can be. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** The look of a sheet. Screens use `Sheet`, which can also show a question above itself. */
+export function SheetFrame({ title, onClose, footer, scroll = true, children, above }: SheetProps & { above?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
+            <View style={styles.header}>
+              <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+      {above}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    ...column,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.background,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingTop: space.md, paddingLeft: space.lg },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.lg },
+  footer: { padding: space.lg, paddingTop: 0, gap: space.sm },
+}));

@@ -1,0 +1,41 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import { fontFamily } from '@/platform/font';
+import { Field, type FieldProps } from './Field';
+import { radius, space, themedStyles, typeScale, useColors } from './theme';
+
+export type TextFieldProps = FieldProps & Omit<ComponentProps<typeof TextInput>, 'style'>;
+
+export function TextField({ label, hideLabel, hint, error, ...props }: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={2}
+        {...props}
+        style={[styles.input, props.multiline && styles.multiline, error !== undefined && styles.invalid]}
+      />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: space.md,
+    borderRadius: radius.sm + 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    color: colors.ink,
+    fontFamily,
+    fontSize: typeScale.body.fontSize,
+  },
+  multiline: { minHeight: 96, verticalAlign: 'top' },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,0 +1,84 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useScreenReader } from '@/platform/screenReader';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TARGET, column, radius, shadow, space, themedStyles, useColors } from './theme';
+import { dismissToast, type ShownToast } from './toast';
+import { Touchable } from './Touchable';
+import { useAutoDismiss } from './useAutoDismiss';
+
+function Message({ message, icon, error, action, serial }: ShownToast): ReactNode {
+  const styles = useStyles();
+  const { onInk } = useColors();
+  const dismiss = (): void => dismissToast(serial);
+  const { focusProps } = useAutoDismiss(dismiss);
+  const staysOpen = useScreenReader();
+  const Icon = error ? CircleAlert : icon;
+  return (
+    <View {...focusProps} role={error ? 'alert' : undefined} style={styles.toast}>
+      {Icon && <Icon aria-hidden size={18} color={onInk} />}
+      <Text variant="label" tone="onInk" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            dismiss();
+            action.onPress();
+          }}
+        >
+          <Text variant="heading" tone="onInk">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {staysOpen && <IconButton icon={X} label="Dismiss" color={onInk} onPress={dismiss} />}
+    </View>
+  );
+}
+
+function Slot({ isVisible, props }: ToastConfigParams<ShownToast>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="status" pointerEvents="box-none" style={styles.slot}>
+      {isVisible && <Message key={props.serial} {...props} />}
+    </View>
+  );
+}
+
+const config: ToastConfig = { message: (params: ToastConfigParams<ShownToast>) => <Slot {...params} /> };
+
+// No slide: it would sweep a live Undo button across the header and the views.
+const atOnce = { type: 'timing', duration: 0 } as const;
+
+/** Below a tab's header and chips, so that it covers no button that is needed between goes. */
+const TOP = 120;
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={config} type="message" topOffset={insets.top + TOP} autoHide={false} swipeable={false} animationConfig={atOnce} />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slot: { ...column, paddingHorizontal: space.xl },
+  toast: {
+    ...shadow,
+    minHeight: TARGET,
+    paddingLeft: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderRadius: radius.md - 2,
+    backgroundColor: colors.ink,
+  },
+  message: { flex: 1, paddingVertical: space.sm, paddingRight: space.xs },
+  action: { alignSelf: 'stretch', minHeight: TARGET, paddingHorizontal: space.lg, justifyContent: 'center' },
+}));

@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Toast from 'react-native-toast-message';
+import { announce } from '@/platform/screenReader';
+
+export interface ToastContent {
+  message: string;
+  icon?: LucideIcon;
+  error?: boolean;
+  action?: { label: string; onPress: () => void };
+  /** Distance from the top of the window, where the default would cover something. */
+  top?: number;
+}
+
+export interface ShownToast extends ToastContent {
+  serial: number;
+}
+
+let shown: ShownToast | null = null;
+let waiting: ToastContent | null = null;
+let serials = 0;
+
+/** Shows a message for five seconds. Returns a function that takes it down early. */
+export function toast(content: ToastContent): () => void {
+  // News about sync must not take away the chance to undo.
+  if (shown?.action && !content.action && !content.error) {
+    waiting = content;
+    return () => {
+      if (waiting === content) waiting = null;
+    };
+  }
+  const next = { ...content, serial: ++serials };
+  shown = next;
+  Toast.show({ type: 'message', props: next, ...(content.top !== undefined && { topOffset: content.top }) });
+  announce(content.message);
+  return () => dismissToast(next.serial);
+}
+
+export function dismissToast(serial: number): void {
+  if (shown?.serial !== serial) return;
+  const next = waiting;
+  shown = waiting = null;
+  if (next) toast(next);
+  else Toast.hide();
+}
