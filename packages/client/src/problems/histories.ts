@@ -1,6 +1,7 @@
 import { compareAttempts } from '@logbook/core/attempts/order';
 import { byId, distinct, groupBy } from '@logbook/core/collections';
 import type { Problem } from '@logbook/core/entities/entities';
+import { shownPhotos } from '@logbook/core/photos/shownPhotos';
 import { problemStats, type ProblemHistory } from '@logbook/core/problems/history';
 import type { Reader } from '../store/Reader';
 import { loadMerges, withDuplicates } from './merges';
@@ -21,8 +22,10 @@ async function withHistories(
     ]),
   );
   const areas = byId(await db.liveWith('areas', 'id', areaIds));
+  const partIds = withDuplicates(ids, merges);
+  const photoIds = shownPhotos(await db.liveWith('photos', 'problemId', partIds), merges);
   const attemptsByProblem = groupBy(
-    await db.liveWith('attempts', 'problemId', withDuplicates(ids, merges)),
+    await db.liveWith('attempts', 'problemId', partIds),
     ({ problemId }) => merges.get(problemId) ?? problemId,
   );
   return survivors.flatMap((problem) => {
@@ -31,7 +34,8 @@ async function withHistories(
     if (!level) return [];
     const attempts = attemptsByProblem.get(problem.id)?.sort(compareAttempts) ?? [];
     const area = areas.get(problem.areaId ?? '') ?? null;
-    return [{ problem, level, area, attempts, stats: problemStats(problem, attempts) }];
+    const photoId = photoIds.get(problem.id) ?? null;
+    return [{ problem, level, area, photoId, attempts, stats: problemStats(problem, attempts) }];
   });
 }
 

@@ -18,6 +18,8 @@ async function upgrade(sql: Sql, steps: string[][]): Promise<void> {
   }
   await sql.execute('PRAGMA journal_mode = WAL');
   await sql.execute('PRAGMA synchronous = FULL');
+  // A deleted photo or note leaves the file too, not only its table.
+  await sql.execute('PRAGMA secure_delete = ON');
   if (version === steps.length) return;
   await inTransaction(sql, async () => {
     for (const statement of steps.slice(version).flat()) await sql.execute(statement);

@@ -60,5 +60,13 @@ export const migrations: string[][] = [
     `CREATE INDEX sessionsOpen ON sessions (startedAt) WHERE state = 'open'`,
     'CREATE INDEX attemptsBySession ON attempts (sessionId)',
     'CREATE INDEX attemptsByProblem ON attempts (problemId)',
+    `CREATE TABLE photoFiles (photoId TEXT NOT NULL, variant TEXT NOT NULL, bytes BLOB NOT NULL,
+       PRIMARY KEY (photoId, variant)) STRICT`,
+    'CREATE TABLE photoUploads (photoId TEXT PRIMARY KEY NOT NULL, refusal TEXT) STRICT',
+    // The bytes go with the row, whether a command, a pull or a restore deletes it.
+    `CREATE TRIGGER photoDeleted AFTER UPDATE OF deleted ON photos WHEN new.deleted BEGIN
+       DELETE FROM photoFiles WHERE photoId = new.id;
+       DELETE FROM photoUploads WHERE photoId = new.id;
+     END`,
   ],
 ];

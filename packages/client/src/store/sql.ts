@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** One connection to one SQLite file. Each call runs a single statement. */
 export interface Sql {

@@ -6,6 +6,7 @@ export interface PlacedProblem {
   problem: Problem;
   level: GradeLevel;
   area: Area | null;
+  photoId?: string | null;
 }
 
 export interface ProblemStats {
