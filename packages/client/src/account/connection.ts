@@ -1,3 +1,4 @@
+import { PhotoSync } from '../photos/PhotoSync';
 import type { Logbook } from '../store/Logbook';
 import { SyncScheduler } from '../sync/SyncScheduler';
 import { Access } from './Access';
@@ -9,6 +10,7 @@ export interface Connection {
   account: Account;
   access: Access;
   sync: SyncScheduler;
+  photos: PhotoSync;
 }
 
 /** Starts syncing in the background. */
@@ -19,9 +21,15 @@ export function connect(
   onDeleted: () => void,
 ): Connection {
   const access = new Access(ports, account, onDeleted);
-  const sync = new SyncScheduler({ logbook, service: access.sync, setTimer: ports.setTimer });
+  const photos = new PhotoSync(logbook, access.photos);
+  const sync = new SyncScheduler({
+    logbook,
+    service: access.sync,
+    setTimer: ports.setTimer,
+    afterRows: (signal) => photos.run(signal),
+  });
   sync.start();
-  return { account, access, sync };
+  return { account, access, sync, photos };
 }
 
 export function disconnect({ access, sync }: Connection): void {

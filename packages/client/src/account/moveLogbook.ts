@@ -3,6 +3,7 @@ import { entityNames, type EntityName, type Row } from '@logbook/core/entities/e
 import { joinTwins, type RowSet } from '@logbook/core/entities/joinTwins';
 import { beats } from '@logbook/core/entities/mergeOrder';
 import { loadCurrentGym, selectGym } from '../gyms/currentGym';
+import { copyPhotoFiles } from '../photos/copyPhotoFiles';
 import { ownSessionSlot } from '../sessions/openSession';
 import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
@@ -89,4 +90,5 @@ async function adopt(tx: Writer, belongings: Belongings): Promise<void> {
  */
 export async function moveLogbook(from: Logbook, into: Logbook): Promise<void> {
   await into.write(adopt, await from.read(loadBelongings));
+  await copyPhotoFiles(from, into);
 }

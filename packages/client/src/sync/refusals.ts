@@ -1,7 +1,9 @@
+import { groupBy } from '@logbook/core/collections';
 import type { EntityName } from '@logbook/core/entities/entities';
 import { rowKey } from '@logbook/core/protocol/pushedRows';
 import type { PushedRow } from '@logbook/core/protocol/sync';
 import { z } from 'zod';
+import { loadPhotoUploads } from '../photos/uploads';
 import type { DeviceSlot } from '../store/deviceSlot';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
@@ -30,7 +32,7 @@ export async function rememberReasons(tx: Writer, refused: RefusedRow[]): Promis
   await tx.remember(reasonsSlot, reasons);
 }
 
-export async function loadRefused(db: Reader): Promise<Refused[]> {
+async function loadRefusedRows(db: Reader): Promise<Refused[]> {
   const reasons = await db.recall(reasonsSlot);
   if (!reasons) return [];
   const groups = new Map<string, Refused>();
@@ -42,6 +44,15 @@ export async function loadRefused(db: Reader): Promise<Refused[]> {
     }
   }
   return Array.from(groups.values());
+}
+
+export async function loadRefused(db: Reader): Promise<Refused[]> {
+  const reasons = (await loadPhotoUploads(db)).flatMap(({ refusal }) => refusal ?? []);
+  const photos = Array.from(
+    groupBy(reasons, (reason) => reason),
+    ([reason, { length }]): Refused => ({ entity: 'photos', reason, count: length }),
+  );
+  return [...(await loadRefusedRows(db)), ...photos];
 }
 
 /** Offers refused rows again: the server may have been updated since. */

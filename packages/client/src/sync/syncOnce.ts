@@ -1,6 +1,7 @@
 import { entityNames } from '@logbook/core/entities/entities';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { FIRST_CURSOR, type SyncService } from '@logbook/core/protocol/sync';
+import { requeuePhotoUploads } from '../photos/uploads';
 import type { Logbook } from '../store/Logbook';
 import type { Writer } from '../store/Writer';
 import { cursorSlot, lastSyncedSlot } from './bookmarks';
@@ -22,6 +23,7 @@ async function startOver(tx: Writer): Promise<void> {
   for (const entity of entityNames) {
     await tx.sql.execute(`UPDATE ${entity} SET syncState = 'pending'`);
   }
+  await requeuePhotoUploads(tx);
   await tx.remember(cursorSlot, FIRST_CURSOR);
   await addNotice(
     tx,

@@ -1,5 +1,6 @@
 import type { EntityName } from '@logbook/core/entities/entities';
 import { plural } from '@logbook/core/text/plural';
+import { loadPhotoUploads } from '../photos/uploads';
 import type { Reader } from '../store/Reader';
 import { lastSyncedSlot } from './bookmarks';
 import { loadNotices, type Notice } from './notices';
@@ -40,7 +41,7 @@ const SAVED: [EntityName, string][] = [
   ['attempts', unsynced('attempts', 'id', 0)],
   ['sessions', without(unsynced('sessions', 'id', 0), unsynced('attempts', 'sessionId', 0))],
   ['problems', without(unsynced('problems', 'id', 0), unsynced('attempts', 'problemId', 0))],
-  ['photos', unsynced('photos', 'id', 0)],
+  ['photos', `${unsynced('photos', 'id', 0)} UNION SELECT photoId FROM photoUploads`],
   ['gyms', editedWith('gyms', 'areas', 'gymId')],
   [
     'gradingSystems',
@@ -58,7 +59,9 @@ const DELETED = [
   underLiveParent('attempts', 'problemId', 'problems'),
   without(underLiveParent('sessions', 'gymId', 'gyms'), unsynced('attempts', 'sessionId', 1)),
   underLiveParent('problems', 'gymId', 'gyms'),
-  underLiveParent('photos', 'problemId', 'problems'),
+  // A photo that was replaced is counted as its replacement.
+  `${underLiveParent('photos', 'problemId', 'problems')}
+     AND problemId NOT IN (${unsynced('photos', 'problemId', 0)})`,
   underLiveParent('savedViews', 'gymId', 'gyms'),
   unsynced('gyms', 'id', 1),
   unsynced('gradingSystems', 'id', 1),
@@ -88,7 +91,7 @@ export async function loadBadgeCount(db: Reader): Promise<number> {
 
 /** Whether erasing this device's copy would lose nothing. */
 export async function isAllSynced(db: Reader): Promise<boolean> {
-  return (await loadUnsyncedEntities(db)).length === 0;
+  return (await loadUnsyncedEntities(db)).length + (await loadPhotoUploads(db)).length === 0;
 }
 
 export async function loadSyncDetails(db: Reader): Promise<SyncDetails> {
