@@ -1,0 +1,47 @@
+import { encodePhoto, type Encoding, type PhotoFiles } from '@logbook/core/photos/photoFiles';
+import { Refusal } from '@logbook/core/refusal';
+import { toByteArray } from 'base64-js';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { discardTemporary } from './discardTemporary';
+
+export type PhotoSource = 'camera' | 'library';
+
+export class CameraRefused extends Refusal {
+  constructor() {
+    super('The app isn’t allowed to use the camera. Allow it, or choose a photo instead.');
+  }
+}
+
+/** The result is drawn from pixels alone, so it is upright and has none of the file's metadata. */
+async function redraw(uri: string, { longestSide, quality }: Encoding): Promise<Uint8Array> {
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: longestSide,
+    maxHeight: longestSide,
+  });
+  const image = await context.renderAsync().finally(() => context.release());
+  const saved = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true })
+    .finally(() => image.release());
+  discardTemporary(saved.uri);
+  return toByteArray(saved.base64 ?? '');
+}
+
+/** Null if the climber backs out. The system's picker needs no permission for the library. */
+export async function pickPhoto(source: PhotoSource): Promise<PhotoFiles | null> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    throw new CameraRefused();
+  }
+  const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const uri = (await launch({ mediaTypes: 'images' })).assets?.[0]?.uri;
+  if (uri === undefined) return null;
+  try {
+    return await encodePhoto((encoding) => redraw(uri, encoding));
+  } finally {
+    discardTemporary(uri);
+  }
+}

@@ -1,0 +1,96 @@
+import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
+import { Refusal } from '@logbook/core/refusal';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { CameraRefused, pickPhoto, type PhotoSource } from '@/platform/pickPhoto';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+
+interface PhotoSheetProps {
+  hasPhoto: boolean;
+  /** Null removes the photo. */
+  onChange: (files: PhotoFiles | null) => void;
+  onClose: () => void;
+}
+
+const UNUSABLE: Record<PhotoSource, string> = {
+  camera: 'The camera didn’t give a picture. Try again, or choose a photo instead.',
+  library: 'That file isn’t a picture that the app can read. Choose another.',
+};
+
+/** Take, choose or remove a photo. It stays open meanwhile: iOS can't present from a closing modal. */
+export function PhotoSheet({ hasPhoto, onChange, onClose }: PhotoSheetProps): ReactNode {
+  const [busyWith, setBusyWith] = useState<PhotoSource | null>(null);
+  const [failure, setFailure] = useState<Refusal | null>(null);
+
+  const finish = (files: PhotoFiles | null): void => {
+    onClose();
+    onChange(files);
+  };
+  const pick = (source: PhotoSource): void => {
+    if (busyWith) return;
+    setBusyWith(source);
+    setFailure(null);
+    void pickPhoto(source)
+      .then(
+        (files) => files && finish(files),
+        (error: unknown) =>
+          setFailure(error instanceof Refusal ? error : new Refusal(UNUSABLE[source])),
+      )
+      .finally(() => setBusyWith(null));
+  };
+  const remove = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: 'Remove the photo?',
+      message: 'The problem and its attempts stay.',
+      action: 'Remove',
+      danger: true,
+    });
+    if (agreed) finish(null);
+  };
+
+  return (
+    <Sheet title={hasPhoto ? 'Replace the photo' : 'Add a photo'} onClose={onClose}>
+      <Text tone={failure ? 'danger' : 'muted'} role={failure ? 'alert' : undefined}>
+        {failure?.message ?? 'Only you can see it, and its location is not kept.'}
+      </Text>
+      <View style={styles.buttons}>
+        {failure instanceof CameraRefused && (
+          <Button large label="Open system settings" onPress={() => void Linking.openSettings()} />
+        )}
+        <Button
+          large
+          kind="primary"
+          icon={Camera}
+          label="Take a photo"
+          busy={busyWith === 'camera'}
+          onPress={() => pick('camera')}
+        />
+        <Button
+          large
+          icon={Images}
+          label="Choose a photo"
+          busy={busyWith === 'library'}
+          onPress={() => pick('library')}
+        />
+        {hasPhoto && (
+          <Button
+            large
+            kind="danger"
+            icon={Trash}
+            label="Remove photo"
+            onPress={() => void remove()}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: space.sm } });

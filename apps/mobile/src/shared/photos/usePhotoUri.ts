@@ -1,0 +1,38 @@
+import { loadPhotoFile } from '@logbook/client/photos/files';
+import type { PhotoVariant } from '@logbook/core/photos/photoFiles';
+import { PHOTO_TYPE } from '@logbook/core/protocol/photos';
+import { SECOND } from '@logbook/core/time';
+import { useQuery } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+import { useConnection } from '../account/connection';
+import { useLogbook } from '../logbook/LogbookProvider';
+
+export function jpegUri(jpeg: Uint8Array): string {
+  return `data:${PHOTO_TYPE};base64,${fromByteArray(jpeg)}`;
+}
+
+/**
+ * A stored photo's file, fetched from the server if the device lacks it. While neither has it,
+ * it is `absent`, and asked for again at growing intervals.
+ */
+export function usePhotoUri(
+  id: string,
+  variant: PhotoVariant,
+): { uri: string | undefined; absent: boolean } {
+  const logbook = useLogbook();
+  const photos = useConnection()?.photos;
+  const { data, failureCount } = useQuery({
+    queryKey: ['photo', id, variant],
+    async queryFn() {
+      const file = { id, variant };
+      const jpeg = await (photos ? photos.file(file) : logbook.read(loadPhotoFile, file));
+      if (!jpeg) throw new Error('The photo has not arrived');
+      return jpegUri(jpeg);
+    },
+    // A photo's bytes never change, so a commit is no reason to read them again.
+    staleTime: 'static',
+    gcTime: 30 * SECOND,
+    retry: true,
+  });
+  return { uri: data, absent: data === undefined && failureCount > 0 };
+}
