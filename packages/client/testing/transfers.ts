@@ -31,7 +31,7 @@ export function exportOf(logbook: Logbook): Promise<Buffer> {
 }
 
 export function backupOf(logbook: Logbook): Promise<Buffer> {
-  return written((write) => writeBackup(logbook, write, unpaced));
+  return written((write) => writeBackup(logbook, null, write, unpaced));
 }
 
 /** Restores a backup, with the deleted items of these ids. */

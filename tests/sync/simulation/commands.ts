@@ -10,6 +10,7 @@ import { addAttempt, deleteAttempt, editAttempt } from '@logbook/client/history/
 import { addPastSession, deleteSession, moveSession } from '@logbook/client/history/editSessions';
 import { importLog } from '@logbook/client/import/importLog';
 import { undoImport } from '@logbook/client/import/undoImport';
+import { setPhoto } from '@logbook/client/photos/problemPhoto';
 import { archiveProblems, restoreProblems } from '@logbook/client/problems/archive';
 import { addProblem, editProblem, setDismissed } from '@logbook/client/problems/editProblem';
 import { mergeProblems, separateProblems } from '@logbook/client/problems/mergeProblems';
@@ -22,6 +23,8 @@ import { logOf } from '@logbook/client/testing/transfers';
 import * as views from '@logbook/client/views/savedViews';
 import { DAY } from '@logbook/core/time';
 import { unpaced } from '@logbook/core/transfer/pace';
+
+const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 /**
  * The app's commands, each with how often it is tried. `run` gets a transaction, the `choices` and
@@ -77,6 +80,10 @@ const problems = [
     const { id, gymId } = await choose.any('problems');
     const { gradeLevelId, areaId } = await choose.draft(gymId);
     await editProblem(tx, id, { gradeLevelId, areaId, note: choose.name() });
+  }),
+  command('set photo', 3, async (tx, choose) => {
+    const files = choose.chance(0.8) ? { full: JPEG, thumbnail: JPEG } : null;
+    await setPhoto(tx, await choose.anyId('problems'), files);
   }),
   command('dismiss', 1, async (tx, choose) =>
     setDismissed(tx, await choose.anyId('problems'), choose.chance(0.7)),

@@ -1,3 +1,4 @@
+import { loadHeldPhotoIds } from '@logbook/client/photos/files';
 import { loadStoredOpenSessions } from '@logbook/client/sessions/openSession';
 import { loadBadgeCount } from '@logbook/client/sync/waiting';
 import { loadCurrentView } from '@logbook/client/views/currentView';
@@ -57,4 +58,16 @@ export async function expectSoundLogbook(db, expectedAttemptIds) {
   expect(open.length, 'open sessions').toBeLessThanOrEqual(1);
   expect(await loadBadgeCount(db)).toBe(0);
   for (const gym of await db.live('gyms')) await loadCurrentView(db, gym.id);
+}
+
+/** The server has the bytes of every photo that some device has. */
+export async function expectPhotosUploaded(account, devices) {
+  const missing = (await account.photos.missing()).map(({ id }) => id);
+  for (const device of devices) {
+    const held = await device.read(loadHeldPhotoIds);
+    expect(
+      held.filter((id) => missing.includes(id)),
+      'photos not uploaded',
+    ).toEqual([]);
+  }
 }

@@ -11,7 +11,7 @@ import { converge } from '../support/devices';
 import { choices } from './choices';
 import { commands } from './commands';
 import { seededDice } from './dice';
-import { expectSoundLogbook } from './invariants';
+import { expectPhotosUploaded, expectSoundLogbook } from './invariants';
 import { unreliable } from './network';
 import { Killed, SimulatedPhone } from './phone';
 
@@ -141,6 +141,7 @@ export async function simulate(account, seed, rewriteSql = (statement) => statem
   await converge(account, ...apps);
   const kept = [...world.logged].filter((id) => !world.removed.has(id)).sort();
   await apps[0].read(expectSoundLogbook, kept);
+  await expectPhotosUploaded(account, apps);
   for (const { logbook } of apps) await logbook.close();
   return world.trace;
 }

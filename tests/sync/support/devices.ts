@@ -1,5 +1,6 @@
 import { logAttempt } from '@logbook/client/attempts/logAttempt';
 import { loadHistoryPage } from '@logbook/client/history/historyPage';
+import { PhotoSync } from '@logbook/client/photos/PhotoSync';
 import { loadGymHistories } from '@logbook/client/problems/histories';
 import { loadNotices } from '@logbook/client/sync/notices';
 import { syncOnce } from '@logbook/client/sync/syncOnce';
@@ -21,8 +22,10 @@ export async function joinDevice(account, ports = {}) {
     edit: (entity, id, patch) =>
       logbook.write(async (tx) => tx.update(entity, [await tx.get(entity, id)], patch)),
     notices: async () => (await logbook.read(loadNotices)).map(({ message }) => message),
-    sync: (methods = {}, options = {}) =>
-      syncOnce(logbook, { ...account.service, ...methods }, options),
+    async sync(methods = {}, options = {}) {
+      await syncOnce(logbook, { ...account.service, ...methods }, options);
+      await new PhotoSync(logbook, account.photos).run();
+    },
   };
 }
 

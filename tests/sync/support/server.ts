@@ -9,6 +9,7 @@ export async function accountOn(server) {
   return {
     userId,
     service: backend.sync(token),
+    photos: backend.photos(token),
     backup: () => server.backup(userId),
     restore: (snapshot) => server.restore(snapshot),
     remove: () => backend.auth.deleteAccount(token),

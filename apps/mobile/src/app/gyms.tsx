@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { GymListScreen as default } from '@/features/gyms/GymListScreen';

@@ -4,18 +4,21 @@ import {
   notABackup,
   pagePath,
   parseManifest,
+  photoPath,
   type Manifest,
 } from '@logbook/core/backup/format';
 import { entityNames, schemaOf, type Row } from '@logbook/core/entities/entities';
 import type { RowSet } from '@logbook/core/entities/joinTwins';
+import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
 import type { FileSource } from '@logbook/core/transfer/files';
 import type { Pace } from '@logbook/core/transfer/pace';
 import { ZipReader } from './ZipReader';
 
-/** A backup whose rows have been checked. */
+/** A backup whose rows have been checked. Its photos stay in the file until they are restored. */
 export interface Backup {
   manifest: Manifest;
   rows: RowSet;
+  readPhoto(id: string): Promise<PhotoFiles>;
 }
 
 export async function openBackup(file: FileSource, pace: Pace): Promise<Backup> {
@@ -36,5 +39,9 @@ export async function openBackup(file: FileSource, pace: Pace): Promise<Backup> 
       for (const row of parsed) all.push(row);
     }
   }
-  return { manifest, rows: rows as RowSet };
+  const readPhoto = async (id: string): Promise<PhotoFiles> => ({
+    full: await zip.read(photoPath({ id, variant: 'full' })),
+    thumbnail: await zip.read(photoPath({ id, variant: 'thumbnail' })),
+  });
+  return { manifest, rows: rows as RowSet, readPhoto };
 }

@@ -1,16 +1,40 @@
 import { derivedId } from '@logbook/core/entities/derivedId';
 import { entityNames } from '@logbook/core/entities/entities';
+import { ServiceError } from '@logbook/core/protocol/errors';
 import { MINUTE } from '@logbook/core/time';
+import { unpaced } from '@logbook/core/transfer/pace';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
+import { written } from '../../testing/files';
 import { backupOf, restoreInto } from '../../testing/transfers';
 import { logAttempt } from '../attempts/logAttempt';
 import { removeAttempts } from '../attempts/removeAttempts';
 import { removeGradingSystem } from '../grading/removeGrades';
 import { removeGym } from '../gyms/removeGym';
+import { loadPhotoFiles, storePhotoFiles } from '../photos/files';
 import { removeProblems } from '../problems/removeProblems';
 import { endSession } from '../sessions/endSession';
+import { writeBackup } from './writeBackup';
+
+// It holds the bytes that end a file in a streamed zip.
+const JPEG = Uint8Array.of(
+  0xff,
+  0xd8,
+  0xff,
+  0x50,
+  0x4b,
+  0x07,
+  0x08,
+  0x50,
+  0x4b,
+  0x03,
+  0x04,
+  9,
+  9,
+  9,
+);
+const FILES = { full: JPEG, thumbnail: JPEG.slice(0, 5) };
 
 const live = (logbook, entity) => logbook.read((db) => db.live(entity, 'true ORDER BY id'));
 const counts = (logbook) =>
@@ -37,6 +61,7 @@ async function setUp() {
       sortOrder: 0,
     });
     const row = await tx.insert('photos', { problemId, createdAt: tx.now });
+    await storePhotoFiles(tx, row.id, FILES);
     return row;
   });
   const archive = await backupOf(logbook);
@@ -48,6 +73,14 @@ const relabel = (logbook, id, label) =>
   logbook.write(async (tx) => tx.update('problems', [await tx.get('problems', id)], { label }));
 
 describe('restoring', () => {
+  it('brings photos to a new device', async () => {
+    const { archive, photo } = await setUp();
+    const { logbook } = await openDevice();
+    expect((await restoreInto(logbook, archive)).photos).toBe(1);
+    expect(await logbook.read(loadPhotoFiles, photo.id)).toEqual(FILES);
+    expect((await restoreInto(logbook, archive)).photos).toBe(0);
+  });
+
   it('keeps the newer version of a row, whichever side has it', async () => {
     const { logbook, archive, problemId } = await setUp();
     const { logbook: other } = await openDevice();
@@ -73,7 +106,7 @@ describe('restoring', () => {
     await restoreInto(logbook, archive, [gym.id]);
     expect(await counts(logbook)).toEqual(before);
     expect((await live(logbook, 'savedViews'))[0].filter).toContain(derivedId(cave.id));
-    expect((await live(logbook, 'photos'))[0].id).toBe(derivedId(photo.id));
+    expect(await logbook.read(loadPhotoFiles, derivedId(photo.id))).toEqual(FILES);
   });
 
   it('lists a single deleted attempt', async () => {
@@ -140,6 +173,7 @@ describe('a file that can’t be restored', () => {
     ],
     ['a file cut short', (zip) => zip.subarray(0, zip.length - 40), /damaged/],
     ['a changed bit in the rows', (zip) => flipped(zip, 80), /damaged/],
+    ['a changed bit in a photo', (zip) => flipped(zip, zip.indexOf(JPEG) + 12), /damaged/],
     [
       'an invalid row',
       (zip) => edited(zip, 'rows/attempts-1.json', (json) => json.replace('fail', 'fell')),
@@ -151,5 +185,31 @@ describe('a file that can’t be restored', () => {
     const before = await counts(logbook);
     await expect(restoreInto(logbook, spoil(archive))).rejects.toThrow(message);
     expect(await counts(logbook)).toEqual(before);
+  });
+});
+
+describe('backing up photos that are only on the server', () => {
+  async function withAbsentPhotos(fetchPhoto) {
+    const { logbook, problemId } = await setUp();
+    for (const createdAt of [1, 2])
+      await logbook.write((tx) => tx.insert('photos', { problemId, createdAt }));
+    let result;
+    await written(
+      async (write) =>
+        (result = await writeBackup(logbook, (id) => fetchPhoto(logbook, id), write, unpaced)),
+    );
+    return result;
+  }
+
+  it('fetches them', async () => {
+    expect(
+      await withAbsentPhotos((logbook, id) => logbook.write(storePhotoFiles, id, FILES)),
+    ).toEqual({ missingPhotos: 0 });
+  });
+
+  it('counts them when offline, after one try', async () => {
+    const offline = vi.fn().mockRejectedValue(new ServiceError('offline'));
+    expect(await withAbsentPhotos(offline)).toEqual({ missingPhotos: 2 });
+    expect(offline).toHaveBeenCalledOnce();
   });
 });

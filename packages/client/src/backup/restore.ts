@@ -4,6 +4,7 @@ import { derivedId } from '@logbook/core/entities/derivedId';
 import { entityNames, type EntityName, type Row } from '@logbook/core/entities/entities';
 import { joinTwins, type RowSet } from '@logbook/core/entities/joinTwins';
 import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
+import { loadHeldPhotoIds, storePhotoFiles } from '../photos/files';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { settleEverything } from '../sync/settle/settle';
@@ -14,6 +15,8 @@ import { hasRevivedRows } from './origins';
 export interface RestoreSummary {
   /** How many rows of each entity are added or brought up to date. */
   counts: Record<EntityName, number>;
+  /** Photos whose files this device gains. */
+  photos: number;
   deleted: DeletedItem[];
 }
 
@@ -64,6 +67,8 @@ async function locate(
 
 interface Work {
   plan: RestorePlan;
+  /** For each photo whose files are wanted, its id in the backup and its id in the logbook. */
+  photos: [string, string][];
 }
 
 async function compare(
@@ -91,15 +96,25 @@ async function compare(
     savedViews: await held('savedViews'),
   });
   const plan = planRestore(rows, places, picked);
-  return { plan };
+
+  const restored = new Set(plan.rows.photos.map(({ id }) => id));
+  const onDevice = new Set(await loadHeldPhotoIds(db));
+  const photos = backup.manifest.photos.flatMap((id): [string, string][] => {
+    const place = places.get(id);
+    return place && (place.live || restored.has(place.id)) && !onDevice.has(place.id)
+      ? [[id, place.id]]
+      : [];
+  });
+  return { plan, photos };
 }
 
-function summarise({ plan }: Work): RestoreSummary {
+function summarise({ plan, photos }: Work): RestoreSummary {
   const counts = Object.fromEntries(
     entityNames.map((entity) => [entity, plan.rows[entity].length]),
   );
   return {
     counts: counts as RestoreSummary['counts'],
+    photos: photos.length,
     deleted: plan.deleted,
   };
 }
@@ -123,16 +138,21 @@ export async function restoreBackup(
   const work = await compare(tx, backup, picked, stretch(pace, 0, 0.3));
   const { rows } = work.plan;
   const total = entityNames.reduce((sum, entity) => sum + rows[entity].length, 0);
+  const rowsEnd = work.photos.length === 0 ? 1 : 0.5;
   let written = 0;
   for (const entity of entityNames) {
     await inSteps<Row>(
       rows[entity],
-      () => stretch(pace, 0.3, 1)(written / total),
+      () => stretch(pace, 0.3, rowsEnd)(written / total),
       (some) => {
         written += some.length;
         return tx.put(entity, some);
       },
     );
+  }
+  for (const [index, [backedUpId, id]] of work.photos.entries()) {
+    await stretch(pace, rowsEnd, 1)(index / work.photos.length);
+    await storePhotoFiles(tx, id, await backup.readPhoto(backedUpId));
   }
   if (total > 0) await settleEverything(tx);
   return summarise(work);

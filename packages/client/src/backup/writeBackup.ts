@@ -3,19 +3,30 @@ import {
   BACKUP_VERSION,
   MANIFEST_PATH,
   pagePath,
+  photoPath,
   type Manifest,
 } from '@logbook/core/backup/format';
 import { entityNames } from '@logbook/core/entities/entities';
+import { photoVariants } from '@logbook/core/photos/photoFiles';
+import { ServiceError } from '@logbook/core/protocol/errors';
 import type { FileSink } from '@logbook/core/transfer/files';
-import { type Pace } from '@logbook/core/transfer/pace';
+import { stretch, type Pace } from '@logbook/core/transfer/pace';
+import { loadPhotoFiles } from '../photos/files';
 import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
 import { eachPage } from '../transfer/bulk';
 import { loadOrigins } from './origins';
 import { ZipWriter } from './ZipWriter';
 
+/** Gets a photo that isn't on this device from the server. */
+export type PhotoFetcher = (id: string) => Promise<void>;
+
+/** A photo takes about as long to write as this many rows. */
+const PHOTO_WEIGHT = 500;
+
 async function writeRows(db: Reader, zip: ZipWriter, pace: Pace): Promise<Manifest> {
-  let work = 0;
+  const photos = (await db.live('photos')).map(({ id }) => id);
+  let work = photos.length * PHOTO_WEIGHT;
   for (const entity of entityNames) work += await db.count(entity);
   let done = 0;
   const pages = Object.fromEntries(entityNames.map((entity) => [entity, 0])) as Manifest['pages'];
@@ -35,15 +46,42 @@ async function writeRows(db: Reader, zip: ZipWriter, pace: Pace): Promise<Manife
     version: BACKUP_VERSION,
     createdAt: db.now,
     pages,
-    photos: [],
+    photos,
     origins: await loadOrigins(db),
   };
 }
 
-/** Streams the whole logbook into an archive. */
-export async function writeBackup(logbook: Logbook, write: FileSink, pace: Pace): Promise<void> {
+/** Streams the whole logbook into an archive. Returns how many photos couldn't be had. */
+export async function writeBackup(
+  logbook: Logbook,
+  fetchPhoto: PhotoFetcher | null,
+  write: FileSink,
+  pace: Pace,
+): Promise<{ missingPhotos: number }> {
   const zip = new ZipWriter(write, logbook.ports.clock());
-  // One read, so that the rows agree with each other.
-  await zip.addJson(MANIFEST_PATH, await logbook.read(writeRows, zip, pace));
+  let rowsEnd = 0;
+  // One read, so that the rows agree with each other. Photos never change, and can follow.
+  const manifest = await logbook.read(writeRows, zip, (done: number) => pace((rowsEnd = done)));
+
+  const photos: string[] = [];
+  let fetching = fetchPhoto;
+  for (const [index, id] of manifest.photos.entries()) {
+    await stretch(pace, rowsEnd, 1)(index / manifest.photos.length);
+    let files = await logbook.read(loadPhotoFiles, id);
+    if (!files && fetching) {
+      await fetching(id).catch((error: unknown) => {
+        if (!(error instanceof ServiceError)) throw error;
+        // Offline, each further photo would wait out its own timeout.
+        fetching = null;
+      });
+      files = await logbook.read(loadPhotoFiles, id);
+    }
+    if (!files) continue;
+    for (const variant of photoVariants)
+      await zip.addStored(photoPath({ id, variant }), files[variant]);
+    photos.push(id);
+  }
+  await zip.addJson(MANIFEST_PATH, { ...manifest, photos });
   await zip.end();
+  return { missingPhotos: manifest.photos.length - photos.length };
 }

@@ -22,7 +22,7 @@ function describe(entity: EntityName): Table {
     // One JSON parameter for any number of rows: on the web each statement is a worker round trip.
     upsert: `INSERT INTO ${entity} (${stored.join(', ')})
       SELECT ?, ?, ${names.map((_, index) => `value ->> ${index}`).join(', ')}
-      FROM json_each(?) WHERE true
+      FROM jsonb_each(?) WHERE true
       ON CONFLICT (id) DO UPDATE SET ${changing.map((name) => `${name} = excluded.${name}`).join(', ')}`,
     encode: (rows) =>
       JSON.stringify(rows.map((row: Record<string, unknown>) => names.map((name) => row[name]))),

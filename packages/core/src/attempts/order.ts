@@ -1,6 +1,8 @@
 import { compareIds } from '../collections';
 import type { Attempt } from '../entities/entities';
 
-export function compareAttempts(a: Attempt, b: Attempt): number {
+type Timed = Pick<Attempt, 'at' | 'id'>;
+
+export function compareAttempts(a: Timed, b: Timed): number {
   return a.at - b.at || compareIds(a, b);
 }

@@ -2,23 +2,31 @@ import type { Attempt, Problem } from '../entities/entities';
 
 export type SendKind = 'flash' | 'firstSend' | 'repeat';
 
-export interface Breakthrough {
+type Go = Pick<Attempt, 'outcome'>;
+type Past = Pick<Problem, 'climbedBefore'>;
+
+export interface Breakthrough<A = Attempt> {
   kind: Exclude<SendKind, 'repeat'>;
-  attempt: Attempt;
+  attempt: A;
   /** Logged attempts up to and including the send. */
   attemptsTaken: number;
 }
 
-export function isSend(attempt: Attempt): boolean {
+export function isSend(attempt: Go): boolean {
   return attempt.outcome === 'send';
 }
 
+/** Whether a send at the first logged attempt would be a flash. */
+export function canBeFlashed(problem: Past): boolean {
+  return problem.climbedBefore === 'no';
+}
+
 /** A problem's first ever send, given all its attempts in order. Every other send is a repeat. */
-export function breakthrough(problem: Problem, attempts: Attempt[]): Breakthrough | null {
+export function breakthrough<A extends Go>(problem: Past, attempts: A[]): Breakthrough<A> | null {
   const index = attempts.findIndex(isSend);
   const attempt = attempts[index];
   if (!attempt || problem.climbedBefore === 'sent') return null;
-  const flashed = index === 0 && problem.climbedBefore === 'no';
+  const flashed = index === 0 && canBeFlashed(problem);
   return { kind: flashed ? 'flash' : 'firstSend', attempt, attemptsTaken: index + 1 };
 }
 

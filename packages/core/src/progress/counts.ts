@@ -1,5 +1,5 @@
 import { compareAttempts } from '../attempts/order';
-import { breakthrough, isSend } from '../attempts/sends';
+import { breakthrough, canBeFlashed, isSend } from '../attempts/sends';
 import { sorted } from '../collections';
 import type { Attempt, Problem } from '../entities/entities';
 
@@ -63,13 +63,12 @@ export function countBySession(problems: Iterable<CountedProblem>): Map<string, 
   }
 
   for (const { problem, attempts } of problems) {
-    // These rules read only the fields that are loaded.
-    const inOrder = sorted(attempts as Attempt[], compareAttempts);
-    const first = breakthrough(problem as Problem, inOrder);
+    const inOrder = sorted(attempts, compareAttempts);
+    const first = breakthrough(problem, inOrder);
     for (const attempt of inOrder) {
       const counts = countsAt(attempt.sessionId, problem.gradeLevelId);
       counts.attempts += 1;
-      if (attempt === inOrder[0] && problem.climbedBefore === 'no') counts.newProblems += 1;
+      if (attempt === inOrder[0] && canBeFlashed(problem)) counts.newProblems += 1;
       if (!isSend(attempt)) continue;
       counts.sends += 1;
       if (attempt === first?.attempt)

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { HistoryScreen as default } from '@/features/history/HistoryScreen';

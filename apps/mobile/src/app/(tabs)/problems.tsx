@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { ProblemsScreen as default } from '@/features/problems/list/ProblemsScreen';

@@ -1,1 +1,4 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+import { ProgressScreen } from '@/features/progress/ProgressScreen';
+import { withGym } from '@/shared/gyms/currentGym';
+
+export default withGym(ProgressScreen);

@@ -2,6 +2,7 @@ import { openBackup } from '@logbook/client/backup/openBackup';
 import { previewRestore } from '@logbook/client/backup/restore';
 import { writeBackup } from '@logbook/client/backup/writeBackup';
 import { exportCsv } from '@logbook/client/export/exportCsv';
+import { plural } from '@logbook/core/text/plural';
 import { localDay } from '@logbook/core/time';
 import type { FileSource } from '@logbook/core/transfer/files';
 import { stretch } from '@logbook/core/transfer/pace';
@@ -13,6 +14,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 import { saveFile } from '@/platform/files';
+import { useConnection } from '@/shared/account/connection';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
@@ -26,6 +28,8 @@ import { useTask } from './useTask';
 
 export function DataScreen(): ReactNode {
   const logbook = useLogbook();
+  const photos = useConnection()?.photos;
+  const fetchPhoto = photos ? (id: string) => photos.fetch(id) : null;
   const colors = useColors();
   const task = useTask();
   const [opened, setOpened] = useState<OpenedBackup | null>(null);
@@ -41,8 +45,14 @@ export function DataScreen(): ReactNode {
 
   const backUp = (): void =>
     task.run('Backing up', async (pace) => {
-      await saveFile(fileName('backup'), 'zip', (write) => writeBackup(logbook, write, pace));
-      setOutcome('Your backup is ready. Keep it somewhere other than this device.');
+      const { missingPhotos } = await saveFile(fileName('backup'), 'zip', (write) =>
+        writeBackup(logbook, fetchPhoto, write, pace),
+      );
+      setOutcome(
+        missingPhotos === 0
+          ? 'Your backup is ready. Keep it somewhere other than this device.'
+          : `Your backup is ready, without ${plural(missingPhotos, 'photo')} that this device hasn’t fetched. Back up again when you are online.`,
+      );
     });
 
   const open = (file: FileSource): void =>
@@ -113,7 +123,12 @@ export function DataScreen(): ReactNode {
         )}
       </Section>
       <Section title="Backups">
-        {action(Archive, 'Back up', 'One file with everything: views and settings too', backUp)}
+        {action(
+          Archive,
+          'Back up',
+          'One file with everything: photos, views and settings too',
+          backUp,
+        )}
         {action(
           ArchiveRestore,
           'Restore a backup',

@@ -7,10 +7,11 @@ import { plural } from '@logbook/core/text/plural';
 import { formatDay, formatTime } from '@/ui/dates';
 
 /** "1 gym, 12 problems, 30 attempts". Empty when a restore changes nothing. */
-export function restoredWords({ counts }: RestoreSummary): string {
+export function restoredWords({ counts, photos }: RestoreSummary): string {
+  const all = { ...counts, photos: Math.max(photos, counts.photos) };
   return entityNames
-    .filter((entity) => counts[entity] > 0)
-    .map((entity) => (entity === 'settings' ? 'your settings' : counted(entity, counts[entity])))
+    .filter((entity) => all[entity] > 0)
+    .map((entity) => (entity === 'settings' ? 'your settings' : counted(entity, all[entity])))
     .join(', ');
 }
 

@@ -1,3 +1,4 @@
+import { setPhoto } from '@logbook/client/photos/problemPhoto';
 import { editProblem } from '@logbook/client/problems/editProblem';
 import type { ProblemDetails } from '@logbook/client/problems/problemDetails';
 import { router } from 'expo-router';
@@ -17,11 +18,16 @@ import { SaveFooter } from './SaveFooter';
 function EditProblem({ history, layout }: ProblemDetails): ReactNode {
   const { problem, level } = history;
   const actions = useProblemActions();
-  const [values] = useState(() => valuesOf(problem));
+  const [values] = useState(() => valuesOf(problem, history.photoId));
   const { form, submit, release } = useCommandForm({
     values,
     save: async (write, entered: ProblemValues) =>
-      write(editProblem, problem.id, changesOf(values, entered)),
+      write(async (tx) => {
+        await editProblem(tx, problem.id, changesOf(values, entered));
+        const { photo } = entered;
+        if (photo !== values.photo && typeof photo !== 'string')
+          await setPhoto(tx, problem.id, photo);
+      }),
     onSaved: goBack,
   });
   const remove = async (): Promise<void> => {

@@ -1,4 +1,5 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import { setPhoto } from '@logbook/client/photos/problemPhoto';
 import { addProblem } from '@logbook/client/problems/editProblem';
 import { newProblem } from '@logbook/core/problems/newProblem';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +17,11 @@ function NewProblem({ layout }: { layout: GymLayout }): ReactNode {
   const { form, submit } = useCommandForm({
     values,
     save: async (write, entered: ProblemValues) =>
-      write(addProblem, { gymId, ...fieldsOf(entered) }),
+      write(async (tx) => {
+        const { id } = await addProblem(tx, { gymId, ...fieldsOf(entered) });
+        const { photo } = entered;
+        if (photo !== null && typeof photo !== 'string') await setPhoto(tx, id, photo);
+      }),
     onSaved: goBack,
   });
   return (

@@ -5,6 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '@/shared/forms/FormTextField';
+import { PhotoField } from '@/shared/photos/PhotoField';
 import { DateField } from '@/ui/DateField';
 import { AreaField, ClimbedBeforeField, GradeField, HoldColorField } from './ChoiceFields';
 import { FormTagsField } from './FormTagsField';
@@ -17,6 +18,7 @@ interface ProblemFieldsProps {
 
 export function ProblemFields({ form, layout }: ProblemFieldsProps): ReactNode {
   const setDate = useController({ control: form.control, name: 'setDate' });
+  const photo = useController({ control: form.control, name: 'photo' }).field;
   return (
     <>
       <GradeField form={form} levels={layout.levels} />
@@ -29,6 +31,7 @@ export function ProblemFields({ form, layout }: ProblemFieldsProps): ReactNode {
         placeholder="Such as Big sloper"
         hint={`Optional, up to ${NAME_MAX} characters`}
       />
+      <PhotoField value={photo.value} onChange={photo.onChange} />
       <FormTagsField form={form} />
       <FormTextField
         form={form}

@@ -1,6 +1,7 @@
 import type { ProblemPatch } from '@logbook/client/problems/editProblem';
 import type { Fields } from '@logbook/core/entities/entities';
 import { parseTags } from '@logbook/core/problems/tags';
+import type { AnyPhoto } from '@/shared/photos/PhotoFill';
 
 type Edited = Pick<
   Fields<'problems'>,
@@ -10,25 +11,26 @@ type Edited = Pick<
 export interface ProblemValues extends Edited {
   /** Typed and not yet added. Saving adds it. */
   newTag: string;
+  photo: AnyPhoto | null;
 }
 
-export function valuesOf(problem: Edited): ProblemValues {
-  const { gradeLevelId, areaId, holdColor, label, tags, note, setDate, climbedBefore } = problem;
+function editedPart(source: Edited): Edited {
+  const { gradeLevelId, areaId, holdColor, label, tags, note, setDate, climbedBefore } = source;
+  return { gradeLevelId, areaId, holdColor, label, tags, note, setDate, climbedBefore };
+}
+
+export function valuesOf(problem: Edited, photo: string | null = null): ProblemValues {
   return {
-    gradeLevelId,
-    areaId,
-    holdColor,
-    label: label ?? '',
-    tags,
-    note: note ?? '',
-    setDate,
-    climbedBefore,
+    ...editedPart(problem),
+    label: problem.label ?? '',
+    note: problem.note ?? '',
     newTag: '',
+    photo,
   };
 }
 
-export function fieldsOf({ newTag, tags, ...rest }: ProblemValues): Edited {
-  return { ...rest, tags: [...tags, ...parseTags(newTag)] };
+export function fieldsOf(values: ProblemValues): Edited {
+  return { ...editedPart(values), tags: [...values.tags, ...parseTags(values.newTag)] };
 }
 
 /** Only what was changed here, so that an edit which synced in meanwhile is kept. */

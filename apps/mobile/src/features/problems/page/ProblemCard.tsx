@@ -2,13 +2,16 @@ import type { ProblemHistory } from '@logbook/core/problems/history';
 import { dotted, holdsName } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { parseISO } from 'date-fns/parseISO';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PhotoFill } from '@/shared/photos/PhotoFill';
 import { Hold } from '@/shared/problems/Hold';
 import { edgeOf, textOn } from '@/ui/contrast';
 import { formatDay } from '@/ui/dates';
 import { Text } from '@/ui/Text';
 import { radius, space, themedStyles, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 import { SendStatus } from '../SendStatus';
 
 const before = { no: null, tried: 'Tried before this logbook', sent: 'Sent before this logbook' };
@@ -29,9 +32,19 @@ export function ProblemCard({ history }: { history: ProblemHistory }): ReactNode
             {state}
           </Text>
         )}
-        <View style={styles.hold}>
-          <Hold holdColor={problem.holdColor} ground={level.colorHex} width={96} />
-        </View>
+        {history.photoId ? (
+          <Touchable
+            aria-label="Open photo"
+            onPress={() => router.push(`/photo/${problem.id}`)}
+            style={styles.photo}
+          >
+            <PhotoFill photo={history.photoId} variant="full" />
+          </Touchable>
+        ) : (
+          <View style={styles.hold}>
+            <Hold holdColor={problem.holdColor} ground={level.colorHex} width={96} />
+          </View>
+        )}
         <Text variant="display" role="heading" aria-level={2} style={onColor}>
           {dotted(level.label, area?.name)}
         </Text>
@@ -74,6 +87,12 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
+  },
+  photo: {
+    aspectRatio: 4 / 3,
+    marginBottom: space.md,
+    borderRadius: radius.md,
+    overflow: 'hidden',
   },
   hold: { alignItems: 'center', paddingVertical: space.lg },
   facts: { padding: space.lg, gap: space.sm },

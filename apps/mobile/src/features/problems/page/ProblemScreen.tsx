@@ -1,9 +1,12 @@
+import { putOnTop } from '@logbook/client/deck/putOnTop';
 import type { ProblemDetails } from '@logbook/client/problems/problemDetails';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useCommand } from '@/shared/logbook/useCommand';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
+import { goHome } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { useProblemActions } from '../useProblemActions';
 import { withProblem } from '../withProblem';
@@ -14,10 +17,17 @@ import { ProblemMenu } from './ProblemMenu';
 function ProblemPage(details: ProblemDetails): ReactNode {
   const { history, layout } = details;
   const { id, status } = history.problem;
+  const run = useCommand();
   const { restore } = useProblemActions();
-  const footer = status === 'archived' && (
-    <Button large label="Put back on the wall" onPress={() => void restore([id])} />
-  );
+  const climb = async (): Promise<void> => {
+    if (await run(putOnTop, id)) goHome();
+  };
+  const footer =
+    status === 'active' ? (
+      <Button large kind="primary" label="Put on top of the deck" onPress={() => void climb()} />
+    ) : (
+      <Button large label="Put back on the wall" onPress={() => void restore([id])} />
+    );
   return (
     <Screen
       title={layout.gym.name}
