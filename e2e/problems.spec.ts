@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { test } from './support/account';
 import { touchDrag } from './support/touchDrag';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });

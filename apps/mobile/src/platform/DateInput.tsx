@@ -3,7 +3,14 @@ import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import type { DateInputProps } from './dateInputProps';
 
-export function DateInput({ label, mode, value, onChange, latest, colors }: DateInputProps): ReactNode {
+export function DateInput({
+  label,
+  mode,
+  value,
+  onChange,
+  latest,
+  colors,
+}: DateInputProps): ReactNode {
   const picker = {
     mode,
     value: new Date(value),
@@ -11,10 +18,13 @@ export function DateInput({ label, mode, value, onChange, latest, colors }: Date
     onValueChange: (_event: unknown, date: Date) => onChange(date.getTime()),
   };
   if (Platform.OS === 'ios') {
-    return <DateTimePicker {...picker} display="compact" accessibilityLabel={label} style={styles.ios} />;
+    return (
+      <DateTimePicker {...picker} display="compact" accessibilityLabel={label} style={styles.ios} />
+    );
   }
   // Android's picker is a dialog, so the field is a button that opens it.
-  const style: Intl.DateTimeFormatOptions = mode === 'date' ? { dateStyle: 'medium' } : { timeStyle: 'short' };
+  const style: Intl.DateTimeFormatOptions =
+    mode === 'date' ? { dateStyle: 'medium' } : { timeStyle: 'short' };
   const shown = new Intl.DateTimeFormat(undefined, style).format(value);
   return (
     <Pressable
@@ -23,7 +33,11 @@ export function DateInput({ label, mode, value, onChange, latest, colors }: Date
       onPress={() => DateTimePickerAndroid.open(picker)}
       style={({ pressed }) => [
         styles.android,
-        { borderColor: colors.outline, backgroundColor: colors.surface, opacity: pressed ? 0.6 : 1 },
+        {
+          borderColor: colors.outline,
+          backgroundColor: colors.surface,
+          opacity: pressed ? 0.6 : 1,
+        },
       ]}
     >
       <Text style={[styles.text, { color: colors.ink }]}>{shown}</Text>
@@ -33,6 +47,12 @@ export function DateInput({ label, mode, value, onChange, latest, colors }: Date
 
 const styles = StyleSheet.create({
   ios: { alignSelf: 'flex-start' },
-  android: { minHeight: 48, padding: 12, justifyContent: 'center', borderWidth: 1, borderRadius: 12 },
+  android: {
+    minHeight: 48,
+    padding: 12,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 12,
+  },
   text: { fontSize: 16 },
 });

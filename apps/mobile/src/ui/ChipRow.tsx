@@ -3,7 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from './theme';
 
 /** One line of chips that scrolls sideways. It brings its own side margins. */
-export function ChipRow({ children, gap = space.sm }: { children: ReactNode; gap?: number }): ReactNode {
+export function ChipRow({
+  children,
+  gap = space.sm,
+}: {
+  children: ReactNode;
+  gap?: number;
+}): ReactNode {
   return (
     <ScrollView
       horizontal

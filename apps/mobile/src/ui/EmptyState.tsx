@@ -41,7 +41,13 @@ export function Loading(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  centred: { flexGrow: 1, padding: space.xl, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  centred: {
+    flexGrow: 1,
+    padding: space.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
   text: { textAlign: 'center', maxWidth: 360 },
   actions: { marginTop: space.sm, gap: space.sm },
 });

@@ -12,7 +12,13 @@ export interface FieldProps {
 }
 
 /** A label above any input, and its hint or error below. */
-export function Field({ label, hideLabel, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <View style={styles.field}>
       {!hideLabel && (

@@ -11,7 +11,13 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: string;
 }
 
-export function IconButton({ icon: Icon, label, color, style, ...props }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon: Icon,
+  label,
+  color,
+  style,
+  ...props
+}: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, style]}>

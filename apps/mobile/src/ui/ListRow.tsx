@@ -18,7 +18,16 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
 }
 
 /** A row with a rule under it. It is a button when it has `onPress`. */
-export function ListRow({ title, detail, tone, leading, trailing, action, chevron, ...props }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  tone,
+  leading,
+  trailing,
+  action,
+  chevron,
+  ...props
+}: ListRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const content = (
@@ -55,7 +64,12 @@ export function ListRow({ title, detail, tone, leading, trailing, action, chevro
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.line },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
   content: {
     flex: 1,
     minHeight: 56,

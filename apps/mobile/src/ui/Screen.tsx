@@ -21,7 +21,14 @@ interface ScreenProps {
 }
 
 /** A screen above the tabs: header, scrolling content and a footer, clear of bars and keyboard. */
-export function Screen({ title, back = true, actions, footer, scroll = true, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  back = true,
+  actions,
+  footer,
+  scroll = true,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   return (
     <SafeAreaView role="main" style={styles.page}>
@@ -29,7 +36,13 @@ export function Screen({ title, back = true, actions, footer, scroll = true, chi
         {title !== undefined && (
           <View style={[styles.header, !back && styles.headerWithoutBack]}>
             {back && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
-            <Text variant="title" role="heading" numberOfLines={2} style={styles.fill}>
+            <Text
+              variant="title"
+              role="heading"
+              aria-level={1}
+              numberOfLines={2}
+              style={styles.fill}
+            >
               {title}
             </Text>
             {actions}

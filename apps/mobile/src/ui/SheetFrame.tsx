@@ -18,7 +18,14 @@ export interface SheetProps {
 }
 
 /** The look of a sheet. Screens use `Sheet`, which can also show a question above itself. */
-export function SheetFrame({ title, onClose, footer, scroll = true, children, above }: SheetProps & { above?: ReactNode }): ReactNode {
+export function SheetFrame({
+  title,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+  above,
+}: SheetProps & { above?: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -31,7 +38,10 @@ export function SheetFrame({ title, onClose, footer, scroll = true, children, ab
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
             <View style={styles.header}>
@@ -41,7 +51,10 @@ export function SheetFrame({ title, onClose, footer, scroll = true, children, ab
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </ScrollView>
             ) : (
@@ -66,7 +79,13 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.background,
   },
-  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingTop: space.md, paddingLeft: space.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    paddingTop: space.md,
+    paddingLeft: space.lg,
+  },
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.lg },
   footer: { padding: space.lg, paddingTop: 0, gap: space.sm },
 }));

@@ -25,7 +25,13 @@ export function StarPicker({ value, onPick }: StarPickerProps): ReactNode {
           onPress={() => onPick(stars)}
           style={styles.star}
         >
-          <Star aria-hidden size={36} strokeWidth={1.4} color={ink} fill={stars <= (value ?? 0) ? ink : 'none'} />
+          <Star
+            aria-hidden
+            size={36}
+            strokeWidth={1.4}
+            color={ink}
+            fill={stars <= (value ?? 0) ? ink : 'none'}
+          />
         </Touchable>
       ))}
     </View>

@@ -17,7 +17,11 @@ export function TextField({ label, hideLabel, hint, error, ...props }: TextField
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}
         {...props}
-        style={[styles.input, props.multiline && styles.multiline, error !== undefined && styles.invalid]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          error !== undefined && styles.invalid,
+        ]}
       />
     </Field>
   );

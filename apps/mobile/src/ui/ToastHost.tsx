@@ -52,18 +52,27 @@ function Slot({ isVisible, props }: ToastConfigParams<ShownToast>): ReactNode {
   );
 }
 
-const config: ToastConfig = { message: (params: ToastConfigParams<ShownToast>) => <Slot {...params} /> };
+const config: ToastConfig = {
+  message: (params: ToastConfigParams<ShownToast>) => <Slot {...params} />,
+};
 
 // No slide: it would sweep a live Undo button across the header and the views.
 const atOnce = { type: 'timing', duration: 0 } as const;
 
 /** Below a tab's header and chips, so that it covers no button that is needed between goes. */
-const TOP = 120;
+const TOP = 128;
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={config} type="message" topOffset={insets.top + TOP} autoHide={false} swipeable={false} animationConfig={atOnce} />
+    <Toast
+      config={config}
+      type="message"
+      topOffset={insets.top + TOP}
+      autoHide={false}
+      swipeable={false}
+      animationConfig={atOnce}
+    />
   );
 }
 
@@ -80,5 +89,10 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.ink,
   },
   message: { flex: 1, paddingVertical: space.sm, paddingRight: space.xs },
-  action: { alignSelf: 'stretch', minHeight: TARGET, paddingHorizontal: space.lg, justifyContent: 'center' },
+  action: {
+    alignSelf: 'stretch',
+    minHeight: TARGET,
+    paddingHorizontal: space.lg,
+    justifyContent: 'center',
+  },
 }));

@@ -43,7 +43,8 @@ export function ConfirmHost(): ReactNode {
   const asked = useQuestions((state) => (state.hosts.at(-1) === id ? state.asked : null));
   useEffect(() => {
     useQuestions.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => useQuestions.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+    return () =>
+      useQuestions.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
   if (!asked) return null;
   const { title, message, action, danger, alternative, cancel = 'Cancel', answer } = asked;
@@ -53,8 +54,15 @@ export function ConfirmHost(): ReactNode {
       onClose={() => answer('no')}
       footer={
         <>
-          <Button large kind={danger ? 'danger' : 'primary'} label={action} onPress={() => answer('yes')} />
-          {alternative !== undefined && <Button large label={alternative} onPress={() => answer('alternative')} />}
+          <Button
+            large
+            kind={danger ? 'danger' : 'primary'}
+            label={action}
+            onPress={() => answer('yes')}
+          />
+          {alternative !== undefined && (
+            <Button large label={alternative} onPress={() => answer('alternative')} />
+          )}
           <Button kind="quiet" label={cancel} onPress={() => answer('no')} />
         </>
       }

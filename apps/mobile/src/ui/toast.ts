@@ -7,8 +7,6 @@ export interface ToastContent {
   icon?: LucideIcon;
   error?: boolean;
   action?: { label: string; onPress: () => void };
-  /** Distance from the top of the window, where the default would cover something. */
-  top?: number;
 }
 
 export interface ShownToast extends ToastContent {
@@ -30,7 +28,7 @@ export function toast(content: ToastContent): () => void {
   }
   const next = { ...content, serial: ++serials };
   shown = next;
-  Toast.show({ type: 'message', props: next, ...(content.top !== undefined && { topOffset: content.top }) });
+  Toast.show({ type: 'message', props: next });
   announce(content.message);
   return () => dismissToast(next.serial);
 }

@@ -1,1 +1,4 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+import { ClimbScreen } from '@/features/climb/ClimbScreen';
+import { withGym } from '@/shared/gyms/currentGym';
+
+export default withGym(ClimbScreen);

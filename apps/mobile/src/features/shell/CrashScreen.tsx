@@ -17,7 +17,11 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
           {tryAgain}
         </EmptyState>
       ) : (
-        <EmptyState icon={CircleAlert} title="Something went wrong" detail="Everything you have logged is safe.">
+        <EmptyState
+          icon={CircleAlert}
+          title="Something went wrong"
+          detail="Everything you have logged is safe."
+        >
           {tryAgain}
           <Button label="Go to Climb" onPress={() => void retry().then(goHome)} />
           <Text variant="caption" tone="muted" selectable>

@@ -18,7 +18,8 @@ const obstacles = {
   unsupported: {
     icon: Lock,
     title: 'This browser can’t store a logbook here',
-    detail: 'Storage needs an up-to-date browser and an address that starts with https:// or is localhost.',
+    detail:
+      'Storage needs an up-to-date browser and an address that starts with https:// or is localhost.',
   },
 };
 

@@ -27,9 +27,20 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
           const selected = route === state.routes[state.index];
           const tone = selected ? 'ink' : 'muted';
           return (
-            <Touchable key={name} role="tab" aria-selected={selected} onPress={() => route && navigateToTab(route.key)} style={styles.tab}>
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => route && navigateToTab(route.key)}
+              style={styles.tab}
+            >
               <Icon aria-hidden size={22} strokeWidth={selected ? 2.2 : 1.7} color={colors[tone]} />
-              <Text variant="tiny" tone={tone} maxFontSizeMultiplier={1.3} style={selected && styles.selected}>
+              <Text
+                variant="tiny"
+                tone={tone}
+                maxFontSizeMultiplier={1.3}
+                style={selected && styles.selected}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -43,6 +54,13 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.background },
   tabs: { ...column, flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 54, paddingVertical: space.xs, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tab: {
+    flex: 1,
+    minHeight: 54,
+    paddingVertical: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   selected: { fontWeight: '700' },
 }));

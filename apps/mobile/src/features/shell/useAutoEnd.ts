@@ -1,4 +1,8 @@
-import { autoEndSessions, loadUnseenSummary, markSummarySeen } from '@logbook/client/sessions/endSession';
+import {
+  autoEndSessions,
+  loadUnseenSummary,
+  markSummarySeen,
+} from '@logbook/client/sessions/endSession';
 import { loadOpenSession } from '@logbook/client/sessions/openSession';
 import { MINUTE } from '@logbook/core/time';
 import { useQueryClient } from '@tanstack/react-query';
@@ -32,7 +36,10 @@ export function useAutoEnd(): void {
       return;
     }
     // Timers stall while a device sleeps, so the clock is read again at least once a minute.
-    const timer = setInterval(() => void check(), Math.min(MINUTE, Math.max(1000, deadline - Date.now() + 50)));
+    const timer = setInterval(
+      () => void check(),
+      Math.min(MINUTE, Math.max(1000, deadline - Date.now() + 50)),
+    );
     return () => clearInterval(timer);
   }, [deadline]);
 }

@@ -7,7 +7,11 @@ type FormTextFieldProps<Values extends FieldValues> = TextFieldProps & {
   name: Path<Values>;
 };
 
-export function FormTextField<Values extends FieldValues>({ form, name, ...props }: FormTextFieldProps<Values>): ReactNode {
+export function FormTextField<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: FormTextFieldProps<Values>): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState: { error },

@@ -1,6 +1,14 @@
 import { Refusal } from '@logbook/core/refusal';
 import { useRef } from 'react';
-import { get, useForm, useFormState, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { reportFailure, useWrite, type Write } from '../logbook/useCommand';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -21,7 +29,11 @@ export interface CommandForm<Values extends FieldValues> {
 }
 
 /** A form whose rules are its command's: a refusal's messages appear beside their fields. */
-export function useCommandForm<Values extends FieldValues, Result>({ values, save, onSaved }: Options<Values, Result>): CommandForm<Values> {
+export function useCommandForm<Values extends FieldValues, Result>({
+  values,
+  save,
+  onSaved,
+}: Options<Values, Result>): CommandForm<Values> {
   const write = useWrite();
   const form = useForm<Values>({ defaultValues: values });
   const { isDirty } = useFormState({ control: form.control });

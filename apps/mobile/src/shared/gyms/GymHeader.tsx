@@ -30,11 +30,15 @@ export function GymHeader({ title, detail, onPressDetail, children }: GymHeaderP
   return (
     <View style={styles.header}>
       <View role="heading" aria-level={1} style={styles.titles}>
-        <Touchable aria-label={`${title}, change gym`} onPress={() => router.push('/gyms')} style={styles.gym}>
+        <Touchable
+          aria-label={`${title}, change gym`}
+          onPress={() => router.push('/gyms')}
+          style={styles.gym}
+        >
           <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
             {title}
           </Text>
-          <ChevronDown aria-hidden size={18} color={colors.ink} />
+          <ChevronDown aria-hidden size={18} color={colors.ink} style={styles.chevron} />
         </Touchable>
         {onPressDetail ? (
           <Touchable onPress={onPressDetail} style={styles.detail}>
@@ -52,9 +56,23 @@ export function GymHeader({ title, detail, onPressDetail, children }: GymHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-end', paddingBottom: 2, paddingLeft: space.lg, paddingRight: space.xs + 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingBottom: 2,
+    paddingLeft: space.lg,
+    paddingRight: space.xs + 1,
+  },
   titles: { flex: 1, alignItems: 'flex-start' },
-  gym: { maxWidth: '100%', minHeight: TARGET, flexDirection: 'row', alignItems: 'center', paddingTop: space.lg, gap: space.xs },
+  gym: {
+    maxWidth: '100%',
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.lg,
+    gap: space.xs,
+  },
+  chevron: { flexShrink: 0 },
   name: { flexShrink: 1 },
   detail: { maxWidth: '100%', minHeight: space.xl },
 });

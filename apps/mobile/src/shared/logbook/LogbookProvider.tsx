@@ -11,15 +11,30 @@ function createQueryClient(): QueryClient {
   // Results are kept only while a screen shows them, and go stale only when the logbook changes.
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, throwOnError: true },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        gcTime: 0,
+        throwOnError: true,
+      },
     },
   });
 }
 
 /** Give it a `key` per logbook, so that nothing of one is ever shown for another. */
-export function LogbookProvider({ logbook, children }: { logbook: Logbook; children: ReactNode }): ReactNode {
+export function LogbookProvider({
+  logbook,
+  children,
+}: {
+  logbook: Logbook;
+  children: ReactNode;
+}): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => logbook.subscribe(() => void queryClient.invalidateQueries()), [logbook, queryClient]);
+  useEffect(
+    () => logbook.subscribe(() => void queryClient.invalidateQueries()),
+    [logbook, queryClient],
+  );
   return (
     <LogbookContext value={logbook}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

@@ -1,7 +1,7 @@
 import type { Command } from '@logbook/client/store/Logbook';
-import { Refusal } from '@logbook/core/refusal';
 import { useQueryClient } from '@tanstack/react-query';
 import { toast } from '@/ui/toast';
+import { failureMessage } from './failureMessage';
 import { useLogbook } from './LogbookProvider';
 
 export type Write = <Args extends unknown[], Result>(
@@ -15,12 +15,7 @@ export type Run = <Args extends unknown[], Result>(
 ) => Promise<{ result: Result } | null>;
 
 export function reportFailure(error: unknown): void {
-  if (!(error instanceof Refusal)) console.error(error);
-  const message =
-    error instanceof Refusal
-      ? error.message
-      : 'That wasn’t saved. Check that the device has free storage, then try again.';
-  toast({ message, error: true });
+  toast({ message: failureMessage(error), error: true });
 }
 
 /** Runs a command, and resolves once what is on screen has been read again. Failures are thrown. */

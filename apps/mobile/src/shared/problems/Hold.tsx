@@ -28,7 +28,9 @@ export function Hold({ holdColor, ground, width }: HoldProps): ReactNode {
         strokeOpacity={0.45}
         strokeWidth={Math.max(1.5, 100 / width)}
       />
-      {width > 40 && <Circle cx={52} cy={35} r={5.5} fill={textOn(fill ?? '#FFFFFF')} fillOpacity={0.22} />}
+      {width > 40 && (
+        <Circle cx={52} cy={35} r={5.5} fill={textOn(fill ?? '#FFFFFF')} fillOpacity={0.22} />
+      )}
     </Svg>
   );
 }

@@ -7,7 +7,13 @@ import { PhotoFill } from '../photos/PhotoFill';
 import { Hold } from './Hold';
 
 /** A problem in a list: its grade's colour with a hold in its hold colour. */
-export function ProblemChip({ of: { problem, level, photoId }, size = 40 }: { of: PlacedProblem; size?: number }): ReactNode {
+export function ProblemChip({
+  of: { problem, level, photoId },
+  size = 40,
+}: {
+  of: PlacedProblem;
+  size?: number;
+}): ReactNode {
   const borderColor = edgeOf(level.colorHex, useColors());
   const shape = { width: size, height: size, borderRadius: size / 4 };
   return (

@@ -1,0 +1,30 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('/inter.woff2') format('woff2');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  /* A swipe on the card must never become the browser's swipe back. */
+  overscroll-behavior: none;
+  color-scheme: light dark;
+  background: light-dark(#f7f5f0, #141416);
+}
+
+#root {
+  display: flex;
+}
+
+/* A tab or screen that is behind another one is neither painted nor found by a search. */
+#root [inert] {
+  visibility: hidden;
+}

@@ -1,0 +1,104 @@
+import { freezeDeck, loadDeck } from '@logbook/client/deck/deck';
+import type { DraftCard } from '@logbook/client/deck/play';
+import { putOnTop } from '@logbook/client/deck/putOnTop';
+import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import { lastUsedAreaId } from '@logbook/core/deck/drafting';
+import type { GradeLevel, Outcome } from '@logbook/core/entities/entities';
+import { newProblem } from '@logbook/core/problems/newProblem';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useArrowKeys } from '@/platform/arrowKeys';
+import { useCommand } from '@/shared/logbook/useCommand';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { ViewPicker } from '@/shared/views/ViewPicker';
+import { TabScreen } from '@/ui/Screen';
+import { space } from '@/ui/theme';
+import { ClimbHeader } from './ClimbHeader';
+import { DeckCard } from './DeckCard';
+import { GradeStrip } from './GradeStrip';
+import { KnownProblems } from './KnownProblems';
+import { NewCard } from './NewCard';
+import { OutcomeButtons } from './OutcomeButtons';
+import { QualitySheet } from './QualitySheet';
+import { useLogging, type Card } from './useLogging';
+
+/** A draft as a card, unless its level has been deleted meanwhile. */
+function draftCard(draft: DraftCard | null, { levels, areas }: GymLayout): Card | null {
+  const level = levels.find(({ id }) => id === draft?.fields.gradeLevelId);
+  if (!draft || !level) return null;
+  const problem = { ...newProblem(draft.fields, 0), id: '', updatedAt: 0, deleted: false };
+  const area = areas.find(({ id }) => id === problem.areaId) ?? null;
+  return { shown: { problem, level, area }, draft };
+}
+
+export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
+  const gymId = layout.gym.id;
+  const run = useCommand();
+  const deck = useLogbookQuery(loadDeck, gymId);
+  const [draft, setDraft] = useState<DraftCard | null>(null);
+  const { log, toRate, rate } = useLogging(setDraft);
+  const focused = useIsFocused();
+
+  const freeze = useEffectEvent(() => void run(freezeDeck, gymId));
+  useEffect(() => {
+    if (deck && !deck.frozen && focused) freeze();
+  }, [deck, focused]);
+
+  const card = draftCard(draft, layout) ?? (deck?.top ? { shown: deck.top, draft: null } : null);
+  const logCard = async (outcome: Outcome): Promise<boolean> =>
+    deck && card ? log(deck.place, card, outcome) : false;
+  useArrowKeys(
+    focused ? (direction) => void logCard(direction === 'left' ? 'fail' : 'send') : null,
+  );
+  if (!deck) return <TabScreen>{null}</TabScreen>;
+
+  const startDraft = ({ id: gradeLevelId }: GradeLevel): void => {
+    // The quality sheet would lie over the draft's areas and hold colours.
+    rate(null);
+    const fields = draft?.fields ?? { gymId, areaId: lastUsedAreaId(deck.view.all, layout.areas) };
+    setDraft({ fields: { ...fields, gradeLevelId }, photo: draft?.photo ?? null });
+  };
+  const pickKnown = async (problemId: string): Promise<void> => {
+    if (await run(putOnTop, problemId)) setDraft(null);
+  };
+
+  return (
+    <TabScreen>
+      <ClimbHeader gym={layout.gym} />
+      {card?.draft ? (
+        <KnownProblems
+          draft={card.shown}
+          problems={deck.view.all}
+          onPick={(id) => void pickKnown(id)}
+        />
+      ) : (
+        <ViewPicker gymId={gymId} />
+      )}
+      <View style={styles.stage}>
+        {card?.draft ? (
+          <NewCard
+            layout={layout}
+            draft={card.draft}
+            shown={card.shown}
+            onChange={setDraft}
+            onSwipe={logCard}
+          />
+        ) : (
+          <DeckCard deck={deck} onSwipe={logCard} />
+        )}
+        {toRate && <QualitySheet key={toRate.attemptId} of={toRate.of} onRate={rate} />}
+      </View>
+      <GradeStrip
+        levels={layout.levels}
+        selectedId={draft?.fields.gradeLevelId}
+        onPick={startDraft}
+      />
+      <OutcomeButtons disabled={!card} onLog={logCard} />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.xs + 2 },
+});

@@ -1,0 +1,67 @@
+import type { GradeLevel } from '@logbook/core/entities/entities';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { edgeOf } from '@/ui/contrast';
+import { Text } from '@/ui/Text';
+import { radius, space, themedStyles, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+interface GradeStripProps {
+  levels: GradeLevel[];
+  selectedId?: string;
+  onPick: (level: GradeLevel) => void;
+}
+
+/** The gym's levels. A few share the width, and many scroll. */
+export function GradeStrip({ levels, selectedId, onPick }: GradeStripProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.levels}
+    >
+      {levels.map((level) => {
+        const selected = level.id === selectedId;
+        const paint = {
+          backgroundColor: level.colorHex,
+          borderColor: edgeOf(level.colorHex, colors),
+        };
+        return (
+          <Touchable
+            key={level.id}
+            aria-label={`New ${level.label}`}
+            selected={selected}
+            onPress={() => onPick(level)}
+            style={styles.level}
+          >
+            <View style={[styles.ring, selected && styles.selected]}>
+              <View style={[styles.patch, paint]} />
+            </View>
+            <Text
+              variant="tiny"
+              tone={selected ? 'ink' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.label}
+            >
+              {level.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  levels: { flexGrow: 1, paddingHorizontal: space.lg - 3 },
+  level: { flexGrow: 1, flexBasis: 'auto', width: 49 },
+  ring: { padding: 1, borderWidth: 2, borderRadius: radius.md - 1, borderColor: 'transparent' },
+  selected: { borderColor: colors.ink },
+  patch: { height: 36, borderWidth: 1, borderRadius: radius.sm + 2 },
+  label: { textAlign: 'center' },
+}));

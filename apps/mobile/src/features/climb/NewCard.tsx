@@ -1,0 +1,67 @@
+import { keepDraft, type DraftCard } from '@logbook/client/deck/play';
+import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import type { Outcome } from '@logbook/core/entities/entities';
+import type { PlacedProblem } from '@logbook/core/problems/history';
+import { problemName } from '@logbook/core/problems/naming';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState, type ReactNode } from 'react';
+import { useCommand } from '@/shared/logbook/useCommand';
+import { PhotoSheet } from '@/shared/photos/PhotoSheet';
+import { Button } from '@/ui/Button';
+import { toast } from '@/ui/toast';
+import { CardFace } from './CardFace';
+import { DraftFoot } from './DraftFoot';
+import { SwipeCard } from './SwipeCard';
+import { UnderCard } from './UnderCard';
+
+interface NewCardProps {
+  layout: GymLayout;
+  draft: DraftCard;
+  shown: PlacedProblem;
+  onChange: (draft: DraftCard | null) => void;
+  onSwipe: (outcome: Outcome) => Promise<boolean>;
+}
+
+/** A draft on top of the deck. It is stored only when it is logged or kept. */
+export function NewCard({ layout, draft, shown, onChange, onSwipe }: NewCardProps): ReactNode {
+  const run = useCommand();
+  const [choosingPhoto, setChoosingPhoto] = useState(false);
+  const keep = async (): Promise<void> => {
+    onChange(null);
+    if (await run(keepDraft, draft)) toast({ message: `Kept ${problemName(shown)}` });
+    else onChange(draft);
+  };
+  return (
+    <>
+      <SwipeCard
+        onSwipe={onSwipe}
+        scrollingFoot={
+          <DraftFoot
+            layout={layout}
+            fields={draft.fields}
+            onChange={(patch) => onChange({ ...draft, fields: { ...draft.fields, ...patch } })}
+          />
+        }
+      >
+        <CardFace
+          of={shown}
+          photo={draft.photo}
+          reason="New problem · saved when you log it"
+          hint="Hold colour is optional"
+        />
+      </SwipeCard>
+      <UnderCard>
+        <Button kind="quiet" label="Cancel" onPress={() => onChange(null)} />
+        <Button kind="quiet" icon={Camera} label="Photo" onPress={() => setChoosingPhoto(true)} />
+        <Button kind="quiet" label="Keep for later" onPress={() => void keep()} />
+      </UnderCard>
+      {choosingPhoto && (
+        <PhotoSheet
+          hasPhoto={draft.photo !== null}
+          onChange={(photo) => onChange({ ...draft, photo })}
+          onClose={() => setChoosingPhoto(false)}
+        />
+      )}
+    </>
+  );
+}

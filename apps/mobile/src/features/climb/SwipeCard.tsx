@@ -1,0 +1,147 @@
+import type { Outcome } from '@logbook/core/entities/entities';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { tick } from '@/platform/haptics';
+import { Text } from '@/ui/Text';
+import { radius, shadow, space, themedStyles } from '@/ui/theme';
+
+/** The share of the card's width that a swipe must pass, whatever its speed. */
+const THRESHOLD = 0.35;
+const SPRING = { duration: 260, dampingRatio: 0.85 };
+
+interface StampProps {
+  outcome: Outcome;
+  offset: SharedValue<number>;
+  width: SharedValue<number>;
+}
+
+function Stamp({ outcome, offset, width }: StampProps): ReactNode {
+  const styles = useStyles();
+  const direction = outcome === 'send' ? 1 : -1;
+  const reveal = useAnimatedStyle(() => {
+    const progress = (direction * offset.get()) / (THRESHOLD * width.get());
+    // It jumps to full strength at the threshold, with the haptic tick.
+    const past = progress > 1;
+    return {
+      opacity: past ? 1 : Math.max(0, 0.7 * progress),
+      transform: [{ scale: past ? 1.1 : 1 }],
+    };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.stamp, styles[outcome], reveal]}>
+      <Text variant="display">{outcome.toUpperCase()}</Text>
+    </Animated.View>
+  );
+}
+
+interface SwipeCardProps {
+  /** Resolves to whether the attempt was stored. */
+  onSwipe: (outcome: Outcome) => Promise<boolean>;
+  children: ReactNode;
+  /** A foot whose own rows scroll sideways, and so can't start a swipe. */
+  scrollingFoot?: ReactNode;
+}
+
+/** The card's movement. A drag runs on the UI thread and renders nothing. */
+export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps): ReactNode {
+  const styles = useStyles();
+  const width = useSharedValue(Infinity);
+  const downAt = useSharedValue(0);
+  const offset = useSharedValue(0);
+  const scale = useSharedValue(1);
+
+  const swiped = (outcome: Outcome): void => {
+    void onSwipe(outcome).then((stored) => {
+      const nextCard = stored && outcome === 'send';
+      offset.set(nextCard ? 0 : withSpring(0, SPRING));
+      if (nextCard)
+        scale.set(withSequence(withTiming(0.94, { duration: 0 }), withSpring(1, SPRING)));
+    });
+  };
+
+  const pan = usePanGesture({
+    testID: 'deck-swipe',
+    activeOffsetX: [-8, 8],
+    maxPointers: 1,
+    // translationX restarts when the gesture activates, so distance is taken from the touch down.
+    onBegin: (event) => {
+      'worklet';
+      downAt.set(event.absoluteX);
+    },
+    onUpdate: (event) => {
+      'worklet';
+      const distance = event.absoluteX - downAt.get();
+      const limit = THRESHOLD * width.get();
+      if (Math.abs(distance) > limit !== Math.abs(offset.get()) > limit) scheduleOnRN(tick);
+      offset.set(distance);
+    },
+    onDeactivate: (event) => {
+      'worklet';
+      const distance = event.absoluteX - downAt.get();
+      if (event.canceled || Math.abs(distance) <= THRESHOLD * width.get()) {
+        offset.set(withSpring(0, SPRING));
+        return;
+      }
+      offset.set(withTiming(Math.sign(distance) * 1.3 * width.get(), { duration: 160 }));
+      scheduleOnRN(swiped, distance > 0 ? 'send' : 'fail');
+    },
+  });
+
+  const movement = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get() },
+      { rotate: `${(10 * offset.get()) / width.get()}deg` },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return (
+    <Animated.View
+      testID="deck-card"
+      // A card that is out of sight measures zero, which any touch would pass.
+      onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width || Infinity)}
+      style={[styles.card, movement]}
+    >
+      <GestureDetector gesture={pan}>
+        <View collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </GestureDetector>
+      {scrollingFoot}
+      <Stamp outcome="fail" offset={offset} width={width} />
+      <Stamp outcome="send" offset={offset} width={width} />
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    ...shadow,
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  stamp: {
+    position: 'absolute',
+    top: 64,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  fail: { right: space.xl },
+  send: { left: space.xl },
+}));

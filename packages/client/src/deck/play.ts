@@ -1,0 +1,61 @@
+import { breakthrough, type Breakthrough } from '@logbook/core/attempts/sends';
+import { withOnTop } from '@logbook/core/deck/position';
+import type { Outcome } from '@logbook/core/entities/entities';
+import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
+import type { ProblemDraft } from '@logbook/core/problems/newProblem';
+import { logAttempt, undoAttempt, type LoggedAttempt } from '../attempts/logAttempt';
+import { setPhoto } from '../photos/problemPhoto';
+import { addProblem, setDismissed } from '../problems/editProblem';
+import { loadHistory } from '../problems/histories';
+import type { Writer } from '../store/Writer';
+import { moveDeck, type DeckPlace } from './deck';
+
+/** A problem that is on a card and not yet stored. */
+export interface DraftCard {
+  fields: ProblemDraft;
+  photo: PhotoFiles | null;
+}
+
+export interface LoggedCard extends LoggedAttempt {
+  breakthrough: Breakthrough | null;
+}
+
+/** Stores a draft, with no attempt. It joins the deck like any other new problem. */
+export async function keepDraft(tx: Writer, { fields, photo }: DraftCard): Promise<string> {
+  const { id } = await addProblem(tx, fields);
+  if (photo) await setPhoto(tx, id, photo);
+  return id;
+}
+
+/** Logs the card on top (a problem's id or a draft). A fail keeps it there; a send moves on. */
+export async function logCard(
+  tx: Writer,
+  place: DeckPlace,
+  card: string | DraftCard,
+  outcome: Outcome,
+): Promise<LoggedCard> {
+  const createdProblem = typeof card !== 'string';
+  const problemId = createdProblem ? await keepDraft(tx, card) : card;
+  const { attempt } = await logAttempt(tx, problemId, outcome);
+  const { order, index } = withOnTop(place, problemId);
+  await moveDeck(tx, { ...place, order, index: outcome === 'send' ? index + 1 : index });
+  const history = outcome === 'send' ? await loadHistory(tx, problemId) : null;
+  const first = history && breakthrough(history.problem, history.attempts);
+  return { attempt, createdProblem, breakthrough: first?.attempt.id === attempt.id ? first : null };
+}
+
+/** Takes back `logCard`, given the place that it was called with. True if its problem went too. */
+export async function undoCard(tx: Writer, place: DeckPlace, logged: LoggedCard): Promise<boolean> {
+  const { removedProblem } = await undoAttempt(tx, logged);
+  await moveDeck(
+    tx,
+    removedProblem ? place : { ...place, ...withOnTop(place, logged.attempt.problemId) },
+  );
+  return removedProblem;
+}
+
+/** "Not for me": takes the card on top out of Up next. */
+export async function dismissCard(tx: Writer, place: DeckPlace, problemId: string): Promise<void> {
+  await setDismissed(tx, problemId, true);
+  await moveDeck(tx, { ...place, order: place.order.filter((id) => id !== problemId) });
+}
