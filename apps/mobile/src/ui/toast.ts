@@ -7,6 +7,8 @@ export interface ToastContent {
   icon?: LucideIcon;
   error?: boolean;
   action?: { label: string; onPress: () => void };
+  /** Distance from the top of the window, where the default would cover something. */
+  top?: number;
 }
 
 export interface ShownToast extends ToastContent {
@@ -28,7 +30,7 @@ export function toast(content: ToastContent): () => void {
   }
   const next = { ...content, serial: ++serials };
   shown = next;
-  Toast.show({ type: 'message', props: next });
+  Toast.show({ type: 'message', props: next, ...(content.top !== undefined && { topOffset: content.top }) });
   announce(content.message);
   return () => dismissToast(next.serial);
 }

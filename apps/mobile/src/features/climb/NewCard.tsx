@@ -3,6 +3,7 @@ import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import type { Outcome } from '@logbook/core/entities/entities';
 import type { PlacedProblem } from '@logbook/core/problems/history';
 import { problemName } from '@logbook/core/problems/naming';
+import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/shared/logbook/useCommand';
@@ -28,8 +29,10 @@ export function NewCard({ layout, draft, shown, onChange, onSwipe }: NewCardProp
   const [choosingPhoto, setChoosingPhoto] = useState(false);
   const keep = async (): Promise<void> => {
     onChange(null);
-    if (await run(keepDraft, draft)) toast({ message: `Kept ${problemName(shown)}` });
-    else onChange(draft);
+    const kept = await run(keepDraft, draft);
+    if (!kept) return onChange(draft);
+    const open = (): void => router.push(`/problem/${kept.result}`);
+    toast({ message: `Kept ${problemName(shown)}`, action: { label: 'Open', onPress: open } });
   };
   return (
     <>

@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+import { touchDrag } from './touchDrag';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const card = (page: Page) => page.getByTestId('deck-card');
+
+export async function tap(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await button(page, name).click();
+}
+
+/** From a fresh install to Climb, with no account, in a gym that uses the Colours preset. */
+export async function startInGym(page: Page, areas: string[] = []) {
+  await page.goto('/');
+  await tap(page, 'Start without an account', 'Add gym');
+  await page.getByRole('textbox', { name: 'Gym name' }).fill('Harbour');
+  for (const [index, area] of areas.entries()) {
+    await tap(page, 'Add area');
+    await page.getByRole('textbox', { name: `Area ${index + 1}`, exact: true }).fill(area);
+  }
+  await tap(page, 'Save');
+  await expect(button(page, 'New Blue')).toBeVisible();
+}
+
+/** Drags the card by a share of its width with real touch: positive is right. */
+export async function swipe(page: Page, share: number) {
+  // A trial click waits until the card has come to rest.
+  await card(page).click({ trial: true, position: { x: 180, y: 120 } });
+  const box = (await card(page).boundingBox())!;
+  const from = { x: box.x + box.width / 2, y: box.y + 120 };
+  await touchDrag(page, [from, { ...from, x: from.x + share * box.width }]);
+}
