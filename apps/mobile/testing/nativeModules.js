@@ -1,0 +1,26 @@
+import { NativeModules } from 'react-native';
+import { opSqliteProxy } from './opSqliteProxy';
+
+globalThis.__OPSQLiteProxy = opSqliteProxy;
+NativeModules.OPSQLite = {};
+
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
+
+// The preset's mock returns zeros, which would make ids collide.
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
