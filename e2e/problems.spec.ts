@@ -287,7 +287,7 @@ test('views are renamed, reordered and deleted, and one whose area is gone is re
 test('a problem is put on top of the deck from its page', async ({ page }) => {
   await addProblem(page, 'Green', 'Slab');
   await addProblem(page, 'Red', 'Cave');
-  await row(page, 'Red').click();
+  await row(page, 'Red · Cave').click();
   await button(page, 'Put on top of the deck').click();
   await expect(page.getByTestId('deck-card')).toContainText('Red · Cave');
 });

@@ -37,7 +37,7 @@ export function CardFoot({ of: { problem, attempts, stats } }: { of: ProblemHist
     <View style={styles.foot}>
       {last && rest && today.length > 0 ? (
         <Touchable
-          aria-label={`Edit today’s goes: ${today.length}`}
+          accessibilityHint="Opens the attempts for editing"
           onPress={() => router.push(`/session/${last.sessionId}`)}
           style={styles.today}
         >

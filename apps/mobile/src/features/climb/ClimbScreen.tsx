@@ -4,6 +4,7 @@ import { putOnTop } from '@logbook/client/deck/putOnTop';
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { lastUsedAreaId } from '@logbook/core/deck/drafting';
 import type { GradeLevel, Outcome } from '@logbook/core/entities/entities';
+import type { ProblemHistory } from '@logbook/core/problems/history';
 import { newProblem } from '@logbook/core/problems/newProblem';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -35,15 +36,18 @@ function draftCard(draft: DraftCard | null, { levels, areas }: GymLayout): Card 
 export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
   const gymId = layout.gym.id;
   const run = useCommand();
-  const deck = useLogbookQuery(loadDeck, gymId);
+  const stored = useLogbookQuery(loadDeck, gymId);
+  // A picked problem is on top at once, so that a quick Send can't land on the card before it.
+  const [picked, setPicked] = useState<ProblemHistory | null>(null);
+  const deck = stored && picked ? { ...stored, top: picked } : stored;
   const [draft, setDraft] = useState<DraftCard | null>(null);
   const { log, toRate, rate } = useLogging(setDraft);
   const focused = useIsFocused();
 
   const freeze = useEffectEvent(() => void run(freezeDeck, gymId));
   useEffect(() => {
-    if (deck && !deck.frozen && focused) freeze();
-  }, [deck, focused]);
+    if (stored && !stored.frozen && focused) freeze();
+  }, [stored, focused]);
 
   const card = draftCard(draft, layout) ?? (deck?.top ? { shown: deck.top, draft: null } : null);
   const logCard = async (outcome: Outcome): Promise<boolean> =>
@@ -59,8 +63,11 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
     const fields = draft?.fields ?? { gymId, areaId: lastUsedAreaId(deck.view.all, layout.areas) };
     setDraft({ fields: { ...fields, gradeLevelId }, photo: draft?.photo ?? null });
   };
-  const pickKnown = async (problemId: string): Promise<void> => {
-    if (await run(putOnTop, problemId)) setDraft(null);
+  const pickKnown = async (history: ProblemHistory): Promise<void> => {
+    setPicked(history);
+    setDraft(null);
+    await run(putOnTop, history.problem.id);
+    setPicked(null);
   };
 
   return (
@@ -70,7 +77,7 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
         <KnownProblems
           draft={card.shown}
           problems={deck.view.all}
-          onPick={(id) => void pickKnown(id)}
+          onPick={(history) => void pickKnown(history)}
         />
       ) : (
         <ViewPicker gymId={gymId} />

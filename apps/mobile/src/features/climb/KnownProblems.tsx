@@ -13,7 +13,7 @@ const MOST_SHOWN = 60;
 interface KnownProblemsProps {
   draft: PlacedProblem;
   problems: ProblemHistory[];
-  onPick: (problemId: string) => void;
+  onPick: (history: ProblemHistory) => void;
 }
 
 /** Above a draft: the problems of its grade that are in the logbook already. */
@@ -25,7 +25,7 @@ export function KnownProblems({
   const known = knownProblems(problems, level.id, area?.id ?? null).slice(0, MOST_SHOWN);
   return (
     <ChipRow>
-      <Chip selected label={`New ${level.label}`} aria-label="This new problem" />
+      <Chip selected label={`New ${level.label}`} aria-hidden tabIndex={-1} />
       {known.map((history) => {
         const { id, holdColor, label } = history.problem;
         const goes = plural(history.stats.attemptCount, 'attempt');
@@ -35,7 +35,7 @@ export function KnownProblems({
             dot={swatchHex(holdColor)}
             label={dotted(history.area?.name, label) || (holdsName(holdColor) ?? goes)}
             aria-label={dotted(problemName(history), holdsName(holdColor), goes)}
-            onPress={() => onPick(id)}
+            onPress={() => onPick(history)}
           />
         );
       })}

@@ -1,7 +1,7 @@
 import type { Outcome } from '@logbook/core/entities/entities';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tick } from '@/platform/haptics';
 import { Button } from '@/ui/Button';
@@ -17,16 +17,12 @@ interface OutcomeButtonsProps {
 /** Fail and Send. The second tap of a double tap does nothing. */
 export function OutcomeButtons({ disabled, onLog }: OutcomeButtonsProps): ReactNode {
   const [resting, setResting] = useState(false);
-  useEffect(() => {
-    if (!resting) return;
-    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [resting]);
   const press = (outcome: Outcome): void => {
     if (resting) return;
     setResting(true);
     tick();
-    void onLog(outcome);
+    const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    void Promise.all([onLog(outcome), pause]).then(() => setResting(false));
   };
   // The group is marked and not the buttons: a disabled button would lose the keyboard's focus.
   return (

@@ -8,7 +8,7 @@ import { plural } from '@logbook/core/text/plural';
 import { useFocusEffect } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { reportFailure, useCommand, useWrite } from '@/shared/logbook/useCommand';
 import { confirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
@@ -35,7 +35,7 @@ function news({ attempt, breakthrough }: LoggedCard): string {
 }
 
 /** An attempt from swipe to rating: it is stored first, and then undo and stars are offered. */
-export function useLogging(setDraft: (draft: DraftCard | null) => void): Logging {
+export function useLogging(setDraft: Dispatch<SetStateAction<DraftCard | null>>): Logging {
   const write = useWrite();
   const run = useCommand();
   const [toRate, setToRate] = useState<Logging['toRate']>(null);
@@ -83,7 +83,8 @@ export function useLogging(setDraft: (draft: DraftCard | null) => void): Logging
       const undone = await run(undoCard, place, logged);
       if (undone) setDraft(undone.result ? card.draft : null);
     };
-    setDraft(null);
+    // A draft that was begun while this attempt was being stored stays.
+    setDraft((current) => (current === card.draft ? null : current));
     setToRate({ attemptId: logged.attempt.id, of: card.shown });
     hideUndo.current = toast({
       message: news(logged),

@@ -11,7 +11,11 @@ export function OutcomeMark({ outcome }: { outcome: Outcome }): ReactNode {
   const sent = outcome === 'send';
   const Icon = sent ? Check : X;
   return (
-    <View style={[styles.mark, { backgroundColor: sent ? colors.ink : colors.sunken }]}>
+    <View
+      role="img"
+      aria-label={sent ? 'sent' : 'failed'}
+      style={[styles.mark, { backgroundColor: sent ? colors.ink : colors.sunken }]}
+    >
       <Icon aria-hidden size={14} strokeWidth={2.5} color={sent ? colors.onInk : colors.muted} />
     </View>
   );
