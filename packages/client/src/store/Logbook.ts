@@ -2,6 +2,7 @@ import { migrate } from './migrate';
 import type { LogbookPorts } from './ports';
 import { Reader } from './Reader';
 import { inTransaction } from './sql';
+import { takingTurns } from './takingTurns';
 import { Writer, type Change } from './Writer';
 
 export type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Promise<Result>;
@@ -14,7 +15,8 @@ export type Command<Args extends unknown[], Result> = (
 export class Logbook {
   readonly ports: LogbookPorts;
   private readonly listeners = new Set<(change: Change) => void>();
-  private queue: Promise<unknown> = Promise.resolve();
+  // Reads take turns too: on the one connection they would see a command's uncommitted rows.
+  private readonly inTurn = takingTurns();
 
   private constructor(ports: LogbookPorts) {
     this.ports = ports;
@@ -55,12 +57,5 @@ export class Logbook {
 
   close(): Promise<void> {
     return this.inTurn(() => this.ports.sql.close());
-  }
-
-  // Reads take turns too: on the one connection they would see a command's uncommitted rows.
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.queue.then(work);
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 }
