@@ -1,6 +1,5 @@
 import { unescapeFormula } from '../csv/cells';
-import type { Field } from './fields';
-import type { Mapping } from './mapping';
+import type { Field, Mapping } from './fields';
 import type { Table, TableRow } from './table';
 import { isPlaceholder } from './words';
 

@@ -1,5 +1,5 @@
 import { Refusal } from '../refusal';
-import type { Mapping } from './mapping';
+import type { Mapping } from './fields';
 
 export type DayOrder = 'dayFirst' | 'monthFirst';
 

@@ -97,6 +97,9 @@ export const fields = {
 } satisfies Record<string, FieldInfo>;
 
 export type Field = keyof typeof fields;
+
+/** The column, counted from 0, that each field is read from. */
+export type Mapping = Partial<Record<Field, number>>;
 export const fieldNames = Object.keys(fields) as Field[];
 
 export function usualHeadings(field: Field): string[] {

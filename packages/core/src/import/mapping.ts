@@ -1,11 +1,8 @@
 import { readClock, readStamp } from './dates';
-import { fieldNames, headingKey, usualHeadings, type Field } from './fields';
+import { fieldNames, headingKey, usualHeadings, type Field, type Mapping } from './fields';
 import { difficulty, isRopeGrade } from './gradeScales';
 import type { Table } from './table';
 import { ascentWord, bare, disciplineWord, isPlaceholder, readNumber, statusWord } from './words';
-
-/** The column, counted from 0, that each field is read from. */
-export type Mapping = Partial<Record<Field, number>>;
 
 interface Column {
   index: number;

@@ -1,6 +1,6 @@
 import { distinct } from '@logbook/core/collections';
-import { fieldNames, fields, type Field } from '@logbook/core/import/fields';
-import { fieldAt, recogniseColumns, remap, type Mapping } from '@logbook/core/import/mapping';
+import { fieldNames, fields, type Field, type Mapping } from '@logbook/core/import/fields';
+import { fieldAt, recogniseColumns, remap } from '@logbook/core/import/mapping';
 import type { Table } from '@logbook/core/import/table';
 import { dotted } from '@logbook/core/problems/naming';
 import Check from 'lucide-react-native/icons/check';
