@@ -22,7 +22,7 @@ module.exports = {
     forbid(
       'client-runs-anywhere',
       { path: '^packages/client/' },
-      { pathNot: '^packages/(core|client)/|node_modules/(date-fns|fflate|uuid|zod)/' },
+      { pathNot: '^packages/(core|client)/|node_modules/(fflate|uuid|zod)/' },
     ),
     forbid(
       'server-imports-only-core',

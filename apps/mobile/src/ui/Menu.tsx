@@ -5,7 +5,7 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { useColors } from './theme';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon: LucideIcon;
   danger?: boolean;

@@ -30,7 +30,11 @@ export function toast(content: ToastContent): () => void {
   }
   const next = { ...content, serial: ++serials };
   shown = next;
-  Toast.show({ type: 'message', props: next, ...(content.top !== undefined && { topOffset: content.top }) });
+  Toast.show({
+    type: 'message',
+    props: next,
+    ...(content.top !== undefined && { topOffset: content.top }),
+  });
   announce(content.message);
   return () => dismissToast(next.serial);
 }

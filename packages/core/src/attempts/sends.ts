@@ -1,12 +1,10 @@
 import type { Attempt, Problem } from '../entities/entities';
 
-export type SendKind = 'flash' | 'firstSend' | 'repeat';
-
 type Go = Pick<Attempt, 'outcome'>;
 type Past = Pick<Problem, 'climbedBefore'>;
 
 export interface Breakthrough<A = Attempt> {
-  kind: Exclude<SendKind, 'repeat'>;
+  kind: 'flash' | 'firstSend';
   attempt: A;
   /** Logged attempts up to and including the send. */
   attemptsTaken: number;

@@ -15,7 +15,7 @@ import {
 } from './fields';
 
 export const DEFAULT_AUTO_END_MINUTES = 180;
-export const MAX_AUTO_END_MINUTES = 1440;
+const MAX_AUTO_END_MINUTES = 1440;
 const AUTO_END_RANGE = `Enter a whole number from 1 to ${MAX_AUTO_END_MINUTES}`;
 
 /** Every device writes its settings under this id, so that they merge as one row. */
@@ -107,7 +107,6 @@ export function schemaOf<E extends EntityName>(entity: E): z.ZodType<Row<E>> {
   return schemas[entity];
 }
 
-export type Settings = Row<'settings'>;
 export type GradingSystem = Row<'gradingSystems'>;
 export type GradeLevel = Row<'gradeLevels'>;
 export type Gym = Row<'gyms'>;

@@ -20,5 +20,4 @@ export const gymInput = entities.gyms.pick({ name: true }).extend({
   levelMapping: z.record(id, z.string()).default({}),
 });
 
-export type AreaInput = z.infer<typeof areaInput>;
 export type GymInput = z.input<typeof gymInput>;

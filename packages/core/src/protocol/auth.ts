@@ -11,7 +11,7 @@ export const email = z
   .max(254, { message: ENTER_EMAIL, abort: true })
   .regex(z.regexes.html5Email, ENTER_EMAIL);
 
-export const code = z
+const code = z
   .string()
   .trim()
   .regex(new RegExp(`^[0-9]{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits of the code`);

@@ -5,7 +5,7 @@ import { plural } from '@logbook/core/text/plural';
 import { daysAgo } from '@logbook/core/text/times';
 
 /** "4 attempts · 19 days ago". */
-export function effortLine({ problem, stats }: ProblemHistory, now: number): string {
+function effortLine({ problem, stats }: ProblemHistory, now: number): string {
   if (stats.lastClimbedAt !== null) {
     return dotted(plural(stats.attemptCount, 'attempt'), daysAgo(stats.lastClimbedAt, now));
   }
