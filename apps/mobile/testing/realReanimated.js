@@ -1,1 +1,2 @@
+/* global jest */
 module.exports = jest.requireActual('react-native-reanimated');

@@ -1,0 +1,79 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { storedRows } from './opSqliteProxy';
+
+const CARD_WIDTH = 300;
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+/** Drags the top card sideways by a share of its width, and lets go at rest. */
+async function drag(share) {
+  await fireEvent(await screen.findByTestId('deck-card'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: CARD_WIDTH, height: 400 } },
+  });
+  const at = (x) => ({ absoluteX: 100 + x, translationX: x, velocityX: 0 });
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('deck-swipe'), [
+      { state: State.BEGAN, ...at(0) },
+      { state: State.ACTIVE, ...at(10) },
+      { state: State.ACTIVE, ...at(share * CARD_WIDTH) },
+      { state: State.END, ...at(share * CARD_WIDTH) },
+    ]),
+  );
+}
+
+test('a first visit: a swipe logs a flash, and every screen opens on it', async () => {
+  await renderRouter(join(__dirname, '../src/app'));
+  await press('Start without an account');
+  await press('Add gym');
+  await fireEvent.changeText(await screen.findByLabelText('Gym name'), 'The Arch');
+  await press('Save');
+
+  await press('New Blue');
+  await drag(0.2);
+  await drag(0.5);
+  await press('4 stars');
+  await waitFor(() =>
+    expect(storedRows('attempts')).toMatchObject([{ outcome: 'send', quality: 4 }]),
+  );
+
+  await press('End session');
+  expect(within(await screen.findByTestId('flashes')).getByText(/Blue/)).toBeOnTheScreen();
+
+  const [gym, problem, session] = ['gyms', 'problems', 'sessions'].map(
+    (table) => storedRows(table)[0],
+  );
+  const routes = {
+    '/problems': 'Problems',
+    '/progress': 'Progress',
+    '/history': 'History',
+    '/gyms': 'Gyms',
+    [`/gym/${gym.id}`]: 'Edit gym',
+    '/grading/new': 'New grading system',
+    [`/grading/${gym.systemId}`]: 'Levels, easiest first',
+    '/problem/new': 'New problem',
+    [`/problem/${problem.id}`]: /flash/i,
+    [`/problem/${problem.id}/edit`]: 'Edit problem',
+    [`/problem/${problem.id}/merge`]: 'No other problem found',
+    [`/photo/${problem.id}`]: 'No photo',
+    '/session/new': 'Forgotten session',
+    [`/session/${session.id}`]: 'Session',
+    '/views': 'Starting points',
+    '/wall-reset': 'Wall reset',
+    '/settings': 'Export and backup',
+    '/data': 'Your data',
+    '/import': 'Import a log',
+    '/nowhere': 'There’s nothing at this address',
+  };
+  for (const [path, text] of Object.entries(routes)) {
+    await act(() => router.dismissTo('/'));
+    await act(() => router.navigate(path));
+    await screen.findAllByText(text);
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    expect([path, screen.queryByText('Something went wrong')]).toEqual([path, null]);
+  }
+});
