@@ -45,6 +45,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['apps/mobile/testing/**'], languageOptions: { globals: globals.jest } },
   {
     files: SOURCE,
     ignores: [...TESTS, 'bench/peer/**'],
