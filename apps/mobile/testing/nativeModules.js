@@ -1,4 +1,3 @@
-/* global jest */
 import { NativeModules } from 'react-native';
 import { opSqliteProxy } from './opSqliteProxy';
 

@@ -1,2 +1,1 @@
-/* global jest */
 module.exports = jest.requireActual('react-native-reanimated');
