@@ -1,0 +1,56 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { columnsOf } from '@logbook/core/entities/columns';
+import { entityNames } from '@logbook/core/entities/entities';
+import { afterEach, beforeEach, expect, it } from 'vitest';
+import { openDevice, seedGym } from '../../testing/device';
+import { nodeSql } from '../../testing/nodeSql';
+import { migrate } from './migrate';
+import { migrations } from './migrations';
+
+let file;
+
+async function migrateFile(steps) {
+  const sql = nodeSql(file);
+  await migrate(sql, steps).finally(() => sql.close());
+}
+
+beforeEach(async () => {
+  file = join(mkdtempSync(join(tmpdir(), 'logbook-')), 'logbook.db');
+  const { logbook } = await openDevice({ sql: nodeSql(file) });
+  await logbook.write(seedGym);
+  await logbook.close();
+});
+
+afterEach(() => rmSync(join(file, '..'), { recursive: true }));
+
+it.each(entityNames)('gives %s the columns of its entity', async (entity) => {
+  const sql = nodeSql(file);
+  const stored = await sql.execute(`PRAGMA table_info(${entity})`);
+  await sql.close();
+  expect(Object.fromEntries(stored.map(({ name, notnull }) => [name, notnull === 0]))).toEqual({
+    userId: false,
+    syncState: false,
+    ...Object.fromEntries(columnsOf(entity).map(({ name, nullable }) => [name, nullable])),
+  });
+});
+
+it('keeps the rows through an upgrade, and leaves the newer file alone in an older app', async () => {
+  await migrateFile([...migrations, ['ALTER TABLE gyms ADD COLUMN town TEXT']]);
+  const upgraded = readFileSync(file);
+  await expect(migrateFile(migrations)).rejects.toThrow('newer version');
+  expect(readFileSync(file).equals(upgraded)).toBe(true);
+  const sql = nodeSql(file);
+  expect(await sql.execute('SELECT name, town FROM gyms')).toEqual([
+    { name: 'Harbour', town: null },
+  ]);
+  await sql.close();
+});
+
+it('leaves the file as it was when a migration fails half-way', async () => {
+  const before = readFileSync(file);
+  const failing = [...migrations, ['DELETE FROM gyms', 'DROP TABLE missing']];
+  await expect(migrateFile(failing)).rejects.toThrow('Nothing has been changed');
+  expect(readFileSync(file).equals(before)).toBe(true);
+});
