@@ -1,6 +1,7 @@
 import type { Attempt, Outcome, Session } from '@logbook/core/entities/entities';
-import { newProblem, type ProblemDraft } from '@logbook/core/problems/newProblem';
+import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { Refusal } from '@logbook/core/refusal';
+import { addProblem } from '../problems/editProblem';
 import { removeProblems } from '../problems/removeProblems';
 import { autoEndSessions } from '../sessions/endSession';
 import { loadOpenSession, ownSessionSlot } from '../sessions/openSession';
@@ -39,9 +40,7 @@ export async function logAttempt(
   outcome: Outcome,
 ): Promise<LoggedAttempt> {
   const createdProblem = typeof target !== 'string';
-  const problem = createdProblem
-    ? await tx.insert('problems', newProblem(target, tx.now))
-    : await tx.get('problems', target);
+  const problem = createdProblem ? await addProblem(tx, target) : await tx.get('problems', target);
   const at = await claimAttemptTime(tx);
   const session = await sessionAt(tx, problem.gymId, at);
   await tx.remember(ownSessionSlot, session.id);

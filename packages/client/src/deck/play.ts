@@ -34,9 +34,10 @@ export async function logCard(
   card: string | DraftCard,
   outcome: Outcome,
 ): Promise<LoggedCard> {
-  const createdProblem = typeof card !== 'string';
-  const problemId = createdProblem ? await keepDraft(tx, card) : card;
-  const { attempt } = await logAttempt(tx, problemId, outcome);
+  const known = typeof card === 'string';
+  const { attempt, createdProblem } = await logAttempt(tx, known ? card : card.fields, outcome);
+  const { problemId } = attempt;
+  if (!known && card.photo) await setPhoto(tx, problemId, card.photo);
   const { order, index } = withOnTop(place, problemId);
   await moveDeck(tx, { ...place, order, index: outcome === 'send' ? index + 1 : index });
   const history = outcome === 'send' ? await loadHistory(tx, problemId) : null;
