@@ -5,9 +5,9 @@ import { plural } from '@logbook/core/text/plural';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LevelChips } from '@/shared/grading/LevelChips';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
-import { ChipGrid } from '@/ui/ChipRow';
 import { Dot } from '@/ui/Dot';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
@@ -73,20 +73,14 @@ export function LevelMappingSheet({
             />
             {openId === level.id && (
               <View style={styles.options}>
-                <ChipGrid>
-                  {newSystem.levels.map((option) => (
-                    <Chip
-                      key={option.label}
-                      label={option.label}
-                      dot={option.colorHex}
-                      selected={option === target}
-                      onPress={() => {
-                        setPicked({ ...picked, [level.id]: option.label });
-                        setOpenId(null);
-                      }}
-                    />
-                  ))}
-                </ChipGrid>
+                <LevelChips
+                  levels={newSystem.levels}
+                  isSelected={(option) => option === target}
+                  onPress={({ label }) => {
+                    setPicked({ ...picked, [level.id]: label });
+                    setOpenId(null);
+                  }}
+                />
               </View>
             )}
           </View>

@@ -4,6 +4,7 @@ import type { Filter } from '@logbook/core/views/definition';
 import { levelsInRange, within } from '@logbook/core/views/matches';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { LevelChips } from '@/shared/grading/LevelChips';
 import { Chip } from '@/ui/Chip';
 import { ChipGrid } from '@/ui/ChipRow';
 import { Field } from '@/ui/Field';
@@ -36,17 +37,11 @@ export function GradeRangeField({
   };
   return (
     <Field label="Grade: tap one, or both ends of a range">
-      <ChipGrid>
-        {levels.map((level) => (
-          <Chip
-            key={level.id}
-            label={level.label}
-            dot={level.colorHex}
-            selected={inRange.includes(level)}
-            onPress={() => tap(level.id)}
-          />
-        ))}
-      </ChipGrid>
+      <LevelChips
+        levels={levels}
+        isSelected={(level) => inRange.includes(level)}
+        onPress={({ id }) => tap(id)}
+      />
     </Field>
   );
 }

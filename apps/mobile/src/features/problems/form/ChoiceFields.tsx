@@ -6,6 +6,7 @@ import { dotted } from '@logbook/core/problems/naming';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
+import { LevelChips } from '@/shared/grading/LevelChips';
 import { HoldColorSwatches } from '@/shared/problems/HoldColorSwatches';
 import { Chip } from '@/ui/Chip';
 import { ChipGrid } from '@/ui/ChipRow';
@@ -21,20 +22,14 @@ export function GradeField({ form, levels }: InForm & { levels: GradeLevel[] }):
   const { field, fieldState } = useController({ control: form.control, name: 'gradeLevelId' });
   return (
     <Field label="Grade" error={fieldState.error?.message}>
-      <ChipGrid>
-        {levels.map(({ id, label, colorHex }) => (
-          <Chip
-            key={id}
-            label={label}
-            dot={colorHex}
-            selected={id === field.value}
-            onPress={() => {
-              field.onChange(id);
-              form.clearErrors('gradeLevelId');
-            }}
-          />
-        ))}
-      </ChipGrid>
+      <LevelChips
+        levels={levels}
+        isSelected={({ id }) => id === field.value}
+        onPress={({ id }) => {
+          field.onChange(id);
+          form.clearErrors('gradeLevelId');
+        }}
+      />
     </Field>
   );
 }
