@@ -3,7 +3,13 @@ import { DatabaseSync } from 'node:sqlite';
 const files = new Map();
 
 /** Phones hand a blob back as an ArrayBuffer. */
-const asOnPhones = (value) => (ArrayBuffer.isView(value) ? Uint8Array.from(value).buffer : value);
+const asOnPhones = (row) =>
+  Object.fromEntries(
+    Object.entries(row).map(([column, value]) => [
+      column,
+      ArrayBuffer.isView(value) ? Uint8Array.from(value).buffer : value,
+    ]),
+  );
 
 /** Stands in for op-sqlite's C++ side, so that its real JavaScript runs on Node's SQLite. */
 export const opSqliteProxy = {
@@ -14,11 +20,7 @@ export const opSqliteProxy = {
       async execute(text, params = []) {
         if (closed) throw new Error(`${name} is closed`);
         const statement = files.get(name).prepare(text);
-        statement.setReturnArrays(true);
-        return {
-          columnNames: statement.columns().map((column) => column.name),
-          rawRows: Array.from(statement.all(...params), (row) => Array.from(row, asOnPhones)),
-        };
+        return { rows: Array.from(statement.all(...params), asOnPhones) };
       },
       close() {
         closed = true;

@@ -1,9 +1,19 @@
 import type { Sql } from '@logbook/client/store/sql';
 import { openAsync } from '@op-engineering/op-sqlite';
+import { Platform } from 'react-native';
+
+/** What op-sqlite's builds of SQLite leave unset. */
+const pragma = Platform.select({
+  // Older versions give SQLite no temporary directory, so a large sort or upsert would fail.
+  android: 'PRAGMA temp_store = MEMORY',
+  // Apple's plain fsync leaves a commit in the drive's cache, where a flat battery loses it.
+  ios: 'PRAGMA fullfsync = ON',
+});
 
 /** Opens a SQLite file by name. Only op-sqlite's async calls exist on the web as well. */
 export async function openSql(name: string): Promise<Sql> {
   const database = await openAsync({ name });
+  if (pragma) await database.execute(pragma);
   return {
     execute: async (statement, params) => (await database.execute(statement, params)).rows,
     close: () => database.closeAsync(),
