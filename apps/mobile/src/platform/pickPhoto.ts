@@ -7,6 +7,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { discardTemporary } from './discardTemporary';
 
 export type PhotoSource = 'camera' | 'library';
@@ -16,6 +17,9 @@ export class CameraRefused extends Refusal {
     super('The app isn’t allowed to use the camera. Allow it, or choose a photo instead.');
   }
 }
+
+/** iOS answers while its picker is still sliding away, and a sheet closed under that stays stuck. */
+const PICKER_EXIT_MS = Platform.OS === 'ios' ? 700 : 0;
 
 /** The result is drawn from pixels alone, so it is upright and has none of the file's metadata. */
 async function redraw(uri: string, { longestSide, quality }: Encoding): Promise<Uint8Array> {
@@ -39,9 +43,11 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoFiles | null>
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const uri = (await launch({ mediaTypes: 'images' })).assets?.[0]?.uri;
   if (uri === undefined) return null;
+  const pickerGone = new Promise((resolve) => setTimeout(resolve, PICKER_EXIT_MS));
   try {
     return await encodePhoto((encoding) => redraw(uri, encoding));
   } finally {
+    await pickerGone;
     discardTemporary(uri);
   }
 }

@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { FormScroll } from '@/platform/FormScroll';
 import { IconButton } from './IconButton';
 import { goBack } from './navigation';
 import { Text } from './Text';
@@ -49,9 +50,7 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from '@/platform/FormScroll';
+import { Layer } from '@/platform/Layer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { column, radius, space, themedStyles } from './theme';
@@ -25,47 +26,41 @@ export function SheetFrame({
   scroll = true,
   children,
   above,
-}: SheetProps & { above?: ReactNode }): ReactNode {
+  nested,
+}: SheetProps & { above?: ReactNode; nested?: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}
-        >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
-            <View style={styles.header}>
-              <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
-                {title}
-              </Text>
-              <IconButton icon={X} label="Close" onPress={onClose} />
-            </View>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+    <Layer label={title} nested={nested} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          {
+            paddingTop: insets.top + space.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+          {scroll ? (
+            <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </Layer>
   );
 }
 

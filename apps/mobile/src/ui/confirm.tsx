@@ -37,8 +37,8 @@ export async function confirm(question: Omit<Question, 'alternative'>): Promise<
   return (await ask(question)) === 'yes';
 }
 
-/** Shows the current question. iOS presents a modal only from the top one, so the last host wins. */
-export function ConfirmHost(): ReactNode {
+/** Shows the current question. Each sheet has a host of its own, and the last one to open wins. */
+export function ConfirmHost({ nested }: { nested?: boolean }): ReactNode {
   const id = useId();
   const asked = useQuestions((state) => (state.hosts.at(-1) === id ? state.asked : null));
   useEffect(() => {
@@ -50,6 +50,7 @@ export function ConfirmHost(): ReactNode {
   const { title, message, action, danger, alternative, cancel = 'Cancel', answer } = asked;
   return (
     <SheetFrame
+      nested={nested}
       title={title}
       onClose={() => answer('no')}
       footer={

@@ -1,0 +1,39 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { confirm } from './confirm';
+import { Sheet } from './Sheet';
+
+const onIos = Platform.OS === 'ios';
+const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
+const aMoment = () => act(() => jest.advanceTimersByTimeAsync(200));
+
+const sheet = (title) => (
+  <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+    <Sheet key={title} title={title} onClose={() => {}} />
+  </SafeAreaInsetsContext>
+);
+
+beforeAll(() => jest.useFakeTimers());
+
+test('a question over a sheet closes the keyboard, and stacks no second modal on iOS', async () => {
+  await render(sheet('Edit'));
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  let answer;
+  await act(() => void (answer = confirm({ title: 'Discard?', message: '', action: 'Discard' })));
+  await aMoment();
+  expect(modals()).toHaveLength(onIos ? 1 : 2);
+  expect(dismiss).toHaveBeenCalled();
+  await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  expect(await answer).toBe(true);
+  expect(screen.getByRole('heading', { name: 'Edit' })).toBeOnTheScreen();
+});
+
+test('on iOS a sheet that replaces another waits until that has gone', async () => {
+  await render(sheet('Menu'));
+  await aMoment();
+  await screen.rerender(sheet('Rename'));
+  expect(modals()).toHaveLength(onIos ? 0 : 1);
+  await aMoment();
+  expect(screen.getByRole('heading', { name: 'Rename' })).toBeOnTheScreen();
+});
