@@ -125,15 +125,16 @@ export function renewToken(context: Context, token: string): Promise<Credentials
   });
 }
 
+/** Also takes `<user id>.<the token's hash>`, which a signed-out device can keep until it is online. */
 export async function revokeToken({ database }: Context, token: string): Promise<void> {
   const userId = userIdOf(token);
   if (!userId) return;
-  const hash = hashOf(token);
+  const hashes = [hashOf(token), token.slice(userId.length + 1)];
   await database.as({ userId }, (tx) =>
     tx
       .deleteFrom('tokens')
       .where('user_id', '=', userId)
-      .where((is) => is('hash', '=', hash).or('previous_hash', '=', hash))
+      .where((is) => is('hash', 'in', hashes).or('previous_hash', 'in', hashes))
       .execute(),
   );
 }
