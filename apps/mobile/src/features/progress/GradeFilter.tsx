@@ -1,9 +1,8 @@
 import type { GradeLevel } from '@logbook/core/entities/entities';
 import type { GradeScale } from '@logbook/core/progress/log';
 import type { ReactNode } from 'react';
+import { LevelChips } from '@/shared/grading/LevelChips';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
-import { ChipGrid } from '@/ui/ChipRow';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -27,17 +26,11 @@ export function GradeFilter({ scales, chosen, onToggle, onClose }: GradeFilterPr
       </Text>
       {scales.map(({ id, name, levels }) => (
         <Section key={id} title={name}>
-          <ChipGrid>
-            {levels.map((level) => (
-              <Chip
-                key={level.id}
-                label={level.label}
-                dot={level.colorHex}
-                selected={chosen.some((other) => other.id === level.id)}
-                onPress={() => onToggle(level)}
-              />
-            ))}
-          </ChipGrid>
+          <LevelChips
+            levels={levels}
+            isSelected={(level) => chosen.some((other) => other.id === level.id)}
+            onPress={onToggle}
+          />
         </Section>
       ))}
     </Sheet>

@@ -8,11 +8,10 @@ import { plural } from '@logbook/core/text/plural';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
-import { ChipGrid } from '@/ui/ChipRow';
 import { formatShortDay } from '@/ui/dates';
 import { Field } from '@/ui/Field';
 import { Section } from '@/ui/Section';
+import { LevelChips } from '../grading/LevelChips';
 import { useLogbookQuery } from '../logbook/useLogbookQuery';
 import { ProblemRow } from '../problems/ProblemRow';
 import { NewProblemFields } from './NewProblemFields';
@@ -87,20 +86,14 @@ export function ProblemPicker({
   return (
     <>
       <Field label="Grade">
-        <ChipGrid>
-          {layout.levels.map((each) => (
-            <Chip
-              key={each.id}
-              label={each.label}
-              dot={each.colorHex}
-              selected={each.id === level?.id}
-              onPress={() => {
-                setLevel(each.id === level?.id ? null : each);
-                setDrafting(false);
-              }}
-            />
-          ))}
-        </ChipGrid>
+        <LevelChips
+          levels={layout.levels}
+          isSelected={({ id }) => id === level?.id}
+          onPress={(pressed) => {
+            setLevel(pressed.id === level?.id ? null : pressed);
+            setDrafting(false);
+          }}
+        />
       </Field>
       {!level && (
         <Choices title="Or one from this session" problems={climbed} onPick={props.onPick} />
