@@ -25,7 +25,7 @@ export function AttemptList({
           const { id, at, outcome, quality } = attempt;
           const detail = dotted(formatTime(at), holdsName(history.problem.holdColor));
           const result = outcome === 'send' ? 'Sent' : 'Failed';
-          const rating = quality !== null && `rated ${quality} of 5`;
+          const rating = quality !== null && `${quality} of 5 stars`;
           return (
             <ProblemRow
               key={id}
