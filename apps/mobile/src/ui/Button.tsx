@@ -2,10 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Text } from './Text';
+import { MAX_TEXT_SCALE, useIconSize } from './textScale';
 import { TARGET, radius, space, themedStyles, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const tones = { primary: 'onInk', secondary: 'ink', quiet: 'muted', danger: 'danger' } as const;
+
+/** A large button stays on screen while the content scrolls, and must leave it room. */
+const LARGE_GROWTH = 1.5;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -31,7 +35,8 @@ export function Button({
   const styles = useStyles();
   const tone = tones[kind];
   const color = useColors()[tone];
-  const icon = Icon && <Icon aria-hidden size={large ? 22 : 18} color={color} />;
+  const iconSize = useIconSize(large ? 22 : 18);
+  const icon = Icon && <Icon aria-hidden size={iconSize} color={color} />;
   return (
     <Touchable
       aria-label={label}
@@ -40,7 +45,12 @@ export function Button({
       style={[styles.button, styles[kind], large && styles.large, style]}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : !iconAfter && icon}
-      <Text variant="label" tone={tone} style={[styles.label, large && styles.largeLabel]}>
+      <Text
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={large ? LARGE_GROWTH : MAX_TEXT_SCALE}
+        style={[styles.label, large && styles.largeLabel]}
+      >
         {label}
       </Text>
       {iconAfter && icon}
@@ -51,6 +61,7 @@ export function Button({
 const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: TARGET,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: space.xs,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { spaceKey } from '@/platform/spaceKey';
 import { ListRow, type ListRowProps } from './ListRow';
 import { themedStyles, useColors } from './theme';
 
@@ -12,12 +13,14 @@ interface CheckRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'leading
 export function CheckRow({ checked, onChange, ...props }: CheckRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const toggle = (): void => onChange(!checked);
   return (
     <ListRow
       {...props}
+      {...spaceKey(toggle)}
       role="checkbox"
       aria-checked={checked}
-      onPress={() => onChange(!checked)}
+      onPress={toggle}
       trailing={
         <View style={[styles.box, checked && styles.checked]}>
           {checked && <Check aria-hidden size={16} strokeWidth={3} color={colors.onInk} />}

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { InChipGrid } from './ChipRow';
 import { Dot } from './Dot';
 import { Text } from './Text';
+import { useIconSize } from './textScale';
 import { TARGET, radius, space, themedStyles, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -11,36 +13,59 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   /** A colour shown before the label. */
   dot?: string;
   icon?: LucideIcon;
+  /** A number shown after the label. */
+  count?: number;
 }
 
 /** A pill to choose or to tap. It is drawn smaller than its touch target. */
-export function Chip({ label, dot, icon: Icon, ...props }: ChipProps): ReactNode {
+export function Chip({ label, dot, icon: Icon, count, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const iconSize = useIconSize(16);
+  const wraps = use(InChipGrid);
   const tone = props.selected ? 'onInk' : 'ink';
   return (
-    <Touchable {...props} style={styles.target}>
+    <Touchable {...props} style={[styles.target, wraps ? styles.wrapping : styles.oneLine]}>
       <View style={[styles.pill, props.selected && styles.selected]}>
-        {dot !== undefined && <Dot color={dot} />}
-        {Icon && <Icon aria-hidden size={16} color={colors[tone]} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        {dot !== undefined && <Dot color={dot} size={iconSize - 2} />}
+        {Icon && <Icon aria-hidden size={iconSize} color={colors[tone]} />}
+        <Text
+          variant="label"
+          tone={tone}
+          numberOfLines={wraps ? undefined : 1}
+          style={styles.label}
+        >
           {label}
         </Text>
+        {count !== undefined && (
+          <Text variant="caption" tone={props.selected ? 'onInk' : 'muted'}>
+            {count}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
 }
 
+const PILL_HEIGHT = 37;
+
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: 260, justifyContent: 'center' },
+  target: {
+    minWidth: TARGET,
+    paddingVertical: (TARGET - PILL_HEIGHT) / 2,
+    borderRadius: radius.lg,
+  },
+  oneLine: { maxWidth: 280 },
+  wrapping: { maxWidth: '100%' },
   pill: {
-    minHeight: 37,
+    minHeight: PILL_HEIGHT,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm - 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,

@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from './theme';
+
+/** A chip in a grid wraps a long label, which a chip in a row cuts short. */
+export const InChipGrid = createContext(false);
 
 /** One line of chips that scrolls sideways. It brings its own side margins. */
 export function ChipRow({
@@ -25,11 +28,15 @@ export function ChipRow({
 
 /** Chips that wrap onto more lines, for forms. */
 export function ChipGrid({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.grid}>{children}</View>;
+  return (
+    <View style={styles.grid}>
+      <InChipGrid value>{children}</InChipGrid>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: space.lg, alignItems: 'center' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

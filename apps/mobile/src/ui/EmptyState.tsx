@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   text: { textAlign: 'center', maxWidth: 360 },
-  actions: { marginTop: space.sm, gap: space.sm },
+  actions: { maxWidth: '100%', marginTop: space.sm, gap: space.sm },
 });

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, type TextProps } from './Text';
+import { useLargeText } from './textScale';
 import { space, themedStyles, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -30,11 +31,12 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const large = useLargeText();
   const content = (
     <>
       {leading}
       <View style={styles.words}>
-        <Text variant="heading" tone={tone} numberOfLines={2}>
+        <Text variant="heading" tone={tone} numberOfLines={large ? 6 : 3}>
           {title}
         </Text>
         {detail ? (
@@ -58,7 +60,7 @@ export function ListRow({
           {content}
         </View>
       )}
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
@@ -78,5 +80,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
   },
+  action: { maxWidth: '50%', marginLeft: space.xs },
   words: { flex: 1 },
 }));

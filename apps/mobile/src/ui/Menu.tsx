@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { useIconSize } from './textScale';
 import { useColors } from './theme';
 
 interface MenuItem {
@@ -22,6 +23,7 @@ interface MenuProps {
 /** A sheet of actions. It closes as one is picked. */
 export function Menu({ title, items, onClose }: MenuProps): ReactNode {
   const colors = useColors();
+  const iconSize = useIconSize(20);
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
@@ -32,7 +34,9 @@ export function Menu({ title, items, onClose }: MenuProps): ReactNode {
               key={label}
               title={label}
               tone={danger ? 'danger' : 'ink'}
-              leading={<Icon aria-hidden size={20} color={danger ? colors.danger : colors.ink} />}
+              leading={
+                <Icon aria-hidden size={iconSize} color={danger ? colors.danger : colors.ink} />
+              }
               onPress={() => {
                 onClose();
                 onPress();

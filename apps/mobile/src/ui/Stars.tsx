@@ -2,6 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
+import { useIconSize } from './textScale';
 import { TARGET, useColors } from './theme';
 import { Touchable } from './Touchable';
 
@@ -41,9 +42,10 @@ export function StarPicker({ value, onPick }: StarPickerProps): ReactNode {
 /** A rating in a row: ★ 4. */
 export function Rating({ stars }: { stars: number }): ReactNode {
   const { muted } = useColors();
+  const size = useIconSize(14);
   return (
     <View accessible role="img" aria-label={`rated ${stars} of 5`} style={styles.rating}>
-      <Star aria-hidden size={14} color={muted} fill={muted} />
+      <Star aria-hidden size={size} color={muted} fill={muted} />
       <Text variant="caption" tone="muted">
         {stars}
       </Text>

@@ -24,7 +24,13 @@ export function Swatch({ color, label, selected, onPress }: SwatchProps): ReactN
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.pill, borderColor: 'transparent' },
   selected: { borderColor: colors.ink },
 }));

@@ -1,20 +1,37 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamily } from '@/platform/font';
+import { MAX_TEXT_SCALE } from './textScale';
 import { typeScale, useColors } from './theme';
 
+type Variant = keyof typeof typeScale;
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typeScale;
+  variant?: Variant;
   tone?: 'ink' | 'muted' | 'onInk' | 'danger';
 }
+
+// As in both phones' own type scales, what is large already grows less.
+const growthLimits: Partial<Record<Variant, number>> = { display: 1.4, title: 1.5 };
 
 export function Text({ variant = 'body', tone = 'ink', style, ...props }: TextProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={growthLimits[variant] ?? MAX_TEXT_SCALE}
       {...props}
-      style={[typeScale[variant], { color: colors[tone], fontFamily }, style]}
+      style={[styles.text, typeScale[variant], { color: colors[tone] }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: {
+    fontFamily,
+    // A name in a right-to-left script lines up with its neighbours.
+    textAlign: 'left',
+    // A phone's defaults. In a browser, one long word would push the rest of its row out of sight.
+    flexShrink: 0,
+    minWidth: 0,
+  },
+});

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { fontFamily } from '@/platform/font';
 import { Field, type FieldProps } from './Field';
+import { MAX_TEXT_SCALE } from './textScale';
 import { radius, space, themedStyles, typeScale, useColors } from './theme';
 
 export type TextFieldProps = FieldProps & Omit<ComponentProps<typeof TextInput>, 'style'>;
@@ -15,7 +16,7 @@ export function TextField({ label, hideLabel, hint, error, ...props }: TextField
         aria-label={label}
         aria-invalid={error !== undefined}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         {...props}
         style={[
           styles.input,

@@ -31,6 +31,8 @@ const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
+export const themes = { light, dark };
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 10, md: 16, lg: 22, pill: 999 } as const;
 
@@ -60,7 +62,9 @@ export function useColors(): Colors {
 export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => T,
 ): () => T {
-  const sheets = new Map([light, dark].map((colors) => [colors, StyleSheet.create(build(colors))]));
+  const sheets = new Map(
+    Object.values(themes).map((colors) => [colors, StyleSheet.create(build(colors))]),
+  );
   return function useStyles() {
     return sheets.get(useColors()) as T;
   };
