@@ -11,6 +11,7 @@
     <title>Bouldering Logbook</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="stylesheet" href="/page.css" />
     <script src="/page.js"></script>
   </head>
