@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { notices } from '@logbook/client/account/accountState';
 import * as actions from '@logbook/client/account/signIn';
+import { setPhoto } from '@logbook/client/photos/problemPhoto';
+import { archiveProblems } from '@logbook/client/problems/archive';
+import { httpBackend } from '@logbook/client/services/httpBackend';
 import { paths } from '@logbook/core/protocol/paths';
+import { FIRST_CURSOR } from '@logbook/core/protocol/sync';
 import { DAY } from '@logbook/core/time';
 import { startTestServer, type TestServer } from '@logbook/server/testing/server';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
@@ -40,7 +44,33 @@ async function withoutAccount(note: string) {
   return phone;
 }
 
+const isRevoked = (token: string) =>
+  httpBackend(HOME, server.fetch)
+    .sync(token)
+    .pull(FIRST_CURSOR)
+    .then(
+      () => false,
+      ({ code }) => code === 'unauthorized',
+    );
+
 describe('signing in', () => {
+  test('sends nothing to a home server in the clear until the climber agrees', async () => {
+    const phone = await newPhone();
+    const typed = {
+      server: 'http://192.168.1.20',
+      email: newAddress(),
+      code: '',
+      password: 'two words',
+    };
+    phone.allowPlainHttp = () => Promise.reject(new Error('Declined'));
+    await expect(actions.requestCode(phone.accounts, typed)).rejects.toThrow('Declined');
+    await expect(actions.signInWithPassword(phone.accounts, typed)).rejects.toThrow('Declined');
+    expect(phone.requests).toEqual([]);
+    await actions.requestCode(phone.accounts, { ...typed, server: 'http://localhost:3000' });
+    await signIn(phone, typed.email, typed.server);
+    await expect(actions.requestCode(phone.accounts, typed)).resolves.toBeDefined();
+  });
+
   test('takes a code, then a password that was set with another', async () => {
     const email = newAddress();
     const phone = await newPhone();
@@ -149,7 +179,7 @@ describe('signing out', () => {
       false,
       null,
     ]);
-    expect(phone.requests.at(-1)).toEqual({ url: HOME + paths.signOut, token });
+    await vi.waitUntil(() => isRevoked(token), { timeout: 60_000 });
     expect((await phone.launch()).phase).toBe('signedOut');
     expect(await (await signedIn(email)).notes()).toEqual(['Secret beta']);
   });
@@ -167,6 +197,26 @@ describe('signing out', () => {
     const { attempt } = await phone.log();
     await phone.opened.logbook.write((tx) => tx.put('attempts', [{ ...attempt, quality: 9 }]));
     expect(await phone.accounts.signOut()).toBe(false);
+  });
+
+  test('offline, it keeps no token or export, and revokes the token at a later start', async () => {
+    const phone = await signedIn();
+    const { token } = JSON.parse(phone.secret!);
+    writeFileSync(phone.exportPath, 'Exported');
+    phone.network = offline;
+    await phone.accounts.signOutKeepingCopy();
+    expect([phone.secret, phone.holds(token), phone.holds('Exported')]).toEqual([
+      null,
+      false,
+      false,
+    ]);
+    const proof = phone.requests.at(-1)!.token!;
+    expect([await isRevoked(token), await isRevoked(proof)]).toEqual([false, true]);
+
+    phone.network = server.fetch;
+    await phone.launch();
+    await vi.waitUntil(() => !phone.holds(proof), { timeout: 60_000 });
+    expect(await isRevoked(token)).toBe(true);
   });
 
   test('a kept copy opens for its own account alone', async () => {
@@ -253,7 +303,13 @@ describe('moving a logbook into the account', () => {
     const phone = await withoutAccount('Mine');
     await signIn(phone, newAddress());
     const { offer, connection } = await phone.reach('offering');
-    expect(offer.contents).toEqual({ gyms: 1, problems: 1, sessions: 1, attempts: 1 });
+    expect(offer.contents).toEqual({
+      gyms: 1,
+      problems: 1,
+      sessions: 1,
+      attempts: 1,
+      absentPhotos: 0,
+    });
     await phone.accounts.declineOffer();
     expect(await (await phone.launch()).notes()).toEqual([]);
     expect(await phone.accounts.offers(connection.account)).toEqual([offer]);
@@ -271,6 +327,19 @@ describe('moving a logbook into the account', () => {
     await phone.accounts.acceptOffer((await phone.reach('offering')).offer);
     await phone.sync();
     expect(await (await signedIn(email)).notes()).toEqual(['Mine']);
+  });
+
+  test('to another server, the offer counts the photos that are only on the old one', async () => {
+    const email = newAddress();
+    const tablet = await signedIn(email);
+    const { problemId } = (await tablet.log()).attempt;
+    const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 1);
+    await tablet.opened.logbook.write(setPhoto, problemId, { full: jpeg, thumbnail: jpeg });
+    await tablet.opened.logbook.write(archiveProblems, [problemId]);
+    await tablet.sync();
+    const phone = await signedIn(email);
+    await signIn(phone, email, ELSEWHERE);
+    expect((await phone.reach('offering')).offer.contents.absentPhotos).toBe(1);
   });
 
   test('loses and doubles nothing, at whichever write the app dies', async () => {

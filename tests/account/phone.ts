@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -22,6 +22,7 @@ export class Phone {
   secret: string | null = null;
   /** Replace it to drop, hold or change requests. */
   network: Fetch;
+  allowPlainHttp: (server: string) => Promise<void> = async () => {};
   readonly requests: { url: string; token?: string }[] = [];
   /** The app dies at this many more writes to its files or its vault. */
   writesLeft = Infinity;
@@ -53,6 +54,8 @@ export class Phone {
     this.accounts = new Accounts({
       clock: Date.now,
       newId: idSource(Date.now, () => randomBytes(16)),
+      sha256: async (text) => createHash('sha256').update(text).digest('hex'),
+      allowPlainHttp: (server) => this.allowPlainHttp(server),
       setTimer: () => () => {},
       discardSavedFiles: async () => rmSync(this.exportPath, { force: true }),
       openSql: async (name) => {

@@ -1,5 +1,8 @@
 export const homeServer: string | null = window.location.origin;
 
+/** A secure page may not, and the content security policy says so too. */
+export const reachesPlainHttp = false;
+
 export function onReconnect(callback: () => void): () => void {
   window.addEventListener('online', callback);
   return () => window.removeEventListener('online', callback);

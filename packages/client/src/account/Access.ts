@@ -59,14 +59,6 @@ export class Access {
     for (const abandon of this.underWay) abandon();
   }
 
-  /** Forgets the token and, if the server can be reached, has it revoked. */
-  async signOut(): Promise<void> {
-    // A vault that can't be read mustn't stand in the way of clearing it.
-    const token = await this.currentToken().catch(() => null);
-    await this.vault.clear();
-    this.revoke(token);
-  }
-
   private revoke(token: string | null): void {
     if (token) this.backend.auth.signOut(token).catch(() => undefined);
   }

@@ -7,6 +7,7 @@ import { connect, disconnect, whenPulled, type Connection } from './connection';
 import { isSameAccount, type Account } from './identity';
 import { findOffers, finishMove, type Offer } from './offers';
 import type { AccountPorts } from './ports';
+import { retireToken, revoke } from './revocations';
 import { Shelf } from './Shelf';
 import { storeToken } from './storedToken';
 
@@ -69,7 +70,7 @@ export class Accounts {
       return;
     }
     await this.change(async (left) => {
-      await left?.connection?.access.signOut();
+      await retireToken(this.ports, this.shelf);
       await storeToken(this.ports.vault, account, token);
       const { file } = await this.shelf.claim(account);
       const arrival = { from: left?.entry.file ?? null };
@@ -81,7 +82,8 @@ export class Accounts {
   cancelRestore(): Promise<void> {
     return this.change(async (left) => {
       if (left?.entry.status !== 'new') return;
-      await this.leave(left, [left.entry], this.shelf.catalogue.arrival?.from);
+      await this.leave([left.entry], this.shelf.catalogue.arrival?.from);
+      await retireToken(this.ports, this.shelf);
     });
   }
 
@@ -109,7 +111,7 @@ export class Accounts {
     await this.changeOpened(opened, async () => {
       // Asked again now that it is closed: an attempt may have been logged in between.
       const synced = await this.shelf.visit(opened.entry, (logbook) => logbook.read(isAllSynced));
-      await this.leave(opened, synced ? [opened.entry] : []);
+      await this.leave(synced ? [opened.entry] : []);
       return synced ? undefined : notices.kept;
     });
     return true;
@@ -117,8 +119,8 @@ export class Accounts {
 
   /** The copy stays on the device, and opens only for this account. */
   signOutKeepingCopy(): Promise<void> {
-    return this.changeOpened(this.opened, async (opened) => {
-      await this.leave(opened, []);
+    return this.changeOpened(this.opened, async () => {
+      await this.leave([]);
       return notices.kept;
     });
   }
@@ -130,17 +132,31 @@ export class Accounts {
     await this.erase(opened, opened?.connection ? notices.deleted : undefined);
   }
 
+  /** Tells servers of the sign-outs that they have missed, without waiting for them. */
+  readonly revokeRetiredTokens = (): void => {
+    for (const pending of this.shelf.catalogue.revocations) {
+      const forget = (): Promise<void> =>
+        this.shelf.record({
+          revocations: this.shelf.catalogue.revocations.filter(
+            ({ proof }) => proof !== pending.proof,
+          ),
+        });
+      revoke(this.ports, pending)
+        .then((done) => (done ? this.inTurn(forget) : undefined))
+        .catch(() => undefined);
+    }
+  };
+
   private erase(opened: Opened | null, notice?: string): Promise<void> {
     return this.changeOpened(opened, async (left) => {
-      await this.leave(left, [left.entry]);
+      await this.leave([left.entry]);
       return notice;
     });
   }
 
-  private async leave(opened: Opened, erased: Entry[], next: number | null = null): Promise<void> {
+  private leave(erased: Entry[], next: number | null = null): Promise<void> {
     const logbooks = this.shelf.marked('erasing', erased);
-    await this.shelf.record({ logbooks, current: next, arrival: null });
-    await opened.connection?.access.signOut();
+    return this.shelf.record({ logbooks, current: next, arrival: null });
   }
 
   /** Closes the open logbook, takes a step that may give a notice, and shows where that leads. */
@@ -180,6 +196,8 @@ export class Accounts {
     await finishMove(this.shelf).catch(() => (notice = notices.notMoved));
     await this.shelf.finishErasing().catch(() => (notice = notices.notErased));
     const entry = this.shelf.at(this.shelf.catalogue.current);
+    if (!entry) await this.clearTraces().catch(() => (notice ??= notices.notErased));
+    this.revokeRetiredTokens();
     if (!entry) return this.show({ phase: 'signedOut', notice });
 
     const logbook = await this.shelf.open(entry);
@@ -195,6 +213,12 @@ export class Accounts {
       await this.shelf.record({ arrival: null });
     }
     this.show({ phase: 'open', opened, notice });
+  }
+
+  /** What a signed-out device must not hold, even if it keeps a logbook. */
+  private async clearTraces(): Promise<void> {
+    await retireToken(this.ports, this.shelf);
+    await this.ports.discardSavedFiles();
   }
 
   private restore(opened: Opened, connection: Connection): void {

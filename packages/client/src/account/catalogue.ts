@@ -14,6 +14,9 @@ const entry = z.object({
 });
 export type Entry = z.infer<typeof entry>;
 
+const revocation = z.object({ server: z.string(), proof: z.string(), since: z.number() });
+export type Revocation = z.infer<typeof revocation>;
+
 const catalogue = z.object({
   logbooks: z.array(entry),
   /** The one to open at start. Null once the climber has signed out. */
@@ -24,6 +27,8 @@ const catalogue = z.object({
   moving: file.nullable(),
   /** A self-hoster's server, offered again at the next sign-in. */
   lastServer: z.string().nullable(),
+  /** Sign-outs that their server hasn't confirmed yet. */
+  revocations: z.array(revocation).default([]),
 });
 
 /** Which logbooks are on this device. Each step is recorded first, so a crash can't lose it. */
@@ -35,6 +40,7 @@ export const EMPTY_CATALOGUE: Catalogue = {
   arrival: null,
   moving: null,
   lastServer: null,
+  revocations: [],
 };
 
 export async function readCatalogue(sql: Sql): Promise<Catalogue> {

@@ -9,6 +9,7 @@ import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { settleEverything } from '../sync/settle/settle';
+import { loadAbsentPhotoIds } from './absentPhotos';
 
 /** What the climber is told a logbook holds. */
 export interface Contents {
@@ -16,6 +17,8 @@ export interface Contents {
   problems: number;
   sessions: number;
   attempts: number;
+  /** Those whose files can't come along. */
+  absentPhotos: number;
 }
 
 interface Belongings {
@@ -33,6 +36,7 @@ export async function loadContents(db: Reader): Promise<Contents | null> {
     problems: await db.count('problems', 'mergedInto IS NULL'),
     sessions: await db.count('sessions'),
     attempts: await db.count('attempts'),
+    absentPhotos: (await loadAbsentPhotoIds(db)).length,
   };
 }
 

@@ -16,6 +16,10 @@ export interface AccountPorts {
   /** Removes the copies that exports and backups leave behind. */
   discardSavedFiles: () => Promise<void>;
   backendAt: (server: string) => Backend;
+  /** Resolves if a sign-in may go to this server unencrypted, and else throws a `Refusal`. */
+  allowPlainHttp: (server: string) => Promise<void>;
+  /** In hex. */
+  sha256: (text: string) => Promise<string>;
   setTimer: SchedulerPorts['setTimer'];
   clock: () => number;
   newId: () => string;

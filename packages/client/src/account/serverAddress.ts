@@ -2,8 +2,14 @@ import { z } from 'zod';
 
 const EXAMPLE = 'Enter an address such as logbook.example.org';
 
-const PRIVATE_HOST =
-  /^(localhost|\[::1\]|.+\.(local|localhost)|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
+const THIS_DEVICE = /^(localhost|.+\.localhost|\[::1\]|127(\.\d+){3})$/;
+const PRIVATE_HOST = /^(.+\.local|10(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
+
+/** Whether requests to the server cross a network in the clear. */
+export function isUnencrypted(server: string): boolean {
+  const { protocol, hostname } = new URL(server);
+  return protocol === 'http:' && !THIS_DEVICE.test(hostname);
+}
 
 /** A typed address as the origin that requests go to. Plain HTTP is for one's own network only. */
 export const serverAddress = z
@@ -14,7 +20,7 @@ export const serverAddress = z
   .transform((address) => new URL(address))
   .refine((url) => url.href === `${url.origin}/`, EXAMPLE)
   .refine(
-    (url) => url.protocol === 'https:' || PRIVATE_HOST.test(url.hostname),
+    (url) => !isUnencrypted(url.origin) || PRIVATE_HOST.test(url.hostname),
     'Use https://, or anyone on the way could read your logbook',
   )
   .transform((url) => url.origin);

@@ -3,11 +3,12 @@ import {
   setPasswordRequest,
   signInRequest,
   verifyRequest,
+  type AuthService,
   type CodeReply,
 } from '@logbook/core/protocol/auth';
 import { parseOrRefuse } from '@logbook/core/refusal';
 import type { Accounts } from './Accounts';
-import { serverAddress } from './serverAddress';
+import { isUnencrypted, serverAddress } from './serverAddress';
 import type { SignInValues } from './signInForm';
 
 /** Each takes a form's text as typed, and rejects with a `Refusal` or a `ServiceError`. */
@@ -18,20 +19,26 @@ export type SignInAction<Result = void> = (
 
 const onServer = { server: serverAddress };
 
-export const requestCode: SignInAction<CodeReply> = async ({ ports }, values) => {
+/** The last server was agreed to when it was first used. */
+async function authAt({ ports, lastServer }: Accounts, server: string): Promise<AuthService> {
+  if (isUnencrypted(server) && server !== lastServer) await ports.allowPlainHttp(server);
+  return ports.backendAt(server).auth;
+}
+
+export const requestCode: SignInAction<CodeReply> = async (accounts, values) => {
   const { server, email } = parseOrRefuse(codeRequest.extend(onServer), values);
-  return ports.backendAt(server).auth.requestCode(email);
+  return (await authAt(accounts, server)).requestCode(email);
 };
 
 export const signInWithCode: SignInAction = async (accounts, values) => {
   const { server, email, code } = parseOrRefuse(verifyRequest.extend(onServer), values);
-  const { auth } = accounts.ports.backendAt(server);
+  const auth = await authAt(accounts, server);
   await accounts.admit(server, await auth.verifyCode(email, code));
 };
 
 export const signInWithPassword: SignInAction = async (accounts, values) => {
   const { server, email, password } = parseOrRefuse(signInRequest.extend(onServer), values);
-  const { auth } = accounts.ports.backendAt(server);
+  const auth = await authAt(accounts, server);
   await accounts.admit(server, await auth.signInWithPassword(email, password));
 };
 
@@ -40,6 +47,6 @@ export const setPassword: SignInAction = async (accounts, values) => {
     setPasswordRequest.extend(onServer),
     values,
   );
-  const { auth } = accounts.ports.backendAt(server);
+  const auth = await authAt(accounts, server);
   await accounts.admit(server, await auth.setPassword(email, code, password));
 };

@@ -2,6 +2,7 @@ import type { Opened } from '@logbook/client/account/accountState';
 import { UnreadableLogbook } from '@logbook/client/store/migrate';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { onReconnect } from '@/platform/network';
 import { accounts } from '@/shared/account/accounts';
 import { ConnectionContext } from '@/shared/account/connection';
 import { LogbookProvider } from '@/shared/logbook/LogbookProvider';
@@ -59,6 +60,7 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
     void accounts.start();
     return () => void accounts.stop();
   }, []);
+  useEffect(() => onReconnect(accounts.revokeRetiredTokens), []);
 
   switch (state.phase) {
     case 'starting':

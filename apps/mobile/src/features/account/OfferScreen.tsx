@@ -1,13 +1,18 @@
 import type { Offer } from '@logbook/client/account/offers';
 import type { ReactNode } from 'react';
+import { useBackButton } from '@/platform/backButton';
 import { accounts } from '@/shared/account/accounts';
-import { MOVE_EFFECT, offerContents, offerTitle } from '@/shared/account/offerWords';
+import { MOVE_EFFECT, offerContents, offerGap, offerTitle } from '@/shared/account/offerWords';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Panel } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
+const decline = (): void => void accounts.declineOffer();
+
 export function OfferScreen({ offer, email }: { offer: Offer; email: string }): ReactNode {
+  const gap = offerGap(offer);
+  useBackButton(decline);
   return (
     <Screen
       title="Move your logbook?"
@@ -20,7 +25,7 @@ export function OfferScreen({ offer, email }: { offer: Offer; email: string }): 
             label="Move into my account"
             onPress={() => void accounts.acceptOffer(offer)}
           />
-          <Button large label="Not now" onPress={() => void accounts.declineOffer()} />
+          <Button large label="Not now" onPress={decline} />
         </>
       }
     >
@@ -28,6 +33,7 @@ export function OfferScreen({ offer, email }: { offer: Offer; email: string }): 
       <Panel>
         <Text variant="heading">{offerTitle(offer)}</Text>
         <Text tone="muted">{offerContents(offer)}</Text>
+        {gap !== null && <Text tone="danger">{gap}</Text>}
       </Panel>
       <Text>{MOVE_EFFECT}</Text>
       <Text tone="muted">

@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '@/platform/backButton';
 import { accounts } from '@/shared/account/accounts';
 import { syncNow, useSyncStatus } from '@/shared/account/connection';
 import { Button } from '@/ui/Button';
@@ -10,14 +11,14 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
 
+const cancel = (): void => void accounts.cancelRestore();
+
 /** The first pull on this device. */
 export function RestoreScreen({ connection }: { connection: Connection }): ReactNode {
   const { state, failure, progress } = useSyncStatus(connection);
-  const cancel = (
-    <Button kind="quiet" label="Cancel" onPress={() => void accounts.cancelRestore()} />
-  );
+  useBackButton(cancel);
   return (
-    <Screen footer={cancel}>
+    <Screen footer={<Button kind="quiet" label="Cancel" onPress={cancel} />}>
       {failure && state !== 'syncing' ? (
         <EmptyState
           icon={CloudOff}

@@ -1,32 +1,16 @@
 import type { Connection } from '@logbook/client/account/connection';
 import { loadNotices } from '@logbook/client/sync/notices';
 import { SECOND } from '@logbook/core/time';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { onReconnect } from '@/platform/network';
 import { clock } from '@/platform/ports';
-import { failureWords, isOutage } from '@/shared/account/syncWords';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { toast } from '@/ui/toast';
+import { toastFailures } from './toastFailures';
 
 /** A notice from the restore or move that led here is still news. */
 const RECENT = 10 * SECOND;
-
-/** Once for each kind of failure, however often the retries meet it. */
-function toastFailures({ sync }: Connection): () => void {
-  let told: string | undefined;
-  const tell = (): void => {
-    const { failure } = sync.getStatus();
-    const kind = isOutage(failure) ? 'outage' : failure?.code;
-    if (failure && kind !== told && kind !== 'account_deleted') {
-      toast({ message: failureWords(failure), icon: CloudOff });
-    }
-    told = kind;
-  };
-  tell();
-  return sync.subscribe(tell);
-}
 
 /** Wakes sync when it has a new chance, and passes on its news without ever blocking a screen. */
 export function SyncCompanion({ connection }: { connection: Connection }): ReactNode {

@@ -1,25 +1,23 @@
 import type { Connection } from '@logbook/client/account/connection';
 import type { Offer } from '@logbook/client/account/offers';
-import { serverName } from '@logbook/client/account/serverAddress';
+import { isUnencrypted, serverName } from '@logbook/client/account/serverAddress';
 import { useEffect, useState, type ReactNode } from 'react';
 import { accounts } from '@/shared/account/accounts';
 import { useSyncStatus } from '@/shared/account/connection';
-import { MOVE_EFFECT, offerContents, offerTitle } from '@/shared/account/offerWords';
-import { SignInFields } from '@/shared/account/SignInFields';
+import { MOVE_EFFECT, offerContents, offerGap, offerTitle } from '@/shared/account/offerWords';
 import { SyncSheet } from '@/shared/account/SyncSheet';
 import { statusWords } from '@/shared/account/syncWords';
 import { useSyncDetails } from '@/shared/account/useSyncDetails';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 import { PasswordSheet } from './PasswordSheet';
+import { ServerSheet } from './ServerSheet';
 
 async function askToMove(offer: Offer): Promise<void> {
   const agreed = await confirm({
     title: 'Move this logbook?',
-    message: `${offerContents(offer)}. ${MOVE_EFFECT}`,
+    message: [`${offerContents(offer)}.`, MOVE_EFFECT, offerGap(offer)].filter(Boolean).join(' '),
     action: 'Move into my account',
   });
   if (agreed) await accounts.acceptOffer(offer);
@@ -84,21 +82,15 @@ export function AccountSection({ connection }: { connection: Connection }): Reac
       <ListRow
         chevron
         title="Server"
-        detail={serverName(account.server)}
+        detail={
+          serverName(account.server) + (isUnencrypted(account.server) ? ' · Not encrypted' : '')
+        }
         onPress={() => setSheet('server')}
       />
 
       {sheet === 'sync' && <SyncSheet connection={connection} onClose={close} />}
       {sheet === 'password' && <PasswordSheet account={account} onClose={close} />}
-      {sheet === 'server' && (
-        <Sheet title="Change server" onClose={close}>
-          <Text tone="muted">
-            Once you are signed in there, you can bring this logbook along. The old server keeps its
-            copy, and any photos that this device hasn’t fetched.
-          </Text>
-          <SignInFields account={account} showServer onSignedIn={close} />
-        </Sheet>
-      )}
+      {sheet === 'server' && <ServerSheet connection={connection} onClose={close} />}
     </Section>
   );
 }

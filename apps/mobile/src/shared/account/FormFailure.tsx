@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text } from '@/ui/Text';
 
-export function FormFailure({ message }: { message: string | undefined }): ReactNode {
-  if (message === undefined) return null;
+export function FormFailure({ message }: { message?: string | null }): ReactNode {
+  if (!message) return null;
   return (
     <Text variant="label" tone="danger" role="alert">
       {message}

@@ -3,6 +3,7 @@ import { serverName } from '@logbook/client/account/serverAddress';
 import { signInWithCode, signInWithPassword } from '@logbook/client/account/signIn';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { reachesPlainHttp } from '@/platform/network';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
@@ -37,6 +38,7 @@ export function SignInFields({ account, showServer, onSignedIn }: SignInFieldsPr
           {...form.field('server')}
           label="Server address"
           placeholder="logbook.example.org"
+          hint={reachesPlainHttp ? 'For one at home without HTTPS, start with http://' : undefined}
           inputMode="url"
           onSubmitEditing={proceed}
         />

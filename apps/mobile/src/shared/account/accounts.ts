@@ -5,8 +5,9 @@ import type * as Local from '@logbook/client/services/local/localBackend';
 import { discardSavedFiles } from '@/platform/files';
 import { homeServer } from '@/platform/network';
 import { openSql } from '@/platform/openSql';
-import { clock, newId } from '@/platform/ports';
+import { clock, newId, sha256 } from '@/platform/ports';
 import { vault } from '@/platform/vault';
+import { allowPlainHttp } from './allowPlainHttp';
 
 /** In development this address stands for the local services, whose code is 000000. */
 const IN_MEMORY = 'http://in-memory.localhost';
@@ -28,8 +29,10 @@ export const accounts = new Accounts({
   vault,
   discardSavedFiles,
   backendAt,
+  allowPlainHttp,
   clock,
   newId,
+  sha256,
   setTimer(callback, delay) {
     const timer = setTimeout(callback, delay);
     return () => clearTimeout(timer);

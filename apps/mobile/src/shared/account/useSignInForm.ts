@@ -5,7 +5,8 @@ import {
   type SignInField,
   type SignInForm,
 } from '@logbook/client/account/signInForm';
-import { useReducer } from 'react';
+import { useEffect, useReducer } from 'react';
+import { announce } from '@/platform/screenReader';
 import type { TextFieldProps } from '@/ui/TextField';
 import { accounts } from './accounts';
 
@@ -19,6 +20,10 @@ export interface SignInControls extends SignInForm {
 export function useSignInForm(server: string, email?: string): SignInControls {
   const [form, dispatch] = useReducer(signInReducer, newSignInForm(server, email));
   const { values, errors, waitingFor } = form;
+  const failure = Object.values(errors).find(Boolean);
+  useEffect(() => {
+    if (failure) announce(failure);
+  }, [failure]);
   const fail = (error: unknown): void => dispatch({ type: 'failed', error });
   return {
     ...form,

@@ -9,6 +9,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { announce } from '@/platform/screenReader';
 import { reportFailure, useWrite, type Write } from '../logbook/useCommand';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -46,7 +47,9 @@ export function useCommandForm<Values extends FieldValues, Result>({
     placed.forEach(([path, message], index) => {
       form.setError(path as Path<Values>, { message }, { shouldFocus: index === 0 });
     });
-    if (placed.length === 0) reportFailure(error);
+    // A phone's screen reader doesn't speak an alert by itself.
+    if (placed[0]) announce(placed[0][1]);
+    else reportFailure(error);
   };
 
   const submit = (): void => {

@@ -1,0 +1,37 @@
+import { DAY } from '@logbook/core/time';
+import type { Revocation } from './catalogue';
+import type { AccountPorts } from './ports';
+import type { Shelf } from './Shelf';
+import { loadIssued } from './storedToken';
+
+/** By then the token has lapsed on the server anyway. */
+const GIVE_UP_AFTER = 90 * DAY;
+
+/** Swaps the stored token, if any, for its hash, with which it can be revoked but not used. */
+export async function retireToken(ports: AccountPorts, shelf: Shelf): Promise<void> {
+  // A vault that can't be read mustn't stand in the way of clearing it.
+  const issued = await loadIssued(ports.vault).catch(() => null);
+  try {
+    if (!issued) return;
+    const { server, userId } = issued.account;
+    const proof = `${userId}.${await ports.sha256(issued.token)}`;
+    const revocation = { server, proof, since: ports.clock() };
+    await shelf.record({ revocations: [...shelf.catalogue.revocations, revocation] });
+  } finally {
+    await ports.vault.clear();
+  }
+}
+
+/** Whether the revocation is done with. */
+export function revoke(
+  ports: AccountPorts,
+  { server, proof, since }: Revocation,
+): Promise<boolean> {
+  return ports
+    .backendAt(server)
+    .auth.signOut(proof)
+    .then(
+      () => true,
+      () => ports.clock() - since > GIVE_UP_AFTER,
+    );
+}
