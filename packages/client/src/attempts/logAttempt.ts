@@ -3,8 +3,13 @@ import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { Refusal } from '@logbook/core/refusal';
 import { addProblem } from '../problems/editProblem';
 import { removeProblems } from '../problems/removeProblems';
-import { autoEndSessions } from '../sessions/endSession';
-import { loadOpenSession, ownSessionSlot } from '../sessions/openSession';
+import { endLapsed } from '../sessions/endSession';
+import {
+  loadStoredOpenSessions,
+  ownSessionSlot,
+  stillOpen,
+  type OpenSession,
+} from '../sessions/openSession';
 import type { Writer } from '../store/Writer';
 import { claimAttemptTime } from './attemptTime';
 import { removeAttempts } from './removeAttempts';
@@ -24,9 +29,14 @@ export class SessionOpenElsewhere extends Refusal {
   }
 }
 
-async function sessionAt(tx: Writer, gymId: string, at: number): Promise<Session> {
-  await autoEndSessions(tx);
-  const open = await loadOpenSession(tx);
+async function sessionAt(
+  tx: Writer,
+  stored: OpenSession[],
+  gymId: string,
+  at: number,
+): Promise<Session> {
+  await endLapsed(tx, stored);
+  const open = stillOpen(stored, tx.now);
   if (!open) return tx.insert('sessions', { gymId, startedAt: at, endedAt: null, state: 'open' });
   if (open.session.gymId === gymId) return open.session;
   const gym = await tx.find('gyms', open.session.gymId);
@@ -40,9 +50,12 @@ export async function logAttempt(
   outcome: Outcome,
 ): Promise<LoggedAttempt> {
   const createdProblem = typeof target !== 'string';
-  const problem = createdProblem ? await addProblem(tx, target) : await tx.get('problems', target);
-  const at = await claimAttemptTime(tx);
-  const session = await sessionAt(tx, problem.gymId, at);
+  const [problem, at, stored] = await Promise.all([
+    createdProblem ? await addProblem(tx, target) : tx.get('problems', target),
+    claimAttemptTime(tx),
+    loadStoredOpenSessions(tx),
+  ]);
+  const session = await sessionAt(tx, stored, problem.gymId, at);
   await tx.remember(ownSessionSlot, session.id);
   const attempt = await tx.insert('attempts', {
     sessionId: session.id,

@@ -36,10 +36,12 @@ async function lastEndedSessionId(db: Reader): Promise<string | null> {
 
 /** The current view as a deck. Its stored order holds until the view changes or a session ends. */
 export async function loadDeck(db: Reader, gymId: string): Promise<Deck> {
-  const { matching, ...view } = await loadCurrentView(db, gymId);
-  const stored = await db.recall(deckSlot);
-  const holds =
-    stored?.viewKey === view.key && stored.afterSessionId === (await lastEndedSessionId(db));
+  const [{ matching, ...view }, stored, lastEndedId] = await Promise.all([
+    loadCurrentView(db, gymId),
+    db.recall(deckSlot),
+    lastEndedSessionId(db),
+  ]);
+  const holds = stored?.viewKey === view.key && stored.afterSessionId === lastEndedId;
   const from = holds ? stored : { order: [], index: 0 };
   const histories = new Map(view.all.map((history) => [history.problem.id, history]));
   const wanted = (id: string): boolean => !(view.isUpNext && histories.get(id)?.problem.dismissed);

@@ -16,10 +16,12 @@ export interface GymLayout {
 }
 
 export async function loadGymLayout(db: Reader, gymId: string): Promise<GymLayout | null> {
-  const gym = await db.find('gyms', gymId);
+  const [gym, levels, areas] = await Promise.all([
+    db.find('gyms', gymId),
+    db.live('gradeLevels', 'systemId = (SELECT systemId FROM gyms WHERE id = ?)', [gymId]),
+    db.live('areas', 'gymId = ?', [gymId]),
+  ]);
   if (!gym) return null;
-  const levels = await db.live('gradeLevels', 'systemId = ?', [gym.systemId]);
-  const areas = await db.live('areas', 'gymId = ?', [gym.id]);
   return {
     gym,
     levels: levels.sort(compareLevels),

@@ -15,17 +15,19 @@ async function withHistories(
   const ids = survivors.map(({ id }) => id);
   const levelIds = distinct(survivors.map(({ gradeLevelId }) => gradeLevelId));
   const areaIds = distinct(survivors.flatMap(({ areaId }) => areaId ?? []));
-  // Tombstones too: a level deleted on another device must not hide the problems that use it.
-  const levels = byId(
-    await db.stored('gradeLevels', 'id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(levelIds),
-    ]),
-  );
-  const areas = byId(await db.liveWith('areas', 'id', areaIds));
   const partIds = withDuplicates(ids, merges);
-  const photoIds = shownPhotos(await db.liveWith('photos', 'problemId', partIds), merges);
+  const [levels, areas, photos, allAttempts] = await Promise.all([
+    // Tombstones too: a level deleted on another device must not hide the problems that use it.
+    db
+      .stored('gradeLevels', 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(levelIds)])
+      .then(byId),
+    db.liveWith('areas', 'id', areaIds).then(byId),
+    db.liveWith('photos', 'problemId', partIds),
+    db.liveWith('attempts', 'problemId', partIds),
+  ]);
+  const photoIds = shownPhotos(photos, merges);
   const attemptsByProblem = groupBy(
-    await db.liveWith('attempts', 'problemId', partIds),
+    allAttempts,
     ({ problemId }) => merges.get(problemId) ?? problemId,
   );
   return survivors.flatMap((problem) => {
@@ -57,6 +59,9 @@ export async function loadGymHistories(
   gymId: string,
   status: Problem['status'],
 ): Promise<ProblemHistory[]> {
-  const problems = await db.live('problems', 'gymId = ? AND status = ?', [gymId, status]);
-  return withHistories(db, problems, await loadMerges(db));
+  const [problems, merges] = await Promise.all([
+    db.live('problems', 'gymId = ? AND status = ?', [gymId, status]),
+    loadMerges(db),
+  ]);
+  return withHistories(db, problems, merges);
 }

@@ -32,8 +32,12 @@ export async function endSession(tx: Writer): Promise<string | null> {
  * Writes the end of sessions that are past their deadline. Another device's session may have
  * attempts that haven't arrived yet, and ending is final, so that one waits for a fresh pull.
  */
-export async function autoEndSessions(tx: Writer, { justPulled = false } = {}): Promise<void> {
-  const lapsed = (await loadStoredOpenSessions(tx)).filter(({ deadline }) => tx.now >= deadline);
+export async function endLapsed(
+  tx: Writer,
+  stored: OpenSession[],
+  justPulled = false,
+): Promise<void> {
+  const lapsed = stored.filter(({ deadline }) => tx.now >= deadline);
   if (lapsed.length === 0) return;
   const ownSessionId = await tx.recall(ownSessionSlot);
   for (const open of lapsed) {
@@ -41,6 +45,10 @@ export async function autoEndSessions(tx: Writer, { justPulled = false } = {}): 
     if (own || justPulled || tx.userId === NO_ACCOUNT) await endUnattended(tx, open);
     if (own) await tx.remember(unseenSummarySlot, open.session.id);
   }
+}
+
+export async function autoEndSessions(tx: Writer, { justPulled = false } = {}): Promise<void> {
+  await endLapsed(tx, await loadStoredOpenSessions(tx), justPulled);
 }
 
 /** The session that ended by itself and whose summary hasn't been shown yet. */

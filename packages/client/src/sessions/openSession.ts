@@ -16,26 +16,30 @@ export interface OpenSession {
   deadline: number;
 }
 
+const OPEN_TOTALS = `SELECT sessionId, count(*) AS count, max(at) AS last FROM attempts
+  WHERE deleted = 0 AND sessionId IN (SELECT id FROM sessions WHERE state = 'open')
+  GROUP BY sessionId`;
+
 /** Sessions stored as open, newest first. More than one appears only after a merge. */
 export async function loadStoredOpenSessions(db: Reader): Promise<OpenSession[]> {
-  const sessions = await db.live('sessions', `state = 'open' ORDER BY startedAt DESC, id DESC`);
-  if (sessions.length === 0) return [];
-  const autoEndMinutes = await loadAutoEndMinutes(db);
-  const open: OpenSession[] = [];
-  for (const session of sessions) {
-    const [totals] = await db.sql.execute(
-      'SELECT count(*) AS count, max(at) AS last FROM attempts WHERE sessionId = ? AND deleted = 0',
-      [session.id],
-    );
-    const lastAttemptAt = Number(totals?.last ?? session.startedAt);
+  const [sessions, totals, autoEndMinutes] = await Promise.all([
+    db.live('sessions', `state = 'open' ORDER BY startedAt DESC, id DESC`),
+    db.sql.execute(OPEN_TOTALS),
+    loadAutoEndMinutes(db),
+  ]);
+  return sessions.map((session) => {
+    const total = totals.find(({ sessionId }) => sessionId === session.id);
+    const lastAttemptAt = Number(total?.last ?? session.startedAt);
     const deadline = autoEndDeadline(lastAttemptAt, autoEndMinutes);
-    open.push({ session, attemptCount: Number(totals?.count), lastAttemptAt, deadline });
-  }
-  return open;
+    return { session, attemptCount: Number(total?.count ?? 0), lastAttemptAt, deadline };
+  });
 }
 
 /** The session that the next attempt would join. One past its deadline no longer counts. */
+export function stillOpen(stored: OpenSession[], now: number): OpenSession | null {
+  return stored.find((open) => open.attemptCount > 0 && now < open.deadline) ?? null;
+}
+
 export async function loadOpenSession(db: Reader): Promise<OpenSession | null> {
-  const sessions = await loadStoredOpenSessions(db);
-  return sessions.find((open) => open.attemptCount > 0 && db.now < open.deadline) ?? null;
+  return stillOpen(await loadStoredOpenSessions(db), db.now);
 }

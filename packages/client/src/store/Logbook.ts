@@ -15,7 +15,7 @@ export type Command<Args extends unknown[], Result> = (
 export class Logbook {
   readonly ports: LogbookPorts;
   private readonly listeners = new Set<(change: Change) => void>();
-  // Reads take turns too: on the one connection they would see a command's uncommitted rows.
+  // Queries wait for a command: on the one connection they would see its uncommitted rows.
   private readonly inTurn = takingTurns();
 
   private constructor(ports: LogbookPorts) {
@@ -33,7 +33,8 @@ export class Logbook {
   }
 
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result> {
-    return this.inTurn(() => query(new Reader(this.ports.sql, this.ports.clock()), ...args));
+    const { sql, clock } = this.ports;
+    return this.inTurn(() => query(new Reader(sql, clock()), ...args), { shared: true });
   }
 
   /** Runs a command as one durable transaction. */
@@ -43,7 +44,11 @@ export class Logbook {
   ): Promise<Result> {
     return this.inTurn(async () => {
       const tx = new Writer(this.ports);
-      const result = await inTransaction(tx.sql, () => command(tx, ...args));
+      const result = await inTransaction(tx.sql, async () => {
+        const returned = await command(tx, ...args);
+        await tx.storeRemembered();
+        return returned;
+      });
       if (tx.change.visible) for (const listener of this.listeners) listener(tx.change);
       return result;
     });

@@ -1,8 +1,13 @@
 import type { EntityName, Row } from '@logbook/core/entities/entities';
 import { Refusal } from '@logbook/core/refusal';
 import type { DeviceSlot } from './deviceSlot';
+import { selectRows } from './selectRows';
 import type { Sql, SqlValue } from './sql';
-import { tables } from './tables';
+
+type ColumnOf<E extends EntityName> = keyof Row<E> & string;
+
+const holdsAny = (column: string): string =>
+  `deleted = 0 AND ${column} IN (SELECT value FROM json_each(?))`;
 
 /** What a query is handed. Conditions are SQL written in the source; values go in `params`. */
 export class Reader {
@@ -16,14 +21,12 @@ export class Reader {
   }
 
   /** Rows that meet a condition, tombstones included. It may end in ORDER BY or LIMIT. */
-  async stored<E extends EntityName>(
+  stored<E extends EntityName>(
     entity: E,
     condition = 'true',
     params: SqlValue[] = [],
   ): Promise<Row<E>[]> {
-    const table = tables[entity];
-    const records = await this.sql.execute(`${table.select} WHERE ${condition}`, params);
-    return records.map((record) => table.decode(record) as Row<E>);
+    return this.parsed(selectRows(entity, condition), params);
   }
 
   /** Like `stored`, without tombstones. Put an OR in brackets. */
@@ -38,13 +41,21 @@ export class Reader {
   /** Live rows whose column holds any of the values. */
   async liveWith<E extends EntityName>(
     entity: E,
-    column: keyof Row<E> & string,
+    column: ColumnOf<E>,
     values: readonly string[],
   ): Promise<Row<E>[]> {
     if (values.length === 0) return [];
-    return this.live(entity, `${column} IN (SELECT value FROM json_each(?))`, [
-      JSON.stringify(values),
-    ]);
+    return this.stored(entity, holdsAny(column), [JSON.stringify(values)]);
+  }
+
+  /** Like `liveWith`, for a few fields of very many rows. */
+  fieldsWith<E extends EntityName, Field extends ColumnOf<E>>(
+    entity: E,
+    fields: readonly Field[],
+    column: ColumnOf<E>,
+    values: readonly string[],
+  ): Promise<Pick<Row<E>, Field>[]> {
+    return this.parsed(selectRows(entity, holdsAny(column), fields), [JSON.stringify(values)]);
   }
 
   async find<E extends EntityName>(entity: E, id: string): Promise<Row<E> | null> {
@@ -68,7 +79,16 @@ export class Reader {
   }
 
   async recall<T>(slot: DeviceSlot<T>): Promise<T | null> {
-    const [row] = await this.sql.execute('SELECT value FROM deviceState WHERE key = ?', [slot.key]);
-    return row ? (slot.schema.safeParse(JSON.parse(row.value as string)).data ?? null) : null;
+    return slot.schema.safeParse(JSON.parse(await this.slotJson(slot.key))).data ?? null;
+  }
+
+  protected async slotJson(key: string): Promise<string> {
+    const [row] = await this.sql.execute('SELECT value FROM deviceState WHERE key = ?', [key]);
+    return (row?.value as string | undefined) ?? 'null';
+  }
+
+  private async parsed<T>(statement: string, params: SqlValue[]): Promise<T[]> {
+    const [result] = await this.sql.execute(statement, params);
+    return JSON.parse(result?.json as string) as T[];
   }
 }

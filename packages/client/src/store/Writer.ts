@@ -20,11 +20,15 @@ export interface Change {
 /** Bounds the JSON that one statement has to hold. */
 const ROWS_PER_STATEMENT = 5000;
 
-/** What a command is handed. Everything done through it commits together or not at all. */
+/**
+ * What a command is handed. Everything done through it commits together or not at all.
+ * Reads may run side by side, but await each write: one sent after a failure could outlive the rollback.
+ */
 export class Writer extends Reader {
   readonly change: Change = { visible: false, pending: false };
   readonly newId: () => string;
   readonly userId: string;
+  private readonly remembered = new Map<string, string>();
 
   constructor({ sql, clock, newId, userId }: LogbookPorts) {
     super(sql, clock());
@@ -83,10 +87,21 @@ export class Writer extends Reader {
   }
 
   async remember<T>(slot: DeviceSlot<T>, value: T | null): Promise<void> {
-    await this.sql.execute('INSERT OR REPLACE INTO deviceState (key, value) VALUES (?, ?)', [
-      slot.key,
-      JSON.stringify(value),
-    ]);
+    this.remembered.set(slot.key, JSON.stringify(value));
     this.change.visible ||= !slot.quiet;
+  }
+
+  /** The last step of a command: all that it remembered is stored by one statement. */
+  async storeRemembered(): Promise<void> {
+    if (this.remembered.size === 0) return;
+    const rows = Array.from(this.remembered, () => '(?, ?)').join(', ');
+    await this.sql.execute(
+      `INSERT OR REPLACE INTO deviceState (key, value) VALUES ${rows}`,
+      Array.from(this.remembered).flat(),
+    );
+  }
+
+  protected override async slotJson(key: string): Promise<string> {
+    return this.remembered.get(key) ?? super.slotJson(key);
   }
 }

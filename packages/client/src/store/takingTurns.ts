@@ -1,9 +1,16 @@
-/** Returns a function that runs each piece of work after the one before has settled. */
-export function takingTurns(): <T>(work: () => Promise<T>) => Promise<T> {
-  let queue: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
+type InTurn = <T>(work: () => Promise<T>, options?: { shared: boolean }) => Promise<T>;
+
+/**
+ * Returns a function that runs each piece of work after those before it have settled.
+ * Shared pieces that follow one another take one turn together.
+ */
+export function takingTurns(): InTurn {
+  let everything: Promise<void> = Promise.resolve();
+  let lastUnshared = everything;
+  return (work, { shared } = { shared: false }) => {
+    const result = (shared ? lastUnshared : everything).then(work);
+    everything = Promise.allSettled([everything, result]).then(() => undefined);
+    if (!shared) lastUnshared = everything;
     return result;
   };
 }
