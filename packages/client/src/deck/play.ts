@@ -1,4 +1,3 @@
-import { breakthrough, type Breakthrough } from '@logbook/core/attempts/sends';
 import { withOnTop } from '@logbook/core/deck/position';
 import type { Outcome } from '@logbook/core/entities/entities';
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
@@ -6,7 +5,6 @@ import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { logAttempt, undoAttempt, type LoggedAttempt } from '../attempts/logAttempt';
 import { setPhoto } from '../photos/problemPhoto';
 import { addProblem, setDismissed } from '../problems/editProblem';
-import { loadHistory } from '../problems/histories';
 import type { Writer } from '../store/Writer';
 import { moveDeck, type DeckPlace } from './deck';
 
@@ -14,10 +12,6 @@ import { moveDeck, type DeckPlace } from './deck';
 export interface DraftCard {
   fields: ProblemDraft;
   photo: PhotoFiles | null;
-}
-
-export interface LoggedCard extends LoggedAttempt {
-  breakthrough: Breakthrough | null;
 }
 
 /** Stores a draft, with no attempt. It joins the deck like any other new problem. */
@@ -33,20 +27,22 @@ export async function logCard(
   place: DeckPlace,
   card: string | DraftCard,
   outcome: Outcome,
-): Promise<LoggedCard> {
+): Promise<LoggedAttempt> {
   const known = typeof card === 'string';
-  const { attempt, createdProblem } = await logAttempt(tx, known ? card : card.fields, outcome);
-  const { problemId } = attempt;
+  const logged = await logAttempt(tx, known ? card : card.fields, outcome);
+  const { problemId } = logged.attempt;
   if (!known && card.photo) await setPhoto(tx, problemId, card.photo);
   const { order, index } = withOnTop(place, problemId);
   await moveDeck(tx, { ...place, order, index: outcome === 'send' ? index + 1 : index });
-  const history = outcome === 'send' ? await loadHistory(tx, problemId) : null;
-  const first = history && breakthrough(history.problem, history.attempts);
-  return { attempt, createdProblem, breakthrough: first?.attempt.id === attempt.id ? first : null };
+  return logged;
 }
 
 /** Takes back `logCard`, given the place that it was called with. True if its problem went too. */
-export async function undoCard(tx: Writer, place: DeckPlace, logged: LoggedCard): Promise<boolean> {
+export async function undoCard(
+  tx: Writer,
+  place: DeckPlace,
+  logged: LoggedAttempt,
+): Promise<boolean> {
   const { removedProblem } = await undoAttempt(tx, logged);
   await moveDeck(
     tx,

@@ -30,7 +30,7 @@ function draftCard(draft: DraftCard | null, { levels, areas }: GymLayout): Card 
   if (!draft || !level) return null;
   const problem = { ...newProblem(draft.fields, 0), id: '', updatedAt: 0, deleted: false };
   const area = areas.find(({ id }) => id === problem.areaId) ?? null;
-  return { shown: { problem, level, area }, draft };
+  return { shown: { problem, level, area, attempts: [] }, draft };
 }
 
 export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {

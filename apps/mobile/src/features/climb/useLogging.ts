@@ -1,10 +1,14 @@
-import { SessionOpenElsewhere, rateAttempt } from '@logbook/client/attempts/logAttempt';
+import {
+  SessionOpenElsewhere,
+  rateAttempt,
+  type LoggedAttempt,
+} from '@logbook/client/attempts/logAttempt';
 import type { DeckPlace } from '@logbook/client/deck/deck';
-import { logCard, undoCard, type DraftCard, type LoggedCard } from '@logbook/client/deck/play';
+import { logCard, undoCard, type DraftCard } from '@logbook/client/deck/play';
 import { endSession } from '@logbook/client/sessions/endSession';
-import type { Outcome } from '@logbook/core/entities/entities';
+import { newsOf } from '@logbook/core/deck/news';
+import type { Attempt, Outcome } from '@logbook/core/entities/entities';
 import type { PlacedProblem } from '@logbook/core/problems/history';
-import { plural } from '@logbook/core/text/plural';
 import { useFocusEffect } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
@@ -15,7 +19,7 @@ import { toast } from '@/ui/toast';
 
 /** The card on top: a stored problem, or a draft as it would look. */
 export interface Card {
-  shown: PlacedProblem;
+  shown: PlacedProblem & { attempts: Attempt[] };
   draft: DraftCard | null;
 }
 
@@ -25,13 +29,6 @@ export interface Logging {
   /** The attempt that the quality sheet asks about. */
   toRate: { attemptId: string; of: PlacedProblem } | null;
   rate: (stars: number | null) => void;
-}
-
-function news({ attempt, breakthrough }: LoggedCard): string {
-  if (attempt.outcome === 'fail') return 'Attempt logged';
-  if (!breakthrough) return 'Sent again';
-  if (breakthrough.kind === 'flash') return 'Flashed';
-  return `First send, after ${plural(breakthrough.attemptsTaken, 'attempt')}`;
 }
 
 /** An attempt from swipe to rating: it is stored first, and then undo and stars are offered. */
@@ -55,7 +52,7 @@ export function useLogging(setDraft: Dispatch<SetStateAction<DraftCard | null>>)
     place: DeckPlace,
     { shown, draft }: Card,
     outcome: Outcome,
-  ): Promise<LoggedCard | null> => {
+  ): Promise<LoggedAttempt | null> => {
     const card = draft ?? shown.problem.id;
     return write(logCard, place, card, outcome).catch(async (error: unknown) => {
       if (!(error instanceof SessionOpenElsewhere)) throw error;
@@ -87,7 +84,7 @@ export function useLogging(setDraft: Dispatch<SetStateAction<DraftCard | null>>)
     setDraft((current) => (current === card.draft ? null : current));
     setToRate({ attemptId: logged.attempt.id, of: card.shown });
     hideUndo.current = toast({
-      message: news(logged),
+      message: newsOf(card.shown.problem, card.shown.attempts, logged.attempt),
       icon: outcome === 'send' ? Check : X,
       action: { label: 'Undo', onPress: () => void undo() },
     });
