@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 import { announce } from '@/platform/screenReader';
 
 export interface ToastContent {
@@ -15,21 +16,21 @@ export interface ShownToast extends ToastContent {
   serial: number;
 }
 
-let shown: ShownToast | null = null;
+const useShown = create<ShownToast | null>(() => null);
 let waiting: ToastContent | null = null;
 let serials = 0;
 
 /** Shows a message for five seconds. Returns a function that takes it down early. */
 export function toast(content: ToastContent): () => void {
   // News about sync must not take away the chance to undo.
-  if (shown?.action && !content.action && !content.error) {
+  if (useShown.getState()?.action && !content.action && !content.error) {
     waiting = content;
     return () => {
       if (waiting === content) waiting = null;
     };
   }
   const next = { ...content, serial: ++serials };
-  shown = next;
+  useShown.setState(next, true);
   Toast.show({
     type: 'message',
     props: next,
@@ -40,9 +41,15 @@ export function toast(content: ToastContent): () => void {
 }
 
 export function dismissToast(serial: number): void {
-  if (shown?.serial !== serial) return;
+  if (useShown.getState()?.serial !== serial) return;
   const next = waiting;
-  shown = waiting = null;
+  waiting = null;
+  useShown.setState(null, true);
   if (next) toast(next);
   else Toast.hide();
+}
+
+/** The message of the failure on show. A sheet covers the toast, and so repeats it. */
+export function useShownFailure(): string | null {
+  return useShown((shown) => (shown?.error ? shown.message : null));
 }

@@ -6,7 +6,8 @@ import { useAutoEnd, useUnseenSummary } from './useAutoEnd';
 function Screens(): ReactNode {
   useAutoEnd();
   useUnseenSummary();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // On iOS a swipe from anywhere would go back, and so compete with drags and charts.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }
 
 /** The screens of an open logbook. */
