@@ -1,16 +1,15 @@
-import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { copyFileSync, existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
+import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { copyFromPackage, exportWeb } from './exportWeb';
 
 process.chdir(path.resolve(import.meta.dirname, '..'));
 const OUT = path.resolve('dist/web');
 const STAMP = 'dist/web.stamp';
 const INPUTS = [
   'package-lock.json',
-  'scripts/buildWeb.ts',
+  'scripts/{build,export}Web.ts',
   'apps/mobile/*.{js,json}',
   '{packages/*/src,apps/mobile/src,apps/mobile/public,apps/mobile/assets}/**/*.*',
 ];
@@ -27,22 +26,10 @@ async function build(): Promise<void> {
   console.error('Building the web app. This takes about a minute.');
   rmSync(STAMP, { force: true });
   rmSync(OUT, { recursive: true, force: true });
-  execSync('expo export --platform web --output-dir ../../dist/web', {
-    cwd: 'apps/mobile',
-    stdio: ['ignore', 2, 2],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-  });
-  const { resolve } = createRequire(path.resolve('apps/mobile/package.json'));
-  // SQLite looks for its WebAssembly beside the worker's script.
-  copyFileSync(
-    resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
-    `${OUT}/_expo/static/js/web/sqlite3.wasm`,
-  );
-  copyFileSync(
-    resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2'),
-    `${OUT}/inter.woff2`,
-  );
-  copyFileSync(resolve('@fontsource-variable/inter/LICENSE'), `${OUT}/inter-licence.txt`);
+  exportWeb('apps/mobile', OUT);
+  const font = '@fontsource-variable/inter';
+  copyFromPackage(`${font}/files/inter-latin-wght-normal.woff2`, `${OUT}/inter.woff2`);
+  copyFromPackage(`${font}/LICENSE`, `${OUT}/inter-licence.txt`);
 
   const { generateSW } = await import('workbox-build');
   await generateSW({
