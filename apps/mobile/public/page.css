@@ -28,3 +28,17 @@ body {
 #root [inert] {
   visibility: hidden;
 }
+
+/* As on a phone, an icon keeps its size and a note's field grows with its text. */
+svg {
+  flex-shrink: 0;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+/* Drawn inside the control, where a scrolling row can't clip it. */
+:focus-visible {
+  outline-offset: -1px;
+}

@@ -6,7 +6,7 @@ const BELOW_FIELD = 48;
 
 /**
  * A scroll view whose buttons work while the keyboard is open, and whose focused field stays in
- * sight when the keyboard shrinks it. Android and browsers see to the latter themselves.
+ * sight when the keyboard shrinks it. Android sees to the latter itself.
  */
 export function FormScroll(props: ScrollViewProps): ReactNode {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);

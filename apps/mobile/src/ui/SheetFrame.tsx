@@ -46,7 +46,13 @@ export function SheetFrame({
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
+            <Text
+              variant="title"
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
@@ -81,6 +87,6 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.md,
     paddingLeft: space.lg,
   },
-  content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.lg },
-  footer: { padding: space.lg, paddingTop: 0, gap: space.sm },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.lg },
+  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
 }));
