@@ -60,7 +60,7 @@ export class Phone {
       discardSavedFiles: async () => rmSync(this.exportPath, { force: true }),
       openSql: async (name) => {
         await step(false);
-        const file = nodeSql(join(this.directory, name));
+        const file = nodeSql(this.pathOf(name));
         files.add(file);
         return {
           execute: (statement, params) =>
@@ -124,12 +124,16 @@ export class Phone {
     return problems.map(({ note }) => note).sort();
   }
 
+  pathOf(name: string) {
+    return join(this.directory, name);
+  }
+
   fileNames() {
     return readdirSync(this.directory);
   }
 
   /** Whether the text is anywhere in the bytes of the app's files. */
   holds(text: string) {
-    return this.fileNames().some((name) => readFileSync(join(this.directory, name)).includes(text));
+    return this.fileNames().some((name) => readFileSync(this.pathOf(name)).includes(text));
   }
 }

@@ -1,0 +1,77 @@
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { logAttempt, rateAttempt, undoAttempt } from '@logbook/client/attempts/logAttempt';
+import { selectGym } from '@logbook/client/gyms/currentGym';
+import { setPhoto } from '@logbook/client/photos/problemPhoto';
+import { archiveProblems } from '@logbook/client/problems/archive';
+import { addProblem } from '@logbook/client/problems/editProblem';
+import { mergeProblems } from '@logbook/client/problems/mergeProblems';
+import { endSession } from '@logbook/client/sessions/endSession';
+import { setAutoEndMinutes } from '@logbook/client/settings/settings';
+import type { Writer } from '@logbook/client/store/Writer';
+import { seedGym } from '@logbook/client/testing/device';
+import { backupOf } from '@logbook/client/testing/transfers';
+import { saveView } from '@logbook/client/views/savedViews';
+import { UP_NEXT } from '@logbook/core/views/definition';
+import { startTestServer } from '@logbook/server/testing/server';
+import { encode } from 'jpeg-js';
+import { backup } from '../../apps/server/src/operations/backup';
+import { Phone } from '../account/phone';
+import { loadWhole } from './contents';
+
+const picture = (side: number) =>
+  encode({ width: side, height: side, data: Buffer.alloc(4 * side * side, '2f6fd6ff', 'hex') })
+    .data;
+
+/** Some of every entity, a merge and a tombstone. Returns a problem. */
+async function fill(tx: Writer) {
+  await seedGym(tx, 'Harbour');
+  const { gym, blue, red, cave } = await seedGym(tx, '東京の壁');
+  await selectGym(tx, gym.id);
+  await setAutoEndMinutes(tx, 90);
+  const add = (fields = {}) => addProblem(tx, { gymId: gym.id, gradeLevelId: blue.id, ...fields });
+  const project = await add({
+    gradeLevelId: red.id,
+    areaId: cave.id,
+    label: 'Überhang 🧗',
+    holdColor: 'Pink',
+    tags: ['dyno', 'سقف'],
+    note: 'Left heel,\nthen "bump"',
+    climbedBefore: 'tried',
+  });
+  const [twin, stripped] = [await add(), await add()];
+  await setPhoto(tx, project.id, { full: picture(32), thumbnail: picture(8) });
+  await logAttempt(tx, twin.id, 'fail');
+  await rateAttempt(tx, (await logAttempt(tx, stripped.id, 'send')).attempt.id, 4);
+  await undoAttempt(tx, await logAttempt(tx, project.id, 'send'));
+  await endSession(tx);
+  await mergeProblems(tx, twin.id, project.id);
+  await archiveProblems(tx, [stripped.id]);
+  const filter = { ...UP_NEXT.filter, areaIds: [cave.id], attemptsMin: 1 };
+  await saveView(tx, gym.id, 'Projects', { filter, sort: { field: 'attempts', dir: 'desc' } });
+  return project;
+}
+
+/** Keeps a signed-in device that has an attempt still to sync, its backup, and its server's. */
+export async function writeFixtures(folder: string) {
+  const server = await startTestServer();
+  const phone = await new Phone(server.fetch).launch();
+  await phone.accounts.admit('https://home.example', await server.signIn('climber@example.com'));
+  const { logbook } = (await phone.reach('open')).opened;
+  const project = await logbook.write(fill);
+  await phone.sync();
+  await logbook.write(logAttempt, project.id, 'fail');
+
+  rmSync(folder, { recursive: true, force: true });
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, 'backup.zip'), await backupOf(logbook));
+  writeFileSync(join(folder, 'contents.json'), JSON.stringify(await logbook.read(loadWhole)));
+  await phone.accounts.stop();
+  for (const name of phone.fileNames()) {
+    writeFileSync(join(folder, `${name}.gz`), gzipSync(readFileSync(phone.pathOf(name))));
+  }
+  await (await phone.launch()).sync();
+  await backup(server.database, join(folder, 'server.backup.gz'));
+  await server.close();
+}
