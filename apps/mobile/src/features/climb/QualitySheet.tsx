@@ -2,13 +2,7 @@ import type { PlacedProblem } from '@logbook/core/problems/history';
 import { problemName } from '@logbook/core/problems/naming';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { Button } from '@/ui/Button';
 import { Dot } from '@/ui/Dot';
 import { StarPicker } from '@/ui/Stars';
@@ -19,20 +13,17 @@ import { DISMISS_AFTER_MS, useAutoDismiss } from '@/ui/useAutoDismiss';
 /** A tap meant for a star that has just gone must not land on what was under it. */
 const LATE_TAP_MS = 600;
 
+// Declared, so that neither a phone nor a browser runs any code for its frames.
+const shrinking = {
+  animationName: { from: { transform: [{ scaleX: 1 }] }, to: { transform: [{ scaleX: 0 }] } },
+  animationDuration: DISMISS_AFTER_MS,
+  animationTimingFunction: 'linear',
+  animationFillMode: 'forwards',
+} satisfies CSSAnimationProperties;
+
 function Countdown(): ReactNode {
   const styles = useStyles();
-  const left = useSharedValue(1);
-  useEffect(() => {
-    left.set(
-      withTiming(0, {
-        duration: DISMISS_AFTER_MS,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.System,
-      }),
-    );
-  }, [left]);
-  const shrinking = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
-  return <Animated.View style={[styles.countdown, shrinking]} />;
+  return useReducedMotion() ? null : <Animated.View style={[styles.countdown, shrinking]} />;
 }
 
 interface QualitySheetProps {

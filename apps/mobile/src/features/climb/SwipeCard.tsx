@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { tick } from '@/platform/haptics';
+import { ownLayer } from '@/platform/ownLayer';
 import { Text } from '@/ui/Text';
 import { radius, shadow, space, themedStyles } from '@/ui/theme';
 
@@ -127,6 +128,7 @@ export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps):
 const useStyles = themedStyles((colors) => ({
   card: {
     ...shadow,
+    ...ownLayer,
     flex: 1,
     overflow: 'hidden',
     borderRadius: radius.lg,
@@ -134,6 +136,7 @@ const useStyles = themedStyles((colors) => ({
   },
   fill: { flex: 1 },
   stamp: {
+    ...ownLayer,
     position: 'absolute',
     top: 64,
     paddingHorizontal: space.lg,

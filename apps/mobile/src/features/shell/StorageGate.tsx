@@ -1,13 +1,9 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { create } from 'zustand';
-import { claimStorage, type StorageClaim } from '@/platform/claimStorage';
+import { useStorageClaim } from '@/platform/storageClaim';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
-
-const useClaim = create<{ claim?: StorageClaim }>(() => ({}));
-claimStorage((claim) => useClaim.setState({ claim }));
 
 const obstacles = {
   otherTab: {
@@ -25,8 +21,8 @@ const obstacles = {
 
 /** Nothing below it touches a database until this copy of the app has the storage to itself. */
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
-  const { claim } = useClaim();
-  if (claim === undefined) return null;
+  const claim = useStorageClaim();
+  if (claim === 'pending') return null;
   if (claim === 'granted') return children;
   return (
     <Screen>

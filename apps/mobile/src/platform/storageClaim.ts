@@ -1,0 +1,6 @@
+export type StorageClaim = 'pending' | 'granted' | 'otherTab' | 'unsupported';
+
+/** A phone runs one copy of the app, so its storage is always its own. */
+export function useStorageClaim(): StorageClaim {
+  return 'granted';
+}
