@@ -1,7 +1,7 @@
 import { loadHeldPhotoIds } from '@logbook/client/photos/files';
 import { loadStoredOpenSessions } from '@logbook/client/sessions/openSession';
 import { loadBadgeCount } from '@logbook/client/sync/waiting';
-import { loadCurrentView } from '@logbook/client/views/currentView';
+import { loadDeck } from '@logbook/client/deck/deck';
 import { entityNames, schemaOf } from '@logbook/core/entities/entities';
 import { tombstone } from '@logbook/core/entities/tombstone';
 import { nameKey } from '@logbook/core/text/names';
@@ -57,7 +57,7 @@ export async function expectSoundLogbook(db, expectedAttemptIds) {
   const open = (await loadStoredOpenSessions(db)).filter(({ attemptCount }) => attemptCount > 0);
   expect(open.length, 'open sessions').toBeLessThanOrEqual(1);
   expect(await loadBadgeCount(db)).toBe(0);
-  for (const gym of await db.live('gyms')) await loadCurrentView(db, gym.id);
+  for (const gym of await db.live('gyms')) await loadDeck(db, gym.id);
 }
 
 /** The server has the bytes of every photo that some device has. */

@@ -1,5 +1,5 @@
 import { MINUTE } from '@logbook/core/time';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
 import { logAttempt } from '../attempts/logAttempt';
 import { archiveProblems } from '../problems/archive';
@@ -54,4 +54,30 @@ it('leaves out a problem that is not for me', async () => {
   const { logbook, ids, place } = await deckOfThree();
   await logbook.write(dismissCard, await place(), ids[0]);
   expect(await place()).toMatchObject({ order: ids.slice(1), index: 0 });
+});
+
+it('reads only the top card whole once the order is stored', async () => {
+  const { logbook, fields, ids } = await deckOfThree();
+  const execute = vi.spyOn(logbook.ports.sql, 'execute');
+  expect((await logbook.read(loadDeck, fields.gymId)).top.problem.id).toBe(ids[0]);
+  const askedFor = JSON.stringify(execute.mock.calls);
+  expect(ids.filter((id) => askedFor.includes(id))).toEqual([ids[0]]);
+});
+
+it('offers a draft the area last climbed or added in', async () => {
+  const { logbook, clock } = await openDevice();
+  const { gym, blue, cave, slab } = await logbook.write(seedGym);
+  const offered = async () => (await logbook.read(loadDeck, gym.id)).draftAreaId;
+  const later = (command, ...args) => {
+    clock.now += MINUTE;
+    return logbook.write(command, ...args);
+  };
+  const add = (areaId) => later(addProblem, { gymId: gym.id, gradeLevelId: blue.id, areaId });
+  expect(await offered()).toBe(cave.id);
+  const onSlab = await add(slab.id);
+  expect(await offered()).toBe(slab.id);
+  await add(null);
+  expect(await offered()).toBeNull();
+  await later(logAttempt, onSlab.id, 'fail');
+  expect(await offered()).toBe(slab.id);
 });

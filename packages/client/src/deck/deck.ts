@@ -1,10 +1,15 @@
-import { refreshed, type DeckPosition } from '@logbook/core/deck/position';
+import { keeping, type DeckPosition } from '@logbook/core/deck/position';
 import type { ProblemHistory } from '@logbook/core/problems/history';
+import { definitionKey } from '@logbook/core/views/definition';
+import { applyView, type View } from '@logbook/core/views/view';
 import { z } from 'zod';
+import { loadHistories } from '../problems/histories';
+import { loadMerges } from '../problems/merges';
 import type { DeviceSlot } from '../store/deviceSlot';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { loadCurrentView, type CurrentView } from '../views/currentView';
+import { loadGymParts, loadSelectedView } from '../views/currentView';
+import { loadLastUsedAreaId } from './drafting';
 
 /** A position in the deck of one view. */
 export interface DeckPlace extends DeckPosition {
@@ -22,11 +27,15 @@ const deckSlot: DeviceSlot<DeckPlace & { afterSessionId: string | null }> = {
 };
 
 export interface Deck {
-  view: Omit<CurrentView, 'matching'>;
+  view: View;
   place: DeckPlace;
   top: ProblemHistory | null;
   /** False while some of the order isn't stored, and so could still change. */
   frozen: boolean;
+  /** How many problems the view chooses from. */
+  problemCount: number;
+  /** Where a new problem most likely is. */
+  draftAreaId: string | null;
 }
 
 async function lastEndedSessionId(db: Reader): Promise<string | null> {
@@ -34,27 +43,56 @@ async function lastEndedSessionId(db: Reader): Promise<string | null> {
   return session?.id ?? null;
 }
 
-/** The current view as a deck. Its stored order holds until the view changes or a session ends. */
+/** The ids that a view chooses from, each with whether Up next leaves it out. */
+async function loadDismissals(
+  db: Reader,
+  gymId: string,
+  view: View,
+): Promise<Map<string, boolean>> {
+  const status = view.filter.status.includes('archived') ? '' : `AND status = 'active'`;
+  const [problems, merges] = await Promise.all([
+    db.fields('problems', ['id', 'dismissed'], `gymId = ? ${status}`, [gymId]),
+    loadMerges(db),
+  ]);
+  const survivors = problems.filter(({ id }) => !merges.has(id));
+  return new Map(survivors.map(({ id, dismissed }) => [id, view.isUpNext && dismissed]));
+}
+
+/**
+ * The current view as a deck. Its stored order holds until the view changes or a session ends,
+ * so in between only the top card and the problems that might join are read whole.
+ */
 export async function loadDeck(db: Reader, gymId: string): Promise<Deck> {
-  const [{ matching, ...view }, stored, lastEndedId] = await Promise.all([
-    loadCurrentView(db, gymId),
+  const [gym, stored, lastEndedId] = await Promise.all([
+    loadGymParts(db, gymId),
     db.recall(deckSlot),
     lastEndedSessionId(db),
   ]);
-  const holds = stored?.viewKey === view.key && stored.afterSessionId === lastEndedId;
+  const [view, draftAreaId] = await Promise.all([
+    loadSelectedView(db, gymId, gym),
+    loadLastUsedAreaId(db, gymId, gym.areas),
+  ]);
+  const viewKey = `${gymId} ${view.saved?.id ?? ''} ${definitionKey(view)}`;
+  const holds = stored?.viewKey === viewKey && stored.afterSessionId === lastEndedId;
   const from = holds ? stored : { order: [], index: 0 };
-  const histories = new Map(view.all.map((history) => [history.problem.id, history]));
-  const wanted = (id: string): boolean => !(view.isUpNext && histories.get(id)?.problem.dismissed);
-  const { order, index } = refreshed(
-    from,
-    (id) => histories.has(id) && (wanted(id) || id === from.order[from.index]),
-    matching.map(({ problem }) => problem.id).filter(wanted),
-  );
+
+  const leftOut = await loadDismissals(db, gymId, view);
+  const onTop = from.order[from.index];
+  const kept = keeping(from, (id) => leftOut.has(id) && (!leftOut.get(id) || id === onTop));
+  const dealt = new Set(kept.order);
+  const others = Array.from(leftOut.keys()).filter((id) => !dealt.has(id) && !leftOut.get(id));
+  const histories = await loadHistories(db, others.concat(kept.order[kept.index] ?? []));
+  const joining = applyView(view, histories, gym, db.now)
+    .map(({ problem }) => problem.id)
+    .filter((id) => !dealt.has(id));
+  const order = kept.order.concat(joining);
   return {
     view,
-    place: { viewKey: view.key, order, index },
-    top: histories.get(order[index] ?? '') ?? null,
-    frozen: holds && order.join() === from.order.join(),
+    place: { viewKey, order, index: kept.index },
+    top: histories.find(({ problem }) => problem.id === order[kept.index]) ?? null,
+    frozen: holds && joining.length === 0 && kept.order.length === from.order.length,
+    problemCount: leftOut.size,
+    draftAreaId,
   };
 }
 

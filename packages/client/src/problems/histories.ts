@@ -53,15 +53,34 @@ export async function loadHistory(db: Reader, problemId: string): Promise<Proble
   return history ?? null;
 }
 
+async function loadHistoriesWhere(
+  db: Reader,
+  condition: string,
+  params: string[],
+): Promise<ProblemHistory[]> {
+  const [problems, merges] = await Promise.all([
+    db.live('problems', condition, params),
+    loadMerges(db),
+  ]);
+  return withHistories(db, problems, merges);
+}
+
 /** The histories of what is on a gym's walls, or of what has been taken down. */
-export async function loadGymHistories(
+export function loadGymHistories(
   db: Reader,
   gymId: string,
   status: Problem['status'],
 ): Promise<ProblemHistory[]> {
-  const [problems, merges] = await Promise.all([
-    db.live('problems', 'gymId = ? AND status = ?', [gymId, status]),
-    loadMerges(db),
-  ]);
-  return withHistories(db, problems, merges);
+  return loadHistoriesWhere(db, 'gymId = ? AND status = ?', [gymId, status]);
+}
+
+/** The histories of one grade's problems on a gym's walls. */
+export function loadGradeHistories(
+  db: Reader,
+  gymId: string,
+  levelId: string,
+): Promise<ProblemHistory[]> {
+  // The plus keeps SQLite off the level's index, which also holds all that has been taken down.
+  const condition = `gymId = ? AND status = 'active' AND +gradeLevelId = ?`;
+  return loadHistoriesWhere(db, condition, [gymId, levelId]);
 }

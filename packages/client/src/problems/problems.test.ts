@@ -4,9 +4,10 @@ import { NO_FILTER, UP_NEXT } from '@logbook/core/views/definition';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
+import { loadListedView } from '../../testing/listedView';
 import { logAttempt } from '../attempts/logAttempt';
 import { loadGymLayout } from '../gyms/currentGym';
-import { loadCurrentView, selectView } from '../views/currentView';
+import { selectView } from '../views/currentView';
 import { archiveProblems, restoreProblems } from './archive';
 import { addProblem, editProblem, setDismissed } from './editProblem';
 import { loadGymHistories, loadHistory } from './histories';
@@ -22,7 +23,7 @@ async function setUp() {
   const add = async (fields = {}) =>
     (await logbook.write(addProblem, { gymId, gradeLevelId: seeded.blue.id, ...fields })).id;
   const shown = async () =>
-    (await logbook.read(loadCurrentView, gymId)).matching.map(({ problem }) => problem.id);
+    (await logbook.read(loadListedView, gymId)).matching.map(({ problem }) => problem.id);
   const history = (id) => logbook.read(loadHistory, id);
   return { ...seeded, logbook, gymId, add, shown, history };
 }

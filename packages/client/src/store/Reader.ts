@@ -6,8 +6,7 @@ import type { Sql, SqlValue } from './sql';
 
 type ColumnOf<E extends EntityName> = keyof Row<E> & string;
 
-const holdsAny = (column: string): string =>
-  `deleted = 0 AND ${column} IN (SELECT value FROM json_each(?))`;
+const holdsAny = (column: string): string => `${column} IN (SELECT value FROM json_each(?))`;
 
 /** What a query is handed. Conditions are SQL written in the source; values go in `params`. */
 export class Reader {
@@ -45,7 +44,17 @@ export class Reader {
     values: readonly string[],
   ): Promise<Row<E>[]> {
     if (values.length === 0) return [];
-    return this.stored(entity, holdsAny(column), [JSON.stringify(values)]);
+    return this.live(entity, holdsAny(column), [JSON.stringify(values)]);
+  }
+
+  /** Like `live`, for a few fields of very many rows. */
+  fields<E extends EntityName, Field extends ColumnOf<E>>(
+    entity: E,
+    fields: readonly Field[],
+    condition: string,
+    params: SqlValue[],
+  ): Promise<Pick<Row<E>, Field>[]> {
+    return this.parsed(selectRows(entity, `deleted = 0 AND ${condition}`, fields), params);
   }
 
   /** Like `liveWith`, for a few fields of very many rows. */
@@ -55,7 +64,7 @@ export class Reader {
     column: ColumnOf<E>,
     values: readonly string[],
   ): Promise<Pick<Row<E>, Field>[]> {
-    return this.parsed(selectRows(entity, holdsAny(column), fields), [JSON.stringify(values)]);
+    return this.fields(entity, fields, holdsAny(column), [JSON.stringify(values)]);
   }
 
   async find<E extends EntityName>(entity: E, id: string): Promise<Row<E> | null> {

@@ -1,14 +1,9 @@
 import { id } from '@logbook/core/entities/fields';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { parseOrRefuse } from '@logbook/core/refusal';
-import {
-  definitionKey,
-  filterSchema,
-  sortSchema,
-  type ViewDefinition,
-} from '@logbook/core/views/definition';
+import { filterSchema, sortSchema, type ViewDefinition } from '@logbook/core/views/definition';
 import type { GymParts } from '@logbook/core/views/gymParts';
-import { applyView, isOfferedIn, resolveView, type View } from '@logbook/core/views/view';
+import { isOfferedIn, resolveView, type View } from '@logbook/core/views/view';
 import { z } from 'zod';
 import { loadGymLayout } from '../gyms/currentGym';
 import { loadGymHistories } from '../problems/histories';
@@ -23,14 +18,6 @@ const selectionSchema = z.object({
 
 function selectionSlot(gymId: string): DeviceSlot<z.infer<typeof selectionSchema>> {
   return { key: `view:${gymId}`, schema: selectionSchema };
-}
-
-export interface CurrentView extends View {
-  /** Changes when another view is selected, or its filter or sort changes. */
-  key: string;
-  /** The gym's active problems, and its archived ones if the view asks for them. */
-  all: ProblemHistory[];
-  matching: ProblemHistory[];
 }
 
 /** Selects a saved view, or Up next with null, and any changes to it that aren't saved. */
@@ -64,16 +51,4 @@ export async function loadViewProblems(
 ): Promise<ProblemHistory[]> {
   const active = await loadGymHistories(db, gymId, 'active');
   return withArchived ? active.concat(await loadGymHistories(db, gymId, 'archived')) : active;
-}
-
-export async function loadCurrentView(db: Reader, gymId: string): Promise<CurrentView> {
-  const gym = await loadGymParts(db, gymId);
-  const view = await loadSelectedView(db, gymId, gym);
-  const all = await loadViewProblems(db, gymId, view.filter.status.includes('archived'));
-  return {
-    ...view,
-    key: `${gymId} ${view.saved?.id ?? ''} ${definitionKey(view)}`,
-    all,
-    matching: applyView(view, all, gym, db.now),
-  };
 }

@@ -3,11 +3,12 @@ import { unusedStartingPoints } from '@logbook/core/views/startingPoints';
 import { withoutDeleted } from '@logbook/core/views/view';
 import { describe, expect, it } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
+import { loadListedView } from '../../testing/listedView';
 import { nodeSql } from '../../testing/nodeSql';
 import { logAttempt, rateAttempt } from '../attempts/logAttempt';
 import { loadGymLayout } from '../gyms/currentGym';
 import { addProblem } from '../problems/editProblem';
-import { loadCurrentView, selectView } from './currentView';
+import { selectView } from './currentView';
 import {
   deleteView,
   loadViews,
@@ -31,7 +32,7 @@ async function setUp() {
     b: await add('b', seeded.blue, seeded.cave),
     c: await add('c', seeded.red, seeded.slab),
   };
-  const current = () => logbook.read(loadCurrentView, gymId);
+  const current = () => logbook.read(loadListedView, gymId);
   const shown = async () => (await current()).matching.map(({ problem }) => problem.label).join('');
   const save = (name, definition = UP_NEXT) => logbook.write(saveView, gymId, name, definition);
   const names = async () => (await logbook.read(loadViews)).map(({ name }) => name);
@@ -48,7 +49,7 @@ describe('the selected view', () => {
     );
     expect(await shown()).toBe('ba');
     const restarted = await openDevice({ sql });
-    expect((await restarted.logbook.read(loadCurrentView, gymId)).name).toBe('Projects');
+    expect((await restarted.logbook.read(loadListedView, gymId)).name).toBe('Projects');
     await logbook.write(deleteView, view.id);
     expect(await current()).toMatchObject({ name: 'Up next', isUpNext: true, fault: null });
   });
@@ -114,9 +115,9 @@ describe('saved views', () => {
     const { gym: quarry } = await logbook.write(seedGym, 'Quarry');
     const view = await save('Mine', where({ tags: ['dyno'] }));
     await logbook.write(selectView, quarry.id, view.id);
-    expect((await logbook.read(loadCurrentView, quarry.id)).name).toBe('Mine');
+    expect((await logbook.read(loadListedView, quarry.id)).name).toBe('Mine');
     await logbook.write(updateView, gymId, view.id, where({ areaIds: [cave.id] }));
-    expect((await logbook.read(loadCurrentView, quarry.id)).name).toBe('Up next');
+    expect((await logbook.read(loadListedView, quarry.id)).name).toBe('Up next');
   });
 
   it('may share a name only across gyms', async () => {

@@ -1,15 +1,7 @@
-import type { Area } from '../entities/entities';
 import type { ProblemHistory } from '../problems/history';
 
 function lastUsed({ problem, stats }: ProblemHistory): number {
   return Math.max(problem.createdAt, stats.lastClimbedAt ?? 0);
-}
-
-/** Where a new problem most likely is: beside the one last climbed or added. */
-export function lastUsedAreaId(problems: ProblemHistory[], areas: Area[]): string | null {
-  let latest: ProblemHistory | undefined;
-  for (const next of problems) if (!latest || lastUsed(next) >= lastUsed(latest)) latest = next;
-  return (latest ? latest.area : areas[0])?.id ?? null;
 }
 
 /** A grade's active problems: those in the area first, then the most recently climbed. */

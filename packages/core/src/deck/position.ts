@@ -4,18 +4,12 @@ export interface DeckPosition {
   index: number;
 }
 
-/** Drops the cards that are gone and appends those that newly match, keeping the card on top. */
-export function refreshed(
+/** Drops the cards that are gone. The card on top stays there, or the next takes its place. */
+export function keeping(
   { order, index }: DeckPosition,
   stays: (id: string) => boolean,
-  matching: string[],
 ): DeckPosition {
-  const kept = order.filter(stays);
-  const known = new Set(kept);
-  return {
-    order: kept.concat(matching.filter((id) => !known.has(id))),
-    index: order.slice(0, index).filter(stays).length,
-  };
+  return { order: order.filter(stays), index: order.slice(0, index).filter(stays).length };
 }
 
 /** Puts a card on top. The card that was there comes next. */

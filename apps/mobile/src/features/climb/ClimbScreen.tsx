@@ -2,7 +2,6 @@ import { freezeDeck, loadDeck } from '@logbook/client/deck/deck';
 import type { DraftCard } from '@logbook/client/deck/play';
 import { putOnTop } from '@logbook/client/deck/putOnTop';
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
-import { lastUsedAreaId } from '@logbook/core/deck/drafting';
 import type { GradeLevel, Outcome } from '@logbook/core/entities/entities';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { newProblem } from '@logbook/core/problems/newProblem';
@@ -60,7 +59,7 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
   const startDraft = ({ id: gradeLevelId }: GradeLevel): void => {
     // The quality sheet would lie over the draft's areas and hold colours.
     rate(null);
-    const fields = draft?.fields ?? { gymId, areaId: lastUsedAreaId(deck.view.all, layout.areas) };
+    const fields = draft?.fields ?? { gymId, areaId: deck.draftAreaId };
     setDraft({ fields: { ...fields, gradeLevelId }, photo: draft?.photo ?? null });
   };
   const pickKnown = async (history: ProblemHistory): Promise<void> => {
@@ -74,11 +73,7 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
     <TabScreen>
       <ClimbHeader gym={layout.gym} />
       {card?.draft ? (
-        <KnownProblems
-          draft={card.shown}
-          problems={deck.view.all}
-          onPick={(history) => void pickKnown(history)}
-        />
+        <KnownProblems draft={card.shown} onPick={(history) => void pickKnown(history)} />
       ) : (
         <ViewPicker gymId={gymId} />
       )}

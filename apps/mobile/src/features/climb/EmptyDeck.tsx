@@ -13,9 +13,9 @@ export function editFilter(): void {
 }
 
 /** In the card's place: there is nothing to climb, or the deck has been worked through. */
-export function EmptyDeck({ deck: { view, place } }: { deck: Deck }): ReactNode {
+export function EmptyDeck({ deck: { view, place, problemCount } }: { deck: Deck }): ReactNode {
   const run = useCommand();
-  const noProblems = view.all.length === 0;
+  const noProblems = problemCount === 0;
   return (
     <ScrollView contentContainerStyle={styles.fill}>
       {place.order.length > 0 ? (
