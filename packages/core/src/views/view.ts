@@ -15,6 +15,7 @@ import {
 import type { GymParts } from './gymParts';
 import { matcher } from './matches';
 import { sortProblems } from './order';
+import { followingRevived } from './revivedParts';
 
 /** Up next or a saved view, with any changes that haven't been saved. */
 export interface View extends ViewDefinition {
@@ -70,8 +71,12 @@ export function resolveView(
 ): View {
   const storedFilter = saved ? parseStored(filterSchema, saved.filter) : UP_NEXT.filter;
   const storedSort = saved ? parseStored(sortSchema, saved.sort) : UP_NEXT.sort;
-  const stored = { filter: storedFilter ?? NO_FILTER, sort: storedSort ?? UP_NEXT.sort };
-  const { filter, sort } = changes ?? stored;
+  const stored = {
+    filter: followingRevived(storedFilter ?? NO_FILTER, gym),
+    sort: storedSort ?? UP_NEXT.sort,
+  };
+  const filter = changes ? followingRevived(changes.filter, gym) : stored.filter;
+  const { sort } = changes ?? stored;
 
   const readable = storedFilter !== undefined && storedSort !== undefined;
   const refiltered =
