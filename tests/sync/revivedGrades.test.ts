@@ -1,5 +1,5 @@
 import { saveGradingSystem } from '@logbook/client/grading/saveGradingSystem';
-import { loadCurrentView } from '@logbook/client/views/currentView';
+import { loadListedView } from '@logbook/client/testing/listedView';
 import { saveView } from '@logbook/client/views/savedViews';
 import { MINUTE } from '@logbook/core/time';
 import { NO_FILTER, UP_NEXT } from '@logbook/core/views/definition';
@@ -25,7 +25,7 @@ it('a view follows a grade that one device deleted while the other used it', asy
   await logNew(phone, { gradeLevelId: red.id });
   await converge(account, phone, tablet);
 
-  const view = await phone.read(loadCurrentView, gym.id);
+  const view = await phone.read(loadListedView, gym.id);
   expect(view).toMatchObject({ name: 'Reds', fault: null, unsaved: null });
   expect(view.matching.map(({ level }) => level.label)).toEqual(['Red']);
   expect(view.matching[0].level.id).not.toBe(red.id);

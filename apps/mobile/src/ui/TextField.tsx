@@ -17,6 +17,8 @@ export function TextField({ label, hideLabel, hint, error, ...props }: TextField
         aria-invalid={error !== undefined}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        // react-native-web knows only the older name for `submitBehavior`.
+        blurOnSubmit={props.submitBehavior === 'submit' ? false : undefined}
         {...props}
         style={[
           styles.input,

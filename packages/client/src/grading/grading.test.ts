@@ -1,7 +1,7 @@
 import { preset, presetNames } from '@logbook/core/grades/presets';
-import { newProblem } from '@logbook/core/problems/newProblem';
 import { describe, expect, it } from 'vitest';
-import { openDevice, seedGym } from '../../testing/device';
+import { openDevice } from '../../testing/device';
+import { openGym } from '../../testing/openGym';
 import { removeGym } from '../gyms/removeGym';
 import { saveGym } from '../gyms/saveGym';
 import { removeGradingSystem } from './removeGrades';
@@ -9,21 +9,16 @@ import { saveGradingSystem } from './saveGradingSystem';
 import { loadGradingSystems } from './systems';
 
 async function setUp() {
-  const { logbook } = await openDevice();
-  const seeded = await logbook.write(seedGym);
-  const { gym, blue } = seeded;
-  const draft = { gymId: gym.id, gradeLevelId: blue.id };
+  const opened = await openGym();
+  const { logbook, gym } = opened;
   return {
-    ...seeded,
-    logbook,
+    ...opened,
     edit: (levels, removed = []) =>
       logbook.write(saveGradingSystem, gym.systemId, {
         name: 'Harbour grades',
         levels,
         removedLevelIds: removed.map(({ id }) => id),
       }),
-    addProblem: (fields = {}) =>
-      logbook.write((tx) => tx.insert('problems', newProblem({ ...draft, ...fields }, tx.now))),
     ranks: async () =>
       (await logbook.read(loadGradingSystems))[0].levels.map((l) => `${l.rank} ${l.label}`),
   };

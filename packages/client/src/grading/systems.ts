@@ -13,6 +13,11 @@ export interface SystemLayout {
   gyms: Gym[];
 }
 
+export interface LevelInUse {
+  level: GradeLevel;
+  problemCount: number;
+}
+
 /** Every grading system, oldest first. */
 export async function loadGradingSystems(db: Reader): Promise<SystemLayout[]> {
   const systems = await db.live('gradingSystems', 'true ORDER BY createdAt, id');

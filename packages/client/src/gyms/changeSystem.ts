@@ -1,19 +1,13 @@
-import type { GradeLevel } from '@logbook/core/entities/entities';
 import { compareLevels } from '@logbook/core/grades/order';
 import { Refusal } from '@logbook/core/refusal';
-import { countProblemsByLevel } from '../grading/systems';
+import { countProblemsByLevel, type LevelInUse } from '../grading/systems';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 
 const ON_THE_WALL = `gymId = ? AND status = 'active'`;
 
-export interface LevelOnTheWall {
-  level: GradeLevel;
-  problemCount: number;
-}
-
 /** The levels of a gym's active problems: a change of system asks what each one becomes. */
-export async function loadLevelsOnTheWall(db: Reader, gymId: string): Promise<LevelOnTheWall[]> {
+export async function loadLevelsOnTheWall(db: Reader, gymId: string): Promise<LevelInUse[]> {
   const counts = await countProblemsByLevel(db, ON_THE_WALL, [gymId]);
   const levels = await db.liveWith('gradeLevels', 'id', Array.from(counts.keys()));
   return levels

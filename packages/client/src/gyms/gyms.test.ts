@@ -1,6 +1,6 @@
-import { newProblem } from '@logbook/core/problems/newProblem';
 import { describe, expect, it } from 'vitest';
-import { openDevice, seedGym } from '../../testing/device';
+import { seedGym } from '../../testing/device';
+import { openGym } from '../../testing/openGym';
 import { logAttempt } from '../attempts/logAttempt';
 import { loadHistory } from '../problems/histories';
 import { endSession } from '../sessions/endSession';
@@ -13,19 +13,13 @@ import { loadGymContents, removeGym } from './removeGym';
 import { saveGym } from './saveGym';
 
 async function setUp() {
-  const { logbook } = await openDevice();
-  const seeded = await logbook.write(seedGym);
-  const { gym, blue } = seeded;
-  const draft = { gymId: gym.id, gradeLevelId: blue.id };
+  const opened = await openGym();
+  const { logbook, gym } = opened;
   return {
-    ...seeded,
-    logbook,
-    draft,
+    ...opened,
     live: (entity) => logbook.read((db) => db.live(entity, 'true ORDER BY id')),
     edit: (input) =>
       logbook.write(saveGym, gym.id, { name: gym.name, system: gym.systemId, ...input }),
-    addProblem: (fields = {}) =>
-      logbook.write((tx) => tx.insert('problems', newProblem({ ...draft, ...fields }, tx.now))),
     areaNames: async () => (await logbook.read(loadGymLayout, gym.id)).areas.map((a) => a.name),
   };
 }

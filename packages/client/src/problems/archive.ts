@@ -1,11 +1,8 @@
-import { byId, distinct, groupBy } from '@logbook/core/collections';
-import type { GradeLevel, Problem } from '@logbook/core/entities/entities';
+import { groupBy } from '@logbook/core/collections';
 import { closestLevel } from '@logbook/core/grades/closestLevel';
-import { compareLevels } from '@logbook/core/grades/order';
 import { Refusal } from '@logbook/core/refusal';
-import { loadGymLayout } from '../gyms/currentGym';
-import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
+import { formerLevelsOf, type FormerLevels } from './formerLevels';
 import { loadSurvivors } from './merges';
 
 /** Takes problems off the wall. Returns the ids of those that were on it, for Undo. */
@@ -15,48 +12,38 @@ export async function archiveProblems(tx: Writer, ids: string[]): Promise<string
   return active.map(({ id }) => id);
 }
 
-/** For each level of these problems that the gym no longer uses, the closest one that it does. */
-async function replacementLevels(
-  db: Reader,
-  gymId: string,
-  problems: Problem[],
-): Promise<Map<string, GradeLevel>> {
-  const levels = (await loadGymLayout(db, gymId))?.levels ?? [];
-  const current = byId(levels);
-  const formerIds = distinct(problems.map(({ gradeLevelId }) => gradeLevelId)).filter(
-    (levelId) => !current.has(levelId),
+function newLevelIds(
+  { inUse, oldLevels, newLevels }: FormerLevels,
+  labelByOldLevel: Record<string, string>,
+): Map<string, string> {
+  return new Map(
+    inUse.map(({ level }) => {
+      const target =
+        newLevels.find(({ label }) => label === labelByOldLevel[level.id]) ??
+        closestLevel(level, oldLevels, newLevels);
+      if (!target) throw new Refusal('Give this gym a grading system first.');
+      return [level.id, target.id];
+    }),
   );
-  if (formerIds.length === 0) return new Map();
-  const stored = (await db.stored('gradeLevels')).sort(compareLevels);
-  const replacements = new Map<string, GradeLevel>();
-  for (const level of stored.filter(({ id }) => formerIds.includes(id))) {
-    const system = stored.filter(
-      ({ systemId, deleted }) => systemId === level.systemId && !deleted,
-    );
-    const closest = closestLevel(level, system, levels);
-    if (!closest) throw new Refusal('Give this gym a grading system first.');
-    replacements.set(level.id, closest);
-  }
-  return replacements;
 }
 
-export interface Restored {
-  ids: string[];
-  /** How many had a level of the gym's former system, and now have one of its current system. */
-  regraded: number;
-}
-
-/** Puts archived problems back on the wall. */
-export async function restoreProblems(tx: Writer, ids: string[]): Promise<Restored> {
+/**
+ * Puts archived problems back on the wall, and returns their ids. A level of the gym's former
+ * system becomes the one chosen for it, or else the closest.
+ */
+export async function restoreProblems(
+  tx: Writer,
+  ids: string[],
+  labelByOldLevel: Record<string, string> = {},
+): Promise<string[]> {
   const archived = (await loadSurvivors(tx, ids)).filter(({ status }) => status === 'archived');
-  let regraded = 0;
-  for (const [gymId, problems] of groupBy(archived, (problem) => problem.gymId)) {
-    const replacements = await replacementLevels(tx, gymId, problems);
-    regraded += problems.filter(({ gradeLevelId }) => replacements.has(gradeLevelId)).length;
+  for (const problems of groupBy(archived, ({ gymId }) => gymId).values()) {
+    const former = await formerLevelsOf(tx, problems);
+    const replacements = former && newLevelIds(former, labelByOldLevel);
     await tx.update('problems', problems, ({ gradeLevelId }) => ({
       status: 'active' as const,
-      gradeLevelId: replacements.get(gradeLevelId)?.id ?? gradeLevelId,
+      gradeLevelId: replacements?.get(gradeLevelId) ?? gradeLevelId,
     }));
   }
-  return { ids: archived.map(({ id }) => id), regraded };
+  return archived.map(({ id }) => id);
 }

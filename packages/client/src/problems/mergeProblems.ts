@@ -21,7 +21,10 @@ export async function mergeProblems(
   }
   await tx.update('problems', [survivor], mergedDetails(survivor, duplicate));
   await tx.update('problems', [duplicate], { mergedInto: survivor.id });
-  if (duplicate.status === 'active') await restoreProblems(tx, [survivor.id]);
+  if (duplicate.status === 'archived') return;
+  // If the survivor's grade is of the gym's former system, the duplicate says what it is now.
+  const level = await tx.find('gradeLevels', duplicate.gradeLevelId);
+  await restoreProblems(tx, [survivor.id], level ? { [survivor.gradeLevelId]: level.label } : {});
 }
 
 /** Takes every merge into a problem back. Each part keeps the attempts that were logged on it. */

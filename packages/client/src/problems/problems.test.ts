@@ -3,13 +3,16 @@ import { resetTargets } from '@logbook/core/problems/wallReset';
 import { NO_FILTER, UP_NEXT } from '@logbook/core/views/definition';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { openDevice, seedGym } from '../../testing/device';
+import { seedGym } from '../../testing/device';
 import { loadListedView } from '../../testing/listedView';
+import { openGym } from '../../testing/openGym';
 import { logAttempt } from '../attempts/logAttempt';
 import { loadGymLayout } from '../gyms/currentGym';
+import { saveGym } from '../gyms/saveGym';
 import { selectView } from '../views/currentView';
 import { archiveProblems, restoreProblems } from './archive';
 import { addProblem, editProblem, setDismissed } from './editProblem';
+import { loadFormerLevels } from './formerLevels';
 import { loadGymHistories, loadHistory } from './histories';
 import { mergeProblems, separateProblems } from './mergeProblems';
 import { loadMergeCandidates, loadProblemDetails } from './problemDetails';
@@ -17,15 +20,14 @@ import { removeProblems } from './removeProblems';
 import { loadUsedTags, tagProblems, untagProblems } from './tags';
 
 async function setUp() {
-  const { logbook } = await openDevice();
-  const seeded = await logbook.write(seedGym);
-  const gymId = seeded.gym.id;
-  const add = async (fields = {}) =>
-    (await logbook.write(addProblem, { gymId, gradeLevelId: seeded.blue.id, ...fields })).id;
+  const opened = await openGym();
+  const { logbook, draft } = opened;
+  const { gymId } = draft;
+  const add = async (fields = {}) => (await logbook.write(addProblem, { ...draft, ...fields })).id;
   const shown = async () =>
     (await logbook.read(loadListedView, gymId)).matching.map(({ problem }) => problem.id);
   const history = (id) => logbook.read(loadHistory, id);
-  return { ...seeded, logbook, gymId, add, shown, history };
+  return { ...opened, gymId, add, shown, history };
 }
 
 describe('adding and editing', () => {
@@ -114,7 +116,7 @@ describe('archiving', () => {
     expect(await shown()).toEqual([current, loose]);
   });
 
-  it('gives a restored problem the closest level of the gym’s new system', async () => {
+  it('gives a restored problem the level chosen in the gym’s new system, or the closest', async () => {
     const { logbook, gym, green, red, add, history } = await setUp();
     const ids = [
       await add({ gradeLevelId: green.id }),
@@ -131,9 +133,22 @@ describe('archiving', () => {
     });
     await logbook.write(editProblem, ids[1], { label: 'Still editable' });
     expect((await history(ids[1])).level.label).toBe('Blue');
-    expect(await logbook.write(restoreProblems, ids)).toEqual({ ids, regraded: 3 });
+    const { inUse } = await logbook.read(loadFormerLevels, ids);
+    expect(inUse.map(({ level }) => level.label)).toEqual(['Green', 'Blue', 'Red']);
+    expect(await logbook.write(restoreProblems, ids, { [red.id]: 'V3' })).toEqual(ids);
+    expect(await logbook.read(loadFormerLevels, ids)).toBeNull();
     const restored = await Promise.all(ids.map(history));
-    expect(restored.map(({ level }) => level.label)).toEqual(['green', 'V2', 'V4']);
+    expect(restored.map(({ level }) => level.label)).toEqual(['green', 'V2', 'V3']);
+  });
+
+  it('gives a problem of a former system the grade of the duplicate merged into it', async () => {
+    const { logbook, gym, add, history } = await setUp();
+    const old = await add();
+    await logbook.write(archiveProblems, [old]);
+    await logbook.write(saveGym, gym.id, { name: gym.name, system: 'V scale' });
+    const { levels } = await logbook.read(loadGymLayout, gym.id);
+    await logbook.write(mergeProblems, await add({ gradeLevelId: levels[1].id }), old);
+    expect(await history(old)).toMatchObject({ level: levels[1], problem: { status: 'active' } });
   });
 });
 

@@ -6,7 +6,7 @@ import { namedOnce } from '../text/uniqueNames';
 
 export const MIN_LEVELS = 2;
 export const MAX_LEVELS = 30;
-export const LEVEL_COUNT = `A grading system needs ${MIN_LEVELS} to ${MAX_LEVELS} levels`;
+const LEVEL_COUNT = `A grading system needs ${MIN_LEVELS} to ${MAX_LEVELS} levels`;
 
 const levelInput = entities.gradeLevels.pick({ colorHex: true, unranked: true }).extend({
   /** Null for a level that isn't stored yet. */

@@ -9,6 +9,7 @@ export interface ResetTarget {
   /** The area's or the level's id. Null stands for the problems that have no area. */
   id: string | null;
   name: string;
+  colorHex?: string;
   problems: ProblemHistory[];
 }
 
@@ -27,10 +28,11 @@ export function resetTargets(active: ProblemHistory[], gym: GymParts): ResetTarg
       name,
       problems: byArea.get(id) ?? [],
     })),
-    ...gym.levels.map(({ id, label }): ResetTarget => ({
+    ...gym.levels.map(({ id, label, colorHex }): ResetTarget => ({
       kind: 'grade',
       id,
       name: label,
+      colorHex,
       problems: byLevel.get(id) ?? [],
     })),
   ];

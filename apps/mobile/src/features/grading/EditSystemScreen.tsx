@@ -8,13 +8,14 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCommandForm } from '@/shared/forms/useCommandForm';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
 import { confirm } from '@/ui/confirm';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/EmptyState';
+import { LoadingScreen } from '@/ui/LoadingScreen';
 import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -61,13 +62,14 @@ function EditSystemForm({
       above={gyms.length > 0 && <Text tone="muted">Changes apply at {users}.</Text>}
       below={
         protection === null ? (
-          <Button
-            kind="danger"
-            icon={Trash}
-            label="Delete grading system"
-            onPress={() => void remove()}
-            style={styles.remove}
-          />
+          <ButtonRow>
+            <Button
+              kind="danger"
+              icon={Trash}
+              label="Delete grading system"
+              onPress={() => void remove()}
+            />
+          </ButtonRow>
         ) : (
           <Text variant="caption" tone="muted">
             {protection}
@@ -82,7 +84,7 @@ export function EditSystemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const layouts = useLogbookQuery(loadGradingSystems);
   const levelUse = useLogbookQuery(loadLevelUse, id);
-  if (!layouts || !levelUse) return <Loading />;
+  if (!layouts || !levelUse) return <LoadingScreen title={TITLE} />;
   const layout = layouts.find(({ system }) => system.id === id);
   if (layout) return <EditSystemForm key={id} layout={layout} levelUse={levelUse} />;
   return (
@@ -94,5 +96,3 @@ export function EditSystemScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ remove: { alignSelf: 'flex-start' } });

@@ -1,12 +1,11 @@
+import { MAX_LEVELS } from '@logbook/core/grades/systemInput';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
+import { SortableList, type Scroller } from '@/ui/SortableList';
 import { space } from '@/ui/theme';
 import type { SystemValues } from './levelDrafts';
 import { LevelRow } from './LevelRow';
@@ -17,8 +16,7 @@ interface LevelListProps {
   form: UseFormReturn<SystemValues>;
   /** The number of problems on each stored level. */
   levelUse: Map<string, number>;
-  /** Scrolls by itself when a level is dragged to its edge. */
-  scroller: AnimatedRef<Animated.ScrollView>;
+  scroller: Scroller;
 }
 
 export function LevelList({ form, levelUse, scroller }: LevelListProps): ReactNode {
@@ -33,23 +31,24 @@ export function LevelList({ form, levelUse, scroller }: LevelListProps): ReactNo
       error={errors.levels?.message ?? errors.removedLevelIds?.message}
     >
       <View style={styles.list}>
-        <Sortable.Grid
-          customHandle
-          data={levels}
-          keyExtractor={({ key }) => key}
-          renderItem={({ item }) => (
-            <LevelRow form={form} level={item} onOpen={() => setOpenKey(item.key)} />
+        <SortableList
+          items={levels}
+          keyOf={({ key }) => key}
+          renderRow={(level) => (
+            <LevelRow form={form} level={level} onOpen={() => setOpenKey(level.key)} />
           )}
-          rowGap={space.sm}
-          overDrag="vertical"
-          dragActivationDelay={0}
-          activeItemScale={1.02}
-          inactiveItemOpacity={0.7}
-          scrollableRef={scroller}
-          onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
+          gap={space.sm}
+          scroller={scroller}
+          onMove={move}
         />
       </View>
-      <Button icon={Plus} label="Add level" onPress={add} style={styles.add} />
+      <Button
+        icon={add && Plus}
+        label={add ? 'Add level' : `${MAX_LEVELS} levels is the most`}
+        disabled={!add}
+        onPress={add}
+        style={styles.add}
+      />
       {open && <LevelSheet level={open} levels={levels} onClose={() => setOpenKey(null)} />}
     </Field>
   );

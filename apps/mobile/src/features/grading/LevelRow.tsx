@@ -1,16 +1,15 @@
 import { swatchHex } from '@logbook/core/grades/swatches';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { View, type AccessibilityActionEvent } from 'react-native';
-import Sortable from 'react-native-sortables';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { Dot } from '@/ui/Dot';
 import { IconButton } from '@/ui/IconButton';
+import { DragHandle } from '@/ui/SortableList';
 import { Text } from '@/ui/Text';
-import { TARGET, space, themedStyles, useColors } from '@/ui/theme';
+import { TARGET, space, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import type { SystemValues } from './levelDrafts';
 import type { EditableLevel } from './useLevels';
@@ -22,7 +21,6 @@ interface LevelRowProps {
 }
 
 export function LevelRow({ form, level, onOpen }: LevelRowProps): ReactNode {
-  const styles = useStyles();
   const colors = useColors();
   const [blocked, setBlocked] = useState(false);
   const { index, name, unranked, protection } = level;
@@ -39,11 +37,7 @@ export function LevelRow({ form, level, onOpen }: LevelRowProps): ReactNode {
   return (
     <View style={styles.level}>
       <View style={styles.row}>
-        <Sortable.Handle mode={unranked ? 'fixed-order' : 'draggable'}>
-          <View testID={`drag-level-${index + 1}`} style={styles.target}>
-            {!unranked && <GripVertical aria-hidden size={20} color={colors.muted} />}
-          </View>
-        </Sortable.Handle>
+        <DragHandle testID={`drag-level-${index + 1}`} fixed={unranked} />
         <Touchable
           aria-label={`Colour and rank of ${name}`}
           accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
@@ -81,10 +75,10 @@ export function LevelRow({ form, level, onOpen }: LevelRowProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  level: { gap: space.xs, backgroundColor: colors.background },
+const styles = StyleSheet.create({
+  level: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   target: { width: TARGET, height: 48, alignItems: 'center', justifyContent: 'center' },
   label: { flex: 1, marginLeft: space.xs },
   explanation: { marginHorizontal: space.md },
-}));
+});

@@ -3,15 +3,14 @@ import { swatchHex, swatchNames, swatches, type SwatchName } from '@logbook/core
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
 import { CheckRow } from '@/ui/CheckRow';
 import { Chip } from '@/ui/Chip';
 import { ChipGrid } from '@/ui/ChipRow';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
-import { space } from '@/ui/theme';
 import type { EditableLevel } from './useLevels';
 
 interface LevelSheetProps {
@@ -78,7 +77,7 @@ export function LevelSheet({ level, levels, onClose }: LevelSheetProps): ReactNo
       />
       {!level.unranked && (
         <Field label={`Rank ${level.index + 1} of ${rankedCount}, from the easiest`}>
-          <View style={styles.moves}>
+          <ButtonRow>
             <Button
               icon={ArrowUp}
               label="Move up"
@@ -91,7 +90,7 @@ export function LevelSheet({ level, levels, onClose }: LevelSheetProps): ReactNo
               disabled={!level.moveDown}
               onPress={level.moveDown}
             />
-          </View>
+          </ButtonRow>
         </Field>
       )}
       <CheckRow
@@ -103,7 +102,3 @@ export function LevelSheet({ level, levels, onClose }: LevelSheetProps): ReactNo
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  moves: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

@@ -9,11 +9,13 @@ import { useCommandForm } from '@/shared/forms/useCommandForm';
 import { createdSystem } from '@/shared/grading/createdSystem';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { confirm } from '@/ui/confirm';
-import { Loading } from '@/ui/EmptyState';
+import { LoadingScreen } from '@/ui/LoadingScreen';
 import { goBack } from '@/ui/navigation';
 import { blankLevels, levelDraft, type SystemValues } from './levelDrafts';
 import { StartingPoints } from './StartingPoints';
 import { SystemEditor } from './SystemEditor';
+
+const TITLE = 'New grading system';
 
 function startingValues(start: PresetName | null, systems: GradingSystem[]): SystemValues {
   return {
@@ -55,7 +57,7 @@ function NewSystemForm({ systems }: { systems: GradingSystem[] }): ReactNode {
 
   return (
     <SystemEditor
-      title="New grading system"
+      title={TITLE}
       editing={editing}
       levelUse={new Map()}
       above={<StartingPoints value={start} onChange={(from) => void startAgain(from)} />}
@@ -65,5 +67,6 @@ function NewSystemForm({ systems }: { systems: GradingSystem[] }): ReactNode {
 
 export function NewSystemScreen(): ReactNode {
   const layouts = useLogbookQuery(loadGradingSystems);
-  return layouts ? <NewSystemForm systems={layouts.map(({ system }) => system)} /> : <Loading />;
+  if (!layouts) return <LoadingScreen title={TITLE} />;
+  return <NewSystemForm systems={layouts.map(({ system }) => system)} />;
 }

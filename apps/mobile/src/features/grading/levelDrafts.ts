@@ -1,4 +1,4 @@
-import { swatchNames, swatches } from '@logbook/core/grades/swatches';
+import { swatches } from '@logbook/core/grades/swatches';
 import { MIN_LEVELS, type LevelInput } from '@logbook/core/grades/systemInput';
 
 export interface LevelDraft extends LevelInput {
@@ -16,10 +16,13 @@ export function levelDraft({ id, label, colorHex, unranked }: LevelInput): Level
   return { id, label, colorHex, unranked, colorFollowsLabel: id === null };
 }
 
-/** A level with no label yet, in a colour that the others don't have. */
+/** A level with no label yet, in the colour that the others use least. */
 export function blankLevel(others: LevelInput[]): LevelDraft {
-  const free = swatchNames.find((name) => others.every((l) => l.colorHex !== swatches[name]));
-  return levelDraft({ id: null, label: '', colorHex: swatches[free ?? 'Grey'], unranked: false });
+  const uses = (hex: string): number => others.filter(({ colorHex }) => colorHex === hex).length;
+  const colorHex = Object.values(swatches).reduce((best, hex) =>
+    uses(hex) < uses(best) ? hex : best,
+  );
+  return levelDraft({ id: null, label: '', colorHex, unranked: false });
 }
 
 export function blankLevels(): LevelDraft[] {

@@ -1,7 +1,6 @@
-import { LEVEL_COUNT, MAX_LEVELS, levelInUseMessage } from '@logbook/core/grades/systemInput';
+import { MAX_LEVELS, levelInUseMessage } from '@logbook/core/grades/systemInput';
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { announce } from '@/platform/screenReader';
-import { toast } from '@/ui/toast';
 import { blankLevel, levelName, type LevelDraft, type SystemValues } from './levelDrafts';
 
 /** A level in the editor, with what can be done to it. */
@@ -21,7 +20,8 @@ export interface EditableLevel extends LevelDraft {
 
 interface Levels {
   levels: EditableLevel[];
-  add: () => void;
+  /** Missing once the system is full. */
+  add?: () => void;
   move: (from: number, to: number) => void;
 }
 
@@ -46,8 +46,7 @@ export function useLevels(
 
   const add = (): void => {
     form.clearErrors('levels');
-    if (drafts.length < MAX_LEVELS) list.insert(rankedCount, blankLevel(drafts));
-    else toast({ message: LEVEL_COUNT, error: true });
+    list.insert(rankedCount, blankLevel(drafts));
   };
 
   const levels = list.fields.map((field, index): EditableLevel => {
@@ -77,5 +76,5 @@ export function useLevels(
       },
     };
   });
-  return { levels, add, move };
+  return { levels, add: drafts.length < MAX_LEVELS ? add : undefined, move };
 }

@@ -1,23 +1,37 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
 import { Field } from '@/ui/Field';
 import { IconButton } from '@/ui/IconButton';
 import { space, useColors } from '@/ui/theme';
+import { AreaOrderSheet } from './AreaOrderSheet';
 import type { GymValues } from './gymValues';
 
 export function AreaFields({ form }: { form: UseFormReturn<GymValues> }): ReactNode {
   const { control } = form;
   const colors = useColors();
-  const { fields, append, remove } = useFieldArray({ control, name: 'areas', keyName: 'key' });
+  const { fields, append, remove, move } = useFieldArray({
+    control,
+    name: 'areas',
+    keyName: 'key',
+  });
+  const [ordering, setOrdering] = useState(false);
   const removedIds = useWatch({ control, name: 'removedAreaIds' });
   const removeArea = (id: string | null, index: number): void => {
     if (id !== null) form.setValue('removedAreaIds', [...removedIds, id], { shouldDirty: true });
     remove(index);
+  };
+  const addArea = (): void => append({ id: null, name: '' });
+  /** The keyboard's Next key goes down the list, and on to a new row. */
+  const goPast = (index: number): void => {
+    if (index < fields.length - 1) form.setFocus(`areas.${index + 1}.name`);
+    else if (form.getValues(`areas.${index}.name`).trim() !== '') addArea();
   };
   const hint =
     removedIds.length > 0
@@ -34,6 +48,9 @@ export function AreaFields({ form }: { form: UseFormReturn<GymValues> }): ReactN
               label={`Area ${index + 1}`}
               hideLabel
               autoCapitalize="sentences"
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => goPast(index)}
             />
           </View>
           <IconButton
@@ -45,12 +62,28 @@ export function AreaFields({ form }: { form: UseFormReturn<GymValues> }): ReactN
           />
         </View>
       ))}
-      <Button
-        icon={Plus}
-        label="Add area"
-        onPress={() => append({ id: null, name: '' })}
-        style={styles.add}
-      />
+      <ButtonRow>
+        <Button icon={Plus} label="Add area" onPress={addArea} />
+        {fields.length > 1 && (
+          <Button
+            icon={ArrowUpDown}
+            label="Reorder"
+            aria-label="Reorder areas"
+            onPress={() => setOrdering(true)}
+          />
+        )}
+      </ButtonRow>
+      {ordering && (
+        <AreaOrderSheet
+          areas={fields.map(({ key }, index) => ({
+            key,
+            index,
+            name: form.getValues(`areas.${index}.name`).trim() || `Area ${index + 1}`,
+          }))}
+          onMove={move}
+          onClose={() => setOrdering(false)}
+        />
+      )}
     </Field>
   );
 }
@@ -59,5 +92,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   name: { flex: 1 },
   remove: { marginTop: 2 },
-  add: { alignSelf: 'flex-start' },
 });

@@ -7,14 +7,13 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { confirmDiscard } from '@/shared/forms/useDiscardGuard';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { reportFailure, useCommand } from '@/shared/logbook/useCommand';
 import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
 import { ask } from '@/ui/confirm';
 import { goBack } from '@/ui/navigation';
-import { space } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 
 interface GymActionsProps {
@@ -54,7 +53,7 @@ export function GymActions({ gym, unsaved, release }: GymActionsProps): ReactNod
   };
 
   return (
-    <View style={styles.actions}>
+    <ButtonRow>
       {gym.archived ? (
         <Button
           icon={ArchiveRestore}
@@ -70,10 +69,6 @@ export function GymActions({ gym, unsaved, release }: GymActionsProps): ReactNod
         label="Delete gym"
         onPress={() => void remove().catch(reportFailure)}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

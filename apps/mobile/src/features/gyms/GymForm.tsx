@@ -1,24 +1,23 @@
-import type { SystemLayout } from '@logbook/client/grading/systems';
-import type { LevelOnTheWall } from '@logbook/client/gyms/changeSystem';
+import type { LevelInUse, SystemLayout } from '@logbook/client/grading/systems';
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { saveGym } from '@logbook/client/gyms/saveGym';
 import { useState, type ReactNode } from 'react';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { useCommandForm } from '@/shared/forms/useCommandForm';
+import { LevelMappingSheet } from '@/shared/grading/LevelMappingSheet';
 import { Button } from '@/ui/Button';
 import { goBack, goHome } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { AreaFields } from './AreaFields';
 import { GymActions } from './GymActions';
 import { gymValues, type GymValues } from './gymValues';
-import { LevelMappingSheet } from './LevelMappingSheet';
 import { findChoice, systemChoices, type SystemChoice } from './systemChoices';
 import { SystemField } from './SystemField';
 
 interface GymFormProps {
   /** Null for a new gym. */
   layout: GymLayout | null;
-  onTheWall: LevelOnTheWall[];
+  onTheWall: LevelInUse[];
   systems: SystemLayout[];
 }
 
@@ -32,6 +31,10 @@ export function GymForm({ layout, onTheWall, systems }: GymFormProps): ReactNode
   const choices = systemChoices(systems);
 
   const save = (): void => {
+    // A row that was added and never filled in is no mistake to report.
+    const areas = form.getValues('areas');
+    const named = areas.filter(({ id, name }) => id !== null || name.trim() !== '');
+    if (named.length < areas.length) form.setValue('areas', named);
     const chosen = findChoice(choices, form.getValues('system'));
     const regrades = onTheWall.length > 0 && chosen?.value !== layout?.gym.systemId;
     if (chosen && regrades) setChangingTo(chosen);
@@ -56,9 +59,11 @@ export function GymForm({ layout, onTheWall, systems }: GymFormProps): ReactNode
       {layout && <GymActions gym={layout.gym} unsaved={unsaved} release={release} />}
       {layout && changingTo && (
         <LevelMappingSheet
-          onTheWall={onTheWall}
+          inUse={onTheWall}
           oldLevels={layout.levels}
-          newSystem={changingTo}
+          newLevels={changingTo.levels}
+          explanation={`The problems on the wall move to ${changingTo.name}. Archived ones keep their level until you restore them.`}
+          action="Change system"
           onClose={() => setChangingTo(null)}
           onConfirm={(levelMapping) => {
             setChangingTo(null);

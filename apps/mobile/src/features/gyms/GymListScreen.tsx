@@ -11,9 +11,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
+import { LoadingScreen } from '@/ui/LoadingScreen';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { space } from '@/ui/theme';
@@ -48,7 +49,7 @@ function GradingSystems({ systems }: { systems: SystemLayout[] }): ReactNode {
 
 export function GymListScreen(): ReactNode {
   const list = useLogbookQuery(loadGymList);
-  if (!list) return <Loading />;
+  if (!list) return <LoadingScreen title="Gyms" />;
   const { gyms, systems, currentGymId } = list;
   const inUse = gyms.filter(({ archived }) => !archived);
   const archived = gyms.filter(({ archived }) => archived);

@@ -4,13 +4,15 @@ import { loadGymLayout } from '@logbook/client/gyms/currentGym';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/EmptyState';
+import { LoadingScreen } from '@/ui/LoadingScreen';
 import { Screen } from '@/ui/Screen';
 import { GymForm } from './GymForm';
 
 export function NewGymScreen(): ReactNode {
   const systems = useLogbookQuery(loadGradingSystems);
-  return systems ? <GymForm layout={null} onTheWall={[]} systems={systems} /> : <Loading />;
+  if (!systems) return <LoadingScreen title="New gym" />;
+  return <GymForm layout={null} onTheWall={[]} systems={systems} />;
 }
 
 export function EditGymScreen(): ReactNode {
@@ -25,6 +27,6 @@ export function EditGymScreen(): ReactNode {
       </Screen>
     );
   }
-  if (!layout || !systems || !onTheWall) return <Loading />;
+  if (!layout || !systems || !onTheWall) return <LoadingScreen title="Edit gym" />;
   return <GymForm key={layout.gym.id} layout={layout} onTheWall={onTheWall} systems={systems} />;
 }

@@ -9,6 +9,7 @@ import { ProblemPhotoSheet } from '@/shared/photos/ProblemPhotoSheet';
 import { usePhotoUri } from '@/shared/photos/usePhotoUri';
 import { EmptyState, Loading } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
+import { LoadingScreen } from '@/ui/LoadingScreen';
 import { Screen } from '@/ui/Screen';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -30,7 +31,7 @@ export function PhotoScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const history = useLogbookQuery(loadHistory, id);
   const [changing, setChanging] = useState(false);
-  if (history === undefined) return <Loading />;
+  if (history === undefined) return <LoadingScreen title="Photo" />;
   if (history === null) {
     return (
       <Screen title="Photo">
@@ -50,7 +51,7 @@ export function PhotoScreen(): ReactNode {
       {photoId ? (
         <FullPhoto photoId={photoId} label={`Photo of ${name}`} />
       ) : (
-        <EmptyState title="No photo" detail="Tap the camera to add one." />
+        <EmptyState icon={Camera} title="No photo" detail="Tap the camera above to add one." />
       )}
       {changing && <ProblemPhotoSheet of={history} onClose={() => setChanging(false)} />}
     </Screen>

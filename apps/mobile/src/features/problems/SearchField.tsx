@@ -12,7 +12,7 @@ export function SearchField(
         {...props}
         hideLabel
         label="Search problems"
-        placeholder="Label, note, tag or area"
+        placeholder="Search grade, area, label, note or tag"
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="while-editing"

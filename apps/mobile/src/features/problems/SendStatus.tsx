@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rating } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
+import { useIconSize, useLargeText } from '@/ui/textScale';
 import { space, useColors } from '@/ui/theme';
 
 const icons = { unsent: null, sent: Check, flashed: Zap };
@@ -14,13 +15,15 @@ const icons = { unsent: null, sent: Check, flashed: Zap };
 /** "✓ Sent ★ 3", at the end of a row. */
 export function SendStatus({ stats }: { stats: ProblemStats }): ReactNode {
   const { muted } = useColors();
+  const iconSize = useIconSize(15);
+  const large = useLargeText();
   const status = sendStatus(stats);
   const Icon = icons[status];
   return (
-    <View style={styles.both}>
+    <View style={[styles.both, !large && styles.narrow]}>
       <View style={styles.status}>
-        {Icon && <Icon aria-hidden size={15} color={muted} />}
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+        {Icon && <Icon aria-hidden size={iconSize} color={muted} />}
+        <Text variant="caption" tone="muted">
           {statusNames[status]}
         </Text>
       </View>
@@ -31,11 +34,11 @@ export function SendStatus({ stats }: { stats: ProblemStats }): ReactNode {
 
 const styles = StyleSheet.create({
   both: {
-    maxWidth: '33%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
+  narrow: { maxWidth: '33%' },
   status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -15,7 +15,7 @@ const TOAST_RISE = 190;
 /** Each asks what it has to, says what it did, and resolves to whether it was done. */
 interface ProblemActions {
   archive: (ids: string[]) => Promise<boolean>;
-  restore: (ids: string[]) => Promise<boolean>;
+  restore: (ids: string[], labelByOldLevel?: Record<string, string>) => Promise<boolean>;
   remove: (history: ProblemHistory) => Promise<boolean>;
   merge: (duplicate: ProblemHistory, into: ProblemHistory) => Promise<boolean>;
 }
@@ -24,15 +24,10 @@ export function useProblemActions(): ProblemActions {
   const run = useCommand();
   const top = useWindowDimensions().height - TOAST_RISE;
 
-  const restore = async (ids: string[]): Promise<boolean> => {
-    const done = await run(restoreProblems, ids);
+  const restore: ProblemActions['restore'] = async (ids, labelByOldLevel) => {
+    const done = await run(restoreProblems, ids, labelByOldLevel);
     if (!done) return false;
-    const { ids: restored, regraded } = done.result;
-    const note =
-      regraded > 0
-        ? `. ${regraded} now ${regraded === 1 ? 'has' : 'have'} the closest of the gym’s new grades.`
-        : '';
-    toast({ top, message: `${plural(restored.length, 'problem')} back on the wall${note}` });
+    toast({ top, message: `${plural(done.result.length, 'problem')} back on the wall` });
     return true;
   };
 
@@ -68,7 +63,7 @@ export function useProblemActions(): ProblemActions {
     const attempts = plural(duplicate.stats.attemptCount + into.stats.attemptCount, 'attempt');
     const agreed = await confirm({
       title: 'Merge these two?',
-      message: `${problemName(duplicate)} becomes part of ${problemName(into)}, with ${attempts} in all. Flashes and first sends are worked out again. You can separate them later.`,
+      message: `They become one problem, ${problemName(into)}, with ${attempts} in all. Flashes and first sends are worked out again. You can separate them later.`,
       action: 'Merge',
     });
     return agreed && (await run(mergeProblems, duplicate.problem.id, into.problem.id)) !== null;

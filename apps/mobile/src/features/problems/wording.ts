@@ -22,9 +22,14 @@ export function fullDetail(history: ProblemHistory, now: number): string {
   );
 }
 
-/** The same for the list, which leaves a hold colour to the chip if the chip can draw it. */
+/** The hold colour in words, if a problem's chip draws it. */
+export function drawnHolds({ problem: { holdColor } }: ProblemHistory): string | null {
+  return swatchHex(holdColor) === undefined ? null : holdsName(holdColor);
+}
+
+/** Like `fullDetail`, for the list, which leaves a hold colour to the chip if it can. */
 export function shortDetail(history: ProblemHistory, now: number): string {
   const { holdColor, status } = history.problem;
-  const undrawn = swatchHex(holdColor) === undefined && holdsName(holdColor);
+  const undrawn = drawnHolds(history) === null && holdsName(holdColor);
   return dotted(status === 'archived' && 'Archived', undrawn, effortLine(history, now));
 }

@@ -85,6 +85,6 @@ export function FilterSheet({ listed, layout, onClose }: FilterSheetProps): Reac
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm, paddingTop: space.sm },
+  buttons: { flexDirection: 'row', gap: space.sm },
   show: { flex: 1 },
 });

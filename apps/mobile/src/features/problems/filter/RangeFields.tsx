@@ -2,7 +2,6 @@ import type { GradeLevel } from '@logbook/core/entities/entities';
 import { plural } from '@logbook/core/text/plural';
 import type { Filter } from '@logbook/core/views/definition';
 import { levelsInRange, within } from '@logbook/core/views/matches';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { LevelChips } from '@/shared/grading/LevelChips';
 import { Chip } from '@/ui/Chip';
@@ -58,8 +57,7 @@ export function QualityRangeField({ filter, onChange }: FilterFieldProps): React
         {STARS.map((stars) => (
           <Chip
             key={stars}
-            icon={Star}
-            label={String(stars)}
+            label={`${stars}★`}
             aria-label={plural(stars, 'star')}
             selected={(min ?? max) !== null && within(stars, min, max)}
             onPress={() => tap(stars)}

@@ -2,13 +2,14 @@ import { setPhoto } from '@logbook/client/photos/problemPhoto';
 import { editProblem } from '@logbook/client/problems/editProblem';
 import type { ProblemDetails } from '@logbook/client/problems/problemDetails';
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useCommandForm } from '@/shared/forms/useCommandForm';
 import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
 import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
-import { space } from '@/ui/theme';
 import { useProblemActions } from '../useProblemActions';
 import { withProblem } from '../withProblem';
 import { ProblemFields } from './ProblemFields';
@@ -41,18 +42,18 @@ function EditProblem({ history, layout }: ProblemDetails): ReactNode {
   return (
     <Screen title="Edit problem" footer={<SaveFooter form={form} submit={submit} />}>
       <ProblemFields form={form} layout={{ ...layout, levels }} />
-      <View style={styles.actions}>
-        {problem.status === 'active' ? (
-          <Button label="Archive" onPress={() => void actions.archive([problem.id])} />
-        ) : (
-          <Button label="Restore" onPress={() => void actions.restore([problem.id])} />
+      <ButtonRow>
+        {problem.status === 'active' && (
+          <Button
+            icon={Archive}
+            label="Archive"
+            onPress={() => void actions.archive([problem.id])}
+          />
         )}
-        <Button kind="danger" label="Delete problem" onPress={() => void remove()} />
-      </View>
+        <Button kind="danger" icon={Trash} label="Delete problem" onPress={() => void remove()} />
+      </ButtonRow>
     </Screen>
   );
 }
 
 export const EditProblemScreen = withProblem(EditProblem);
-
-const styles = StyleSheet.create({ actions: { gap: space.sm } });

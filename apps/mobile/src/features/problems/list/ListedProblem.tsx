@@ -1,15 +1,17 @@
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { dotted, problemName } from '@logbook/core/problems/naming';
 import { sendStatus } from '@logbook/core/problems/status';
+import { plural } from '@logbook/core/text/plural';
 import { statusNames } from '@logbook/core/views/conditions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProblemRow } from '@/shared/problems/ProblemRow';
 import { Section } from '@/ui/Section';
+import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { SendStatus } from '../SendStatus';
-import { fullDetail, shortDetail } from '../wording';
+import { drawnHolds, shortDetail } from '../wording';
 
 interface ListedProblemProps {
   history: ProblemHistory;
@@ -26,18 +28,19 @@ export function ListedProblem({
   onSelect,
 }: ListedProblemProps): ReactNode {
   const { problem, stats } = history;
+  const large = useLargeText();
+  const detail = shortDetail(history, now);
+  const result = dotted(
+    statusNames[sendStatus(stats)],
+    stats.bestQuality !== null && plural(stats.bestQuality, 'star'),
+  );
   const row = (
     <ProblemRow
       of={history}
       testID="problem-row"
-      detail={shortDetail(history, now)}
-      trailing={<SendStatus stats={stats} />}
-      aria-label={dotted(
-        problemName(history),
-        fullDetail(history, now),
-        statusNames[sendStatus(stats)],
-        stats.bestQuality !== null && `rated ${stats.bestQuality} of 5`,
-      )}
+      detail={large ? dotted(detail, result) : detail}
+      trailing={!large && <SendStatus stats={stats} />}
+      aria-label={dotted(problemName(history), detail, result, drawnHolds(history))}
       onPress={() => router.push(`/problem/${problem.id}`)}
       onLongPress={() => onSelect(problem.id)}
     />

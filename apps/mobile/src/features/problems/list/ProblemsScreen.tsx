@@ -1,12 +1,13 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { searchProblems } from '@logbook/core/problems/search';
 import { MINUTE } from '@logbook/core/time';
-import { definitionKey } from '@logbook/core/views/definition';
+import { definitionKey, isFiltering } from '@logbook/core/views/definition';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useBackButton } from '@/platform/backButton';
 import { withGym } from '@/shared/gyms/currentGym';
 import { GymHeader } from '@/shared/gyms/GymHeader';
 import { ViewPicker } from '@/shared/views/ViewPicker';
@@ -23,6 +24,7 @@ import { toggled } from '../toggle';
 import { PickerExtras } from '../views/PickerExtras';
 import { EmptyList } from './EmptyList';
 import { ListedProblem } from './ListedProblem';
+import { ListTools } from './ListTools';
 import { SelectionBar } from './SelectionBar';
 import { useListedView } from './useListedView';
 
@@ -34,6 +36,8 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
   const [typed, setTyped] = useState<string | null>(null);
   const query = useDeferredValue(typed ?? '');
   const [ticked, setTicked] = useState<string[] | null>(null);
+  const stepBack = ticked ? () => setTicked(null) : typed === null ? null : () => setTyped(null);
+  useBackButton(focused ? stepBack : null);
   if (!listed)
     return (
       <TabScreen>
@@ -47,12 +51,14 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
   const setAside = view.isUpNext ? onWall.filter(({ problem }) => problem.dismissed) : [];
   const rows = searchProblems([...matching, ...setAside], query);
   const firstSetAside = view.isUpNext && rows.find(({ problem }) => problem.dismissed);
+  const narrowed = isFiltering(view.filter) || query.trim() !== '';
+  const count = narrowed ? `${rows.length} matching` : `${onWall.length} on the wall`;
   const toggle = (id: string): void => setTicked((ids) => toggled(ids ?? [], id));
   const openFilter = (): void => router.setParams({ filter: 'open' });
 
   return (
     <TabScreen>
-      <GymHeader title={layout.gym.name} detail={`${onWall.length} on the wall`}>
+      <GymHeader title={layout.gym.name} detail={count}>
         <IconButton
           icon={typed === null ? Search : X}
           label={typed === null ? 'Search' : 'Close search'}
@@ -85,12 +91,14 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
           )
         }
         ListHeaderComponent={
-          <FilterBar
-            listed={listed}
-            layout={layout}
-            onOpenFilter={openFilter}
-            onSelect={rows.length > 0 && !ticked ? () => setTicked([]) : undefined}
-          />
+          <>
+            <ListTools
+              listed={listed}
+              onOpenFilter={openFilter}
+              onSelect={rows.length > 0 && !ticked ? () => setTicked([]) : undefined}
+            />
+            <FilterBar listed={listed} layout={layout} onOpenFilter={openFilter} />
+          </>
         }
         ListEmptyComponent={<EmptyList listed={listed} query={query} onOpenFilter={openFilter} />}
       />

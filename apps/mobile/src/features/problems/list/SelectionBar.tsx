@@ -13,6 +13,7 @@ import { ChipRow } from '@/ui/ChipRow';
 import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 import { useProblemActions } from '../useProblemActions';
+import { useRestore } from '../useRestore';
 import { TagSheet } from './TagSheet';
 
 interface SelectionBarProps {
@@ -27,6 +28,7 @@ const idsOf = (histories: ProblemHistory[]): string[] => histories.map(({ proble
 export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): ReactNode {
   const styles = useStyles();
   const actions = useProblemActions();
+  const { restore, question } = useRestore(() => onChange(null));
   const [tagging, setTagging] = useState(false);
   // Only what is listed counts: a ticked problem that a filter has since hidden is left alone.
   const tickedIds = new Set(ticked);
@@ -43,14 +45,13 @@ export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): Rea
         <Text variant="heading" aria-live="polite" style={styles.count}>
           {chosen.length} selected
         </Text>
-        <Button
-          kind="quiet"
-          label={everything ? 'Select none' : 'Select all'}
-          onPress={() => onChange(everything ? [] : idsOf(rows))}
-        />
         <Button kind="quiet" label="Done" onPress={() => onChange(null)} />
       </View>
       <ChipRow>
+        <Chip
+          label={everything ? 'Select none' : 'Select all'}
+          onPress={() => onChange(everything ? [] : idsOf(rows))}
+        />
         <Chip
           icon={Archive}
           label="Archive"
@@ -58,11 +59,7 @@ export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): Rea
           onPress={() => finish(actions.archive(idsOf(active)))}
         />
         {active.length < chosen.length && (
-          <Chip
-            icon={ArchiveRestore}
-            label="Restore"
-            onPress={() => finish(actions.restore(idsOf(chosen)))}
-          />
+          <Chip icon={ArchiveRestore} label="Restore" onPress={() => restore(idsOf(chosen))} />
         )}
         <Chip
           icon={Tag}
@@ -78,6 +75,7 @@ export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): Rea
           />
         )}
       </ChipRow>
+      {question}
       {tagging && (
         <TagSheet
           problems={chosen.map(({ problem }) => problem)}
@@ -92,10 +90,9 @@ const useStyles = themedStyles((colors) => ({
   bar: { paddingBottom: space.sm, borderTopWidth: 1, borderColor: colors.line },
   summary: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: space.lg,
     columnGap: space.sm,
   },
-  count: { flexGrow: 1 },
+  count: { flex: 1 },
 }));

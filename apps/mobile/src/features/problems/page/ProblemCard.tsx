@@ -3,12 +3,15 @@ import { dotted, holdsName } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { PhotoFill } from '@/shared/photos/PhotoFill';
+import { ProblemPhotoSheet } from '@/shared/photos/ProblemPhotoSheet';
 import { Hold } from '@/shared/problems/Hold';
 import { edgeOf, textOn } from '@/ui/contrast';
 import { formatDay } from '@/ui/dates';
+import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { radius, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -16,9 +19,16 @@ import { SendStatus } from '../SendStatus';
 
 const before = { no: null, tried: 'Tried before this logbook', sent: 'Sent before this logbook' };
 
-export function ProblemCard({ history }: { history: ProblemHistory }): ReactNode {
+export function ProblemCard({
+  history,
+  gymName,
+}: {
+  history: ProblemHistory;
+  gymName: string;
+}): ReactNode {
   const styles = useStyles();
   const { problem, level, area, stats } = history;
+  const [addingPhoto, setAddingPhoto] = useState(false);
   const borderColor = edgeOf(level.colorHex, useColors());
   const onColor = { color: textOn(level.colorHex) };
   const subtitle = dotted(holdsName(problem.holdColor), problem.label);
@@ -43,6 +53,13 @@ export function ProblemCard({ history }: { history: ProblemHistory }): ReactNode
         ) : (
           <View style={styles.hold}>
             <Hold holdColor={problem.holdColor} ground={level.colorHex} width={96} />
+            <IconButton
+              icon={Camera}
+              label="Add photo"
+              color={onColor.color}
+              onPress={() => setAddingPhoto(true)}
+              style={styles.camera}
+            />
           </View>
         )}
         <Text variant="display" role="heading" aria-level={2} style={onColor}>
@@ -63,7 +80,11 @@ export function ProblemCard({ history }: { history: ProblemHistory }): ReactNode
           </Text>
           <SendStatus stats={stats} />
         </View>
-        {problem.note !== null && <Text selectable>{problem.note}</Text>}
+        {problem.note !== null && (
+          <Text selectable style={styles.note}>
+            {problem.note}
+          </Text>
+        )}
         {problem.tags.length > 0 && (
           <Text variant="label" tone="muted">
             {problem.tags.map((tag) => `#${tag}`).join('  ')}
@@ -71,11 +92,13 @@ export function ProblemCard({ history }: { history: ProblemHistory }): ReactNode
         )}
         <Text variant="caption" tone="muted">
           {dotted(
+            gymName,
             `Set ${formatDay(parseISO(problem.setDate).getTime())}`,
             before[problem.climbedBefore],
           )}
         </Text>
       </View>
+      {addingPhoto && <ProblemPhotoSheet of={history} onClose={() => setAddingPhoto(false)} />}
     </View>
   );
 }
@@ -95,7 +118,9 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
   },
   hold: { alignItems: 'center', paddingVertical: space.lg },
+  camera: { position: 'absolute', top: -space.sm, right: -space.sm },
   facts: { padding: space.lg, gap: space.sm },
-  effort: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  count: { flex: 1 },
+  effort: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  count: { flexGrow: 1, flexShrink: 1 },
+  note: { textAlign: 'auto' },
 }));

@@ -8,7 +8,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { goHome } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
-import { useProblemActions } from '../useProblemActions';
+import { useRestore } from '../useRestore';
 import { withProblem } from '../withProblem';
 import { AttemptsBySession } from './AttemptsBySession';
 import { ProblemCard } from './ProblemCard';
@@ -18,7 +18,7 @@ function ProblemPage(details: ProblemDetails): ReactNode {
   const { history, layout } = details;
   const { id, status } = history.problem;
   const run = useCommand();
-  const { restore } = useProblemActions();
+  const { restore, question } = useRestore();
   const climb = async (): Promise<void> => {
     if (await run(putOnTop, id)) goHome();
   };
@@ -26,11 +26,11 @@ function ProblemPage(details: ProblemDetails): ReactNode {
     status === 'active' ? (
       <Button large kind="primary" label="Put on top of the deck" onPress={() => void climb()} />
     ) : (
-      <Button large label="Put back on the wall" onPress={() => void restore([id])} />
+      <Button large label="Put back on the wall" onPress={() => restore([id])} />
     );
   return (
     <Screen
-      title={layout.gym.name}
+      title="Problem"
       footer={!layout.gym.archived && footer}
       actions={
         <>
@@ -43,8 +43,9 @@ function ProblemPage(details: ProblemDetails): ReactNode {
         </>
       }
     >
-      <ProblemCard history={history} />
+      <ProblemCard history={history} gymName={layout.gym.name} />
       <AttemptsBySession attempts={history.attempts} />
+      {question}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { addProblem } from '@logbook/client/problems/editProblem';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
 import type { ProblemHistory } from '@logbook/core/problems/history';
-import { holdsName, problemName } from '@logbook/core/problems/naming';
+import { dotted, holdsName, problemName } from '@logbook/core/problems/naming';
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { newSetChoices, type ResetTarget } from '@logbook/core/problems/wallReset';
 import { plural } from '@logbook/core/text/plural';
@@ -54,8 +54,15 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
 
   return (
     <Screen
-      title={`New set: ${target.name}`}
+      title="New set"
       actions={<Button label="Done" onPress={goBack} style={styles.done} />}
+      footer={
+        added[0] && (
+          <Text variant="label" tone="muted" aria-live="polite" numberOfLines={2}>
+            {dotted(`${added.length} added`, `Last: ${problemName(added[0])}`)}
+          </Text>
+        )
+      }
     >
       {archived.length > 0 && (
         <Panel style={styles.archived}>
@@ -70,7 +77,9 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
           <HoldColorSwatches value={holdColor} onChange={setHoldColor} />
         </ChipGrid>
       </Field>
-      <Field label={`Tap ${target.kind === 'area' ? 'a grade' : 'an area'} for each new problem`}>
+      <Field
+        label={`Tap ${target.kind === 'area' ? 'a grade' : 'an area'} for each new problem: ${target.name}`}
+      >
         <ChipGrid>
           {newSetChoices(target, layout).map(({ name, colorHex, place }) => (
             <Chip
@@ -84,7 +93,7 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
         </ChipGrid>
       </Field>
       {added.length > 0 && (
-        <Section title={`${added.length} added`}>
+        <Section title="Added">
           {added.map((history) => (
             <ProblemRow
               key={history.problem.id}

@@ -1,4 +1,3 @@
-import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { archiveProblems } from '@logbook/client/problems/archive';
 import type { ResetTarget } from '@logbook/core/problems/wallReset';
 import { plural } from '@logbook/core/text/plural';
@@ -7,9 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
-import { ChipGrid } from '@/ui/ChipRow';
-import { Field } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
@@ -17,27 +13,29 @@ import { useNow } from '@/ui/useNow';
 import { ProblemCheckRow } from '../ProblemCheckRow';
 import { ProblemList } from '../ProblemList';
 import { toggled } from '../toggle';
+import { TargetChoice } from './TargetChoice';
 
 interface TakeDownProps {
-  layout: GymLayout;
   targets: ResetTarget[];
   onArchived: (target: ResetTarget, ids: string[]) => void;
 }
 
-const groups = [
-  { kind: 'area', label: 'Which area was reset?' },
-  { kind: 'grade', label: 'Or which grade?' },
-] as const;
+function hintFor(target: ResetTarget | undefined): string {
+  if (!target) return 'Its old problems are archived. They stay in your history and charts.';
+  return target.problems.length > 0 ? 'Untick what is still on the wall.' : 'Nothing to archive.';
+}
 
 /** Pick an area or a grade, untick what stays, archive the rest. */
-export function TakeDown({ layout, targets, onArchived }: TakeDownProps): ReactNode {
+export function TakeDown({ targets, onArchived }: TakeDownProps): ReactNode {
   const run = useCommand();
   const now = useNow(MINUTE);
   const [pickedId, setPickedId] = useState<ResetTarget['id']>();
   const [staying, setStaying] = useState<string[]>([]);
   const target = targets.find(({ id }) => id === pickedId);
   const problems = target?.problems ?? [];
-  const going = problems.map(({ problem }) => problem.id).filter((id) => !staying.includes(id));
+  const ids = problems.map(({ problem }) => problem.id);
+  const stays = new Set(staying);
+  const going = ids.filter((id) => !stays.has(id));
 
   const archive = async (from: ResetTarget): Promise<void> => {
     const done = await run(archiveProblems, going);
@@ -46,28 +44,26 @@ export function TakeDown({ layout, targets, onArchived }: TakeDownProps): ReactN
 
   const choices = (
     <View style={styles.choices}>
-      {groups.map(({ kind, label }) => (
-        <Field key={kind} label={label}>
-          <ChipGrid>
-            {targets
-              .filter((each) => each.kind === kind)
-              .map(({ id, name, problems: { length } }) => (
-                <Chip
-                  key={id}
-                  label={`${name} · ${length}`}
-                  aria-label={`${name}, ${plural(length, 'problem')}`}
-                  dot={layout.levels.find((level) => level.id === id)?.colorHex}
-                  selected={id === pickedId}
-                  onPress={() => setPickedId(id)}
-                />
-              ))}
-          </ChipGrid>
-        </Field>
-      ))}
-      <Text variant="caption" tone="muted">
-        {problems.length > 0 && 'Untick what is still on the wall. '}Archived problems stay in your
-        history and charts.
-      </Text>
+      <TargetChoice
+        targets={targets}
+        picked={target}
+        onPick={(picked) => {
+          setPickedId(picked?.id);
+          setStaying([]);
+        }}
+      />
+      <View style={styles.hint}>
+        <Text variant="caption" tone="muted" style={styles.hintText}>
+          {hintFor(target)}
+        </Text>
+        {problems.length > 1 && (
+          <Button
+            kind="quiet"
+            label={going.length > 0 ? 'Untick all' : 'Tick all'}
+            onPress={() => setStaying(going.length > 0 ? ids : [])}
+          />
+        )}
+      </View>
     </View>
   );
   return (
@@ -89,12 +85,13 @@ export function TakeDown({ layout, targets, onArchived }: TakeDownProps): ReactN
     >
       <ProblemList
         problems={problems}
+        orderKey={String(pickedId)}
         ListHeaderComponent={choices}
         renderRow={(history) => (
           <ProblemCheckRow
             history={history}
             now={now}
-            checked={!staying.includes(history.problem.id)}
+            checked={!stays.has(history.problem.id)}
             onToggle={(id) => setStaying(toggled(staying, id))}
           />
         )}
@@ -103,4 +100,8 @@ export function TakeDown({ layout, targets, onArchived }: TakeDownProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ choices: { paddingHorizontal: space.lg, gap: space.md } });
+const styles = StyleSheet.create({
+  choices: { paddingHorizontal: space.lg, gap: space.md },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  hintText: { flex: 1 },
+});

@@ -5,8 +5,7 @@ import type { View } from '@logbook/core/views/view';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/shared/logbook/useCommand';
-import { Chip } from '@/ui/Chip';
-import { ChipRow } from '@/ui/ChipRow';
+import { Button } from '@/ui/Button';
 import { NameSheet } from '../NameSheet';
 
 /** Keeps unsaved changes: in the saved view that they started from, or as a new one. */
@@ -17,12 +16,19 @@ export function SaveViewButtons({ view, layout }: { view: View; layout: GymLayou
   const gymId = layout.gym.id;
   return (
     <>
-      <ChipRow>
-        {saved && (
-          <Chip label="Update view" onPress={() => void run(updateView, gymId, saved.id, view)} />
-        )}
-        <Chip icon={BookmarkPlus} label="Save as view" onPress={() => setNaming(true)} />
-      </ChipRow>
+      {saved && (
+        <Button
+          kind="quiet"
+          label="Update view"
+          onPress={() => void run(updateView, gymId, saved.id, view)}
+        />
+      )}
+      <Button
+        kind="quiet"
+        icon={BookmarkPlus}
+        label="Save as view"
+        onPress={() => setNaming(true)}
+      />
       {naming && (
         <NameSheet
           title="New view"

@@ -8,14 +8,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import { withGym } from '@/shared/gyms/currentGym';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
-import { Loading } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
+import { LoadingScreen } from '@/ui/LoadingScreen';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
+import { SortableList } from '@/ui/SortableList';
 import { Text } from '@/ui/Text';
 import { space, useColors } from '@/ui/theme';
 import { NameSheet } from '../NameSheet';
@@ -29,12 +29,7 @@ function Views({ layout }: { layout: GymLayout }): ReactNode {
   const views = useLogbookQuery(loadViews);
   const [openId, setOpenId] = useState<string | null>(null);
   const [renaming, setRenaming] = useState<SavedView | null>(null);
-  if (!views)
-    return (
-      <Screen title="Views">
-        <Loading />
-      </Screen>
-    );
+  if (!views) return <LoadingScreen title="Views" />;
 
   const gymId = layout.gym.id;
   const offered = views.filter((view) => isOfferedIn(gymId, view));
@@ -50,20 +45,17 @@ function Views({ layout }: { layout: GymLayout }): ReactNode {
         </Text>
         {offered.length > 0 && (
           <Section title={`At ${layout.gym.name}`}>
-            <Sortable.Grid
-              customHandle
-              data={offered}
-              renderItem={({ item }) => (
-                <ViewRow saved={item} layout={layout} onPress={() => setOpenId(item.id)} />
+            <SortableList
+              items={offered}
+              keyOf={({ id }) => id}
+              renderRow={(view) => (
+                <ViewRow saved={view} layout={layout} onPress={() => setOpenId(view.id)} />
               )}
-              overDrag="vertical"
-              dragActivationDelay={0}
-              activeItemScale={1.02}
-              scrollableRef={scroller}
-              onDragEnd={({ data }) =>
+              scroller={scroller}
+              onMove={(_from, _to, reordered) =>
                 void run(
                   reorderViews,
-                  data.map(({ id }) => id),
+                  reordered.map(({ id }) => id),
                 )
               }
             />

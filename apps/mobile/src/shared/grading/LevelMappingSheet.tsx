@@ -1,57 +1,60 @@
-import type { LevelOnTheWall } from '@logbook/client/gyms/changeSystem';
+import type { LevelInUse } from '@logbook/client/grading/systems';
 import type { GradeLevel } from '@logbook/core/entities/entities';
 import { closestLevel } from '@logbook/core/grades/closestLevel';
+import type { LevelInput } from '@logbook/core/grades/systemInput';
 import { plural } from '@logbook/core/text/plural';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LevelChips } from '@/shared/grading/LevelChips';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { ChipGrid } from '@/ui/ChipRow';
 import { Dot } from '@/ui/Dot';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import type { SystemChoice } from './systemChoices';
+import { LevelChips } from './LevelChips';
 
 interface LevelMappingSheetProps {
-  onTheWall: LevelOnTheWall[];
+  inUse: LevelInUse[];
   /** All levels of the old system, in order. */
   oldLevels: GradeLevel[];
-  newSystem: SystemChoice;
+  newLevels: LevelInput[];
+  explanation: string;
+  /** The label of the button. */
+  action: string;
   onConfirm: (labelByOldLevel: Record<string, string>) => void;
   onClose: () => void;
 }
 
-/** Asks which new level each level of a gym's active problems becomes, offering the closest. */
+/** Asks which level of a new system each old level becomes, offering the closest. */
 export function LevelMappingSheet({
-  onTheWall,
+  inUse,
   oldLevels,
-  newSystem,
+  newLevels,
+  explanation,
+  action,
   onConfirm,
   onClose,
 }: LevelMappingSheetProps): ReactNode {
   const [picked, setPicked] = useState<Record<string, string>>({});
-  const [openId, setOpenId] = useState<string | null>(null);
-  const rows = onTheWall.flatMap(({ level, problemCount }) => {
+  const [openId, setOpenId] = useState(inUse.length === 1 ? inUse[0]?.level.id : undefined);
+  const rows = inUse.flatMap(({ level, problemCount }) => {
     const target =
-      newSystem.levels.find(({ label }) => label === picked[level.id]) ??
-      closestLevel(level, oldLevels, newSystem.levels);
+      newLevels.find(({ label }) => label === picked[level.id]) ??
+      closestLevel(level, oldLevels, newLevels);
     return target ? [{ level, problemCount, target }] : [];
   });
   const confirm = (): void =>
     onConfirm(Object.fromEntries(rows.map(({ level, target }) => [level.id, target.label])));
   return (
     <Sheet
-      title="What does each level become?"
+      title="Choose the new grades"
       onClose={onClose}
-      footer={<Button large kind="primary" label="Change system" onPress={confirm} />}
+      footer={<Button large kind="primary" label={action} onPress={confirm} />}
     >
-      <Text tone="muted">
-        The problems on the wall move to {newSystem.name}. Archived ones keep their level until you
-        restore them.
-      </Text>
+      <Text tone="muted">{explanation}</Text>
       <View>
         {rows.map(({ level, problemCount, target }) => (
           <View key={level.id}>
@@ -60,25 +63,25 @@ export function LevelMappingSheet({
               detail={plural(problemCount, 'problem')}
               leading={<Dot color={level.colorHex} size={24} />}
               action={
-                <View style={styles.target}>
+                <ChipGrid>
                   <Chip
                     icon={ArrowRight}
                     label={target.label}
                     aria-label={`${level.label} becomes ${target.label}`}
                     aria-expanded={openId === level.id}
-                    onPress={() => setOpenId(openId === level.id ? null : level.id)}
+                    onPress={() => setOpenId(openId === level.id ? undefined : level.id)}
                   />
-                </View>
+                </ChipGrid>
               }
             />
             {openId === level.id && (
               <View style={styles.options}>
                 <LevelChips
-                  levels={newSystem.levels}
+                  levels={newLevels}
                   isSelected={(option) => option === target}
                   onPress={({ label }) => {
                     setPicked({ ...picked, [level.id]: label });
-                    setOpenId(null);
+                    if (rows.length > 1) setOpenId(undefined);
                   }}
                 />
               </View>
@@ -90,7 +93,4 @@ export function LevelMappingSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  target: { maxWidth: '50%' },
-  options: { paddingVertical: space.sm },
-});
+const styles = StyleSheet.create({ options: { paddingVertical: space.sm } });

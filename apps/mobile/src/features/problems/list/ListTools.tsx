@@ -1,0 +1,61 @@
+import { sortNames } from '@logbook/core/views/conditions';
+import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/Button';
+import { space } from '@/ui/theme';
+import { SortSheet } from '../filter/SortSheet';
+import type { ListedView } from './useListedView';
+
+interface ListToolsProps {
+  listed: ListedView;
+  onOpenFilter: () => void;
+  /** Starts selecting problems, when that is possible. */
+  onSelect?: () => void;
+}
+
+/** How the list is shown, and then what can be done with it. */
+export function ListTools({ listed, onOpenFilter, onSelect }: ListToolsProps): ReactNode {
+  const { filter, sort, unreadable } = listed.view;
+  const [sorting, setSorting] = useState(false);
+  const sortName = sortNames[sort.field];
+  return (
+    <View style={styles.tools}>
+      <View style={styles.group}>
+        <Button kind="quiet" icon={SlidersHorizontal} label="Filter" onPress={onOpenFilter} />
+        <Button
+          kind="quiet"
+          icon={sort.dir === 'asc' ? ArrowUp : ArrowDown}
+          label={sort.field === 'upNext' ? 'Sort' : sortName.name}
+          aria-label={`Sort: ${sortName.name}, ${sortName[sort.dir]}`}
+          disabled={unreadable}
+          onPress={() => setSorting(true)}
+        />
+      </View>
+      <View style={styles.group}>
+        <Button kind="quiet" label="Wall reset" onPress={() => router.push('/wall-reset')} />
+        <Button kind="quiet" label="Select" disabled={!onSelect} onPress={onSelect} />
+      </View>
+      {sorting && (
+        <SortSheet
+          sort={sort}
+          onPick={(picked) => listed.apply({ filter, sort: picked })}
+          onClose={() => setSorting(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.md,
+  },
+  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});
