@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
-  text: { textAlign: 'center', maxWidth: 360 },
+  text: { textAlign: 'center', width: '100%', maxWidth: 360 },
   actions: { maxWidth: '100%', marginTop: space.sm, gap: space.sm },
 });

@@ -23,6 +23,7 @@ export function TextField({ label, hideLabel, hint, error, ...props }: TextField
         style={[
           styles.input,
           props.multiline && styles.multiline,
+          props.readOnly && styles.fixed,
           error !== undefined && styles.invalid,
         ]}
       />
@@ -44,5 +45,6 @@ const useStyles = themedStyles((colors) => ({
     fontSize: typeScale.body.fontSize,
   },
   multiline: { minHeight: 96, verticalAlign: 'top' },
+  fixed: { backgroundColor: colors.sunken, borderColor: colors.sunken },
   invalid: { borderColor: colors.danger },
 }));

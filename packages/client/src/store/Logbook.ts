@@ -49,7 +49,8 @@ export class Logbook {
         await tx.storeRemembered();
         return returned;
       });
-      if (tx.change.visible) for (const listener of this.listeners) listener(tx.change);
+      const { change } = tx;
+      if (change.visible || change.remembered) for (const listen of this.listeners) listen(change);
       return result;
     });
   }

@@ -11,8 +11,10 @@ export type SyncState = 'pending' | 'synced' | 'refused';
 
 /** What a committed command did. */
 export interface Change {
-  /** Something that a screen may show is different. */
+  /** Rows that a screen may show are different. */
   visible: boolean;
+  /** A `DeviceSlot` that a screen may show is different. */
+  remembered: boolean;
   /** There are new rows to push. */
   pending: boolean;
 }
@@ -25,7 +27,7 @@ const ROWS_PER_STATEMENT = 5000;
  * Reads may run side by side, but await each write: one sent after a failure could outlive the rollback.
  */
 export class Writer extends Reader {
-  readonly change: Change = { visible: false, pending: false };
+  readonly change: Change = { visible: false, remembered: false, pending: false };
   readonly newId: () => string;
   readonly userId: string;
   private readonly remembered = new Map<string, string>();
@@ -88,7 +90,7 @@ export class Writer extends Reader {
 
   async remember<T>(slot: DeviceSlot<T>, value: T | null): Promise<void> {
     this.remembered.set(slot.key, JSON.stringify(value));
-    this.change.visible ||= !slot.quiet;
+    this.change.remembered ||= !slot.quiet;
   }
 
   /** The last step of a command: all that it remembered is stored by one statement. */

@@ -32,7 +32,10 @@ export function LogbookProvider({
 }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   useEffect(
-    () => logbook.subscribe(() => void queryClient.invalidateQueries()),
+    () =>
+      logbook.subscribe(({ visible }) => {
+        void queryClient.invalidateQueries({ predicate: ({ meta }) => visible || !meta?.rowsOnly });
+      }),
     [logbook, queryClient],
   );
   return (

@@ -1,5 +1,5 @@
 import type { Query } from '@logbook/client/store/Logbook';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useLogbook } from './LogbookProvider';
 
@@ -12,6 +12,21 @@ function numberOf(query: unknown): number {
   return number;
 }
 
+function useRead<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  args: Args,
+  options?: Pick<UseQueryOptions<Result>, 'meta' | 'structuralSharing'>,
+): Result | undefined {
+  const logbook = useLogbook();
+  return useQuery<Result>({
+    queryKey: [numberOf(query), ...args],
+    queryFn: () => logbook.read(query, ...args),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    ...options,
+  }).data;
+}
+
 /**
  * Runs a client query, and again after every commit. Undefined until the first result.
  * A screen that is out of sight reads nothing, and catches up when it comes back.
@@ -21,11 +36,16 @@ export function useLogbookQuery<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  const logbook = useLogbook();
-  return useQuery<Result>({
-    queryKey: [numberOf(query), ...args],
-    queryFn: () => logbook.read(query, ...args),
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-  }).data;
+  return useRead(query, args);
+}
+
+/**
+ * For a large result that depends on no `DeviceSlot`. It is read again only when rows change,
+ * and is not compared with the one before.
+ */
+export function useRowsQuery<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useRead(query, args, { meta: { rowsOnly: true }, structuralSharing: false });
 }

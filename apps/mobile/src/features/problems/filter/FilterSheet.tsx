@@ -22,7 +22,7 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({ listed, layout, onClose }: FilterSheetProps): ReactNode {
-  const { view, all, matching, preview } = listed;
+  const { view, all, matching, loading, preview } = listed;
   const { filter, sort } = view;
   const change = (changes: Partial<Filter>): void =>
     preview({ filter: { ...filter, ...changes }, sort });
@@ -44,7 +44,7 @@ export function FilterSheet({ listed, layout, onClose }: FilterSheetProps): Reac
             large
             kind="primary"
             aria-live="polite"
-            label={`Show ${plural(matching.length, 'problem')}`}
+            label={loading ? 'Show problems' : `Show ${plural(matching.length, 'problem')}`}
             onPress={onClose}
             style={styles.show}
           />

@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState, Loading } from '@/ui/EmptyState';
 import type { ListedView } from './useListedView';
 
 interface EmptyListProps {
@@ -17,6 +17,7 @@ interface EmptyListProps {
 export function EmptyList({ listed, query, onOpenFilter }: EmptyListProps): ReactNode {
   const { view, all, apply } = listed;
   const narrowed = isFiltering(view.filter) || view.unreadable;
+  if (listed.loading) return <Loading />;
   if (query.trim() !== '') {
     return (
       <EmptyState

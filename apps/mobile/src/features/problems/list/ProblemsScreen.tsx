@@ -58,7 +58,7 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
 
   return (
     <TabScreen>
-      <GymHeader title={layout.gym.name} detail={count}>
+      <GymHeader title={layout.gym.name} detail={listed.loading ? 'Reading the archive…' : count}>
         <IconButton
           icon={typed === null ? Search : X}
           label={typed === null ? 'Search' : 'Close search'}

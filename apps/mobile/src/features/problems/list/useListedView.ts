@@ -1,4 +1,5 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import type { Reader } from '@logbook/client/store/Reader';
 import { loadViewProblems, selectView } from '@logbook/client/views/currentView';
 import { loadViewChoices } from '@logbook/client/views/savedViews';
 import type { SavedView } from '@logbook/core/entities/entities';
@@ -7,17 +8,28 @@ import type { ViewDefinition } from '@logbook/core/views/definition';
 import { applyView, resolveView, type View } from '@logbook/core/views/view';
 import { useState } from 'react';
 import { useCommand } from '@/shared/logbook/useCommand';
-import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { useLogbookQuery, useRowsQuery } from '@/shared/logbook/useLogbookQuery';
 
 export interface ListedView {
   view: View;
   offered: SavedView[];
   all: ProblemHistory[];
   matching: ProblemHistory[];
+  /** The view asks for archived problems, and they are still being read. */
+  loading: boolean;
   /** Shows a filter and sort at once, from the problems in memory, and stores nothing. */
   preview: (changes: ViewDefinition) => void;
   /** Also makes it the selection, which the deck follows. By default, what was previewed. */
   apply: (changes?: ViewDefinition) => void;
+}
+
+/** The result says what it holds, because the previous one stays until it arrives. */
+async function loadProblems(
+  db: Reader,
+  gymId: string,
+  withArchived: boolean,
+): Promise<{ all: ProblemHistory[]; withArchived: boolean }> {
+  return { all: await loadViewProblems(db, gymId, withArchived), withArchived };
 }
 
 export function useListedView(layout: GymLayout, now: number): ListedView | null {
@@ -27,12 +39,10 @@ export function useListedView(layout: GymLayout, now: number): ListedView | null
   const choices = useLogbookQuery(loadViewChoices, gymId);
   const view =
     choices && (draft ? resolveView(choices.selected.saved, draft, layout) : choices.selected);
-  const all = useLogbookQuery(
-    loadViewProblems,
-    gymId,
-    view?.filter.status.includes('archived') ?? false,
-  );
-  if (!choices || !view || !all) return null;
+  const withArchived = view?.filter.status.includes('archived') ?? false;
+  const loaded = useRowsQuery(loadProblems, gymId, withArchived);
+  if (!choices || !view || !loaded) return null;
+  const { all } = loaded;
 
   const apply = async (changes: ViewDefinition): Promise<void> => {
     setDraft(changes);
@@ -44,6 +54,7 @@ export function useListedView(layout: GymLayout, now: number): ListedView | null
     offered: choices.offered,
     all,
     matching: applyView(view, all, layout, now),
+    loading: withArchived && !loaded.withArchived,
     preview: setDraft,
     apply(changes) {
       const chosen = changes ?? draft;
