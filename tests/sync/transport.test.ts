@@ -15,6 +15,7 @@ import {
   loadVisibleAttempts,
   twoDevices,
 } from './support/devices';
+import { logMany } from './support/logMany';
 import { accountOn, useServer } from './support/server';
 
 const server = useServer();
@@ -35,18 +36,6 @@ const failingAfter =
 
 const pagesOf = (rows) => (since) => account.service.pull(since, rows);
 
-/** Many attempts on one new problem, all with one timestamp. */
-async function logMany(device, count) {
-  const { sessionId, problemId, outcome, quality, at } = await logNew(device);
-  const fields = { sessionId, problemId, outcome, quality, at };
-  await device.write((tx) =>
-    tx.put(
-      'attempts',
-      Array.from({ length: count - 1 }, () => tx.build('attempts', fields)),
-    ),
-  );
-}
-
 describe('every row arrives', () => {
   it('late offline push', async () => {
     const lastWeek = await logNew(phone);
@@ -64,9 +53,10 @@ describe('every row arrives', () => {
     const writers = await Promise.all(Array.from({ length: 8 }, () => joinDevice(account)));
     const logged = [];
     async function climb(device, index) {
+      await device.sync();
       for (let go = 0; go < 3; go++) {
         // Long and short pushes, so that one which starts later can finish first.
-        await logMany(device, index % 2 ? 40 : 1);
+        await logMany(device, logNew, index % 2 ? 40 : 1);
         await device.sync();
       }
       logged.push(...(await device.live('attempts')).map(({ id }) => id));
@@ -95,7 +85,7 @@ describe('every row arrives', () => {
   });
 
   it('equal timestamps at a page edge', async () => {
-    await logMany(phone, 10);
+    await logMany(phone, logNew, 10);
     await phone.sync();
     await tablet.sync({ pull: pagesOf(3) });
     expect(await tablet.read(loadVisibleAttempts)).toHaveLength(10);
@@ -133,7 +123,7 @@ describe('every row arrives', () => {
   });
 
   it('a push that breaks off goes on from there, in batches of 200', async () => {
-    await logMany(phone, 448);
+    await logMany(phone, logNew, 448);
     await expect(phone.sync({ push: failingAfter(1, account.service.push) })).rejects.toThrow();
     await tablet.sync();
     expect(await tablet.read(loadVisibleAttempts)).toHaveLength(198);
@@ -143,7 +133,7 @@ describe('every row arrives', () => {
   });
 
   it('a first pull shows its progress, and goes on from where it broke off', async () => {
-    await logMany(phone, 11);
+    await logMany(phone, logNew, 11);
     await phone.sync();
     const newPhone = await joinDevice(account);
     const onProgress = vi.fn();
@@ -240,7 +230,7 @@ describe('the server changes under a device', () => {
     await phone.sync();
     await account.restore(backup);
     // The revision is past the phone's again before the phone next asks.
-    await logMany(tablet, 20);
+    await logMany(tablet, logNew, 20);
     await tablet.sync();
 
     const push = vi.fn(account.service.push);

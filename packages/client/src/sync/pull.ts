@@ -1,19 +1,20 @@
 import { byId } from '@logbook/core/collections';
 import { entityNames, type EntityName } from '@logbook/core/entities/entities';
 import { beats } from '@logbook/core/entities/mergeOrder';
-import { PULL_PAGE_ROWS } from '@logbook/core/protocol/limits';
 import { packRows, unpackRows, type PackedRow } from '@logbook/core/protocol/packedRows';
 import type { Cursor, PullReply } from '@logbook/core/protocol/sync';
 import type { Reader } from '../store/Reader';
 import { tables } from '../store/tables';
 import type { Writer } from '../store/Writer';
 import { cursorSlot, loadCursor, loadHasPulled } from './bookmarks';
-import type { Round } from './round';
+import { readAhead } from './readAhead';
+import { meanwhile, type Round } from './round';
 import { keepTextOfDeleted } from './settle/lostText';
 import { notePulled } from './settle/unsettled';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
-/** A swipe may have to wait for one page to commit, so pages are small once the app is in use. */
+/** A swipe may have to wait for one page to commit, so pages are smaller once the app is in use. */
+const FIRST_PAGE_ROWS = 2500;
 const BACKGROUND_PAGE_ROWS = 1000;
 const WEAK_SIGNAL_PAGE_ROWS = 200;
 
@@ -43,14 +44,25 @@ async function withoutLosers(
   return packRows(entity, winners);
 }
 
-async function storePage(tx: Writer, { rows, cursor }: PullReply): Promise<void> {
+/** A page with each entity's rows as `upsert` takes them, made while the one before is stored. */
+type Page = PullReply & { encoded: [EntityName, string][] };
+
+function encode(page: PullReply): Page {
+  const entities = entityNames.filter((entity) => page.rows[entity]);
+  return {
+    ...page,
+    encoded: entities.map((entity) => [entity, JSON.stringify(page.rows[entity])]),
+  };
+}
+
+async function storePage(tx: Writer, { rows, encoded, cursor }: Page): Promise<void> {
   const contested = await loadUnsyncedEntities(tx);
   await keepTextOfDeleted(tx, rows);
-  for (const entity of entityNames) {
-    const pulled = rows[entity];
-    if (!pulled) continue;
+  for (const [entity, all] of encoded) {
+    const pulled = rows[entity] ?? [];
     const kept = contested.includes(entity) ? await withoutLosers(tx, entity, pulled) : pulled;
-    await tx.sql.execute(tables[entity].upsert, [tx.userId, 'synced', JSON.stringify(kept)]);
+    const json = kept.length === pulled.length ? all : JSON.stringify(kept);
+    await tx.sql.execute(tables[entity].upsert, [tx.userId, 'synced', json]);
     tx.change.visible ||= kept.length > 0;
   }
   await notePulled(tx, rows);
@@ -66,15 +78,14 @@ export async function pullAll(
   round: Round,
   { onProgress, weakSignal }: PullOptions,
 ): Promise<void> {
-  const usual = (await round.read(loadHasPulled)) ? BACKGROUND_PAGE_ROWS : PULL_PAGE_ROWS;
+  const usual = (await round.read(loadHasPulled)) ? BACKGROUND_PAGE_ROWS : FIRST_PAGE_ROWS;
   const limit = weakSignal ? WEAK_SIGNAL_PAGE_ROWS : usual;
   const start = await round.read(loadCursor);
-  let page = await round.pull(start, limit);
+  const pageAfter = readAhead(round, limit);
+  let page = encode(await round.pull(start, limit));
   if (isSameCursor(page.cursor, start)) return;
   while (page.cursor.revision < page.latest) {
-    const next = round.pull(page.cursor, limit);
-    // If storing fails first, nobody awaits this.
-    next.catch(() => undefined);
+    const next = meanwhile(pageAfter(page).then(encode));
     await round.write(storePage, page);
     onProgress?.(page.cursor.revision / page.latest);
     page = await next;

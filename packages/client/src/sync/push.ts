@@ -6,7 +6,7 @@ import type { Reader } from '../store/Reader';
 import type { SyncState, Writer } from '../store/Writer';
 import { cursorSlot, loadCursor } from './bookmarks';
 import { rememberReasons, type RefusedRow } from './refusals';
-import type { Round } from './round';
+import { meanwhile, type Round } from './round';
 import { noteChanged } from './settle/unsettled';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
@@ -20,18 +20,33 @@ interface Receipt {
   refused: RefusedRow[];
 }
 
+interface Selection {
+  onlyDeletions?: boolean;
+  /** Rows that are being sent. They are left out unless they have been edited since. */
+  underWay?: PushedRow[];
+}
+
 // In this order, another device that pulls between two batches sees no child without its parent.
-async function loadPending(db: Reader, { onlyDeletions = false }): Promise<PushedRow[]> {
+async function loadPending(
+  db: Reader,
+  { onlyDeletions, underWay = [] }: Selection,
+): Promise<PushedRow[]> {
   const parentsFirst = await loadUnsyncedEntities(db);
   const live = onlyDeletions ? [] : parentsFirst.map((entity) => ({ entity, deleted: 0 }));
   const deletions = parentsFirst.map((entity) => ({ entity, deleted: 1 })).reverse();
   const pending: PushedRow[] = [];
   for (const { entity, deleted } of [...live, ...deletions]) {
     if (pending.length === ROWS_AT_ONCE) break;
+    const sent = underWay.filter((pushed) => pushed.entity === entity);
     const rows = await db.stored(
       entity,
-      `${UNSYNCED} AND syncState = 'pending' AND deleted = ? LIMIT ?`,
-      [deleted, ROWS_AT_ONCE - pending.length],
+      `${UNSYNCED} AND syncState = 'pending' AND deleted = ?
+       AND id || updatedAt NOT IN (SELECT value FROM json_each(?)) LIMIT ?`,
+      [
+        deleted,
+        JSON.stringify(sent.map(({ row }) => row.id + row.updatedAt)),
+        ROWS_AT_ONCE - pending.length,
+      ],
     );
     for (const row of rows) pending.push({ entity, row } as PushedRow);
   }
@@ -72,20 +87,33 @@ async function sendBatch(round: Round, batch: PushedRow[], receipt: Receipt): Pr
   });
 }
 
-async function drain(round: Round, which: { onlyDeletions?: boolean }): Promise<void> {
-  for (;;) {
-    const rows = await round.read(loadPending, which);
-    if (rows.length === 0) return;
-    const receipt: Receipt = { cursor: await round.read(loadCursor), accepted: [], refused: [] };
+/** Sends one batch at a time. Meanwhile it marks the rows before these, and reads the next. */
+async function drain(round: Round, which: Selection): Promise<void> {
+  let rows = await round.read(loadPending, which);
+  if (rows.length === 0) return;
+  let cursor = await round.read(loadCursor);
+  let marking: Promise<unknown> = Promise.resolve();
+  while (rows.length > 0) {
+    const next =
+      rows.length === ROWS_AT_ONCE
+        ? meanwhile(round.read(loadPending, { ...which, underWay: rows }))
+        : [];
+    const receipt: Receipt = { cursor, accepted: [], refused: [] };
     try {
       for (let start = 0; start < rows.length; start += PUSH_MAX_ROWS) {
         await sendBatch(round, rows.slice(start, start + PUSH_MAX_ROWS), receipt);
       }
-    } finally {
-      if (receipt.accepted.length + receipt.refused.length > 0) {
+    } catch (error) {
+      await marking;
+      if (receipt.accepted.length + receipt.refused.length > 0)
         await round.write(storeReceipt, receipt);
-      }
+      throw error;
     }
+    await marking;
+    marking = meanwhile(round.write(storeReceipt, receipt));
+    cursor = receipt.cursor;
+    rows = await next;
+    if (rows.length === 0) rows = await marking.then(() => round.read(loadPending, which));
   }
 }
 

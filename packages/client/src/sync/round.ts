@@ -15,3 +15,9 @@ export function startRound(logbook: Logbook, service: SyncService, signal?: Abor
     pull: (since, limit) => unlessStopped(() => service.pull(since, limit)),
   };
 }
+
+/** Work that is awaited later, or never if something else fails first. */
+export function meanwhile<T>(work: Promise<T>): Promise<T> {
+  work.catch(() => undefined);
+  return work;
+}

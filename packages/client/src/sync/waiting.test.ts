@@ -9,7 +9,7 @@ import { addProblem } from '../problems/editProblem';
 import { LOCAL_CODE, localBackend } from '../services/local/localBackend';
 import { endSession } from '../sessions/endSession';
 import { syncOnce } from './syncOnce';
-import { loadBadgeCount, loadSyncDetails } from './waiting';
+import { BADGE_MOST, loadBadgeCount, loadSyncDetails } from './waiting';
 
 let logbook, clock, sync, draft;
 
@@ -68,4 +68,21 @@ it('a deletion counts once with all that it took along', async () => {
   await sync();
   await logbook.write(removeGym, draft.gymId);
   expect(await badge()).toBe(1);
+});
+
+it('the badge stops counting past its most, and the details don’t', async () => {
+  const { attempt } = await logbook.write(logAttempt, draft, 'fail');
+  const copy = (tx) => tx.build('attempts', attempt);
+  const logMore = (length) =>
+    logbook.write((tx) =>
+      tx.put(
+        'attempts',
+        Array.from({ length }, () => copy(tx)),
+      ),
+    );
+  await logMore(BADGE_MOST - 1);
+  expect(await badge()).toBe(BADGE_MOST);
+  await logMore(5);
+  expect(await badge()).toBe(BADGE_MOST + 1);
+  expect(await waiting()).toEqual([expect.stringMatching(/^1,?004 attempts$/)]);
 });

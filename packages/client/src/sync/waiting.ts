@@ -84,8 +84,16 @@ async function loadWaiting(db: Reader): Promise<{ count: number; words: string }
   );
 }
 
-/** The number on the badge. It is zero only when the server has everything. */
+/** Past this many, the badge only says that there are more. */
+export const BADGE_MOST = 999;
+
+/** The number on the badge, exact up to `BADGE_MOST`. It is zero only when the server has everything. */
 export async function loadBadgeCount(db: Reader): Promise<number> {
+  // This runs after every commit, and a swipe would wait while a whole import was counted.
+  const tooMany = await db.sql.execute(
+    `${unsynced('attempts', 'id', 0)} LIMIT 1 OFFSET ${BADGE_MOST}`,
+  );
+  if (tooMany.length > 0) return BADGE_MOST + 1;
   return (await loadWaiting(db)).reduce((sum, { count }) => sum + count, 0);
 }
 
