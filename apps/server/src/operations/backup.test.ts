@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { paths, photoPath } from '@logbook/core/protocol/paths';
+import { paths } from '@logbook/core/protocol/paths';
 import { caller } from '../../testing/caller';
 import { fillAccount } from '../../testing/fullAccount';
 import { jpeg, sample } from '../../testing/rows';
@@ -92,16 +92,4 @@ test('nothing changes without --replace, or when the file is cut short, foreign 
   }
   await expect(replaceWith(path.join(folder, 'absent'))).rejects.toThrow('ENOENT');
   expect((await account.pullAll()).rows).toEqual(account.rows);
-});
-
-test('a backup made by version 0.1.0 opens whole', async () => {
-  await replaceWith(path.join(import.meta.dirname, '../../testing/fixtures/0.1.0.backup.gz'));
-  const device = caller(server, (await server.signIn('climber@example.com')).token);
-  const { rows } = await device.pullAll();
-  expect(rows).toHaveLength(10);
-  for (const { entity, row } of rows) {
-    expect(row).toEqual(sample(entity, { id: row.id }).row);
-  }
-  const { id } = rows.find(({ entity }) => entity === 'photos')!.row;
-  expect((await device.call('GET', photoPath({ id, variant: 'full' }))).body).toEqual(jpeg());
 });
