@@ -53,8 +53,10 @@ const fields = z.object({
     )
     .optional()
     .describe('proxies whose X-Forwarded-For is believed (none)'),
-  RATE_LIMIT: count(6000, 0).describe('API requests a minute per address, 0 for any (6000)'),
-  SIGN_IN_RATE_LIMIT: count(120, 0).describe('the same for sign-in requests (120)'),
+  RATE_LIMIT: count(6000, 0).describe(
+    'API requests a minute per account or address, 0 for any (6000)',
+  ),
+  SIGN_IN_RATE_LIMIT: count(120, 0).describe('sign-in requests a minute per address (120)'),
   MAX_ROWS: count(1_000_000, 1).describe('rows an account (1000000)'),
   MAX_PHOTO_MB: count(2048, 0).describe('megabytes of photos an account (2048)'),
   LOG_LEVEL: z

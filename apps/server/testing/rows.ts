@@ -34,7 +34,7 @@ const samples: { [E in EntityName]: Fields<E> } = {
 
 /** A valid row with a new id, ready to push. */
 export function sample<E extends EntityName>(entity: E, changes: Partial<Row<E>> = {}): PushedRow {
-  const row = { id: v7(), updatedAt: AT, deleted: false, ...samples[entity], ...changes };
+  const row: object = { id: v7(), updatedAt: AT, deleted: false, ...samples[entity], ...changes };
   return { entity, row } as PushedRow;
 }
 

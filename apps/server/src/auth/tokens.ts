@@ -32,7 +32,7 @@ const hashOf = (token: string): string => createHash('sha256').update(token).dig
 const random = (): string => randomBytes(32).toString('base64url');
 
 /** A token is `<user id>.<secret>`: it is looked up under its user's row-level security and shard. */
-function userIdOf(token: string): string | undefined {
+export function userIdOf(token: string): string | undefined {
   return id.safeParse(token.split('.', 1)[0]).data;
 }
 

@@ -3,28 +3,16 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { errorReply, ServiceError } from '@logbook/core/protocol/errors';
+import { errorReply } from '@logbook/core/protocol/errors';
+import { KB } from '@logbook/core/protocol/limits';
 import { API_ROOT } from '@logbook/core/protocol/paths';
-import { MINUTE } from '@logbook/core/time';
 import { accountRoutes, signInRoutes } from '../auth/routes';
 import type { Context } from '../Context';
 import { photoRoutes } from '../photos/routes';
 import { syncRoutes } from '../sync/routes';
 import { VERSION } from '../version';
+import { limitRate } from './rateLimits';
 import type { Api } from './routing';
-
-/** One allowance per client address, shared by all the routes of the scope. */
-function limitRate(scope: FastifyInstance, max: number): void {
-  if (max === 0) return;
-  // Not the plugin's own hook, which applies only the first limit that a request meets.
-  const count = scope.createRateLimit({ max, timeWindow: MINUTE });
-  scope.addHook('onRequest', async (request) => {
-    const use = await count(request);
-    if (!use.isAllowed && use.isExceeded) {
-      throw new ServiceError('rate_limited', { retryAfter: use.ttl });
-    }
-  });
-}
 
 async function describeRoutes(api: FastifyInstance): Promise<void> {
   await api.register(swagger, {
@@ -47,7 +35,10 @@ async function describeRoutes(api: FastifyInstance): Promise<void> {
 export async function serveApi(api: FastifyInstance, context: Context): Promise<void> {
   await api.register(rateLimit, { global: false });
   // The quickest level: higher ones cost a first pull more time than they save it.
-  await api.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1, chunkSize: 64 * KB },
+  });
   limitRate(api, context.settings.RATE_LIMIT);
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');

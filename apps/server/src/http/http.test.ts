@@ -139,16 +139,27 @@ describe('limits', () => {
   });
 
   test('an address has one allowance for the API, and a smaller one for signing in', async () => {
-    const limited = caller(await another({ RATE_LIMIT: '5', SIGN_IN_RATE_LIMIT: '2' }), token);
+    const limited = await another({ RATE_LIMIT: '5', SIGN_IN_RATE_LIMIT: '2' });
+    const { post, pull, call } = caller(limited, `${token}-forged`);
     const statuses = [];
     for (const path of [paths.requestCode, paths.verifyCode, paths.setPassword]) {
-      statuses.push((await limited.post(path, {})).status);
+      statuses.push((await post(path, {})).status);
     }
-    statuses.push((await limited.pull()).status, (await limited.push([])).status);
-    expect(statuses).toEqual([400, 400, 429, 200, 200]);
-    const { body, headers } = await limited.pull();
+    statuses.push((await pull()).status, (await call('POST', paths.signOut)).status);
+    expect(statuses).toEqual([400, 400, 429, 401, 204]);
+    const { body, headers } = await pull();
     expect([body.code, Number(headers.get('retry-after')) > 0]).toEqual(['rate_limited', true]);
-    expect((await limited.call('GET', '/health')).status).toBe(200);
+    expect((await call('GET', '/health')).status).toBe(200);
+  });
+
+  test('accounts behind one address each have an allowance, which only they can spend', async () => {
+    const limited = await another({ RATE_LIMIT: '2' });
+    const { token: neighbours } = await server.signIn();
+    const statuses = [];
+    for (const bearer of [`${token}-forged`, token, token, token, token, neighbours, neighbours]) {
+      statuses.push((await caller(limited, bearer).pull()).status);
+    }
+    expect(statuses).toEqual([401, 200, 200, 429, 429, 200, 200]);
   });
 
   test.each([
