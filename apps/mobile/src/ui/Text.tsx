@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamily } from '@/platform/font';
-import { MAX_TEXT_SCALE } from './textScale';
+import { MAX_TEXT_SCALE, TextScaleLimit } from './textScale';
 import { typeScale, useColors } from './theme';
 
 type Variant = keyof typeof typeScale;
@@ -14,11 +14,18 @@ export interface TextProps extends NativeTextProps {
 // As in both phones' own type scales, what is large already grows less.
 const growthLimits: Partial<Record<Variant, number>> = { display: 1.4, title: 1.5 };
 
-export function Text({ variant = 'body', tone = 'ink', style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
+  const ownLimit = maxFontSizeMultiplier ?? growthLimits[variant] ?? MAX_TEXT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={growthLimits[variant] ?? MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={Math.min(ownLimit, use(TextScaleLimit))}
       {...props}
       style={[styles.text, typeScale[variant], { color: colors[tone] }, style]}
     />

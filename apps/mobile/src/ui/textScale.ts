@@ -1,10 +1,17 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const MAX_TEXT_SCALE = 2;
 
+/** A bar has a fixed place and can't scroll, so its text grows less, as in the phones' own apps. */
+export const BAR_TEXT_SCALE = 1.3;
+
+/** Limits how much the text and icons below it grow. */
+export const TextScaleLimit = createContext(MAX_TEXT_SCALE);
+
 /** How much the phone's settings enlarge text. */
 export function useTextScale(): number {
-  return Math.min(MAX_TEXT_SCALE, useWindowDimensions().fontScale);
+  return Math.min(use(TextScaleLimit), useWindowDimensions().fontScale);
 }
 
 /** Text is so large that what sits side by side should stack. */
