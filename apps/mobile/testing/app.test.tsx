@@ -26,11 +26,45 @@ async function drag(share) {
   );
 }
 
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Through every account screen, on the development build's in-memory services. */
+async function signInAndOut() {
+  const openSettings = async () => {
+    await act(() => router.dismissTo('/'));
+    await press('Settings');
+  };
+  await openSettings();
+  await press('Sign in');
+  await type('E-mail', 'climber@example.com');
+  await press(/^Change server/);
+  await type('Server address', 'http://192.168.1.20:3000');
+  await press('Send code');
+  await screen.findByText('This server isn’t encrypted');
+  await press('Cancel');
+  await screen.findByText(/Nothing was sent/);
+
+  await type('Server address', 'http://in-memory.localhost');
+  await press('Send code');
+  await type('Code', '000000');
+  await press('Sign in');
+  await press('Move into my account');
+  await screen.findByText('Moved into your account');
+  await openSettings();
+  for (const row of [/^Sync/, /^Set password/, /^Server/]) {
+    await press(row);
+    await press('Close');
+  }
+  await press(/^Sign out/);
+  await screen.findByRole('button', { name: 'Start without an account' });
+  expect(storedRows('attempts')).toEqual([]);
+}
+
 test('a first visit: a swipe logs a flash, and every screen opens on it', async () => {
   await renderRouter(join(__dirname, '../src/app'));
   await press('Start without an account');
   await press('Add gym');
-  await fireEvent.changeText(await screen.findByLabelText('Gym name'), 'The Arch');
+  await type('Gym name', 'The Arch');
   await press('Save');
 
   await press('New Blue');
@@ -76,4 +110,6 @@ test('a first visit: a swipe logs a flash, and every screen opens on it', async 
     await act(() => jest.advanceTimersByTimeAsync(500));
     expect([path, screen.queryByText('Something went wrong')]).toEqual([path, null]);
   }
+
+  await signInAndOut();
 });

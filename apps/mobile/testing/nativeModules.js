@@ -12,6 +12,8 @@ jest.mock('react-native-worklets', () => ({
 // The preset's mock returns zeros, which would make ids collide.
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
 }));
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));

@@ -77,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
   header: {
     minHeight: TARGET + space.lg,
     paddingHorizontal: space.xs + 2,
+    paddingVertical: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -3,6 +3,7 @@ import { Keyboard, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { confirm } from './confirm';
 import { Sheet } from './Sheet';
+import { toast } from './toast';
 
 const onIos = Platform.OS === 'ios';
 const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
@@ -36,4 +37,13 @@ test('on iOS a sheet that replaces another waits until that has gone', async () 
   expect(modals()).toHaveLength(onIos ? 0 : 1);
   await aMoment();
   expect(screen.getByRole('heading', { name: 'Rename' })).toBeOnTheScreen();
+});
+
+test('a sheet shows a failure whose toast it covers, but not one from before it opened', async () => {
+  toast({ message: 'Earlier', error: true });
+  await render(sheet('Edit'));
+  await aMoment();
+  expect(screen.queryByRole('alert')).toBeNull();
+  await act(() => void toast({ message: 'That wasn’t saved', error: true }));
+  expect(screen.getByRole('alert')).toHaveTextContent('That wasn’t saved');
 });

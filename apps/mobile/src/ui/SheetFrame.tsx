@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from '@/platform/FormScroll';
 import { Layer } from '@/platform/Layer';
 import { IconButton } from './IconButton';
+import { SheetFailure } from './SheetFailure';
 import { Text } from './Text';
 import { column, radius, space, themedStyles } from './theme';
 
@@ -57,6 +58,7 @@ export function SheetFrame({
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
+          <SheetFailure />
           {scroll ? (
             <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           ) : (
@@ -78,6 +80,8 @@ const useStyles = themedStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
+    // In the dark theme the dimmed page is almost the sheet's own colour.
+    boxShadow: `0 -1px 0 ${colors.line}`,
     backgroundColor: colors.background,
   },
   header: {

@@ -10,6 +10,8 @@ export interface SignInForm {
   values: SignInValues;
   /** Where the last code went. */
   delivery: CodeReply['delivery'] | null;
+  /** That code wasn't the first. */
+  resent: boolean;
   waitingFor: 'code' | 'signIn' | null;
   /** `form` is for a failure that is no field's fault. */
   errors: Partial<Record<SignInField | 'form', string>>;
@@ -37,7 +39,7 @@ function errorsOf(error: unknown): SignInForm['errors'] {
 
 export function newSignInForm(server: string, email = ''): SignInForm {
   const values = { server, email, code: '', password: '' };
-  return { step: 'address', values, delivery: null, waitingFor: null, errors: {} };
+  return { step: 'address', values, delivery: null, resent: false, waitingFor: null, errors: {} };
 }
 
 function typed(form: SignInForm, field: SignInField, value: string): SignInForm {
@@ -67,7 +69,8 @@ export function signInReducer(form: SignInForm, event: SignInEvent): SignInForm 
       }
       const step = form.step === 'password' ? 'password' : 'code';
       const values = { ...form.values, code: '' };
-      return { ...form, step, values, delivery: event.delivery, waitingFor: null };
+      const resent = form.delivery !== null;
+      return { ...form, step, values, resent, delivery: event.delivery, waitingFor: null };
     }
     case 'failed':
       return { ...form, waitingFor: null, errors: errorsOf(event.error) };

@@ -2,6 +2,7 @@ import type { Offer } from '@logbook/client/account/offers';
 import type { ReactNode } from 'react';
 import { useBackButton } from '@/platform/backButton';
 import { accounts } from '@/shared/account/accounts';
+import { moveIn } from '@/shared/account/moveIn';
 import { MOVE_EFFECT, offerContents, offerGap, offerTitle } from '@/shared/account/offerWords';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -23,13 +24,12 @@ export function OfferScreen({ offer, email }: { offer: Offer; email: string }): 
             large
             kind="primary"
             label="Move into my account"
-            onPress={() => void accounts.acceptOffer(offer)}
+            onPress={() => void moveIn(offer)}
           />
           <Button large label="Not now" onPress={decline} />
         </>
       }
     >
-      <Text tone="muted">Signed in as {email}</Text>
       <Panel>
         <Text variant="heading">{offerTitle(offer)}</Text>
         <Text tone="muted">{offerContents(offer)}</Text>
@@ -37,7 +37,8 @@ export function OfferScreen({ offer, email }: { offer: Offer; email: string }): 
       </Panel>
       <Text>{MOVE_EFFECT}</Text>
       <Text tone="muted">
-        If you don’t move it now, it stays on this device, and Settings can move it later.
+        You are signed in as {email}. If you don’t move the logbook now, it stays on this device,
+        and Settings can move it later.
       </Text>
     </Screen>
   );

@@ -52,7 +52,7 @@ export function SignInScreen({ notice }: { notice: string | null }): ReactNode {
           onPress={() => void accounts.startWithoutAccount()}
         />
         <Text variant="caption" tone="muted" style={styles.centred}>
-          Everything but sync works, and you can add an account later.
+          Everything but sync works. You can sign in later.
         </Text>
       </View>
     </Screen>

@@ -4,6 +4,7 @@ import { isUnencrypted, serverName } from '@logbook/client/account/serverAddress
 import { useEffect, useState, type ReactNode } from 'react';
 import { accounts } from '@/shared/account/accounts';
 import { useSyncStatus } from '@/shared/account/connection';
+import { moveIn } from '@/shared/account/moveIn';
 import { MOVE_EFFECT, offerContents, offerGap, offerTitle } from '@/shared/account/offerWords';
 import { SyncSheet } from '@/shared/account/SyncSheet';
 import { statusWords } from '@/shared/account/syncWords';
@@ -20,7 +21,7 @@ async function askToMove(offer: Offer): Promise<void> {
     message: [`${offerContents(offer)}.`, MOVE_EFFECT, offerGap(offer)].filter(Boolean).join(' '),
     action: 'Move into my account',
   });
-  if (agreed) await accounts.acceptOffer(offer);
+  if (agreed) await moveIn(offer);
 }
 
 function SyncRow({

@@ -18,7 +18,7 @@ export function CodeField({ form, onSubmit }: CodeFieldProps): ReactNode {
     <TextField
       {...form.field('code')}
       label="Code"
-      hint={hints[form.delivery ?? 'email']}
+      hint={(form.resent ? 'Sent again. ' : '') + hints[form.delivery ?? 'email']}
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus
