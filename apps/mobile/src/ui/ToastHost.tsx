@@ -6,7 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useScreenReader } from '@/platform/screenReader';
 import { IconButton } from './IconButton';
+import { useShortWindow } from './shortWindow';
 import { Text } from './Text';
+import { BAR_TEXT_SCALE, TextScaleLimit, useTextScale } from './textScale';
 import { TARGET, column, radius, shadow, space, themedStyles, useColors } from './theme';
 import { dismissToast, type ShownToast } from './toast';
 import { Touchable } from './Touchable';
@@ -45,9 +47,12 @@ function Message({ message, icon, error, action, serial }: ShownToast): ReactNod
 
 function Slot({ isVisible, props }: ToastConfigParams<ShownToast>): ReactNode {
   const styles = useStyles();
+  const short = useShortWindow();
   return (
-    <View role="status" pointerEvents="box-none" style={styles.slot}>
-      {isVisible && <Message key={props.serial} {...props} />}
+    <View role="status" pointerEvents="box-none" style={[styles.slot, short && styles.leftHalf]}>
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        {isVisible && <Message key={props.serial} {...props} />}
+      </TextScaleLimit>
     </View>
   );
 }
@@ -60,15 +65,17 @@ const config: ToastConfig = {
 const atOnce = { type: 'timing', duration: 0 } as const;
 
 /** Below a tab's header and chips, so that it covers no button that is needed between goes. */
-const TOP = 128;
+const belowHeader = (textScale: number): number => 106 + 22 * textScale;
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const textScale = useTextScale();
+  const top = useShortWindow() ? space.md : belowHeader(textScale);
   return (
     <Toast
       config={config}
       type="message"
-      topOffset={insets.top + TOP}
+      topOffset={insets.top + top}
       autoHide={false}
       swipeable={false}
       animationConfig={atOnce}
@@ -78,6 +85,8 @@ export function ToastHost(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   slot: { ...column, paddingHorizontal: space.xl },
+  // Climb then has its card on the left, and its buttons on the right.
+  leftHalf: { maxWidth: column.maxWidth / 2, marginRight: column.maxWidth / 2 },
   toast: {
     ...shadow,
     minHeight: TARGET,

@@ -8,6 +8,7 @@ import { Hold } from '@/shared/problems/Hold';
 import { edgeOf, textOn } from '@/ui/contrast';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE } from '@/ui/textScale';
 import { TARGET, radius, space, useColors } from '@/ui/theme';
 
 interface CardFaceProps {
@@ -38,7 +39,12 @@ export function CardFace({
       {photo ? <PhotoFill photo={photo} variant="full" /> : null}
       <View style={styles.top}>
         <View style={[styles.plate, styles.reason, ground]}>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={ink}>
+          <Text
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={ink}
+          >
             {reason}
           </Text>
         </View>
@@ -72,7 +78,12 @@ export function CardFace({
           {dotted(level.label, area?.name)}
         </Text>
         {detail !== undefined && (
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={ink}>
+          <Text
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={ink}
+          >
             {detail}
           </Text>
         )}
@@ -83,7 +94,8 @@ export function CardFace({
 
 const styles = StyleSheet.create({
   face: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     padding: space.xs + 2,
     overflow: 'hidden',
     borderWidth: 1,
@@ -99,6 +111,12 @@ const styles = StyleSheet.create({
   plate: { paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.sm },
   reason: { flexShrink: 1 },
   menu: { borderRadius: radius.pill },
-  middle: { flex: 1, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  middle: {
+    flexGrow: 1,
+    height: 0,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   names: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

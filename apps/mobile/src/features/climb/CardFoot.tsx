@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutcomeMark } from '@/shared/attempts/OutcomeMark';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE } from '@/ui/textScale';
 import { TARGET, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useNow } from '@/ui/useNow';
@@ -19,7 +20,7 @@ function Caption({ children }: { children: string }): ReactNode {
       variant="caption"
       tone="muted"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
       style={styles.caption}
     >
       {children}
@@ -57,7 +58,7 @@ export function CardFoot({ of: { problem, attempts, stats } }: { of: ProblemHist
         </View>
       )}
       {problem.note !== null && (
-        <Text numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.note}>
+        <Text numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.note}>
           {problem.note}
         </Text>
       )}

@@ -7,14 +7,14 @@ import type { ProblemHistory } from '@logbook/core/problems/history';
 import { newProblem } from '@logbook/core/problems/newProblem';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useArrowKeys } from '@/platform/arrowKeys';
+import { useKeys } from '@/platform/keys';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { timesPutOnTop } from '@/shared/problems/usePutOnTop';
 import { ViewPicker } from '@/shared/views/ViewPicker';
 import { TabScreen } from '@/ui/Screen';
-import { space } from '@/ui/theme';
 import { ClimbHeader } from './ClimbHeader';
+import { ClimbLayout } from './ClimbLayout';
 import { DeckCard } from './DeckCard';
 import { GradeStrip } from './GradeStrip';
 import { KnownProblems } from './KnownProblems';
@@ -40,6 +40,7 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
   const [picked, setPicked] = useState<ProblemHistory | null>(null);
   const deck = stored && picked ? { ...stored, top: picked } : stored;
   const [draft, setDraft] = useState<DraftCard | null>(null);
+  useEffect(() => timesPutOnTop.subscribe(() => setDraft(null)), []);
   const { log, toRate, rate } = useLogging(setDraft);
   const focused = useIsFocused();
 
@@ -51,9 +52,8 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
   const card = draftCard(draft, layout) ?? (deck?.top ? { shown: deck.top, draft: null } : null);
   const logCard = async (outcome: Outcome): Promise<boolean> =>
     deck && card ? log(deck.place, card, outcome) : false;
-  useArrowKeys(
-    focused ? (direction) => void logCard(direction === 'left' ? 'fail' : 'send') : null,
-  );
+  const keys = { ArrowLeft: () => void logCard('fail'), ArrowRight: () => void logCard('send') };
+  useKeys(focused ? keys : null);
   if (!deck) return <TabScreen>{null}</TabScreen>;
 
   const startDraft = ({ id: gradeLevelId }: GradeLevel): void => {
@@ -70,15 +70,19 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
   };
 
   return (
-    <TabScreen>
-      <ClimbHeader gym={layout.gym} />
-      {card?.draft ? (
-        <KnownProblems draft={card.shown} onPick={(history) => void pickKnown(history)} />
-      ) : (
-        <ViewPicker gymId={gymId} />
-      )}
-      <View style={styles.stage}>
-        {card?.draft ? (
+    <ClimbLayout
+      top={
+        <>
+          <ClimbHeader gym={layout.gym} />
+          {card?.draft ? (
+            <KnownProblems draft={card.shown} onPick={(history) => void pickKnown(history)} />
+          ) : (
+            <ViewPicker gymId={gymId} />
+          )}
+        </>
+      }
+      card={
+        card?.draft ? (
           <NewCard
             layout={layout}
             draft={card.draft}
@@ -88,19 +92,19 @@ export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
           />
         ) : (
           <DeckCard deck={deck} onSwipe={logCard} />
-        )}
-        {toRate && <QualitySheet key={toRate.attemptId} of={toRate.of} onRate={rate} />}
-      </View>
-      <GradeStrip
-        levels={layout.levels}
-        selectedId={draft?.fields.gradeLevelId}
-        onPick={startDraft}
-      />
-      <OutcomeButtons disabled={!card} onLog={logCard} />
-    </TabScreen>
+        )
+      }
+      overlay={toRate && <QualitySheet key={toRate.attemptId} of={toRate.of} onRate={rate} />}
+      controls={
+        <>
+          <GradeStrip
+            levels={layout.levels}
+            selectedId={draft?.fields.gradeLevelId}
+            onPick={startDraft}
+          />
+          <OutcomeButtons disabled={!card} onLog={logCard} />
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.xs + 2 },
-});

@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { edgeOf } from '@/ui/contrast';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE, useTextScale } from '@/ui/textScale';
 import { radius, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+
+const LEVEL_WIDTH = 49;
 
 interface GradeStripProps {
   levels: GradeLevel[];
@@ -16,6 +19,7 @@ interface GradeStripProps {
 export function GradeStrip({ levels, selectedId, onPick }: GradeStripProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const width = LEVEL_WIDTH * Math.min(BAR_TEXT_SCALE, Math.max(1, useTextScale()));
   return (
     <ScrollView
       horizontal
@@ -35,7 +39,7 @@ export function GradeStrip({ levels, selectedId, onPick }: GradeStripProps): Rea
             aria-label={`New ${level.label}`}
             selected={selected}
             onPress={() => onPick(level)}
-            style={styles.level}
+            style={[styles.level, { width }]}
           >
             <View style={[styles.ring, selected && styles.selected]}>
               <View style={[styles.patch, paint]} />
@@ -44,7 +48,7 @@ export function GradeStrip({ levels, selectedId, onPick }: GradeStripProps): Rea
               variant="tiny"
               tone={selected ? 'ink' : 'muted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               style={styles.label}
             >
               {level.label}
@@ -59,7 +63,7 @@ export function GradeStrip({ levels, selectedId, onPick }: GradeStripProps): Rea
 const useStyles = themedStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   levels: { flexGrow: 1, paddingHorizontal: space.lg - 3 },
-  level: { flexGrow: 1, flexBasis: 'auto', width: 49 },
+  level: { flexGrow: 1, flexBasis: 'auto' },
   ring: { padding: 1, borderWidth: 2, borderRadius: radius.md - 1, borderColor: 'transparent' },
   selected: { borderColor: colors.ink },
   patch: { height: 36, borderWidth: 1, borderRadius: radius.sm + 2 },

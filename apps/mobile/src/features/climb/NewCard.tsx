@@ -9,6 +9,8 @@ import { useState, type ReactNode } from 'react';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { PhotoSheet } from '@/shared/photos/PhotoSheet';
 import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { useLargeText } from '@/ui/textScale';
 import { toast } from '@/ui/toast';
 import { CardFace } from './CardFace';
 import { DraftFoot } from './DraftFoot';
@@ -27,6 +29,8 @@ interface NewCardProps {
 export function NewCard({ layout, draft, shown, onChange, onSwipe }: NewCardProps): ReactNode {
   const run = useCommand();
   const [choosingPhoto, setChoosingPhoto] = useState(false);
+  const largeText = useLargeText();
+  const photoButton = { icon: Camera, label: 'Photo', onPress: () => setChoosingPhoto(true) };
   const keep = async (): Promise<void> => {
     onChange(null);
     const kept = await run(keepDraft, draft);
@@ -49,13 +53,13 @@ export function NewCard({ layout, draft, shown, onChange, onSwipe }: NewCardProp
         <CardFace
           of={shown}
           photo={draft.photo}
-          reason="New problem · saved when you log it"
+          reason="New problem · saved when logged"
           hint="Hold colour is optional"
         />
       </SwipeCard>
       <UnderCard>
         <Button kind="quiet" label="Cancel" onPress={() => onChange(null)} />
-        <Button kind="quiet" icon={Camera} label="Photo" onPress={() => setChoosingPhoto(true)} />
+        {largeText ? <IconButton {...photoButton} /> : <Button kind="quiet" {...photoButton} />}
         <Button kind="quiet" label="Keep for later" onPress={() => void keep()} />
       </UnderCard>
       {choosingPhoto && (

@@ -3,10 +3,12 @@ import { problemName } from '@logbook/core/problems/naming';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { useKeys } from '@/platform/keys';
 import { Button } from '@/ui/Button';
 import { Dot } from '@/ui/Dot';
 import { StarPicker } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { radius, shadow, space, themedStyles } from '@/ui/theme';
 import { DISMISS_AFTER_MS, useAutoDismiss } from '@/ui/useAutoDismiss';
 
@@ -37,6 +39,7 @@ export function QualitySheet({ of, onRate }: QualitySheetProps): ReactNode {
   const styles = useStyles();
   const [expired, setExpired] = useState(false);
   const { running, focusProps } = useAutoDismiss(() => setExpired(true));
+  useKeys(Object.fromEntries([1, 2, 3, 4, 5].map((stars) => [stars, () => onRate(stars)])));
   const skip = useEffectEvent(() => onRate(null));
   useEffect(() => {
     if (!expired) return;
@@ -45,29 +48,31 @@ export function QualitySheet({ of, onRate }: QualitySheetProps): ReactNode {
   }, [expired]);
   if (expired) return <Pressable aria-hidden tabIndex={-1} style={styles.place} />;
   return (
-    <View {...focusProps} style={[styles.place, styles.sheet]}>
-      <View style={styles.header}>
-        <Dot color={of.level.colorHex} />
-        <View style={styles.titles}>
-          <Text variant="heading" maxFontSizeMultiplier={1.3}>
-            How well did you climb it?
-          </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {problemName(of)}
-          </Text>
+    <TextScaleLimit value={BAR_TEXT_SCALE}>
+      <View {...focusProps} style={[styles.place, styles.sheet]}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text variant="heading">How well did you climb it?</Text>
+            <View style={styles.problem}>
+              <Dot color={of.level.colorHex} size={10} />
+              <Text variant="caption" tone="muted" numberOfLines={1} style={styles.titles}>
+                {problemName(of)}
+              </Text>
+            </View>
+          </View>
+          <Button kind="quiet" label="Skip" onPress={() => onRate(null)} />
         </View>
-        <Button kind="quiet" label="Skip" onPress={() => onRate(null)} />
+        <StarPicker value={null} onPick={onRate} />
+        <View style={styles.scale}>
+          {['Scrappy', 'Effortless'].map((word) => (
+            <Text key={word} variant="caption" tone="muted">
+              {word}
+            </Text>
+          ))}
+        </View>
+        {running && <Countdown />}
       </View>
-      <StarPicker value={null} onPick={onRate} />
-      <View style={styles.scale}>
-        {['Scrappy', 'Effortless'].map((word) => (
-          <Text key={word} variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-            {word}
-          </Text>
-        ))}
-      </View>
-      {running && <Countdown />}
-    </View>
+    </TextScaleLimit>
   );
 }
 
@@ -88,8 +93,14 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + 2,
+    paddingLeft: space.xs + 2,
+  },
   titles: { flex: 1 },
+  problem: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
   scale: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -15,6 +15,7 @@ import { tick } from '@/platform/haptics';
 import { ownLayer } from '@/platform/ownLayer';
 import { Text } from '@/ui/Text';
 import { radius, shadow, space, themedStyles } from '@/ui/theme';
+import { useCramped } from './useCramped';
 
 /** The share of the card's width that a swipe must pass, whatever its speed. */
 const THRESHOLD = 0.35;
@@ -56,6 +57,7 @@ interface SwipeCardProps {
 /** The card's movement. A drag runs on the UI thread and renders nothing. */
 export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   const width = useSharedValue(Infinity);
   const downAt = useSharedValue(0);
   const offset = useSharedValue(0);
@@ -113,7 +115,7 @@ export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps):
       onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width || Infinity)}
       style={[styles.card, movement]}
     >
-      <GestureDetector gesture={pan}>
+      <GestureDetector gesture={pan} touchAction={cramped ? 'pan-y' : 'none'}>
         <View collapsable={false} style={styles.fill}>
           {children}
         </View>
@@ -129,12 +131,13 @@ const useStyles = themedStyles((colors) => ({
   card: {
     ...shadow,
     ...ownLayer,
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   stamp: {
     ...ownLayer,
     position: 'absolute',

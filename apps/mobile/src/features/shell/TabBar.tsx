@@ -6,6 +6,7 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE } from '@/ui/textScale';
 import { column, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -38,7 +39,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
               <Text
                 variant="tiny"
                 tone={tone}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
                 style={selected && styles.selected}
               >
                 {label}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { TARGET, space, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { SyncBadge } from '../account/SyncBadge';
@@ -23,35 +24,37 @@ interface GymHeaderProps {
 export function GymHeader({ title, detail, onPressDetail, children }: GymHeaderProps): ReactNode {
   const colors = useColors();
   const detailText = (
-    <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+    <Text variant="caption" tone="muted" numberOfLines={1}>
       {detail}
     </Text>
   );
   return (
-    <View style={styles.header}>
-      <View role="heading" aria-level={1} style={styles.titles}>
-        <Touchable
-          aria-label={`${title}, change gym`}
-          onPress={() => router.push('/gyms')}
-          style={styles.gym}
-        >
-          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-            {title}
-          </Text>
-          <ChevronDown aria-hidden size={18} color={colors.ink} style={styles.chevron} />
-        </Touchable>
-        {onPressDetail ? (
-          <Touchable onPress={onPressDetail} style={styles.detail}>
-            {detailText}
+    <TextScaleLimit value={BAR_TEXT_SCALE}>
+      <View style={styles.header}>
+        <View role="heading" aria-level={1} style={styles.titles}>
+          <Touchable
+            aria-label={`${title}, change gym`}
+            onPress={() => router.push('/gyms')}
+            style={styles.gym}
+          >
+            <Text variant="title" numberOfLines={1} style={styles.name}>
+              {title}
+            </Text>
+            <ChevronDown aria-hidden size={18} color={colors.ink} style={styles.chevron} />
           </Touchable>
-        ) : (
-          <View style={styles.detail}>{detailText}</View>
-        )}
+          {onPressDetail ? (
+            <Touchable onPress={onPressDetail} style={styles.detail}>
+              {detailText}
+            </Touchable>
+          ) : (
+            <View style={styles.detail}>{detailText}</View>
+          )}
+        </View>
+        <SyncBadge />
+        {children}
+        <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
       </View>
-      <SyncBadge />
-      {children}
-      <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
-    </View>
+    </TextScaleLimit>
   );
 }
 

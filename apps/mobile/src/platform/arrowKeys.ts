@@ -1,4 +1,0 @@
-export type OnArrow = ((direction: 'left' | 'right') => void) | null;
-
-/** Phones have no arrow keys. */
-export const useArrowKeys: (onArrow: OnArrow) => void = () => undefined;
