@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { test } from './support/account';
 import { button, card, startInGym, swipe, tap } from './support/climb';
+import { enlargeText } from './support/largeText';
 
 const question = (page) => page.getByText('How well did you climb it?');
 const running = (page, attempts) =>
@@ -175,6 +176,25 @@ test('the real log’s first session, logged through the screens, gives its summ
       .allTextContents();
     expect(listed.sort()).toEqual(ids.map((id) => names.get(id)).sort());
   }
+});
+
+test('on a small phone at 200% text, and sideways, no panel covers another', async ({ page }) => {
+  await enlargeText(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await withOneProblem(page);
+  for (const size of [page.viewportSize(), { width: 844, height: 390 }]) {
+    await page.setViewportSize(size);
+    await tap(page, 'Fail');
+    // A trial click fails on whatever is covered.
+    for (const name of ['Undo', 'Skip', 'New Blue'])
+      await button(page, name).click({ trial: true });
+    await tap(page, '3 stars', 'Undo');
+    await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+    await card(page).getByRole('heading').scrollIntoViewIfNeeded();
+    await expect(card(page).getByRole('heading')).toBeInViewport({ ratio: 0.95 });
+  }
+  await swipe(page, 0.5);
+  await running(page, 1);
 });
 
 test.describe('installed', () => {

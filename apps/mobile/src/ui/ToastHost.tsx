@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useScreenReader } from '@/platform/screenReader';
@@ -70,7 +70,9 @@ const belowHeader = (textScale: number): number => 106 + 22 * textScale;
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const textScale = useTextScale();
-  const top = useShortWindow() ? space.md : belowHeader(textScale);
+  // On a small phone, a toast that moved down with a taller header would cover the stars.
+  const small = useWindowDimensions().height < 700;
+  const top = useShortWindow() ? space.md : belowHeader(small ? 1 : textScale);
   return (
     <Toast
       config={config}
@@ -101,7 +103,7 @@ const useStyles = themedStyles((colors) => ({
   action: {
     alignSelf: 'stretch',
     minHeight: TARGET,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     justifyContent: 'center',
   },
 }));

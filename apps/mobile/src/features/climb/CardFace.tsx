@@ -63,7 +63,11 @@ export function CardFace({
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
         {!photo && room > 50 && (
-          <Hold holdColor={problem.holdColor} ground={level.colorHex} width={Math.min(140, room)} />
+          <Hold
+            holdColor={problem.holdColor}
+            ground={level.colorHex}
+            width={Math.min(room, Math.max(140, room / 2.5))}
+          />
         )}
       </View>
       <View style={[styles.plate, styles.names, ground]}>
