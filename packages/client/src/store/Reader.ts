@@ -25,7 +25,7 @@ export class Reader {
     condition = 'true',
     params: SqlValue[] = [],
   ): Promise<Row<E>[]> {
-    return this.parsed(selectRows(entity, condition), params);
+    return this.json(selectRows(entity, condition), params);
   }
 
   /** Like `stored`, without tombstones. Put an OR in brackets. */
@@ -54,7 +54,7 @@ export class Reader {
     condition: string,
     params: SqlValue[],
   ): Promise<Pick<Row<E>, Field>[]> {
-    return this.parsed(selectRows(entity, `deleted = 0 AND ${condition}`, fields), params);
+    return this.json(selectRows(entity, `deleted = 0 AND ${condition}`, fields), params);
   }
 
   /** Like `liveWith`, for a few fields of very many rows. */
@@ -87,6 +87,12 @@ export class Reader {
     return Number(row?.count);
   }
 
+  /** For a statement whose one result is named `json`. */
+  async json<T>(statement: string, params: SqlValue[]): Promise<T> {
+    const [result] = await this.sql.execute(statement, params);
+    return JSON.parse(result?.json as string) as T;
+  }
+
   async recall<T>(slot: DeviceSlot<T>): Promise<T | null> {
     return slot.schema.safeParse(JSON.parse(await this.slotJson(slot.key))).data ?? null;
   }
@@ -94,10 +100,5 @@ export class Reader {
   protected async slotJson(key: string): Promise<string> {
     const [row] = await this.sql.execute('SELECT value FROM deviceState WHERE key = ?', [key]);
     return (row?.value as string | undefined) ?? 'null';
-  }
-
-  private async parsed<T>(statement: string, params: SqlValue[]): Promise<T[]> {
-    const [result] = await this.sql.execute(statement, params);
-    return JSON.parse(result?.json as string) as T[];
   }
 }

@@ -56,9 +56,10 @@ export function countBySession(problems: Iterable<CountedProblem>): Map<string, 
   const sessions = new Map<string, CountsByLevel>();
 
   function countsAt(sessionId: string, levelId: string): Counts {
-    const levels = sessions.get(sessionId) ?? new Map<string, Counts>();
-    const counts = levels.get(levelId) ?? sumCounts([]);
-    sessions.set(sessionId, levels.set(levelId, counts));
+    let levels = sessions.get(sessionId);
+    if (!levels) sessions.set(sessionId, (levels = new Map<string, Counts>()));
+    let counts = levels.get(levelId);
+    if (!counts) levels.set(levelId, (counts = sumCounts([])));
     return counts;
   }
 

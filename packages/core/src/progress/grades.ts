@@ -24,11 +24,21 @@ function sessionsWith(
 /** A bar for each level, hardest first and unranked last. */
 function bars(sessions: ClimbedSession[], { levels }: GradeScale, count: keyof Counts): GradeBar[] {
   const ranked = levels.filter(({ unranked }) => !unranked).reverse();
-  return [...ranked, ...levels.filter(({ unranked }) => unranked)].map((level) => ({
-    level,
-    counts: sumCounts(sessions.flatMap(({ byLevel }) => byLevel.get(level.id) ?? [])),
-    sessions: sessionsWith(count, level, sessions),
-  }));
+  // One pass: a system may have 30 levels, and a session touches only a few of them.
+  const climbed = new Map(
+    levels.map(({ id }) => [id, { parts: [] as Counts[], added: [] as ClimbedSession[] }]),
+  );
+  for (const session of sessions) {
+    session.byLevel.forEach((counts, levelId) => {
+      const atLevel = climbed.get(levelId);
+      atLevel?.parts.push(counts);
+      if (counts[count] > 0) atLevel?.added.push(session);
+    });
+  }
+  return [...ranked, ...levels.filter(({ unranked }) => unranked)].map((level) => {
+    const { parts = [], added = [] } = climbed.get(level.id) ?? {};
+    return { level, counts: sumCounts(parts), sessions: added };
+  });
 }
 
 /** The pyramid. A grade with no sends stays in it if it lies between two that have some. */

@@ -26,7 +26,7 @@ export interface ProgressLog {
 }
 
 export function totalOf(sessions: ClimbedSession[]): Counts {
-  return sumCounts(sessions.flatMap(({ byLevel }) => Array.from(byLevel.values())));
+  return sumCounts(sessions.map(({ byLevel }) => sumCounts(byLevel.values())));
 }
 
 /** The log as if only these levels had been climbed. No levels means no filter. */
