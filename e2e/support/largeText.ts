@@ -31,7 +31,7 @@ const GROW_TEXT = `
 /** From the next load on, the page behaves like a phone set to 200% text: only the text grows. */
 export async function enlargeText(page: Page) {
   await page.addInitScript(GROW_TEXT);
-  await page.route('**/entry-*.js', async (route) => {
+  await page.route('**/_expo/**/*.js', async (route) => {
     const response = await route.fetch();
     const body = (await response.text()).replaceAll('fontScale:1,', 'fontScale:2,');
     await route.fulfill({ body, contentType: 'text/javascript' });
