@@ -50,6 +50,7 @@ test('check 1: signed in, a new system and gym become current and have no proble
   await field(page, 'Code').fill('000000');
   await tap(page, 'Sign in');
   await expect(words(page, 'Code invalid or expired')).toBeVisible();
+  await expect(field(page, 'Code')).toBeFocused();
   await field(page, 'Code').fill(await server.nextCode(email));
   await tap(page, 'Sign in');
 

@@ -28,12 +28,9 @@ export function PasswordSheet({ account, onClose }: PasswordSheetProps): ReactNo
   const close = async (): Promise<void> => {
     if (values.code + values.password === '' || (await confirmDiscard())) onClose();
   };
-  const footer =
+  const button =
     step === 'code' ? (
-      <>
-        <Button large kind="primary" label="Save" busy={waitingFor === 'signIn'} onPress={save} />
-        <Button kind="quiet" label="Resend" busy={waitingFor === 'code'} onPress={form.sendCode} />
-      </>
+      <Button large kind="primary" label="Save" busy={waitingFor === 'signIn'} onPress={save} />
     ) : (
       <Button
         large
@@ -44,7 +41,16 @@ export function PasswordSheet({ account, onClose }: PasswordSheetProps): ReactNo
       />
     );
   return (
-    <Sheet title="Set password" onClose={() => void close()} footer={footer}>
+    <Sheet
+      title="Set password"
+      onClose={() => void close()}
+      footer={
+        <>
+          <FormFailure message={errors.form} />
+          {button}
+        </>
+      }
+    >
       {step === 'code' ? (
         <>
           <CodeField form={form} onSubmit={save} />
@@ -56,6 +62,12 @@ export function PasswordSheet({ account, onClose }: PasswordSheetProps): ReactNo
             autoComplete="new-password"
             onSubmitEditing={save}
           />
+          <Button
+            kind="quiet"
+            label="Resend"
+            busy={waitingFor === 'code'}
+            onPress={form.sendCode}
+          />
         </>
       ) : (
         <Text>
@@ -63,7 +75,6 @@ export function PasswordSheet({ account, onClose }: PasswordSheetProps): ReactNo
           replacing it makes your other devices ask you to sign in again.
         </Text>
       )}
-      <FormFailure message={errors.form} />
     </Sheet>
   );
 }

@@ -22,7 +22,7 @@ function AbsentPhotos({ photos }: Pick<Connection, 'photos'>): ReactNode {
     async mutationFn() {
       for (const id of absent) await photos.fetch(id);
     },
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => void queryClient.invalidateQueries(),
   });
   if (absent.length === 0) return null;
   const { error } = download;

@@ -1,5 +1,5 @@
 import type { Connection } from '@logbook/client/account/connection';
-import { loadBadgeCount } from '@logbook/client/sync/waiting';
+import { BADGE_MOST, loadBadgeCount } from '@logbook/client/sync/waiting';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -14,8 +14,6 @@ import { useConnection, useSyncStatus } from './connection';
 import { SyncSheet } from './SyncSheet';
 import { isOutage } from './syncWords';
 
-const MOST_SHOWN = 999;
-
 function Badge({ connection }: { connection: Connection }): ReactNode {
   const colors = useColors();
   const count = useLogbookQuery(loadBadgeCount) ?? 0;
@@ -23,6 +21,7 @@ function Badge({ connection }: { connection: Connection }): ReactNode {
   const [open, setOpen] = useState(false);
   // Every tab has a badge, and one that is out of sight no longer follows the count.
   const shown = useIsFocused() && count > 0;
+  const amount = count > BADGE_MOST ? `${BADGE_MOST}+` : count;
   const needsAttention = failure !== null && !isOutage(failure);
   const Icon = needsAttention ? CloudAlert : failure ? CloudOff : CloudUpload;
   const tone = needsAttention ? 'danger' : 'muted';
@@ -31,13 +30,13 @@ function Badge({ connection }: { connection: Connection }): ReactNode {
       {shown && (
         <Touchable
           testID="sync-badge"
-          aria-label={`${count} waiting to sync${needsAttention ? ', needs attention' : ''}`}
+          aria-label={`${amount} waiting to sync${needsAttention ? ', needs attention' : ''}`}
           onPress={() => setOpen(true)}
           style={styles.badge}
         >
           <Icon aria-hidden size={16} color={colors[tone]} />
           <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4}>
-            {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+            {amount}
           </Text>
         </Touchable>
       )}

@@ -23,8 +23,7 @@ export function offerContents({ contents }: Offer): string {
 /** Null if everything comes along. */
 export function offerGap({ from: { owner }, contents }: Offer): string | null {
   if (contents.absentPhotos === 0) return null;
-  const photos = plural(contents.absentPhotos, 'photo');
-  return owner
-    ? `${photos} can’t come along, as this device never fetched ${contents.absentPhotos === 1 ? 'it' : 'them'}. To bring every photo, first sign in to ${serverName(owner.server)} again and open Settings, Server.`
-    : `${photos} can’t come along, as this device lacks the files.`;
+  const gap = `This device lacks ${plural(contents.absentPhotos, 'photo')}, which can’t come along.`;
+  if (!owner) return gap;
+  return `${gap} To bring everything, first sign in to ${serverName(owner.server)} again and download the photos under Server in Settings.`;
 }

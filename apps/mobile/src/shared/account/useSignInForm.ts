@@ -5,7 +5,8 @@ import {
   type SignInField,
   type SignInForm,
 } from '@logbook/client/account/signInForm';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState, type ComponentRef } from 'react';
+import type { TextInput } from 'react-native';
 import { announce } from '@/platform/screenReader';
 import type { TextFieldProps } from '@/ui/TextField';
 import { accounts } from './accounts';
@@ -20,14 +21,21 @@ export interface SignInControls extends SignInForm {
 export function useSignInForm(server: string, email?: string): SignInControls {
   const [form, dispatch] = useReducer(signInReducer, newSignInForm(server, email));
   const { values, errors, waitingFor } = form;
-  const failure = Object.values(errors).find(Boolean);
-  useEffect(() => {
+  const [inputs] = useState(() => new Map<string, ComponentRef<typeof TextInput> | null>());
+  // Focus brings the field into sight, and a phone's screen reader doesn't speak an alert itself.
+  const pointAtFault = useEffectEvent(() => {
+    const [atFault = '', failure] = Object.entries(errors).find(([, message]) => message) ?? [];
     if (failure) announce(failure);
-  }, [failure]);
+    inputs.get(atFault)?.focus();
+  });
+  useEffect(() => {
+    if (waitingFor === null) pointAtFault();
+  }, [waitingFor]);
   const fail = (error: unknown): void => dispatch({ type: 'failed', error });
   return {
     ...form,
     field: (name) => ({
+      ref: (input) => void inputs.set(name, input),
       value: values[name],
       error: errors[name],
       onChangeText: (value) => dispatch({ type: 'typed', field: name, value }),
