@@ -24,8 +24,24 @@ body {
   display: flex;
 }
 
-/* A tab or screen that is behind another one is neither painted nor found by a search. */
+/* A first visit on a slow connection shows the icon until the script has come. */
+#root:empty {
+  background: url('/icon.svg') center / 72px no-repeat;
+  animation: appear 0.3s 0.5s backwards;
+}
+
+@keyframes appear {
+  from {
+    opacity: 0;
+  }
+}
+
+/*
+ * A tab or screen that is behind another one is neither painted nor found by a search. It stays
+ * laid out: a list whose rows measure nothing would draw every one of them.
+ */
 #root [inert] {
+  display: flex !important;
   visibility: hidden;
 }
 
