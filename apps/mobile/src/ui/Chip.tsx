@@ -60,7 +60,7 @@ const useStyles = themedStyles((colors) => ({
   pill: {
     minHeight: PILL_HEIGHT,
     paddingHorizontal: 14,
-    paddingVertical: 2,
+    paddingVertical: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

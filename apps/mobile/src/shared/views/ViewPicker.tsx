@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/ui/Chip';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { TARGET, space } from '@/ui/theme';
 import { useCommand } from '../logbook/useCommand';
 import { useLogbookQuery } from '../logbook/useLogbookQuery';
@@ -54,8 +55,10 @@ export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {chips}
-      {children}
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        {chips}
+        {children}
+      </TextScaleLimit>
     </ScrollView>
   );
 }

@@ -2,13 +2,17 @@ import { sortNames } from '@logbook/core/views/conditions';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { SortSheet } from '../filter/SortSheet';
 import type { ListedView } from './useListedView';
+
+const arrows = { asc: ArrowUp, desc: ArrowDown };
 
 interface ListToolsProps {
   listed: ListedView;
@@ -22,23 +26,26 @@ export function ListTools({ listed, onOpenFilter, onSelect }: ListToolsProps): R
   const { filter, sort, unreadable } = listed.view;
   const [sorting, setSorting] = useState(false);
   const sortName = sortNames[sort.field];
+  const suggested = sort.field === 'upNext';
   return (
     <View style={styles.tools}>
-      <View style={styles.group}>
-        <Button kind="quiet" icon={SlidersHorizontal} label="Filter" onPress={onOpenFilter} />
-        <Button
-          kind="quiet"
-          icon={sort.dir === 'asc' ? ArrowUp : ArrowDown}
-          label={sort.field === 'upNext' ? 'Sort' : sortName.name}
-          aria-label={`Sort: ${sortName.name}, ${sortName[sort.dir]}`}
-          disabled={unreadable}
-          onPress={() => setSorting(true)}
-        />
-      </View>
-      <View style={styles.group}>
-        <Button kind="quiet" label="Wall reset" onPress={() => router.push('/wall-reset')} />
-        <Button kind="quiet" label="Select" disabled={!onSelect} onPress={onSelect} />
-      </View>
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        <View style={styles.group}>
+          <Button kind="quiet" icon={SlidersHorizontal} label="Filter" onPress={onOpenFilter} />
+          <Button
+            kind="quiet"
+            icon={suggested ? ArrowUpDown : arrows[sort.dir]}
+            label={suggested ? 'Sort' : sortName.name}
+            aria-label={`Sort: ${sortName.name}, ${sortName[sort.dir]}`}
+            disabled={unreadable}
+            onPress={() => setSorting(true)}
+          />
+        </View>
+        <View style={styles.group}>
+          <Button kind="quiet" label="Wall reset" onPress={() => router.push('/wall-reset')} />
+          <Button kind="quiet" label="Select" disabled={!onSelect} onPress={onSelect} />
+        </View>
+      </TextScaleLimit>
       {sorting && (
         <SortSheet
           sort={sort}
@@ -57,5 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: space.md,
   },
-  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -11,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipRow } from '@/ui/ChipRow';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space, themedStyles } from '@/ui/theme';
 import { useProblemActions } from '../useProblemActions';
 import { useRestore } from '../useRestore';
@@ -41,40 +42,42 @@ export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): Rea
 
   return (
     <View style={styles.bar}>
-      <View style={styles.summary}>
-        <Text variant="heading" aria-live="polite" style={styles.count}>
-          {chosen.length} selected
-        </Text>
-        <Button kind="quiet" label="Done" onPress={() => onChange(null)} />
-      </View>
-      <ChipRow>
-        <Chip
-          label={everything ? 'Select none' : 'Select all'}
-          onPress={() => onChange(everything ? [] : idsOf(rows))}
-        />
-        <Chip
-          icon={Archive}
-          label="Archive"
-          disabled={active.length === 0}
-          onPress={() => finish(actions.archive(idsOf(active)))}
-        />
-        {active.length < chosen.length && (
-          <Chip icon={ArchiveRestore} label="Restore" onPress={() => restore(idsOf(chosen))} />
-        )}
-        <Chip
-          icon={Tag}
-          label="Tag"
-          disabled={chosen.length === 0}
-          onPress={() => setTagging(true)}
-        />
-        {older && newer && (
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        <View style={styles.summary}>
+          <Text variant="heading" aria-live="polite" style={styles.count}>
+            {chosen.length} selected
+          </Text>
+          <Button kind="quiet" label="Done" onPress={() => onChange(null)} />
+        </View>
+        <ChipRow>
           <Chip
-            icon={Merge}
-            label="Merge both"
-            onPress={() => finish(actions.merge(newer, older))}
+            label={everything ? 'Select none' : 'Select all'}
+            onPress={() => onChange(everything ? [] : idsOf(rows))}
           />
-        )}
-      </ChipRow>
+          <Chip
+            icon={Archive}
+            label="Archive"
+            disabled={active.length === 0}
+            onPress={() => finish(actions.archive(idsOf(active)))}
+          />
+          {active.length < chosen.length && (
+            <Chip icon={ArchiveRestore} label="Restore" onPress={() => restore(idsOf(chosen))} />
+          )}
+          <Chip
+            icon={Tag}
+            label="Tag"
+            disabled={chosen.length === 0}
+            onPress={() => setTagging(true)}
+          />
+          {older && newer && (
+            <Chip
+              icon={Merge}
+              label="Merge both"
+              onPress={() => finish(actions.merge(newer, older))}
+            />
+          )}
+        </ChipRow>
+      </TextScaleLimit>
       {question}
       {tagging && (
         <TagSheet

@@ -28,7 +28,7 @@ function Merge({ history }: ProblemDetails): ReactNode {
     if (await merge(history, into)) goBack();
   };
   return (
-    <Screen title="Merge into a duplicate" scroll={false}>
+    <Screen title="Merge into…" scroll={false}>
       <SearchField value={query} onChangeText={setQuery} />
       <ProblemList
         problems={searchProblems(candidates ?? [], query)}

@@ -1,12 +1,10 @@
-import { putOnTop } from '@logbook/client/deck/putOnTop';
 import type { ProblemDetails } from '@logbook/client/problems/problemDetails';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useCommand } from '@/shared/logbook/useCommand';
+import { usePutOnTop } from '@/shared/problems/usePutOnTop';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
-import { goHome } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { useRestore } from '../useRestore';
 import { withProblem } from '../withProblem';
@@ -17,14 +15,16 @@ import { ProblemMenu } from './ProblemMenu';
 function ProblemPage(details: ProblemDetails): ReactNode {
   const { history, layout } = details;
   const { id, status } = history.problem;
-  const run = useCommand();
+  const putOnTop = usePutOnTop();
   const { restore, question } = useRestore();
-  const climb = async (): Promise<void> => {
-    if (await run(putOnTop, id)) goHome();
-  };
   const footer =
     status === 'active' ? (
-      <Button large kind="primary" label="Put on top of the deck" onPress={() => void climb()} />
+      <Button
+        large
+        kind="primary"
+        label="Put on top of the deck"
+        onPress={() => void putOnTop(id)}
+      />
     ) : (
       <Button large label="Put back on the wall" onPress={() => restore([id])} />
     );

@@ -58,8 +58,8 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
       actions={<Button label="Done" onPress={goBack} style={styles.done} />}
       footer={
         added[0] && (
-          <Text variant="label" tone="muted" aria-live="polite" numberOfLines={2}>
-            {dotted(`${added.length} added`, `Last: ${problemName(added[0])}`)}
+          <Text variant="label" tone="muted" aria-live="polite" numberOfLines={1}>
+            {dotted(`${added.length} added`, problemName(added[0]))}
           </Text>
         )
       }
