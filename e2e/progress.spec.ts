@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import { test } from './support/account';
 import { startInGym, tap } from './support/climb';
+import { openTab } from './support/screen';
 
 test.use({ locale: 'en-GB', timezoneId: 'Europe/London' });
 
 const chart = (page, name) => page.getByRole('group', { name, exact: true });
-const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** Logs a session on one new problem for each grade, and ends it. */
 async function climb(page, when, goesByGrade) {
@@ -23,18 +23,13 @@ async function climb(page, when, goesByGrade) {
 
 /** The values that a reader would take from the dots, between the top rule and the bottom one. */
 async function drawnValues(card, top, bottom) {
-  const heights = (testId, attribute) =>
-    card
-      .getByTestId(testId)
-      .evaluateAll(
-        (marks, name) => marks.map((mark) => Number(mark.getAttribute(name))),
-        attribute,
-      );
-  const rules = await heights('chart-rule', 'y1');
+  const heights = async (testId) => {
+    const path = await card.getByTestId(testId).getAttribute('d');
+    return Array.from(path.matchAll(/M\S+ ([\d.]+)/g), ([, y]) => Number(y));
+  };
+  const rules = await heights('chart-rules');
   const share = (y) => (y - rules[0]) / (rules.at(-1) - rules[0]);
-  return (await heights('chart-point', 'cy')).map((y) =>
-    Math.round(top + share(y) * (bottom - top)),
-  );
+  return (await heights('chart-points')).map((y) => Math.round(top + share(y) * (bottom - top)));
 }
 
 test('check 11: the fail-rate chart shows two points that match the attempts', async ({ page }) => {
@@ -48,6 +43,7 @@ test('check 11: the fail-rate chart shows two points that match the attempts', a
   await climb(page, '2027-01-11T18:00Z', { Green: ['5 stars'], Blue: ['fail', '3 stars'] });
   await openTab(page, 'Progress');
   const failRate = chart(page, 'Fail rate per session');
+  const detail = page.getByRole('region', { name: 'Selected point' });
   const plot = failRate.getByRole('slider');
   await expect.poll(() => drawnValues(failRate, 100, 0)).toEqual([75, 33]);
   await expect(failRate).toContainText('57% in 2 sessions, too few to show a trend');
@@ -55,25 +51,35 @@ test('check 11: the fail-rate chart shows two points that match the attempts', a
 
   await test.step('points are reached by touch, by key and as a table', async () => {
     await plot.click({ position: { x: 60, y: 30 } });
-    await expect(failRate).toContainText('3 of 4 attempts');
+    await expect(detail).toContainText('3 of 4 attempts');
     await plot.press('ArrowRight');
-    await expect(failRate).toContainText('1 of 3 attempts');
-    await tap(failRate, 'Previous point');
+    await expect(detail).toContainText('1 of 3 attempts');
+    await tap(page, 'Previous point');
     await expect(plot).toHaveAttribute('aria-valuetext', /10 Jan.*Harbour: 75% failed/);
-    await tap(failRate, 'Fail rate per session as a table');
+    await tap(page, 'Fail rate per session as a table');
     await expect(page.getByRole('row')).toHaveText([/11 Jan.*33% failed/, /10 Jan.*75% failed/]);
     await tap(page, 'Close');
+  });
+
+  await test.step('a point and its value are both in sight, wherever its chart ends', async () => {
+    const lowest = page.getByRole('slider', { name: 'Days climbed' });
+    await lowest.evaluate((element) => element.focus({ preventScroll: true }));
+    await page.keyboard.press('End');
+    await expect(detail).toContainText('11 Jan');
+    await expect(detail).toBeInViewport({ ratio: 1 });
+    await expect(lowest.locator('rect')).toBeInViewport();
   });
 
   await test.step('the grade filter redraws the charts', async () => {
     await tap(page, 'Filter by grade', 'Blue', 'Done');
     await expect.poll(() => drawnValues(failRate, 100, 0)).toEqual([75, 50]);
     await expect(chart(page, 'Sends per grade')).toContainText('2 sends on Blue');
+    await expect(detail).toHaveCount(0);
   });
 
   await test.step('a point leads to its session', async () => {
     await plot.press('Home');
-    await tap(failRate, 'Open session');
+    await plot.press('Enter');
     await expect(page).toHaveURL(/\/session\//);
     await page.goBack();
   });
@@ -81,6 +87,6 @@ test('check 11: the fail-rate chart shows two points that match the attempts', a
   await test.step('a range with no sessions offers the earlier ones', async () => {
     await page.clock.setSystemTime(new Date('2027-03-01T18:00Z'));
     await tap(page, '4 weeks', 'Show earlier sessions');
-    await expect(failRate.getByTestId('chart-point')).toHaveCount(2);
+    await expect.poll(() => drawnValues(failRate, 100, 0)).toEqual([75, 50]);
   });
 });

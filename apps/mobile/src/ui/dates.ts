@@ -5,17 +5,25 @@ function formatter(options: Intl.DateTimeFormatOptions): (instant: number) => st
 }
 
 const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
-const dayThisYear = formatter(day);
 const dayWithYear = formatter({ ...day, year: 'numeric' });
+
+/** "Wed 6 Jan", for where the year is known. */
+export const formatDayOfYear = formatter(day);
 
 /** "Wed 6 Jan", with the year if it is not this one, in the device's locale and time zone. */
 export function formatDay(instant: number): string {
   const thisYear = new Date(instant).getFullYear() === new Date().getFullYear();
-  return thisYear ? dayThisYear(instant) : dayWithYear(instant);
+  return thisYear ? formatDayOfYear(instant) : dayWithYear(instant);
 }
 
 /** "6 Jan". */
 export const formatShortDay = formatter({ day: 'numeric', month: 'short' });
+
+/** "Wed". */
+export const formatWeekday = formatter({ weekday: 'short' });
+
+/** "Jan". */
+export const formatShortMonth = formatter({ month: 'short' });
 
 /** "January 2027". */
 export const formatMonth = formatter({ month: 'long', year: 'numeric' });

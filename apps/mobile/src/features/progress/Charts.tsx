@@ -2,12 +2,12 @@ import { dotted } from '@logbook/core/problems/naming';
 import type { GradeCharts, ProgressCharts } from '@logbook/core/progress/charts';
 import type { RatioPoint } from '@logbook/core/progress/series';
 import { scaleLinear } from 'd3-scale';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CalendarChart } from '@/ui/charts/CalendarChart';
+import { ChartBoard } from '@/ui/charts/ChartBoard';
 import { TimeChart } from '@/ui/charts/TimeChart';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 import {
   describeAttemptsPerSend,
   describeDay,
@@ -26,35 +26,24 @@ function attemptTicks(points: RatioPoint[]): { value: number; label: string }[] 
   return ticks.reverse().map((value) => ({ value, label: String(value) }));
 }
 
-export function Charts({ charts, now }: { charts: ProgressCharts; now: number }): ReactNode {
-  const { span, grades, failRate, quality, attemptsPerSend, days } = charts;
+const titled = (title: string, { scale }: GradeCharts, all: GradeCharts[]): string =>
+  dotted(title, all.length > 1 && scale.name);
+
+interface ChartsProps {
+  charts: ProgressCharts;
+  now: number;
+}
+
+function LowerCharts({ charts, now }: ChartsProps): ReactNode {
+  const { span, grades, quality, attemptsPerSend, days } = charts;
   const perSendTicks = attemptTicks(attemptsPerSend.points);
   const dayStarts = days.points.map(({ start }) => start);
-  const titled = (title: string, { scale }: GradeCharts): string =>
-    dotted(title, grades.length > 1 && scale.name);
   return (
-    <ScrollView contentContainerStyle={styles.cards}>
-      {grades.map((system) => (
-        <SendsCard
-          key={system.scale.id}
-          title={titled('Sends per grade', system)}
-          charts={system}
-        />
-      ))}
-      <ProgressCard
-        overTime
-        title="Fail rate per session"
-        chart={failRate}
-        describe={describeFailRate}
-      >
-        {(frame) => (
-          <TimeChart frame={frame} span={span} points={failRate.points} ticks={PERCENT_TICKS} />
-        )}
-      </ProgressCard>
+    <>
       {grades.map((system) => (
         <HighestCard
           key={system.scale.id}
-          title={titled('Highest grade sent', system)}
+          title={titled('Highest grade sent', system, grades)}
           charts={system}
           span={span}
         />
@@ -87,7 +76,7 @@ export function Charts({ charts, now }: { charts: ProgressCharts; now: number })
       {grades.map((system) => (
         <FlashesCard
           key={system.scale.id}
-          title={titled('Flash rate per grade', system)}
+          title={titled('Flash rate per grade', system, grades)}
           charts={system}
         />
       ))}
@@ -97,11 +86,36 @@ export function Charts({ charts, now }: { charts: ProgressCharts; now: number })
       <Text variant="caption" tone="muted" style={styles.hint}>
         Tap or drag across a chart for its values and sessions.
       </Text>
-    </ScrollView>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  cards: { padding: space.lg, paddingTop: space.sm, gap: space.sm + 2 },
-  hint: { textAlign: 'center' },
-});
+export function Charts(props: ChartsProps): ReactNode {
+  const { span, grades, failRate } = props.charts;
+  // The first charts fill a phone's screen, and don't wait for the rest.
+  const lower = useDeferredValue<ChartsProps | null>(props, null);
+  return (
+    <ChartBoard>
+      {grades.map((system) => (
+        <SendsCard
+          key={system.scale.id}
+          title={titled('Sends per grade', system, grades)}
+          charts={system}
+        />
+      ))}
+      <ProgressCard
+        overTime
+        title="Fail rate per session"
+        chart={failRate}
+        describe={describeFailRate}
+      >
+        {(frame) => (
+          <TimeChart frame={frame} span={span} points={failRate.points} ticks={PERCENT_TICKS} />
+        )}
+      </ProgressCard>
+      {lower && <LowerCharts {...lower} />}
+    </ChartBoard>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

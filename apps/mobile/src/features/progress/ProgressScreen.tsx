@@ -1,5 +1,10 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
-import { loadProgress } from '@logbook/client/progress/loadProgress';
+import {
+  loadProgress,
+  type LoadedProgress,
+  type ProgressScope,
+} from '@logbook/client/progress/loadProgress';
+import type { Reader } from '@logbook/client/store/Reader';
 import type { GradeLevel } from '@logbook/core/entities/entities';
 import { compareLevels } from '@logbook/core/grades/order';
 import { progressCharts } from '@logbook/core/progress/charts';
@@ -8,6 +13,7 @@ import { plural } from '@logbook/core/text/plural';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFirstWeekday } from '@/platform/firstWeekday';
 import { GymHeader } from '@/shared/gyms/GymHeader';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
@@ -17,22 +23,30 @@ import { ChipRow } from '@/ui/ChipRow';
 import { EmptyState, Loading } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { TabScreen } from '@/ui/Screen';
+import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { Charts } from './Charts';
 import { GradeFilter } from './GradeFilter';
 import { NoSessions } from './NoSessions';
 
+/** The last charts stay while the next are read, which for ten years takes a moment. */
+async function loadWithScope(
+  db: Reader,
+  scope: ProgressScope,
+): Promise<LoadedProgress & { scope: ProgressScope }> {
+  return { ...(await loadProgress(db, scope)), scope };
+}
+
 export function ProgressScreen({ layout: { gym } }: { layout: GymLayout }): ReactNode {
   const firstWeekday = useFirstWeekday();
+  const largeText = useLargeText();
   const [range, setRange] = useState<Range>('12 weeks');
   const [allGyms, setAllGyms] = useState(false);
   const [levels, setLevels] = useState<GradeLevel[]>([]);
   const [filtering, setFiltering] = useState(false);
-  const log = useLogbookQuery(loadProgress, {
-    gymId: allGyms ? null : gym.id,
-    range,
-    firstWeekday,
-  });
+  const gymId = allGyms ? null : gym.id;
+  const log = useLogbookQuery(loadWithScope, { gymId, range, firstWeekday });
+  const upToDate = log?.scope.range === range && log.scope.gymId === gymId;
   const charts =
     log &&
     progressCharts(
@@ -47,27 +61,39 @@ export function ProgressScreen({ layout: { gym } }: { layout: GymLayout }): Reac
     setLevels(others.length < levels.length ? others : [...others, level].sort(compareLevels));
   }
 
+  // At large text it would leave no room in the header for the gym's name.
+  const allGymsChip = (
+    <Chip label="All gyms" selected={allGyms} onPress={() => setAllGyms(!allGyms)} />
+  );
   return (
     <TabScreen>
       <GymHeader
         title={allGyms ? 'All gyms' : gym.name}
-        detail={charts ? plural(charts.sessionCount, 'session') : ''}
+        detail={charts && upToDate ? plural(charts.sessionCount, 'session') : 'Loading…'}
       >
-        <Chip label="All gyms" selected={allGyms} onPress={() => setAllGyms(!allGyms)} />
+        {!largeText && allGymsChip}
       </GymHeader>
-
-      <ChipRow gap={space.xs + 1}>
-        {ranges.map((name) => (
-          <Chip key={name} label={name} selected={name === range} onPress={() => setRange(name)} />
-        ))}
-
+      <View style={styles.controls}>
+        <View style={styles.ranges}>
+          <ChipRow gap={space.xs + 1}>
+            {ranges.map((name) => (
+              <Chip
+                key={name}
+                label={name}
+                selected={name === range}
+                onPress={() => setRange(name)}
+              />
+            ))}
+            {largeText && allGymsChip}
+          </ChipRow>
+        </View>
         <IconButton
           icon={SlidersHorizontal}
           label="Filter by grade"
           disabled={!log?.scales.length}
           onPress={() => setFiltering(true)}
         />
-      </ChipRow>
+      </View>
       {levels.length > 0 && (
         <ChipRow>
           {levels.map((level) => (
@@ -75,7 +101,6 @@ export function ProgressScreen({ layout: { gym } }: { layout: GymLayout }): Reac
               key={level.id}
               label={level.label}
               aria-label={`Remove ${level.label} from the filter`}
-              dot={level.colorHex}
               icon={X}
               onPress={() => toggle(level)}
             />
@@ -111,3 +136,13 @@ export function ProgressScreen({ layout: { gym } }: { layout: GymLayout }): Reac
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs + 1,
+    paddingBottom: space.xs,
+  },
+  ranges: { flex: 1 },
+});

@@ -1,12 +1,13 @@
+import { groupBy } from '@logbook/core/collections';
 import { scaleLinear } from 'd3-scale';
-import { Fragment, useId, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ClipPath, G, Rect } from 'react-native-svg';
+import { ClipPath, G, Path } from 'react-native-svg';
 import { edgeOf } from '../contrast';
 import { Text } from '../Text';
 import { space, useColors } from '../theme';
-import { AxisLabel } from './AxisLabel';
-import { useLabelMetrics } from './geometry';
+import { outlines, type Box } from './geometry';
+import { useLabelMetrics } from './labels';
 import { Plot, type Frame } from './Plot';
 
 interface Bar {
@@ -31,109 +32,117 @@ const SHORTEST = 3;
 
 const total = (parts: number[]): number => parts.reduce((sum, part) => sum + part, 0);
 
+/** One path for each colour and shade, cut to the bars' rounded ends. */
+function Fills({ bars }: { bars: (Bar & Box)[] }): ReactNode {
+  const colors = useColors();
+  const clipId = useId().replace(/\W/g, '');
+  const segments = bars.flatMap(({ parts, color, x, y, width, height }) => {
+    const share = (amount: number): number => (width * amount) / total(parts);
+    return parts.map((part, shade) => {
+      const start = x + share(total(parts.slice(0, shade)));
+      return { color, shade, x: start, y, width: share(part), height };
+    });
+  });
+  const alike = groupBy(
+    segments.filter(({ width }) => width > 0),
+    ({ color, shade }) => color + shade,
+  );
+  const edged = outlines(
+    bars.filter(({ color }) => edgeOf(color, colors) !== color),
+    CORNER,
+  );
+  return (
+    <>
+      <ClipPath id={clipId}>
+        <Path d={outlines(bars, CORNER)} />
+      </ClipPath>
+      {/* Shades of white on white would all look alike, so they lie on the edge's grey. */}
+      {edged !== '' && (
+        <Path d={edged} fill={colors.outline} stroke={colors.outline} strokeWidth={2} />
+      )}
+      <G clipPath={`url(#${clipId})`}>
+        {Array.from(alike, ([key, boxes]) => (
+          <Path
+            key={key}
+            d={outlines(boxes, 0)}
+            fill={boxes[0]?.color}
+            fillOpacity={SHADES[boxes[0]?.shade ?? 0]}
+          />
+        ))}
+      </G>
+    </>
+  );
+}
+
+function Legend({ names }: { names: string[] }): ReactNode {
+  const { ink } = useColors();
+  return (
+    <View aria-hidden style={styles.legend}>
+      {names.map((name, shade) => (
+        <View key={name} style={styles.entry}>
+          <View style={[styles.key, { backgroundColor: ink, opacity: SHADES[shade] }]} />
+          <Text variant="tiny" tone="muted">
+            {name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** Horizontal bars, each named at its start and numbered at its end. */
 export function BarChart({ frame, bars, whole, legend }: BarChartProps): ReactNode {
   const colors = useColors();
-  const clipId = useId().replace(/\W/g, '');
   const { lineHeight, widthOf } = useLabelMetrics();
   const gutter = Math.min(frame.width / 3, widthOf(bars.map(({ label }) => label)));
   const left = gutter + space.xs;
   const figureWidth = widthOf(bars.map(({ figure }) => figure)) + space.xs;
-  const room = frame.width - left - space.sm - figureWidth;
-  const length = scaleLinear(
-    [0, whole ?? Math.max(...bars.map(({ parts }) => total(parts)))],
-    [0, room],
-  );
+  const room = Math.max(space.xl, frame.width - left - space.sm - figureWidth);
+  const longest = whole ?? Math.max(...bars.map(({ parts }) => total(parts)));
+  const length = scaleLinear([0, longest], [0, room]);
   const pitch = lineHeight + (bars.length > 12 ? 7 : 13);
-  const height = pitch - 6;
   const rows = bars.map((bar, index) => {
     const value = total(bar.parts);
     const width = value === 0 ? 0 : Math.max(SHORTEST, length(value));
-    const box = { x: left, y: index * pitch + 3, width, height, rx: Math.min(CORNER, width / 2) };
-    return { ...bar, value, box, middle: (index + 0.5) * pitch };
+    return { ...bar, x: left, y: index * pitch + 3, width, height: pitch - 6 };
   });
-
-  const labels = rows.map(({ label, figure, box, middle }, index) => (
-    <Fragment key={index}>
-      <AxisLabel x={0} y={middle} width={gutter} strong={index === frame.selected}>
-        {label}
-      </AxisLabel>
-      <AxisLabel
-        x={left + (whole ? room : box.width) + space.sm}
-        y={middle}
-        width={figureWidth}
-        strong
-      >
-        {figure}
-      </AxisLabel>
-    </Fragment>
-  ));
+  const tracks = whole ? rows.map((row) => ({ ...row, width: room })) : rows;
+  const chosen = tracks[frame.selected ?? -1];
+  const middle = (index: number): number => (index + 0.5) * pitch;
+  const labels = tracks.flatMap(({ label, figure, width }, index) => [
+    { text: label, x: 0, y: middle(index), width: gutter, strong: index === frame.selected },
+    {
+      text: figure,
+      x: left + width + space.sm,
+      y: middle(index),
+      width: figureWidth,
+      strong: true,
+    },
+  ]);
 
   return (
     <>
       <Plot
         frame={frame}
         height={bars.length * pitch}
-        spots={rows.map(({ middle }) => ({ x: 0, y: middle }))}
+        spots={bars.map((_, index) => ({ x: 0, y: middle(index) }))}
         labels={labels}
       >
-        {rows.map(({ color, parts, value, box }, index) => {
-          const edge = edgeOf(color, colors);
-          const share = (amount: number): number => (box.width * amount) / value;
-          return (
-            <G key={index}>
-              {whole && (
-                <Rect {...box} width={room} rx={CORNER} fill={colors.sunken} opacity={0.6} />
-              )}
-              <ClipPath id={`${clipId}-${index}`}>
-                <Rect {...box} />
-              </ClipPath>
-              {value > 0 && (
-                <G clipPath={`url(#${clipId}-${index})`}>
-                  {/* Shades of white on white would all look alike, so they lie on the edge's grey. */}
-                  {edge !== color && <Rect {...box} fill={edge} />}
-                  {parts.map((part, shade) => (
-                    <Rect
-                      key={shade}
-                      x={left + share(total(parts.slice(0, shade)))}
-                      y={box.y}
-                      width={share(part)}
-                      height={height}
-                      fill={color}
-                      opacity={SHADES[shade]}
-                    />
-                  ))}
-                </G>
-              )}
-              {edge !== color && <Rect {...box} fill="none" stroke={edge} />}
-              {index === frame.selected && (
-                <Rect
-                  x={left - 2}
-                  y={box.y - 2}
-                  width={(whole ? room : box.width) + 4}
-                  height={height + 4}
-                  rx={CORNER + 2}
-                  fill="none"
-                  stroke={colors.ink}
-                  strokeWidth={1.5}
-                />
-              )}
-            </G>
-          );
-        })}
+        {whole && <Path d={outlines(tracks, CORNER)} fill={colors.sunken} fillOpacity={0.6} />}
+        <Fills bars={rows.filter(({ width }) => width > 0)} />
+        {chosen && (
+          <Path
+            d={outlines(
+              [{ x: left - 2, y: chosen.y - 2, width: chosen.width + 4, height: pitch - 2 }],
+              CORNER + 2,
+            )}
+            fill="none"
+            stroke={colors.ink}
+            strokeWidth={1.5}
+          />
+        )}
       </Plot>
-      {legend && (
-        <View aria-hidden style={styles.legend}>
-          {legend.map((name, shade) => (
-            <View key={name} style={styles.entry}>
-              <View style={[styles.key, { backgroundColor: colors.ink, opacity: SHADES[shade] }]} />
-              <Text variant="tiny" tone="muted">
-                {name}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {legend && <Legend names={legend} />}
     </>
   );
 }

@@ -1,14 +1,15 @@
 import TableIcon from 'lucide-react-native/icons/table-2';
-import { useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Panel } from '../Section';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { space, useColors } from '../theme';
+import { BoardContext } from './ChartBoard';
 import { ChartTable, type Description } from './ChartTable';
 import type { Frame } from './Plot';
-import { PointDetail } from './PointDetail';
+import type { PointAction, PointView } from './PointDetail';
 
 export interface ChartCardProps<Point> {
   title: string;
@@ -18,40 +19,47 @@ export interface ChartCardProps<Point> {
   /** The points are in time order, so the table and the keyboard start from the last. */
   overTime?: boolean;
   describe: (point: Point) => Description;
-  /** A button under the selected point's value. */
-  action: (point: Point) => ReactNode;
+  actionOf: (point: Point) => PointAction | null;
   children: (frame: Frame) => ReactNode;
 }
 
-/** A chart with its title, its reading, its selected point and its table. */
+const PADDING = space.lg;
+
+/** A chart with its title, its reading and its table. It belongs on a `ChartBoard`. */
 export function ChartCard<Point>({
   title,
   reading,
   points,
   overTime,
   describe,
-  action,
+  actionOf,
   children,
 }: ChartCardProps<Point>): ReactNode {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const { cardWidth, selection, setSelection, reveal } = use(BoardContext);
   const [tableOpen, setTableOpen] = useState(false);
-  // The point and not its index, so that new data can't move the selection to another one.
-  const [picked, setPicked] = useState<Point>();
-  const selected = picked === undefined || !points.includes(picked) ? null : points.indexOf(picked);
-  const entry = overTime ? points.length - 1 : 0;
-  const point = points[selected ?? entry];
-  const description = point === undefined ? null : describe(point);
-  const select = (index: number): void => setPicked(points[index]);
+  // Among other points, the same index would be another point.
+  useEffect(
+    () => () => setSelection((held) => (held?.points === points ? null : held)),
+    [points, setSelection],
+  );
 
+  function viewOf(index: number): PointView | undefined {
+    const point = points[index];
+    return point === undefined ? undefined : { ...describe(point), action: actionOf(point) };
+  }
+
+  const selected = selection?.points === points ? selection.index : null;
+  const entry = overTime ? points.length - 1 : 0;
+  const shown = viewOf(selected ?? entry);
   return (
-    <Panel role="group" aria-label={title}>
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <Panel role="group" aria-label={title} style={styles.card}>
+      <View>
         <View style={styles.header}>
           <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
-          {description && (
+          {shown && (
             <IconButton
               icon={TableIcon}
               label={`${title} as a table`}
@@ -61,30 +69,21 @@ export function ChartCard<Point>({
             />
           )}
         </View>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.reading}>
           {reading}
         </Text>
       </View>
-      {description &&
-        width > 0 &&
+      {shown &&
         children({
           label: title,
-          width,
+          width: cardWidth - 2 * PADDING,
           selected,
           entry,
-          valueText: `${description.name}: ${description.value}, ${description.detail}`,
-          select,
+          valueText: `${shown.name}: ${shown.value}, ${shown.detail}`,
+          select: (index) => setSelection(() => ({ points, index, viewOf })),
+          open: () => shown.action?.onPress(),
+          reveal,
         })}
-      {description && point !== undefined && selected !== null && (
-        <PointDetail
-          description={description}
-          index={selected}
-          count={points.length}
-          onSelect={select}
-        >
-          {action(point)}
-        </PointDetail>
-      )}
       {tableOpen && (
         <Sheet title={title} onClose={() => setTableOpen(false)}>
           <ChartTable
@@ -99,7 +98,10 @@ export function ChartCard<Point>({
 }
 
 const styles = StyleSheet.create({
+  card: { padding: PADDING },
   header: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: 2, zIndex: 1 },
   title: { flex: 1 },
   table: { margin: -space.md, marginLeft: 0 },
+  // The sentence is English, even if it starts with a grade in a right-to-left script.
+  reading: { writingDirection: 'ltr' },
 });

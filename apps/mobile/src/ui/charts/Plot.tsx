@@ -1,8 +1,9 @@
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type HostInstance } from 'react-native';
 import Svg from 'react-native-svg';
 import { radius, space } from '../theme';
 import { nearest, type Spot } from './geometry';
+import { Labels, type Label } from './labels';
 
 /** What a chart is handed by its card. */
 export interface Frame {
@@ -13,6 +14,10 @@ export interface Frame {
   entry: number;
   valueText: string;
   select: (index: number) => void;
+  /** Follows the selected point to where it leads. */
+  open: () => void;
+  /** Scrolls to a height in the plot, if it is out of sight. */
+  reveal: (plot: HostInstance, y: number) => void;
 }
 
 interface PlotProps {
@@ -22,7 +27,7 @@ interface PlotProps {
   spots: Spot[];
   /** How much a touch's height counts in finding its point. */
   verticalWeight?: number;
-  labels: ReactNode;
+  labels: Label[];
   children: ReactNode;
 }
 
@@ -40,9 +45,14 @@ export function Plot({
   labels,
   children,
 }: PlotProps): ReactNode {
-  const { selected, entry, select } = frame;
+  const { selected, entry, select, open, reveal } = frame;
+  const plot = useRef<HostInstance>(null);
   const touchDown = useRef<Spot>({ x: 0, y: 0 });
   const last = spots.length - 1;
+  const chosenY = spots[selected ?? -1]?.y;
+  useEffect(() => {
+    if (plot.current && chosenY !== undefined) reveal(plot.current, chosenY);
+  }, [chosenY, reveal]);
 
   function step(by: number): void {
     const jump = Math.abs(by) >= spots.length;
@@ -67,6 +77,7 @@ export function Plot({
 
   return (
     <View
+      ref={plot}
       accessible
       role="slider"
       tabIndex={0}
@@ -75,11 +86,15 @@ export function Plot({
       aria-valuemax={last}
       aria-valuenow={selected ?? entry}
       aria-valuetext={frame.valueText}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        step(nativeEvent.actionName === 'increment' ? 1 : -1)
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        actionName === 'activate' ? open() : step(actionName === 'increment' ? 1 : -1)
       }
       onKeyDown={(event) => {
+        if (event.nativeEvent.key === 'Enter') {
+          event.preventDefault();
+          open();
+        }
         const by = stepsByKey[event.nativeEvent.key];
         if (by === undefined) return;
         event.preventDefault();
@@ -101,7 +116,7 @@ export function Plot({
         <Svg width={frame.width} height={height}>
           {children}
         </Svg>
-        {labels}
+        <Labels labels={labels} />
       </View>
     </View>
   );

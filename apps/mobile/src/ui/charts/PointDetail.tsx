@@ -1,46 +1,66 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { radius, space, themedStyles } from '../theme';
+import { radius, shadow, space, themedStyles } from '../theme';
 import type { Description } from './ChartTable';
 
+/** Where a point leads. */
+export interface PointAction {
+  label: string;
+  onPress: () => void;
+}
+
+export type PointView = Description & { action: PointAction | null };
+
 interface PointDetailProps {
-  description: Description;
+  point: PointView;
   index: number;
   count: number;
   onSelect: (index: number) => void;
-  children: ReactNode;
+  onClose: () => void;
 }
+
+/** It shares the screen with its chart. The chart's table has the same words at full size. */
+const GROWTH = 1.4;
 
 /** The selected point's value. Its arrows reach the neighbours that a thumb can't tell apart. */
 export function PointDetail({
-  description,
+  point: { name, value, detail, action },
   index,
   count,
   onSelect,
-  children,
+  onClose,
 }: PointDetailProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.well}>
-      <View style={styles.row}>
+    <View role="region" aria-label="Selected point" style={styles.dock}>
+      <View style={styles.top}>
+        <View accessible aria-live="polite" style={styles.words}>
+          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={GROWTH}>
+            {name}
+          </Text>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={GROWTH}>
+            {value}
+          </Text>
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={GROWTH}>
+            {detail}
+          </Text>
+        </View>
+        <IconButton icon={X} label="Hide point" onPress={onClose} />
+      </View>
+      <View style={styles.buttons}>
+        {action && <Button {...action} style={styles.action} />}
         <IconButton
           icon={ChevronLeft}
           label="Previous point"
           disabled={index === 0}
           onPress={() => onSelect(index - 1)}
         />
-        <View accessible aria-live="polite" style={styles.words}>
-          <Text variant="caption" tone="muted" style={styles.centred}>
-            {description.name}
-          </Text>
-          <Text variant="heading" style={styles.centred}>
-            {description.value}
-          </Text>
-        </View>
         <IconButton
           icon={ChevronRight}
           label="Next point"
@@ -48,24 +68,26 @@ export function PointDetail({
           onPress={() => onSelect(index + 1)}
         />
       </View>
-      <Text variant="caption" tone="muted" style={[styles.centred, styles.detail]}>
-        {description.detail}
-      </Text>
-      {children}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  well: {
-    paddingVertical: space.sm,
-    alignItems: 'center',
-    borderRadius: radius.md,
-    backgroundColor: colors.background,
+  dock: {
+    ...shadow,
+    paddingLeft: space.lg,
+    paddingRight: space.xs + 1,
+    paddingBottom: space.sm,
+    gap: space.sm,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
   },
-  // The arrows stay under the thumb when the words between them wrap.
-  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start' },
-  detail: { paddingHorizontal: space.sm, marginBottom: space.sm },
-  words: { flex: 1, paddingTop: 2 },
-  centred: { textAlign: 'center' },
+  top: { flexDirection: 'row', paddingTop: space.xs },
+  words: { flex: 1, paddingTop: space.sm },
+  buttons: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'flex-end' },
+  action: { flex: 1, marginRight: space.sm },
 }));

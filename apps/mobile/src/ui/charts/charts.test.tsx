@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { BarChart } from './BarChart';
 import { CalendarChart } from './CalendarChart';
+import { ChartBoard } from './ChartBoard';
 import { ChartCard } from './ChartCard';
 import { TimeChart } from './TimeChart';
 import { timeTicks } from './timeTicks';
@@ -10,23 +11,24 @@ const tenYears = { start: day(0), end: day(7 * 522) };
 const days = Array.from({ length: 3650 }, (_, index) => index);
 const ticks = [1, 0].map((value) => ({ value, label: String(value) }));
 
+const opened = jest.fn();
+
 async function show(points, draw, overTime = true) {
   const describe = (point) => ({ name: `No. ${point}`, value: 'value', detail: 'detail' });
   await render(
-    <ChartCard
-      title="Chart"
-      reading="Reading"
-      points={points}
-      overTime={overTime}
-      describe={describe}
-      action={() => null}
-    >
-      {draw}
-    </ChartCard>,
+    <ChartBoard>
+      <ChartCard
+        title="Chart"
+        reading="Reading"
+        points={points}
+        overTime={overTime}
+        describe={describe}
+        actionOf={(point) => ({ label: 'Open', onPress: () => opened(point) })}
+      >
+        {draw}
+      </ChartCard>
+    </ChartBoard>,
   );
-  await fireEvent(screen.getByText('Reading').parent, 'layout', {
-    nativeEvent: { layout: { width: 300 } },
-  });
 }
 
 const plot = () => screen.getByRole('slider');
@@ -49,6 +51,20 @@ test('each of ten years’ points can be reached by thumb and by screen reader',
   expect(selected()).toBe(0);
   await fireEvent.press(screen.getByRole('button', { name: 'Next point' }));
   expect(selected()).toBe(1);
+  await swipe('activate');
+  expect(opened).toHaveBeenLastCalledWith(1);
+});
+
+test('a chart has as many drawn nodes for ten years of points as for a month of them', async () => {
+  const nodesFor = async (count) => {
+    const some = days.slice(0, count);
+    const points = some.map((number) => ({ at: day(number), value: 0.5, afterGap: false }));
+    await show(some, (frame) => (
+      <TimeChart frame={frame} span={tenYears} points={points} ticks={ticks} />
+    ));
+    return JSON.stringify(screen.toJSON()).match(/"type":"RNSVG/g).length;
+  };
+  expect(await nodesFor(3650)).toBe(await nodesFor(30));
 });
 
 test('a tap beside a short bar selects it', async () => {
@@ -59,7 +75,7 @@ test('a tap beside a short bar selects it', async () => {
     figure: `${count}`,
   }));
   await show([0, 1, 2], (frame) => <BarChart frame={frame} bars={bars} />, false);
-  await tap(290, 5);
+  await tap(570, 5);
   expect(selected()).toBe(0);
 });
 
@@ -71,7 +87,7 @@ test('a tap on the calendar selects the nearest marked day', async () => {
   ));
   await tap(40, 200);
   expect(selected()).toBe(6);
-  await tap(290, 0);
+  await tap(570, 0);
   expect(selected()).toBe(21);
 });
 

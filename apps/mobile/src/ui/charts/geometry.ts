@@ -1,6 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-import { typeScale } from '../theme';
-
 export interface Spot {
   x: number;
   y: number;
@@ -22,32 +19,34 @@ export function thinned<T>(items: T[], limit: number): T[] {
 
 /** Each spot's height, averaged with that of up to `reach` spots on either side. */
 export function smoothed<S extends Spot>(spots: S[], reach: number): S[] {
+  const sums = [0];
+  for (const [index, { y }] of spots.entries()) sums.push((sums[index] ?? 0) + y);
   return spots.map((spot, index) => {
-    const around = spots.slice(Math.max(0, index - reach), index + reach + 1);
-    return { ...spot, y: around.reduce((sum, { y }) => sum + y, 0) / around.length };
+    const [from, to] = [Math.max(0, index - reach), Math.min(spots.length, index + reach + 1)];
+    return { ...spot, y: ((sums[to] ?? 0) - (sums[from] ?? 0)) / (to - from) };
   });
 }
 
-export interface LabelMetrics {
-  lineHeight: number;
-  /** Room for a day such as "28 Dec". */
-  dateWidth: number;
-  /** Room for the longest of the labels. It is an estimate: a label that needs more is cut. */
-  widthOf: (labels: string[]) => number;
+export const tenths = (value: number): number => Math.round(value * 10) / 10;
+
+/** Path data that repeats a stroke from each spot, so that any number of marks are one node. */
+export function stamped(spots: Spot[], stroke: string): string {
+  return spots.map(({ x, y }) => `M${tenths(x)} ${tenths(y)}${stroke}`).join('');
 }
 
-/** The size of axis labels at the system's text size. */
-export function useLabelMetrics(): LabelMetrics {
-  const scale = Math.min(2, useWindowDimensions().fontScale);
-  const { fontSize, lineHeight } = typeScale.tiny;
-  const ems = (label: string): number =>
-    Array.from(label).reduce(
-      (sum, glyph) => sum + (/[MWmw%\u1100-\u{10ffff}]/u.test(glyph) ? 1.05 : 0.62),
-      0.3,
-    );
-  return {
-    lineHeight: lineHeight * scale,
-    dateWidth: 4 * fontSize * scale,
-    widthOf: (labels) => Math.ceil(Math.max(0, ...labels.map(ems)) * fontSize * scale),
-  };
+export interface Box extends Spot {
+  width: number;
+  height: number;
+}
+
+/** Path data for boxes with rounded corners. */
+export function outlines(boxes: Box[], corner: number): string {
+  return boxes
+    .map(({ x, y, width, height }) => {
+      const r = Math.min(corner, width / 2);
+      const [across, down] = [width - 2 * r, height - 2 * r];
+      const turn = (dx: number, dy: number): string => `a${r} ${r} 0 0 1 ${dx} ${dy}`;
+      return `M${x + r} ${y}h${across}${turn(r, r)}v${down}${turn(-r, r)}h${-across}${turn(-r, -r)}v${-down}${turn(r, -r)}z`;
+    })
+    .join('');
 }

@@ -1,7 +1,7 @@
 import { scaleTime } from 'd3-scale';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { differenceInWeeks } from 'date-fns/differenceInWeeks';
-import { formatShortDay } from '../dates';
+import { formatShortDay, formatShortMonth } from '../dates';
 import { thinned } from './geometry';
 
 /** Whole weeks: from the start of one up to the start of a later one. */
@@ -12,7 +12,6 @@ export interface TimeSpan {
 
 const MOST_WEEKS_NAMED = 20;
 const MONTH_TO_DAY_WIDTH = 0.7;
-const month = new Intl.DateTimeFormat(undefined, { month: 'short' });
 
 /** Ticks for an axis with room for `limit` days' names: on weeks, or on months and years. */
 export function timeTicks(
@@ -30,6 +29,6 @@ export function timeTicks(
     choices.find(({ length }) => length * MONTH_TO_DAY_WIDTH <= limit) ?? scale.ticks(1);
   return dates.map((date) => ({
     at: date.getTime(),
-    label: date.getMonth() === 0 ? String(date.getFullYear()) : month.format(date),
+    label: date.getMonth() === 0 ? String(date.getFullYear()) : formatShortMonth(date.getTime()),
   }));
 }
