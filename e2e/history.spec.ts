@@ -1,20 +1,20 @@
 import { expect } from '@playwright/test';
 import { test } from './support/account';
 import { startInGym, tap } from './support/climb';
+import { openTab, sheet, tapInSheet } from './support/screen';
 
 test.use({ locale: 'en-GB', timezoneId: 'Europe/London' });
 
 const attempts = (page) => page.getByTestId('attempts').getByRole('button');
 const sessions = (page) => page.getByTestId('session-row');
-const sheet = (page) => page.getByRole('dialog').last();
 
 async function save(page) {
-  await tap(sheet(page), 'Save');
+  await tapInSheet(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 async function pickNewProblem(page, grade) {
-  await tap(sheet(page), grade, `New ${grade} problem`);
+  await tapInSheet(page, grade, `New ${grade} problem`);
 }
 
 // Each test starts in History, after a session with a fail and then a send on one Blue.
@@ -27,7 +27,7 @@ test.beforeEach(async ({ page }) => {
     await page.clock.fastForward('10:00');
   }
   await tap(page, 'End session', 'Done');
-  await page.getByRole('tab', { name: 'History', exact: true }).click();
+  await openTab(page, 'History');
 });
 
 test('editing, moving, adding and deleting attempts recomputes the summary', async ({ page }) => {
@@ -35,18 +35,18 @@ test('editing, moving, adding and deleting attempts recomputes the summary', asy
   await expect(page.getByTestId('first-sends')).toContainText('2 attempts');
 
   await attempts(page).last().click();
-  await tap(sheet(page), '4 stars');
+  await tapInSheet(page, '4 stars');
   await sheet(page).getByLabel('Time').fill('23:00');
-  await tap(sheet(page), 'Save');
+  await tapInSheet(page, 'Save');
   await expect(sheet(page).getByRole('alert')).toHaveText('That time hasn’t come yet');
   await sheet(page).getByLabel('Time').fill('17:55');
   await save(page);
   await expect(page.getByTestId('flashes').getByLabel('rated 4 of 5')).toBeVisible();
 
   await attempts(page).last().click();
-  await tap(sheet(page), 'Change problem');
+  await tapInSheet(page, 'Change problem');
   await pickNewProblem(page, 'Green');
-  await tap(sheet(page), 'Continue', 'Sent');
+  await tapInSheet(page, 'Continue', 'Sent');
   await save(page);
   await expect(page.getByTestId('flashes')).toContainText('Green');
   await expect(page.getByTestId('count-send-rate')).toHaveText('100%');
@@ -55,7 +55,7 @@ test('editing, moving, adding and deleting attempts recomputes the summary', asy
   await sheet(page)
     .getByRole('button', { name: /^Green.*1 attempt/ })
     .click();
-  await tap(sheet(page), 'Failed');
+  await tapInSheet(page, 'Failed');
   await save(page);
   await expect(page.getByTestId('count-send-rate')).toHaveText('67%');
 
@@ -73,7 +73,7 @@ test('a forgotten session takes its place, and the first send from a later one',
   await tap(page, 'Add a forgotten session');
   await page.getByLabel('Date', { exact: true }).fill('2027-01-02');
   await tap(page, 'Add first attempt');
-  await tap(sheet(page), 'Blue');
+  await tapInSheet(page, 'Blue');
   await sheet(page)
     .getByRole('button', { name: /^Blue.*2 attempts/ })
     .click();
@@ -83,7 +83,7 @@ test('a forgotten session takes its place, and the first send from a later one',
   await tap(page, 'Add attempt');
   await pickNewProblem(page, 'Green');
   await sheet(page).getByRole('checkbox', { name: 'Still on the wall' }).click();
-  await tap(sheet(page), 'Continue');
+  await tapInSheet(page, 'Continue');
   await save(page);
   await tap(page, 'Change date');
   await sheet(page).getByLabel('Date', { exact: true }).fill('2027-01-03');

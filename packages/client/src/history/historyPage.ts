@@ -15,21 +15,53 @@ export interface HistoryPage {
   next: HistoryCursor | null;
 }
 
+/** A line of History before its attempts are read. */
+export interface ListedSession extends HistoryCursor {
+  open: boolean;
+  /** What `loadHistoryPage` takes to read the page that it is on. */
+  pageAfter: HistoryCursor | null;
+}
+
+const cursorOf = (session: Session | undefined): HistoryCursor | null =>
+  session ? { startedAt: session.startedAt, id: session.id } : null;
+
+/** The open session, and up to `limit` of the others, newest first. */
+async function loadSessions(
+  db: Reader,
+  after: HistoryCursor | null,
+  limit: number,
+): Promise<{ open: Session | undefined; ended: Session[] }> {
+  const open = (await loadOpenSession(db))?.session;
+  const ended = await db.live(
+    'sessions',
+    `(startedAt, id) < (?, ?) AND id <> ? AND ${HAS_ATTEMPTS}
+     ORDER BY startedAt DESC, id DESC LIMIT ?`,
+    [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', open?.id ?? '', limit],
+  );
+  return { open, ended };
+}
+
+/** The latest sessions in History's order. It costs little however far back it goes. */
+export async function loadHistoryList(db: Reader, limit: number): Promise<ListedSession[]> {
+  const { open, ended } = await loadSessions(db, null, limit);
+  const listed = ended.map(({ id, startedAt }, index) => ({
+    id,
+    startedAt,
+    open: false,
+    pageAfter: cursorOf(ended[index - (index % PAGE_SIZE) - 1]),
+  }));
+  if (!open) return listed;
+  return [{ id: open.id, startedAt: open.startedAt, open: true, pageAfter: null }, ...listed];
+}
+
 /** A page of sessions, newest first. The first page starts with the open session. */
 export async function loadHistoryPage(
   db: Reader,
   after: HistoryCursor | null,
 ): Promise<HistoryPage> {
-  const open = (await loadOpenSession(db))?.session;
-  const sessions = await db.live(
-    'sessions',
-    `(startedAt, id) < (?, ?) AND id <> ? AND ${HAS_ATTEMPTS}
-     ORDER BY startedAt DESC, id DESC LIMIT ${PAGE_SIZE}`,
-    [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', open?.id ?? ''],
-  );
-  const last = sessions[PAGE_SIZE - 1];
+  const { open, ended } = await loadSessions(db, after, PAGE_SIZE);
   return {
-    entries: await loadEntries(db, open && !after ? [open, ...sessions] : sessions),
-    next: last ? { startedAt: last.startedAt, id: last.id } : null,
+    entries: await loadEntries(db, open && !after ? [open, ...ended] : ended),
+    next: cursorOf(ended[PAGE_SIZE - 1]),
   };
 }

@@ -6,7 +6,7 @@ import { nodeSql } from '../../testing/nodeSql';
 import { logAttempt, rateAttempt } from '../attempts/logAttempt';
 import { endSession } from '../sessions/endSession';
 import { deleteAttempt } from './editAttempts';
-import { loadHistoryPage } from './historyPage';
+import { loadHistoryList, loadHistoryPage } from './historyPage';
 import { loadSummary } from './summaries';
 
 async function setUp(sql = nodeSql()) {
@@ -130,6 +130,18 @@ it('pages through History newest first, with the open session on top', async () 
   expect(pages).toHaveLength(3);
   expect(entries.map(({ session }) => session.id)).toEqual([attempt.sessionId, ...ended]);
   expect(entries.filter(({ open }) => open)).toEqual([entries[0]]);
+
+  const cursors = [null, pages[0].next, pages[1].next];
+  expect(await logbook.read(loadHistoryList, 60)).toEqual(
+    pages.flatMap((page, index) =>
+      page.entries.map(({ session: { id, startedAt }, open }) => ({
+        id,
+        startedAt,
+        open,
+        pageAfter: cursors[index],
+      })),
+    ),
+  );
 });
 
 it('reads a summary and a page of History without scanning a table that grows', async () => {
@@ -141,6 +153,7 @@ it('reads a summary and a page of History without scanning a table that grows', 
   const session = await climb('red+');
   calls.length = 0;
   await logbook.read(loadSummary, session);
+  await logbook.read(loadHistoryList, 60);
   await logbook.read(loadHistoryPage, null);
   const plans = await Promise.all(
     calls.map(([text, params]) => real.execute(`EXPLAIN QUERY PLAN ${text}`, params)),

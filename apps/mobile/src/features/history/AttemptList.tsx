@@ -8,40 +8,52 @@ import { ProblemRow } from '@/shared/problems/ProblemRow';
 import { formatTime } from '@/ui/dates';
 import { Section } from '@/ui/Section';
 import { Rating } from '@/ui/Stars';
+import { useRowsInSight } from './useRowsInSight';
+
+function AttemptRow({
+  go: { attempt, history },
+  onEdit,
+}: {
+  go: Go;
+  onEdit: (attemptId: string) => void;
+}): ReactNode {
+  const { id, at, outcome, quality } = attempt;
+  const detail = dotted(formatTime(at), holdsName(history.problem.holdColor));
+  const result = outcome === 'send' ? 'Sent' : 'Failed';
+  const rating = quality !== null && `${quality} of 5 stars`;
+  return (
+    <ProblemRow
+      of={history}
+      detail={detail}
+      aria-label={dotted(result, problemName(history), detail, rating)}
+      trailing={
+        <>
+          {quality !== null && <Rating stars={quality} />}
+          <OutcomeMark outcome={outcome} />
+        </>
+      }
+      onPress={() => onEdit(id)}
+    />
+  );
+}
+
+interface AttemptListProps {
+  goes: Go[];
+  /** It comes straight after the overview, so some rows are in sight at once. */
+  leading: boolean;
+}
 
 /** A session's attempts. Tapping one edits it. */
-export function AttemptList({
-  goes,
-  latestFirst,
-}: {
-  goes: Go[];
-  latestFirst: boolean;
-}): ReactNode {
+export function AttemptList({ goes, leading }: AttemptListProps): ReactNode {
   const [editing, setEditing] = useState<string | null>(null);
+  const shown = useRowsInSight(goes, leading);
+  if (shown.length === 0) return null;
   return (
     <View testID="attempts">
       <Section title="All attempts">
-        {(latestFirst ? [...goes].reverse() : goes).map(({ attempt, history }) => {
-          const { id, at, outcome, quality } = attempt;
-          const detail = dotted(formatTime(at), holdsName(history.problem.holdColor));
-          const result = outcome === 'send' ? 'Sent' : 'Failed';
-          const rating = quality !== null && `${quality} of 5 stars`;
-          return (
-            <ProblemRow
-              key={id}
-              of={history}
-              detail={detail}
-              aria-label={dotted(result, problemName(history), detail, rating)}
-              trailing={
-                <>
-                  {quality !== null && <Rating stars={quality} />}
-                  <OutcomeMark outcome={outcome} />
-                </>
-              }
-              onPress={() => setEditing(id)}
-            />
-          );
-        })}
+        {shown.map((go) => (
+          <AttemptRow key={go.attempt.id} go={go} onEdit={setEditing} />
+        ))}
       </Section>
       {editing !== null && <AttemptSheet attemptId={editing} onClose={() => setEditing(null)} />}
     </View>

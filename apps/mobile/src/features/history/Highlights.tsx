@@ -9,6 +9,7 @@ import { ProblemRow } from '@/shared/problems/ProblemRow';
 import { Section } from '@/ui/Section';
 import { Rating } from '@/ui/Stars';
 import { space, useColors } from '@/ui/theme';
+import { useRowsInSight } from './useRowsInSight';
 
 const lists = [
   { kind: 'flash', title: 'Flashes', testID: 'flashes' },
@@ -30,26 +31,37 @@ function Stars({ highlight }: { highlight: Highlight }): ReactNode {
   );
 }
 
+function HighlightRow({ highlight }: { highlight: Highlight }): ReactNode {
+  const { problem } = highlight.history;
+  return (
+    <ProblemRow
+      of={highlight.history}
+      detail={dotted(holdsName(problem.holdColor), effort(highlight))}
+      trailing={<Stars highlight={highlight} />}
+      onPress={() => router.push(`/problem/${problem.id}`)}
+    />
+  );
+}
+
+interface HighlightsProps {
+  highlights: Highlight[];
+  /** They come straight after the overview, so some are in sight at once. */
+  leading: boolean;
+}
+
 /** The summary's three lists. An empty one is left out. */
-export function Highlights({ highlights }: { highlights: Highlight[] }): ReactNode {
+export function Highlights({ highlights, leading }: HighlightsProps): ReactNode {
+  const inOrder = lists.flatMap(({ kind }) => highlights.filter((each) => each.kind === kind));
+  const shown = useRowsInSight(inOrder, leading);
   return lists.map(({ kind, title, testID }) => {
-    const listed = highlights.filter((highlight) => highlight.kind === kind);
+    const listed = shown.filter((highlight) => highlight.kind === kind);
     if (listed.length === 0) return null;
     return (
       <View key={kind} testID={testID}>
         <Section title={title}>
-          {listed.map((highlight) => {
-            const { problem } = highlight.history;
-            return (
-              <ProblemRow
-                key={problem.id}
-                of={highlight.history}
-                detail={dotted(holdsName(problem.holdColor), effort(highlight))}
-                trailing={<Stars highlight={highlight} />}
-                onPress={() => router.push(`/problem/${problem.id}`)}
-              />
-            );
-          })}
+          {listed.map((highlight) => (
+            <HighlightRow key={highlight.history.problem.id} highlight={highlight} />
+          ))}
         </Section>
       </View>
     );

@@ -1,12 +1,13 @@
-import type { SessionEntry } from '@logbook/client/history/summaries';
+import { loadHistoryList, type ListedSession } from '@logbook/client/history/historyPage';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentGym } from '@/shared/gyms/currentGym';
 import { GymHeader } from '@/shared/gyms/GymHeader';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
 import { formatMonth } from '@/ui/dates';
 import { EmptyState, Loading } from '@/ui/EmptyState';
@@ -15,24 +16,27 @@ import { TabScreen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { SessionRow } from './SessionRow';
-import { useHistory } from './useHistory';
+
+/** The list doubles each time its end comes near. */
+const FIRST_LIMIT = 60;
 
 const enterSession = (): void => router.push('/session/new');
-const headingOf = ({ open, startedAt }: SessionEntry): string =>
+const headingOf = ({ open, startedAt }: ListedSession): string =>
   open ? 'Now' : formatMonth(startedAt);
 
 /** The sessions, with a heading before each month's first. */
-function withHeadings(entries: SessionEntry[]): (SessionEntry | string)[] {
-  const headings = entries.map(headingOf);
-  return entries.flatMap((entry, index) =>
-    headings[index] === headings[index - 1] ? [entry] : [headingOf(entry), entry],
+function withHeadings(sessions: ListedSession[]): (ListedSession | string)[] {
+  const headings = sessions.map(headingOf);
+  return sessions.flatMap((session, index) =>
+    headings[index] === headings[index - 1] ? [session] : [headingOf(session), session],
   );
 }
 
 function Sessions(): ReactNode {
-  const { entries, loadMore } = useHistory();
-  if (!entries) return <Loading />;
-  if (entries.length === 0) {
+  const [limit, setLimit] = useState(FIRST_LIMIT);
+  const sessions = useLogbookQuery(loadHistoryList, limit);
+  if (!sessions) return <Loading />;
+  if (sessions.length === 0) {
     return (
       <EmptyState
         icon={CalendarClock}
@@ -45,12 +49,12 @@ function Sessions(): ReactNode {
   }
   return (
     <FlashList
-      data={withHeadings(entries)}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.session.id)}
+      data={withHeadings(sessions)}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
       // A new session belongs in sight at the top, not above the row that was there.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadMore}
+      onEndReached={() => setLimit(Math.max(limit, 2 * sessions.length))}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.list}
       renderItem={({ item }) =>
@@ -59,7 +63,7 @@ function Sessions(): ReactNode {
             {item}
           </Text>
         ) : (
-          <SessionRow entry={item} />
+          <SessionRow listed={item} />
         )
       }
     />

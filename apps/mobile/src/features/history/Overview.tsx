@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '@/ui/dates';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { sessionLength } from './sessionLength';
 import { Timeline } from './Timeline';
 
 /** The top of a summary: when and where, the leading sentence, the counts and the timeline. */
 export function Overview({ review }: { review: SessionReview }): ReactNode {
+  const largeText = useLargeText();
   const { tally, goes } = review;
   const counts = [
     { id: 'attempts', label: 'Attempts', value: tally.attempts },
@@ -23,12 +25,12 @@ export function Overview({ review }: { review: SessionReview }): ReactNode {
       <Text variant="caption" tone="muted">
         {dotted(formatDay(review.startedAt), review.gymName, sessionLength(review))}
       </Text>
-      <Text variant="display" role="heading" maxFontSizeMultiplier={1.5} style={styles.headline}>
+      <Text variant="display" role="heading" style={styles.headline}>
         {review.headline}
       </Text>
       <View style={styles.counts}>
         {counts.map(({ id, label, value }) => (
-          <View key={id} accessible>
+          <View key={id} accessible style={largeText && styles.half}>
             <Text variant="display" testID={`count-${id}`}>
               {value}
             </Text>
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.md,
   },
+  half: { width: '47%' },
 });

@@ -1,42 +1,53 @@
+import { loadHistoryPage, type ListedSession } from '@logbook/client/history/historyPage';
 import type { SessionEntry } from '@logbook/client/history/summaries';
 import { dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/ui/dates';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { formatDayOfYear } from '@/ui/dates';
 import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { sessionLength } from './sessionLength';
-import { Timeline } from './Timeline';
+import { SMALL_TIMELINE_HEIGHT, Timeline } from './Timeline';
 
-export function SessionRow({ entry }: { entry: SessionEntry }): ReactNode {
-  const styles = useStyles();
-  const { session, tally, highlights } = entry;
+/** Keeps a line's height until its words have been read. */
+const BLANK = '\u00A0';
+
+function counts({ tally, highlights }: SessionEntry): string {
   const flashes = highlights.filter(({ kind }) => kind === 'flash').length;
+  return dotted(
+    plural(tally.attempts, 'attempt'),
+    plural(tally.sends, 'send'),
+    flashes > 0 && plural(flashes, 'flash', 'flashes'),
+  );
+}
+
+/** Neighbouring rows share the reading of a page, so only the pages in sight are ever read. */
+export function SessionRow({ listed }: { listed: ListedSession }): ReactNode {
+  const styles = useStyles();
+  const page = useLogbookQuery(loadHistoryPage, listed.pageAfter);
+  const entry = page?.entries.find(({ session }) => session.id === listed.id);
   return (
     <Touchable
-      testID="session-row"
-      onPress={() => router.push(`/session/${session.id}`)}
+      testID={entry && 'session-row'}
+      onPress={() => router.push(`/session/${listed.id}`)}
       style={styles.row}
     >
       <View style={styles.top}>
         <Text variant="heading" style={styles.title}>
-          {dotted(formatDay(entry.startedAt), entry.gymName)}
+          {dotted(formatDayOfYear((entry ?? listed).startedAt), entry?.gymName)}
         </Text>
-        <Text variant="caption" tone={entry.open ? 'ink' : 'muted'}>
-          {sessionLength(entry)}
+        <Text variant="caption" tone={listed.open ? 'ink' : 'muted'}>
+          {entry && sessionLength(entry)}
         </Text>
       </View>
       <Text variant="caption" tone="muted" style={styles.counts}>
-        {dotted(
-          plural(tally.attempts, 'attempt'),
-          plural(tally.sends, 'send'),
-          flashes > 0 && plural(flashes, 'flash', 'flashes'),
-        )}
+        {entry ? counts(entry) : BLANK}
       </Text>
-      <Timeline small goes={entry.goes} />
+      <View style={styles.timeline}>{entry && <Timeline small goes={entry.goes} />}</View>
     </Touchable>
   );
 }
@@ -51,5 +62,6 @@ const useStyles = themedStyles((colors) => ({
     columnGap: space.md,
   },
   title: { flexShrink: 1 },
+  timeline: { minHeight: SMALL_TIMELINE_HEIGHT, justifyContent: 'flex-end' },
   counts: { marginBottom: space.sm },
 }));

@@ -23,7 +23,7 @@ import { MoveSessionSheet } from './MoveSessionSheet';
 import { Overview } from './Overview';
 import { SessionMissing } from './SessionMissing';
 
-function SessionPage({ review }: { review: SessionReview }): ReactNode {
+function SessionPage({ review, toEdit }: { review: SessionReview; toEdit: boolean }): ReactNode {
   const run = useCommand();
   const [addingAt, setAddingAt] = useState<number | null>(null);
   const [moving, setMoving] = useState(false);
@@ -42,6 +42,7 @@ function SessionPage({ review }: { review: SessionReview }): ReactNode {
     setAddingAt(timeAfter(goes.at(-1)?.attempt.at ?? review.startedAt, Date.now()));
 
   // While a session runs, it is opened to fix an attempt, so those come first.
+  const attemptsLead = open || toEdit;
   return (
     <Screen
       title="Session"
@@ -56,9 +57,9 @@ function SessionPage({ review }: { review: SessionReview }): ReactNode {
       footer={<Button large icon={Plus} label="Add attempt" onPress={add} />}
     >
       <Overview review={review} />
-      {!open && <Highlights highlights={review.highlights} />}
-      <AttemptList goes={goes} latestFirst={open} />
-      {open && <Highlights highlights={review.highlights} />}
+      {!attemptsLead && <Highlights leading highlights={review.highlights} />}
+      <AttemptList leading={attemptsLead} goes={open ? [...goes].reverse() : goes} />
+      {attemptsLead && <Highlights leading={false} highlights={review.highlights} />}
       {addingAt !== null && (
         <AttemptForm
           title="Forgotten attempt"
@@ -77,7 +78,7 @@ function SessionPage({ review }: { review: SessionReview }): ReactNode {
 
 /** A session's summary and its attempts. It closes when the last attempt goes. */
 export function SessionScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, show } = useLocalSearchParams<{ id: string; show?: 'attempts' }>();
   const review = useLogbookQuery(loadSummary, id);
   const focused = useIsFocused();
   const shown = useRef(false);
@@ -86,7 +87,7 @@ export function SessionScreen(): ReactNode {
     if (review === null && shown.current) goBack();
     shown.current = review !== null;
   }, [review, focused]);
-  if (review) return <SessionPage review={review} />;
+  if (review) return <SessionPage review={review} toEdit={show === 'attempts'} />;
   return (
     <Screen title="Session">
       <SessionMissing loading={review === undefined} />

@@ -21,12 +21,12 @@ export function SummaryScreen(): ReactNode {
       {review ? (
         <View style={styles.summary}>
           <Overview review={review} />
-          <Highlights highlights={review.highlights} />
+          <Highlights leading highlights={review.highlights} />
           <Button
             kind="quiet"
             icon={Pencil}
             label="Edit attempts"
-            onPress={() => router.push(`/session/${id}`)}
+            onPress={() => router.push(`/session/${id}?show=attempts`)}
           />
         </View>
       ) : (

@@ -7,6 +7,7 @@ import { useColors } from '@/ui/theme';
 
 /** With more on a line, a narrow phone can't tell hollow from solid. */
 const BARS_PER_LINE = 50;
+export const SMALL_TIMELINE_HEIGHT = 24;
 
 /** One bar per attempt: as tall as its grade, solid for a send, hollow for a fail. */
 export function Timeline({ goes, small }: { goes: Go[]; small?: boolean }): ReactNode {
@@ -14,24 +15,29 @@ export function Timeline({ goes, small }: { goes: Go[]; small?: boolean }): Reac
   const bars = timeline(goes);
   const perLine = Math.min(bars.length, BARS_PER_LINE);
   const slim = small || perLine > 30;
-  const [shortest, tallest, widest] = small ? [6, 24, 9] : [14, 74, 22];
+  const [shortest, tallest, widest] = small ? [6, SMALL_TIMELINE_HEIGHT, 9] : [14, 74, 22];
+  // Several lines together are hardly taller than one.
+  const rise = (tallest - shortest) / Math.ceil(bars.length / BARS_PER_LINE);
+  const percent = (share: number): `${number}%` =>
+    `${Math.floor((share * 10_000) / perLine) / 100}%`;
+  const shape = {
+    width: percent(0.78),
+    marginRight: percent(0.22),
+    borderRadius: slim ? 2.5 : 5,
+    borderWidth: slim ? 1 : 2,
+  };
   return (
     <View aria-hidden style={[styles.lines, { maxWidth: perLine * widest }]}>
       {bars.map(({ id, colorHex, sent, height }) => (
         <View
           key={id}
-          style={{ width: `${Math.floor(10_000 / perLine) / 100}%`, paddingRight: slim ? 2 : 4 }}
-        >
-          <View
-            style={{
-              height: shortest + (tallest - shortest) * height,
-              borderRadius: slim ? 2.5 : 5,
-              borderWidth: slim ? 1 : 2,
-              borderColor: edgeOf(colorHex, colors),
-              backgroundColor: sent ? colorHex : 'transparent',
-            }}
-          />
-        </View>
+          style={{
+            ...shape,
+            height: shortest + rise * height,
+            borderColor: edgeOf(colorHex, colors),
+            backgroundColor: sent ? colorHex : 'transparent',
+          }}
+        />
       ))}
     </View>
   );
