@@ -3,12 +3,15 @@ import type { ProblemHistory } from '@logbook/core/problems/history';
 import { holdsName } from '@logbook/core/problems/naming';
 import { Refusal } from '@logbook/core/refusal';
 import { timeNear, type Span } from '@logbook/core/sessions/amending';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { DateField } from '@/ui/DateField';
 import { formatDay } from '@/ui/dates';
+import { IconButton } from '@/ui/IconButton';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { confirmDiscard } from '../forms/useDiscardGuard';
 import { failureMessage } from '../logbook/failureMessage';
 import { useWrite, type Write } from '../logbook/useCommand';
@@ -45,6 +48,7 @@ export function AttemptForm({
   onClose,
 }: AttemptFormProps): ReactNode {
   const write = useWrite();
+  const largeText = useLargeText();
   const [changes, setChanges] = useState<Partial<Values>>({});
   const [picking, setPicking] = useState(false);
   const [failure, setFailure] = useState<{ time?: string; other?: string }>({});
@@ -105,7 +109,11 @@ export function AttemptForm({
         of={choice.placed}
         detail={holdsName(choice.placed.problem.holdColor)}
         action={
-          <Button label="Change" aria-label="Change problem" onPress={() => setPicking(true)} />
+          largeText ? (
+            <IconButton icon={Pencil} label="Change problem" onPress={() => setPicking(true)} />
+          ) : (
+            <Button label="Change" aria-label="Change problem" onPress={() => setPicking(true)} />
+          )
         }
       />
       <ResultFields {...fields} onChange={change} />

@@ -7,16 +7,22 @@ import { dotted, holdsName } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
+import { ChipRow } from '@/ui/ChipRow';
 import { formatShortDay } from '@/ui/dates';
 import { Field } from '@/ui/Field';
 import { Section } from '@/ui/Section';
+import { useLargeText } from '@/ui/textScale';
+import { space } from '@/ui/theme';
 import { LevelChips } from '../grading/LevelChips';
 import { useLogbookQuery } from '../logbook/useLogbookQuery';
 import { ProblemRow } from '../problems/ProblemRow';
 import { NewProblemFields } from './NewProblemFields';
 
 const PAGE_SIZE = 20;
+/** More than these go in one line that scrolls, so that what they lead to stays in sight. */
+const MOST_LEVELS_WRAPPED = 10;
 
 export interface ProblemChoice {
   target: AttemptInput['problem'];
@@ -82,18 +88,28 @@ export function ProblemPicker({
   const layout = useLogbookQuery(loadGymLayout, props.gymId);
   const [level, setLevel] = useState<GradeLevel | null>(null);
   const [drafting, setDrafting] = useState(false);
+  const largeText = useLargeText();
   if (!layout) return null;
+  const chips = (
+    <LevelChips
+      levels={layout.levels}
+      isSelected={({ id }) => id === level?.id}
+      onPress={(pressed) => {
+        setLevel(pressed.id === level?.id ? null : pressed);
+        setDrafting(false);
+      }}
+    />
+  );
   return (
     <>
       <Field label="Grade">
-        <LevelChips
-          levels={layout.levels}
-          isSelected={({ id }) => id === level?.id}
-          onPress={(pressed) => {
-            setLevel(pressed.id === level?.id ? null : pressed);
-            setDrafting(false);
-          }}
-        />
+        {layout.levels.length > MOST_LEVELS_WRAPPED || largeText ? (
+          <View style={styles.edgeToEdge}>
+            <ChipRow>{chips}</ChipRow>
+          </View>
+        ) : (
+          chips
+        )}
       </Field>
       {!level && (
         <Choices title="Or one from this session" problems={climbed} onPick={props.onPick} />
@@ -112,3 +128,5 @@ export function ProblemPicker({
     </>
   );
 }
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.lg } });
