@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 import { test } from './support/account';
 import { button, tap } from './support/climb';
 import { chooseFile, download } from './support/files';
+import { shown } from './support/screen';
 
 test.use({ locale: 'en-GB', timezoneId: 'America/Denver' });
 
-const shown = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+const expectShown = (page, text) => expect(shown(page, text).first()).toBeVisible();
 
 const LOG = [
   'Date,Gym,Grade,Name,Tries,Sent,Notes',
@@ -18,12 +18,12 @@ const LOG = [
 async function importLog(page) {
   await chooseFile(page, 'Choose a file', 'log.csv', LOG);
   await tap(page, 'Import 6 attempts');
-  await shown(page, 'Imported 6 attempts and 2 problems');
+  await expectShown(page, 'Imported 6 attempts and 2 problems');
 }
 
 async function undoImport(page) {
   await tap(page, 'Undo import', 'Remove them');
-  await shown(page, 'Import undone');
+  await expectShown(page, 'Import undone');
 }
 
 test.beforeEach(async ({ page }) => {
@@ -35,18 +35,18 @@ test('import: a spreadsheet is asked about, corrected, previewed, imported and u
   page,
 }) => {
   await chooseFile(page, 'Choose a file', 'empty.csv', '');
-  await shown(page, 'This file is empty');
+  await expectShown(page, 'This file is empty');
 
   const sheet =
     'My log\r\nDate;Grade;Pokusy;Sent\r\n3/4/25;Grün;3;yes\r\n3/4/25;Red;1;no\r\n3/4/25;5.10a;1;yes\r\n;;;\r\n';
   await chooseFile(page, 'Choose a file', 'sheet.csv', Buffer.from(sheet, 'latin1'));
-  await shown(page, 'Does the day or the month come first?');
+  await expectShown(page, 'Does the day or the month come first?');
   await page.getByText('Day first').click();
   await page.getByLabel('New gym’s name').fill('Anchor');
   await tap(page, 'Use this gym');
-  await shown(page, 'Adds 2 attempts and 2 problems');
-  await shown(page, '3 Apr 2025');
-  await shown(page, 'A rope climb');
+  await expectShown(page, 'Adds 2 attempts and 2 problems');
+  await expectShown(page, '3 Apr 2025');
+  await expectShown(page, 'A rope climb');
 
   await tap(page, /Pokusy/);
   await page.getByRole('dialog').getByText('Number of tries').click();
@@ -59,7 +59,7 @@ test('import: a spreadsheet is asked about, corrected, previewed, imported and u
   await page.goto('/import');
   await undoImport(page);
   await page.goto('/');
-  await shown(page, 'Add your first gym');
+  await expectShown(page, 'Add your first gym');
 });
 
 test('export: the file downloads offline, keeps text as text, and imports as nothing new', async ({
@@ -68,7 +68,7 @@ test('export: the file downloads offline, keeps text as text, and imports as not
 }) => {
   await importLog(page);
   await page.goto('/data');
-  await shown(page, 'Export as CSV');
+  await expectShown(page, 'Export as CSV');
   await context.setOffline(true);
   const { name, bytes } = await download(page, /^Export as CSV/);
   expect(name).toMatch(/^bouldering-logbook-\d{4}-\d\d-\d\d\.csv$/);
@@ -78,8 +78,8 @@ test('export: the file downloads offline, keeps text as text, and imports as not
 
   await tap(page, /^Import a log/);
   await chooseFile(page, 'Choose a file', name, bytes);
-  await shown(page, 'Nothing new to import');
-  await shown(page, '6 attempts already in your logbook');
+  await expectShown(page, 'Nothing new to import');
+  await expectShown(page, '6 attempts already in your logbook');
 });
 
 test('backup: a damaged file is refused, and a whole one brings back what is picked', async ({
@@ -93,15 +93,15 @@ test('backup: a damaged file is refused, and a whole one brings back what is pic
   await tap(page, 'Back');
 
   await chooseFile(page, /^Restore a backup/, name, bytes.subarray(0, -50));
-  await shown(page, 'This backup is damaged');
+  await expectShown(page, 'This backup is damaged');
   await chooseFile(page, /^Restore a backup/, name, bytes);
   await expect(button(page, 'Restore')).toBeDisabled();
   await page.getByRole('checkbox', { name: /Café Crux/ }).click();
   await tap(page, 'Restore');
-  await shown(page, '2 problems, 2 sessions, 6 attempts');
+  await expectShown(page, '2 problems, 2 sessions, 6 attempts');
 
   await chooseFile(page, /^Restore a backup/, name, bytes);
-  await shown(page, 'Your logbook has everything in this backup.');
+  await expectShown(page, 'Your logbook has everything in this backup.');
   await page.goto('/history');
   await expect(page.getByTestId('session-row')).toHaveCount(2);
 });

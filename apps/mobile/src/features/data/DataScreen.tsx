@@ -18,7 +18,7 @@ import { useConnection } from '@/shared/account/connection';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
-import { Panel, Section } from '@/ui/Section';
+import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { chooseFile } from './chooseFile';
@@ -91,20 +91,7 @@ export function DataScreen(): ReactNode {
     />
   );
   return (
-    <Screen
-      title="Your data"
-      footer={
-        <TaskFooter task={task}>
-          {outcome !== null && (
-            <Panel>
-              <Text variant="label" role="alert">
-                {outcome}
-              </Text>
-            </Panel>
-          )}
-        </TaskFooter>
-      }
-    >
+    <Screen title="Your data" footer={<TaskFooter task={task} outcome={outcome} />}>
       <Text tone="muted">
         Your logbook belongs to you. All of this works offline, with or without an account.
       </Text>

@@ -59,6 +59,8 @@ export function ImportReview({ reading, onAnswer, onGradeOrders }: ImportReviewP
           <EncodingChoice value={table?.encoding} onChange={(encoding) => onAnswer({ encoding })} />
         </Section>
       )}
+      {preview && <RowRemarks title="Skipped" remarks={preview.skipped} />}
+      {preview && <RowRemarks title="Imported with a change" remarks={preview.adjusted} />}
       {preview?.gradeChanges.map((change) => (
         <GradeOrder
           key={change.systemName}
@@ -67,8 +69,6 @@ export function ImportReview({ reading, onAnswer, onGradeOrders }: ImportReviewP
           onChange={(order) => onGradeOrders({ ...orders, [change.systemName]: order })}
         />
       ))}
-      {preview && <RowRemarks title="Skipped" remarks={preview.skipped} />}
-      {preview && <RowRemarks title="Imported with a change" remarks={preview.adjusted} />}
       {table && (
         <ColumnList
           table={table}

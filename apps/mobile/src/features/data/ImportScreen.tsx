@@ -3,11 +3,13 @@ import { loadLastImport } from '@logbook/client/import/lastImport';
 import { readForImport, type Reading } from '@logbook/client/import/reading';
 import type { Answers } from '@logbook/core/import/answers';
 import { plural } from '@logbook/core/text/plural';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactNode } from 'react';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { useWrite } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
 import { goHome } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { chooseFile } from './chooseFile';
@@ -16,6 +18,8 @@ import { ImportSources } from './ImportSources';
 import { LastImportPanel } from './LastImportPanel';
 import { TaskFooter } from './TaskFooter';
 import { useTask } from './useTask';
+
+const ANOTHER_FILE = 'Choose another file';
 
 export function ImportScreen(): ReactNode {
   const logbook = useLogbook();
@@ -59,6 +63,7 @@ export function ImportScreen(): ReactNode {
     answers: { ...reading.answers, ...more },
   });
   const { problems = 0, attempts = 0 } = reading.obstacle ? {} : reading.preview.totals;
+  const ready = problems + attempts > 0;
   const confirmImport = (): void =>
     task.run('Importing', async (pace) => {
       if (reading.obstacle) return;
@@ -69,17 +74,28 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen
       title="Import a log"
+      actions={
+        ready && (
+          <IconButton
+            icon={FolderOpen}
+            label={ANOTHER_FILE}
+            disabled={task.running !== null}
+            onPress={choose}
+          />
+        )
+      }
       footer={
         <TaskFooter task={task}>
-          {problems + attempts > 0 && (
+          {ready ? (
             <Button
               large
               kind="primary"
               label={`Import ${attempts > 0 ? plural(attempts, 'attempt') : plural(problems, 'problem')}`}
               onPress={confirmImport}
             />
+          ) : (
+            <Button large label={ANOTHER_FILE} onPress={choose} />
           )}
-          <Button kind="quiet" label="Choose another file" onPress={choose} />
         </TaskFooter>
       }
     >

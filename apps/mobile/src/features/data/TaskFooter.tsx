@@ -1,16 +1,47 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { announce } from '@/platform/screenReader';
 import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
+import { Panel } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { space, useColors } from '@/ui/theme';
 import type { Task } from './useTask';
 
-/** A task's progress while it runs. Otherwise why it failed, if it did, above the screen's buttons. */
-export function TaskFooter({ task, children }: { task: Task; children?: ReactNode }): ReactNode {
+function Notice({ message, failed }: { message: string; failed: boolean }): ReactNode {
+  const tone = failed ? 'danger' : 'ink';
+  const color = useColors()[tone];
+  const Icon = failed ? CircleAlert : CircleCheck;
+  useEffect(() => announce(message), [message]);
+  return (
+    <Panel style={styles.notice}>
+      <Icon aria-hidden size={20} color={color} />
+      {/* A footer doesn't scroll, so its words grow less. */}
+      <Text
+        variant="label"
+        tone={tone}
+        role="alert"
+        maxFontSizeMultiplier={1.4}
+        style={styles.words}
+      >
+        {message}
+      </Text>
+    </Panel>
+  );
+}
+
+interface TaskFooterProps {
+  task: Task;
+  /** What the last task achieved. */
+  outcome?: string | null;
+  children?: ReactNode;
+}
+
+/** A task's progress while it runs. Otherwise how it ended, above the screen's buttons. */
+export function TaskFooter({ task, outcome, children }: TaskFooterProps): ReactNode {
   const { running, failure } = task;
-  useEffect(() => {
-    if (failure !== null) announce(failure);
-  }, [failure]);
   if (running) {
     return (
       <>
@@ -20,10 +51,16 @@ export function TaskFooter({ task, children }: { task: Task; children?: ReactNod
       </>
     );
   }
+  const message = failure ?? outcome;
   return (
     <>
-      {failure !== null && <Text tone="danger">{failure}</Text>}
+      {message ? <Notice message={message} failed={failure !== null} /> : null}
       {children}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1 },
+});
