@@ -38,7 +38,7 @@ export function Chip({ label, dot, icon: Icon, count, ...props }: ChipProps): Re
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" tone={props.selected ? 'onInk' : 'muted'}>
+          <Text variant="tiny" style={styles.count}>
             {count}
           </Text>
         )}
@@ -72,4 +72,14 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.ink, borderColor: colors.ink },
   label: { flexShrink: 1 },
+  count: {
+    minWidth: 21,
+    marginRight: -6,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    textAlign: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, type TextProps } from './Text';
 import { useLargeText } from './textScale';
-import { space, themedStyles, useColors } from './theme';
+import { radius, space, themedStyles, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
@@ -76,10 +76,14 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     minHeight: 56,
     paddingVertical: space.md,
+    // Room for the keyboard's focus ring.
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
   },
-  action: { maxWidth: '50%', marginLeft: space.xs },
+  action: { maxWidth: '50%', marginLeft: space.sm },
   words: { flex: 1 },
 }));

@@ -21,7 +21,7 @@ interface TakeDownProps {
 }
 
 function hintFor(target: ResetTarget | undefined): string {
-  if (!target) return 'Its old problems are archived. They stay in your history and charts.';
+  if (!target) return 'What has come down is archived, and stays in your history and charts.';
   return target.problems.length > 0 ? 'Untick what is still on the wall.' : 'Nothing to archive.';
 }
 
