@@ -34,6 +34,13 @@ async function setUp() {
 }
 
 describe('importing', () => {
+  it('gives numbered levels a colour each', async () => {
+    const { logbook, live } = await setUp();
+    const rows = [1, 2, 3, 4, 5, 6].map((level) => `2026-09-01,Anchor,,Level ${level},,1,yes`);
+    await importInto(logbook, sheet(...rows));
+    expect(new Set((await live('gradeLevels')).map(({ colorHex }) => colorHex)).size).toBe(6);
+  });
+
   it('archives what hasn’t been climbed for 60 days', async () => {
     const { logbook, live } = await setUp();
     await importInto(logbook, sheet(...ROWS));

@@ -1,4 +1,4 @@
-import { preset, presetNames } from '../grades/presets';
+import { preset } from '../grades/presets';
 import { swatches, swatchHex } from '../grades/swatches';
 import { matchKey, vocabulary } from './words';
 
@@ -85,16 +85,14 @@ export function tidyGrade(label: string): string {
   return isScaled ? matchKey(label).toUpperCase() : label;
 }
 
-const presetLevels = presetNames.flatMap((name) => preset(name).levels);
-
-/** A colour's own swatch, or the colour of the nearest level of the presets. */
+/** A colour's own swatch, or the colour of the nearest level of its scale's preset. */
 export function colourFor(label: string): string {
   const own = difficulty(label);
   const gap = (other: string): number => {
     const theirs = difficulty(other);
     return own && theirs?.scale === own.scale ? Math.abs(theirs.value - own.value) : Infinity;
   };
-  const nearest = presetLevels.reduce<{ colorHex: string; gap: number }>(
+  const nearest = (own ? preset(own.scale).levels : []).reduce<{ colorHex: string; gap: number }>(
     (top, level) => (gap(level.label) < top.gap ? { ...level, gap: gap(level.label) } : top),
     { colorHex: swatches.Grey, gap: Infinity },
   );
