@@ -1,13 +1,13 @@
 import {
   MANIFEST_PATH,
-  damagedBackup,
   notABackup,
   pagePath,
   parseManifest,
+  parsePage,
   photoPath,
   type Manifest,
 } from '@logbook/core/backup/format';
-import { entityNames, schemaOf, type Row } from '@logbook/core/entities/entities';
+import { entityNames, type Row } from '@logbook/core/entities/entities';
 import type { RowSet } from '@logbook/core/entities/joinTwins';
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
 import type { FileSource } from '@logbook/core/transfer/files';
@@ -29,13 +29,10 @@ export async function openBackup(file: FileSource, pace: Pace): Promise<Backup> 
   const rows: Record<string, Row[]> = {};
   let pagesRead = 0;
   for (const entity of entityNames) {
-    const schema = schemaOf(entity).array();
     const all: Row[] = (rows[entity] = []);
     for (let page = 1; page <= manifest.pages[entity]; page++) {
       await pace(pagesRead++ / pageCount);
-      const parsed = schema.safeParse(await zip.readJson(pagePath(entity, page))).data;
-      // A tombstone would delete something, which a restore never does.
-      if (!parsed || parsed.some(({ deleted }) => deleted)) throw damagedBackup();
+      const parsed = parsePage(entity, await zip.readJson(pagePath(entity, page)));
       for (const row of parsed) all.push(row);
     }
   }

@@ -42,9 +42,9 @@ async function locate(
           some.map(({ id }) => id),
         );
         // Another backup may have put the row here under an earlier id or a later one.
-        const aliases = Array.from(found)
-          .filter(([, place]) => !isKnown(place))
-          .map(([id]) => ({
+        const aliases = some
+          .filter(({ id }) => (revivals || id in origins) && !isKnown(found.get(id)))
+          .map(({ id }) => ({
             id,
             earlier: origins[id],
             later: revivals ? derivedId(id) : undefined,
@@ -54,7 +54,7 @@ async function locate(
           entity,
           aliases.flatMap(({ earlier, later }) => [earlier ?? [], later ?? []].flat()),
         );
-        for (const [id, place] of found) places.set(id, place);
+        found.forEach((place, id) => places.set(id, place));
         for (const { id, earlier = '', later = '' } of aliases) {
           const place = others.get(earlier)?.live ? others.get(earlier) : others.get(later);
           if (isKnown(place)) places.set(id, place);

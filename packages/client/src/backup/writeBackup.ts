@@ -9,6 +9,7 @@ import {
 import { entityNames } from '@logbook/core/entities/entities';
 import { photoVariants } from '@logbook/core/photos/photoFiles';
 import { ServiceError } from '@logbook/core/protocol/errors';
+import { byField } from '@logbook/core/transfer/byField';
 import type { FileSink } from '@logbook/core/transfer/files';
 import { stretch, type Pace } from '@logbook/core/transfer/pace';
 import { loadPhotoFiles } from '../photos/files';
@@ -37,7 +38,7 @@ async function writeRows(db: Reader, zip: ZipWriter, pace: Pace): Promise<Manife
       () => pace(done / work),
       (rows) => {
         done += rows.length;
-        return zip.addJson(pagePath(entity, ++pages[entity]), rows);
+        return zip.addJson(pagePath(entity, ++pages[entity]), byField(entity, rows));
       },
     );
   }

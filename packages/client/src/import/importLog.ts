@@ -1,12 +1,12 @@
 import { byId } from '@logbook/core/collections';
-import { schemaOf, type Row } from '@logbook/core/entities/entities';
+import type { Row } from '@logbook/core/entities/entities';
 import type { Answers } from '@logbook/core/import/answers';
 import type { ClimbLog } from '@logbook/core/import/climbLog';
 import { NewRows, importedEntities } from '@logbook/core/import/NewRows';
 import type { GradeChange } from '@logbook/core/import/planGyms';
 import { planImport } from '@logbook/core/import/planImport';
 import { importTotals, type ImportTotals } from '@logbook/core/import/totals';
-import { parseOrRefuse } from '@logbook/core/refusal';
+import { byField, parseByField } from '@logbook/core/transfer/byField';
 import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
@@ -78,10 +78,7 @@ export async function importLog(
       () => pace(0.3 + (0.7 * written) / total),
       (some) => {
         written += some.length;
-        return tx.put(
-          entity,
-          some.map((row) => parseOrRefuse(schemaOf(entity), row)),
-        );
+        return tx.put(entity, parseByField(entity, byField(entity, some)));
       },
     );
   }

@@ -72,9 +72,10 @@ export function deletedItems(rows: RowSet, standing: Standing): DeletedItem[] {
   );
   for (const entity of entityNames) {
     for (const row of entity === 'problems' ? survivorsFirst : rows[entity]) {
-      if (standing(row.id) === 'live') continue;
+      const stands = standing(row.id);
+      if (stands === 'live' || (stands === 'unknown' && items.length === 0)) continue;
       let item = CONTAINERS[entity]?.map((link) => itemOf.get(linkOf(row, link))).find(Boolean);
-      if (!item && standing(row.id) === 'unknown') continue;
+      if (!item && stands === 'unknown') continue;
       if (!item) {
         const at = 'at' in row ? row.at : 'startedAt' in row ? row.startedAt : null;
         item = {

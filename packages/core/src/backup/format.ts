@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { entityNames, type EntityName } from '../entities/entities';
+import { entityNames, type EntityName, type Row } from '../entities/entities';
 import { id, instant } from '../entities/fields';
 import type { PhotoFile } from '../protocol/photos';
-import { Refusal } from '../refusal';
+import { Refusal, parseOrRefuse } from '../refusal';
+import { parseByField } from '../transfer/byField';
 
 export const BACKUP_FORMAT = 'bouldering-logbook-backup';
 export const BACKUP_VERSION = 1;
@@ -48,4 +49,17 @@ export function parseManifest(json: unknown): Manifest {
   const manifest = manifestSchema.safeParse(json).data;
   if (!manifest) throw damagedBackup();
   return manifest;
+}
+
+const page = z.record(z.string(), z.custom<unknown[]>(Array.isArray));
+
+export function parsePage(entity: EntityName, json: unknown): Row[] {
+  try {
+    const rows = parseByField(entity, parseOrRefuse(page, json));
+    // A tombstone would delete something, which a restore never does.
+    if (!rows.some(({ deleted }) => deleted)) return rows;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+  throw damagedBackup();
 }

@@ -1,5 +1,5 @@
 import { columnsOf } from '../entities/columns';
-import { entityNames, type EntityName, type Row } from '../entities/entities';
+import { entities, entityNames, type EntityName, type Row } from '../entities/entities';
 import type { RowSet } from '../entities/joinTwins';
 import { beats, nextStamp } from '../entities/mergeOrder';
 import { deletedItems, linkOf, type DeletedItem, type Standing } from './deletedItems';
@@ -22,10 +22,12 @@ const NEEDS = ['sessionId', 'problemId', 'gradeLevelId', 'gymId', 'systemId'];
 
 /** Adds the missing rows that chosen ones need. A grading system needs its levels, too. */
 function addNeeded(rows: RowSet, chosen: Set<string>, standing: Standing): void {
-  const need = (id: string): unknown => id !== '' && standing(id) !== 'live' && chosen.add(id);
+  const need = (id: string): unknown =>
+    id !== '' && !chosen.has(id) && standing(id) !== 'live' && chosen.add(id);
   for (const entity of [...entityNames].reverse()) {
+    const links = NEEDS.filter((link) => link in entities[entity].shape);
     for (const row of rows[entity]) {
-      if (chosen.has(row.id)) for (const link of NEEDS) need(linkOf(row, link));
+      if (chosen.has(row.id)) for (const link of links) need(linkOf(row, link));
     }
   }
   for (const { id, systemId } of rows.gradeLevels) {
@@ -58,26 +60,31 @@ export function planRestore(
   }
   addNeeded(backup, chosen, standing);
 
-  const isGone = (id: string): boolean =>
-    places.has(id) && standing(id) !== 'live' && !chosen.has(id);
-  const relink = (id: string): string => places.get(id)?.id ?? id;
+  // On a new phone there are none of either, and the rows are written as they are.
+  const moved = new Map<string, Place>();
+  const gone = new Set<string>();
+  for (const [id, place] of places) {
+    if (place.id !== id) moved.set(id, place);
+    if (!place.live && !chosen.has(id)) gone.add(id);
+  }
+  const relink = (id: string): string => moved.get(id)?.id ?? id;
   function placed(entity: EntityName): Row[] {
     const links = columnsOf(entity).filter(({ kind }) => kind === 'id');
-    const rows: Row[] = backup[entity];
-    return rows
-      .filter(({ id }) => chosen.has(id))
-      .map((row) => {
-        const copy: Record<string, unknown> = { ...row };
-        for (const { name } of links) {
-          const target = linkOf(row, name);
-          copy[name] = target === '' || isGone(target) ? null : relink(target);
-        }
-        if ('filter' in row) copy.filter = row.filter.replace(/[\da-f-]{36}/g, relink);
-        // The same on every device, so that a second restore undoes no edit made after the first.
-        const { tombstone, live } = places.get(row.id) ?? {};
-        if (tombstone && !live) copy.updatedAt = nextStamp(row.updatedAt, tombstone);
-        return copy as Row;
-      });
+    const all: Row[] = backup[entity];
+    const rows = all.filter(({ id }) => chosen.has(id));
+    if (moved.size + gone.size === 0) return rows;
+    return rows.map((row) => {
+      const copy: Record<string, unknown> = { ...row };
+      for (const { name } of links) {
+        const target = linkOf(row, name);
+        copy[name] = target === '' || gone.has(target) ? null : relink(target);
+      }
+      if ('filter' in row) copy.filter = row.filter.replace(/[\da-f-]{36}/g, relink);
+      // The same on every device, so that a second restore undoes no edit made after the first.
+      const { tombstone, live } = moved.get(row.id) ?? {};
+      if (tombstone && !live) copy.updatedAt = nextStamp(row.updatedAt, tombstone);
+      return copy as Row;
+    });
   }
   const rows = Object.fromEntries(entityNames.map((entity) => [entity, placed(entity)])) as RowSet;
   return { rows, deleted };

@@ -90,6 +90,7 @@ function withoutTwins<E extends EntityName>(entity: E, rows: Row<E>[], twins: Tw
  */
 export function joinTwins(incoming: RowSet, held: Arrangement): { rows: RowSet; twins: Twins } {
   const twins = findTwins(incoming, held);
+  if (twins.size === 0) return { rows: incoming, twins };
   const rows = Object.fromEntries(
     entityNames.map((entity) => [entity, withoutTwins(entity, incoming[entity], twins)]),
   ) as RowSet;

@@ -1,7 +1,7 @@
 import { unescapeFormula } from '../csv/cells';
 import type { Field, Mapping } from './fields';
 import type { Table, TableRow } from './table';
-import { isPlaceholder } from './words';
+import { isPlaceholder, remembering } from './words';
 
 // Terminal colour codes, control characters other than tab and line ends, and stray BOMs.
 const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0b\x0c\x0e-\x1f\ufeff]/g;
@@ -26,6 +26,9 @@ export class Sheet {
   readonly isOurs: boolean;
   private readonly table: Table;
   private readonly mapping: Mapping;
+  private readonly tidy = remembering((raw) =>
+    isPlaceholder(raw) ? '' : unescapeFormula(raw).replace(UNPRINTABLE, '').trim(),
+  );
 
   constructor(table: Table, mapping: Mapping) {
     this.table = table;
@@ -48,8 +51,8 @@ export class Sheet {
       ? cells.slice(column).filter(Boolean).join(`${this.table.delimiter.trim()} `)
       : cells[column];
     if (!raw) return '';
-    if (this.isOurs) return unescapeFormula(raw).replaceAll('\0', '');
-    return isPlaceholder(raw) ? '' : unescapeFormula(raw).replace(UNPRINTABLE, '').trim();
+    if (!this.isOurs) return this.tidy(raw);
+    return raw[0] === "'" || raw.includes('\0') ? unescapeFormula(raw).replaceAll('\0', '') : raw;
   }
 
   /** The row has more cells than there are headings, so its values may be under the wrong ones. */

@@ -4,6 +4,7 @@ import { Question, type DayOrder } from './answers';
 import { dayNumber, readClock, readStamp, type Stamp } from './dates';
 import type { Sheet } from './Sheet';
 import type { TableRow } from './table';
+import { remembering } from './words';
 
 export interface When {
   /** For a date without a time, local noon. */
@@ -64,13 +65,15 @@ export async function readCalendar(
   pace: Pace,
 ): Promise<Calendar> {
   const evidence: Evidence = {};
+  const readSetDate = remembering(readStamp);
   const daysWithTimes = new Set<number | null>();
   await eachPaced(sheet.rows, pace, (row) => {
     const date = sheet.cell(row, 'date');
     const setDate = sheet.cell(row, 'setDate');
-    const stamp = readStamp(date);
+    // Our own times leave no doubt, unless a spreadsheet has rewritten them.
+    const stamp = sheet.isOurs && date.endsWith('Z') ? null : readStamp(date);
     weigh(evidence, stamp, row, date);
-    if (setDate !== '') weigh(evidence, readStamp(setDate), row, setDate);
+    if (setDate !== '') weigh(evidence, readSetDate(setDate), row, setDate);
     if (stamp?.clock && !isUtcMidnightOrNoon(stamp))
       daysWithTimes.add(dayNumber(stamp, 'dayFirst'));
   });
@@ -96,9 +99,9 @@ export async function readCalendar(
   return {
     when: (row) => read(sheet.cell(row, 'date'), sheet.cell(row, 'timeOfDay')),
     instant: (cell) => read(cell)?.at ?? null,
-    day(cell) {
+    day: remembering((cell) => {
       const when = read(cell);
       return when && dayText(when.day);
-    },
+    }),
   };
 }

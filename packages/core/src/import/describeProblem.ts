@@ -8,13 +8,17 @@ import type { Field } from './fields';
 import { UNGRADED, tidyGrade } from './gradeScales';
 import type { Sheet } from './Sheet';
 import type { TableRow } from './table';
-import { climbedBeforeWord, isYes, readNumber, statusWord } from './words';
+import { climbedBeforeWord, isYes, readNumber, remembering, statusWord } from './words';
 
 /** Reads the cells of a row that describe its problem, and tells of any that it had to change. */
 export class ProblemDescriber {
   private readonly sheet: Sheet;
   private readonly calendar: Calendar;
   private readonly remark: (row: TableRow, reason: string) => void;
+  private readonly readColour = remembering(
+    (cell) => colorHex.safeParse(cell).data ?? swatchHex(cell) ?? null,
+  );
+  private readonly readTags = remembering(splitTags);
 
   constructor(sheet: Sheet, calendar: Calendar, remark: ProblemDescriber['remark']) {
     this.sheet = sheet;
@@ -32,7 +36,7 @@ export class ProblemDescriber {
         label: this.sheet.isOurs ? grade : tidyGrade(grade),
         system: this.name(row, cell('system')),
         rank: this.sheet.has('rank') ? readNumber(cell('rank')) : undefined,
-        colorHex: colour ? (colorHex.safeParse(colour).data ?? swatchHex(colour) ?? null) : null,
+        colorHex: colour ? this.readColour(colour) : null,
       },
       isKnownByName: cell('problemId') === '' && cell('label') !== '',
       area: null,
@@ -73,7 +77,9 @@ export class ProblemDescriber {
     }
 
     if (cell('tags') === '') return;
-    const tags = splitTags(this.sheet.isOurs ? cell('tags') : cell('tags').replace(/[;|]/g, ','));
+    const tags = this.readTags(
+      this.sheet.isOurs ? cell('tags') : cell('tags').replace(/[;|]/g, ','),
+    );
     const all = distinctTags([
       ...problem.tags,
       ...tags.flatMap((tag) => this.name(row, tag) ?? []),

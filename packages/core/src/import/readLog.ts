@@ -12,7 +12,7 @@ import { recogniseColumns } from './mapping';
 import { Sheet, Skip } from './Sheet';
 import type { Table, TableRow } from './table';
 import { toAttempts, type Entry } from './toAttempts';
-import { disciplineWord, isYes, matchKey, readNumber } from './words';
+import { disciplineWord, isYes, matchKey, readNumber, remembering } from './words';
 
 const ROPES = new Skip('ropes', 'A rope climb');
 const OUTDOORS = new Skip('outdoors', 'Climbed outdoors');
@@ -69,6 +69,7 @@ export async function readLog(table: Table, answers: Answers, pace: Pace): Promi
   };
   const describer = new ProblemDescriber(sheet, calendar, remark);
   const readAscent = ascentReader(sheet);
+  const readQuality = remembering((cell) => qualitySchema.safeParse(readNumber(cell)).data ?? null);
   const known = new Map<string | null, FileProblem>();
   const entries: Entry[] = [];
   let attemptCount = 0;
@@ -86,7 +87,7 @@ export async function readLog(table: Table, answers: Answers, pace: Pace): Promi
   function qualityOf(row: TableRow): number | null {
     const cell = sheet.cell(row, 'quality');
     if (cell === '') return null;
-    const quality = qualitySchema.safeParse(readNumber(cell)).data ?? null;
+    const quality = readQuality(cell);
     if (quality === null) remark(row, `Left unrated: “${cell}” isn’t a rating from 1 to 5`);
     return quality;
   }

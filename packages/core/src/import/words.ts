@@ -1,8 +1,24 @@
 import { nameKey } from '../text/names';
 
+const MOST_REMEMBERED = 1000;
+
+/** For what is asked of every row: a column has few different cells, and tidying one is slow. */
+export function remembering<T>(read: (cell: string) => T): (cell: string) => T {
+  const results = new Map<string, T>();
+  return (cell) => {
+    if (results.has(cell)) return results.get(cell) as T;
+    if (results.size === MOST_REMEMBERED) results.clear();
+    const result = read(cell);
+    results.set(cell, result);
+    return result;
+  };
+}
+
+const keyOf = remembering((name) => nameKey(name.normalize('NFKC')).replace(/ |\.$/g, ''));
+
 /** Equal for two spellings of a gym, grade, area or problem: case, spaces and a last dot don't count. */
 export function matchKey(name: string | null): string {
-  return name === null ? '' : nameKey(name.normalize('NFKC')).replace(/ |\.$/g, '');
+  return name === null ? '' : keyOf(name);
 }
 
 /** A heading or keyword without its case, accents, spaces and punctuation. */
@@ -32,6 +48,7 @@ export function isPlaceholder(cell: string): boolean {
 
 /** "3", "3.0", "3,0" or "3e0". */
 export function readNumber(cell: string): number | null {
+  if (cell === '') return null;
   const text = cell.normalize('NFKC').replace(',', '.');
   return /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i.test(text) ? Number(text) : null;
 }
