@@ -27,7 +27,9 @@ export function Chip({ label, dot, icon: Icon, count, ...props }: ChipProps): Re
   return (
     <Touchable {...props} style={[styles.target, wraps ? styles.wrapping : styles.oneLine]}>
       <View style={[styles.pill, props.selected && styles.selected]}>
-        {dot !== undefined && <Dot color={dot} size={iconSize - 2} />}
+        {dot !== undefined && (
+          <Dot color={dot} size={iconSize - 2} ground={props.selected ? colors.ink : undefined} />
+        )}
         {Icon && <Icon aria-hidden size={iconSize} color={colors[tone]} />}
         <Text
           variant="label"

@@ -1,20 +1,19 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from './theme';
 
 /** A chip in a grid wraps a long label, which a chip in a row cuts short. */
 export const InChipGrid = createContext(false);
 
-/** One line of chips that scrolls sideways. It brings its own side margins. */
-export function ChipRow({
-  children,
-  gap = space.sm,
-}: {
-  children: ReactNode;
+interface ChipRowProps extends Pick<ComponentProps<typeof ScrollView>, 'ref' | 'children'> {
   gap?: number;
-}): ReactNode {
+}
+
+/** One line of chips that scrolls sideways. It brings its own side margins. */
+export function ChipRow({ ref, children, gap = space.sm }: ChipRowProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

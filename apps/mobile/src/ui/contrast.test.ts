@@ -39,5 +39,6 @@ describe.each(Object.entries(themes))('the %s theme', (_, colors) => {
     const [lost, seen] = colors === themes.light ? ['#FFFFFF', '#000000'] : ['#000000', '#FFFFFF'];
     expect(edgeOf(lost, colors)).toBe(colors.outline);
     expect(edgeOf(seen, colors)).toBe(seen);
+    expect(edgeOf(seen, colors, colors.ink)).toBe(colors.outline);
   });
 });

@@ -19,8 +19,8 @@ export function textOn(hex: string): string {
   return contrast(hex, '#FFFFFF') >= 4.5 ? '#FFFFFF' : '#000000';
 }
 
-/** The edge for a patch of colour: itself, or an outline if it would vanish into the page. */
-export function edgeOf(hex: string, colors: Colors): string {
-  const lost = Math.min(contrast(hex, colors.background), contrast(hex, colors.surface)) < 1.35;
-  return lost ? colors.outline : hex;
+/** The edge for a patch of colour: itself, or an outline if it would vanish into its ground. */
+export function edgeOf(hex: string, colors: Colors, ground?: string): string {
+  const grounds = ground === undefined ? [colors.background, colors.surface] : [ground];
+  return grounds.some((each) => contrast(hex, each) < 1.35) ? colors.outline : hex;
 }

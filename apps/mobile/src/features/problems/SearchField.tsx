@@ -12,7 +12,7 @@ export function SearchField(
         {...props}
         hideLabel
         label="Search problems"
-        placeholder="Search grade, area, label, note or tag"
+        placeholder="Search label, note, tag or area"
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="while-editing"

@@ -5,12 +5,13 @@ import type { ProblemHistory } from '@logbook/core/problems/history';
 import { problemName } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { ask, confirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
 
 /** Toasts sit above the tab bar or footer here: at the top they would cover the list's tools. */
-const TOAST_RISE = 190;
+const TOAST_RISE = 144;
 
 /** Each asks what it has to, says what it did, and resolves to whether it was done. */
 interface ProblemActions {
@@ -22,7 +23,7 @@ interface ProblemActions {
 
 export function useProblemActions(): ProblemActions {
   const run = useCommand();
-  const top = useWindowDimensions().height - TOAST_RISE;
+  const top = useWindowDimensions().height - useSafeAreaInsets().bottom - TOAST_RISE;
 
   const restore: ProblemActions['restore'] = async (ids, labelByOldLevel) => {
     const done = await run(restoreProblems, ids, labelByOldLevel);

@@ -22,9 +22,9 @@ export function fullDetail(history: ProblemHistory, now: number): string {
   );
 }
 
-/** The hold colour in words, if a problem's chip draws it. */
-export function drawnHolds({ problem: { holdColor } }: ProblemHistory): string | null {
-  return swatchHex(holdColor) === undefined ? null : holdsName(holdColor);
+/** The hold colour in words, if a problem's chip draws it. A photo covers it. */
+export function drawnHolds({ problem: { holdColor }, photoId }: ProblemHistory): string | null {
+  return photoId || swatchHex(holdColor) === undefined ? null : holdsName(holdColor);
 }
 
 /** Like `fullDetail`, for the list, which leaves a hold colour to the chip if it can. */

@@ -3,10 +3,11 @@ import { loadViewChoices } from '@logbook/client/views/savedViews';
 import { UP_NEXT_NAME } from '@logbook/core/views/definition';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Chip } from '@/ui/Chip';
+import { ChipRow } from '@/ui/ChipRow';
 import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
-import { TARGET, space } from '@/ui/theme';
+import { TARGET } from '@/ui/theme';
 import { useCommand } from '../logbook/useCommand';
 import { useLogbookQuery } from '../logbook/useLogbookQuery';
 
@@ -29,7 +30,7 @@ export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
   useEffect(() => {
     selectedChip.current?.measure((x) => row.current?.scrollTo({ x: Math.max(0, x - LEAD_IN) }));
   }, [selectedName]);
-  if (!choices) return <View style={styles.row} />;
+  if (!choices) return <View style={styles.placeholder} />;
 
   const { offered, selected } = choices;
   const chip = (key: string, label: string, chosen: boolean, onPress: () => void): ReactNode => (
@@ -47,23 +48,13 @@ export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
     ];
   });
   return (
-    <ScrollView
-      ref={row}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow ref={row}>
       <TextScaleLimit value={BAR_TEXT_SCALE}>
         {chips}
         {children}
       </TextScaleLimit>
-    </ScrollView>
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: TARGET, flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: space.lg, gap: space.sm },
-});
+const styles = StyleSheet.create({ placeholder: { height: TARGET } });

@@ -5,12 +5,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/Button';
-import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
+import { BAR_TEXT_SCALE, TextScaleLimit, useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { SortSheet } from '../filter/SortSheet';
 import type { ListedView } from './useListedView';
+
+/** In less, the longest name of a sort would push the tools onto a second line. */
+const ROOM_FOR_SORT_NAME = 375;
 
 const arrows = { asc: ArrowUp, desc: ArrowDown };
 
@@ -26,6 +29,7 @@ export function ListTools({ listed, onOpenFilter, onSelect }: ListToolsProps): R
   const { filter, sort, unreadable } = listed.view;
   const [sorting, setSorting] = useState(false);
   const sortName = sortNames[sort.field];
+  const narrow = useWindowDimensions().width / useTextScale() < ROOM_FOR_SORT_NAME;
   const suggested = sort.field === 'upNext';
   return (
     <View style={styles.tools}>
@@ -35,7 +39,7 @@ export function ListTools({ listed, onOpenFilter, onSelect }: ListToolsProps): R
           <Button
             kind="quiet"
             icon={suggested ? ArrowUpDown : arrows[sort.dir]}
-            label={suggested ? 'Sort' : sortName.name}
+            label={suggested || narrow ? 'Sort' : sortName.name}
             aria-label={`Sort: ${sortName.name}, ${sortName[sort.dir]}`}
             disabled={unreadable}
             onPress={() => setSorting(true)}

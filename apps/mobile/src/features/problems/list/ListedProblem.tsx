@@ -38,7 +38,7 @@ export function ListedProblem({
     <ProblemRow
       of={history}
       testID="problem-row"
-      detail={large ? dotted(detail, result) : detail}
+      detail={large ? `${detail}\n${result}` : detail}
       trailing={!large && <SendStatus stats={stats} />}
       aria-label={dotted(problemName(history), detail, result, drawnHolds(history))}
       onPress={() => router.push(`/problem/${problem.id}`)}

@@ -47,13 +47,14 @@ export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): Rea
           <Text variant="heading" aria-live="polite" style={styles.count}>
             {chosen.length} selected
           </Text>
-          <Button kind="quiet" label="Done" onPress={() => onChange(null)} />
-        </View>
-        <ChipRow>
-          <Chip
+          <Button
+            kind="quiet"
             label={everything ? 'Select none' : 'Select all'}
             onPress={() => onChange(everything ? [] : idsOf(rows))}
           />
+          <Button kind="quiet" label="Done" onPress={() => onChange(null)} />
+        </View>
+        <ChipRow>
           <Chip
             icon={Archive}
             label="Archive"
