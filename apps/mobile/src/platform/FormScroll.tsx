@@ -1,8 +1,8 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { Platform, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
-/** Room for the hint or error under a field. */
-const BELOW_FIELD = 48;
+/** Room for the hint or error under a field, and a button below that. */
+const BELOW_FIELD = 120;
 
 /**
  * A scroll view whose buttons work while the keyboard is open, and whose focused field stays in

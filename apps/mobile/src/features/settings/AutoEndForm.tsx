@@ -26,6 +26,7 @@ export function AutoEndForm({ minutes }: { minutes: number }): ReactNode {
         label="Auto-end timeout in minutes"
         hint={`A session ends by itself after ${duration(minutes * MINUTE)} without an attempt.`}
         inputMode="numeric"
+        enterKeyHint="done"
         onSubmitEditing={submit}
       />
       {unsaved && <Button kind="primary" label="Save" onPress={submit} />}

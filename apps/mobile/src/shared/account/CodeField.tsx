@@ -20,6 +20,8 @@ export function CodeField({ form, onSubmit }: CodeFieldProps): ReactNode {
       label="Code"
       hint={(form.resent ? 'Sent again. ' : '') + hints[form.delivery ?? 'email']}
       inputMode="numeric"
+      // Without it, iOS's number pad has no key that submits.
+      enterKeyHint="done"
       autoComplete="one-time-code"
       autoFocus
       onSubmitEditing={onSubmit}
