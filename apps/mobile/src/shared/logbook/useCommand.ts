@@ -24,7 +24,11 @@ export function useWrite(): Write {
   const queryClient = useQueryClient();
   return async (command, ...args) => {
     const result = await logbook.write(command, ...args);
-    await queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    // A photo that hasn't arrived is retried for ever, and must not be waited for.
+    await queryClient.refetchQueries(
+      { type: 'active', stale: true, predicate: ({ options }) => !options.retry },
+      { cancelRefetch: false },
+    );
     return result;
   };
 }
