@@ -18,14 +18,7 @@ function Notice({ message, failed }: { message: string; failed: boolean }): Reac
   return (
     <Panel style={styles.notice}>
       <Icon aria-hidden size={20} color={color} />
-      {/* A footer doesn't scroll, so its words grow less. */}
-      <Text
-        variant="label"
-        tone={tone}
-        role="alert"
-        maxFontSizeMultiplier={1.4}
-        style={styles.words}
-      >
+      <Text variant="label" tone={tone} role="alert" style={styles.words}>
         {message}
       </Text>
     </Panel>

@@ -8,6 +8,7 @@ import { ProblemRow } from '@/shared/problems/ProblemRow';
 import { formatTime } from '@/ui/dates';
 import { Section } from '@/ui/Section';
 import { Rating } from '@/ui/Stars';
+import { RowEnd } from './RowEnd';
 import { useRowsInSight } from './useRowsInSight';
 
 function AttemptRow({
@@ -27,10 +28,10 @@ function AttemptRow({
       detail={detail}
       aria-label={dotted(result, problemName(history), detail, rating)}
       trailing={
-        <>
+        <RowEnd>
           {quality !== null && <Rating stars={quality} />}
           <OutcomeMark outcome={outcome} />
-        </>
+        </RowEnd>
       }
       onPress={() => onEdit(id)}
     />

@@ -2,13 +2,16 @@ import { dotted, holdsName } from '@logbook/core/problems/naming';
 import { effort } from '@logbook/core/sessions/headline';
 import type { Highlight } from '@logbook/core/sessions/highlights';
 import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ProblemRow } from '@/shared/problems/ProblemRow';
 import { Section } from '@/ui/Section';
 import { Rating } from '@/ui/Stars';
-import { space, useColors } from '@/ui/theme';
+import { useLargeText } from '@/ui/textScale';
+import { useColors } from '@/ui/theme';
+import { RowEnd } from './RowEnd';
 import { useRowsInSight } from './useRowsInSight';
 
 const lists = [
@@ -19,15 +22,16 @@ const lists = [
 
 function Stars({ highlight }: { highlight: Highlight }): ReactNode {
   const { muted } = useColors();
+  const Arrow = useLargeText() ? ArrowDown : ArrowRight;
   if (highlight.quality === null) return null;
   if (highlight.kind !== 'improvedSend') return <Rating stars={highlight.quality} />;
   const label = `from ${highlight.previousQuality} to ${highlight.quality} stars`;
   return (
-    <View accessible role="img" aria-label={label} style={styles.improved}>
+    <RowEnd accessible role="img" aria-label={label}>
       <Rating stars={highlight.previousQuality} />
-      <ArrowRight aria-hidden size={13} color={muted} />
+      <Arrow aria-hidden size={13} color={muted} />
       <Rating stars={highlight.quality} />
-    </View>
+    </RowEnd>
   );
 }
 
@@ -67,7 +71,3 @@ export function Highlights({ highlights, leading }: HighlightsProps): ReactNode 
     );
   });
 }
-
-const styles = StyleSheet.create({
-  improved: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
-});

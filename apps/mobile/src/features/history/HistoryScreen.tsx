@@ -10,7 +10,8 @@ import { GymHeader } from '@/shared/gyms/GymHeader';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
 import { formatMonth } from '@/ui/dates';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { Loading } from '@/ui/EmptyState';
+import { EmptyTab } from '@/ui/EmptyTab';
 import { IconButton } from '@/ui/IconButton';
 import { TabScreen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -38,13 +39,13 @@ function Sessions(): ReactNode {
   if (!sessions) return <Loading />;
   if (sessions.length === 0) {
     return (
-      <EmptyState
+      <EmptyTab
         icon={CalendarClock}
         title="No sessions yet"
         detail="Your first attempt on Climb starts one."
       >
         <Button label="Enter a past session" onPress={enterSession} />
-      </EmptyState>
+      </EmptyTab>
     );
   }
   return (

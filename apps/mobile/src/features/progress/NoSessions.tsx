@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import ChartIcon from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyTab } from '@/ui/EmptyTab';
 
 interface NoSessionsProps {
   log: LoadedProgress;
@@ -18,10 +18,10 @@ export function NoSessions({ log, onAllTime, onAllGyms }: NoSessionsProps): Reac
       ? 'Your sessions so far were at other gyms.'
       : 'Your grades, fails and smoothest sends will show here, week by week.';
   return (
-    <EmptyState icon={ChartIcon} title="Log a session to see charts" detail={detail}>
+    <EmptyTab icon={ChartIcon} title="Log a session to see charts" detail={detail}>
       {log.climbedEarlier && <Button label="Show earlier sessions" onPress={onAllTime} />}
       {log.climbedElsewhere && <Button label="Show other gyms too" onPress={onAllGyms} />}
       <Button kind="primary" label="Start logging" onPress={() => router.navigate('/')} />
-    </EmptyState>
+    </EmptyTab>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { StarPicker } from '@/ui/Stars';
+import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 
 type Result = Pick<Attempt, 'outcome' | 'quality'>;
@@ -21,6 +22,7 @@ export function ResultFields({
   quality,
   onChange,
 }: Result & { onChange: (change: Partial<Result>) => void }): ReactNode {
+  const largeText = useLargeText();
   return (
     <>
       <Field label="Outcome">
@@ -29,7 +31,7 @@ export function ResultFields({
             <Button
               key={value}
               label={label}
-              icon={icon}
+              icon={largeText ? undefined : icon}
               kind={value === outcome ? 'primary' : 'secondary'}
               selected={value === outcome}
               onPress={() => onChange({ outcome: value })}

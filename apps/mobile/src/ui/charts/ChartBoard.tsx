@@ -7,6 +7,7 @@ import {
   type HostInstance,
   type ScrollViewInstance,
 } from 'react-native';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '../textScale';
 import { column, space } from '../theme';
 import type { Frame } from './Plot';
 import { PointDetail, type PointView } from './PointDetail';
@@ -84,13 +85,15 @@ export function ChartBoard({ children }: { children: ReactNode }): ReactNode {
         </ScrollView>
       </View>
       {selection && point && (
-        <PointDetail
-          point={point}
-          index={selection.index}
-          count={selection.points.length}
-          onSelect={(index) => setSelection({ ...selection, index })}
-          onClose={() => setSelection(null)}
-        />
+        <TextScaleLimit value={BAR_TEXT_SCALE}>
+          <PointDetail
+            point={point}
+            index={selection.index}
+            count={selection.points.length}
+            onSelect={(index) => setSelection({ ...selection, index })}
+            onClose={() => setSelection(null)}
+          />
+        </TextScaleLimit>
       )}
     </BoardContext>
   );

@@ -25,9 +25,6 @@ interface PointDetailProps {
   onClose: () => void;
 }
 
-/** It shares the screen with its chart. The chart's table has the same words at full size. */
-const GROWTH = 1.4;
-
 /** The selected point's value. Its arrows reach the neighbours that a thumb can't tell apart. */
 export function PointDetail({
   point: { name, value, detail, action },
@@ -41,13 +38,13 @@ export function PointDetail({
     <View role="region" aria-label="Selected point" style={styles.dock}>
       <View style={styles.top}>
         <View accessible aria-live="polite" style={styles.words}>
-          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={GROWTH}>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
             {name}
           </Text>
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={GROWTH}>
+          <Text variant="heading" numberOfLines={2}>
             {value}
           </Text>
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={GROWTH}>
+          <Text variant="caption" tone="muted">
             {detail}
           </Text>
         </View>
