@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -10,7 +10,7 @@ import { useShortWindow } from './shortWindow';
 import { Text } from './Text';
 import { BAR_TEXT_SCALE, TextScaleLimit, useTextScale } from './textScale';
 import { TARGET, column, radius, shadow, space, themedStyles, useColors } from './theme';
-import { dismissToast, type ShownToast } from './toast';
+import { dismissToast, forgetToasts, type ShownToast } from './toast';
 import { Touchable } from './Touchable';
 import { useAutoDismiss } from './useAutoDismiss';
 
@@ -68,6 +68,8 @@ const atOnce = { type: 'timing', duration: 0 } as const;
 const belowHeader = (textScale: number): number => 106 + 22 * textScale;
 
 export function ToastHost(): ReactNode {
+  // A crash unmounts the host, and an Undo that was on show would hold back all later news.
+  useEffect(() => forgetToasts, []);
   const insets = useSafeAreaInsets();
   const textScale = useTextScale();
   // On a small phone, a toast that moved down with a taller header would cover the stars.

@@ -43,10 +43,14 @@ export function toast(content: ToastContent): () => void {
 export function dismissToast(serial: number): void {
   if (useShown.getState()?.serial !== serial) return;
   const next = waiting;
-  waiting = null;
-  useShown.setState(null, true);
+  forgetToasts();
   if (next) toast(next);
   else Toast.hide();
+}
+
+export function forgetToasts(): void {
+  waiting = null;
+  useShown.setState(null, true);
 }
 
 /** The message of the failure on show. A sheet covers the toast, and so repeats it. */
