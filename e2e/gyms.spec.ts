@@ -111,10 +111,13 @@ test('levels reorder by a finger and by buttons, and unranked ones stay last', a
     .getByRole('checkbox', { name: /Unranked/ })
     .click();
   await tapInSheet(page, 'Done');
-  const expected = ['Blue', 'Yellow', 'Purple', 'Black', 'Red', 'Green'];
+  await tap(page, 'Add level');
+  await expect(field(page, 'Level 6')).toBeFocused();
+  await page.keyboard.type('Pink');
+  const expected = ['Blue', 'Yellow', 'Purple', 'Black', 'Red', 'Pink', 'Green'];
   await expectLevels(page, expected);
   await tap(page, 'Save');
-  await row(page, 'Colours 6 levels').click();
+  await row(page, 'Colours 7 levels').click();
   await expectLevels(page, expected);
   await expect(page.getByText('Unranked', { exact: true })).toBeVisible();
 });

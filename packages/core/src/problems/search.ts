@@ -8,9 +8,16 @@ function folded(text: string): string {
   return nameKey(text).normalize('NFD').replace(LATIN_ACCENTS, '');
 }
 
-function searchable({ problem, level, area }: PlacedProblem): string {
+// Each keystroke searches the same problems again, and folding their text is most of the work.
+const texts = new WeakMap<PlacedProblem, string>();
+
+function searchable(placed: PlacedProblem): string {
+  const { problem, level, area } = placed;
   const { label, holdColor, note, tags } = problem;
-  return folded(dotted(level.label, area?.name, label, holdColor, note, ...tags));
+  const text =
+    texts.get(placed) ?? folded(dotted(level.label, area?.name, label, holdColor, note, ...tags));
+  texts.set(placed, text);
+  return text;
 }
 
 /** The problems whose text holds every word of the query, whatever the case and accents. */
