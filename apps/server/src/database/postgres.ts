@@ -16,10 +16,23 @@ export function prepared(statement: string): string {
   return statement;
 }
 
-/** Kysely gives no statement a name, and `pg` prepares only those that have one. */
-function naming(client: PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): unknown =>
-    client.query({ name: names.get(text), text, values });
+/**
+ * Two savings that Kysely has no option for. `pg` prepares only a statement that has a name. And a
+ * transaction's start waits to share a round trip with the SET LOCALs that follow it.
+ */
+function thrifty(client: PoolClient): PostgresPoolClient {
+  let held: string | null = null;
+  async function query(text: string, values: unknown[]): Promise<unknown> {
+    const start = held;
+    held = null;
+    if (start && text.startsWith('set local')) return client.query(`${start};${text}`);
+    if (start) await client.query(start);
+    if (!text.startsWith('start transaction')) {
+      return client.query({ name: names.get(text), text, values });
+    }
+    held = text;
+    return { rows: [] };
+  }
   return { query, release: (discard) => client.release(discard) } as PostgresPoolClient;
 }
 
@@ -40,7 +53,7 @@ export function connectToPostgres(url: string, poolSize: number): Connection {
   const admin = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: {
-        connect: () => pool.connect().then(naming),
+        connect: () => pool.connect().then(thrifty),
         end: () => pool.end(),
         options: pool.options,
       },
