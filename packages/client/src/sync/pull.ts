@@ -81,11 +81,12 @@ export async function pullAll(
   const usual = (await round.read(loadHasPulled)) ? BACKGROUND_PAGE_ROWS : FIRST_PAGE_ROWS;
   const limit = weakSignal ? WEAK_SIGNAL_PAGE_ROWS : usual;
   const start = await round.read(loadCursor);
-  const pageAfter = readAhead(round, limit);
-  let page = encode(await round.pull(start, limit));
+  const pull = (since: Cursor): Promise<Page> => round.pull(since, limit).then(encode);
+  const pageAfter = readAhead(pull, limit);
+  let page = await pull(start);
   if (isSameCursor(page.cursor, start)) return;
   while (page.cursor.revision < page.latest) {
-    const next = meanwhile(pageAfter(page).then(encode));
+    const next = meanwhile(pageAfter(page));
     await round.write(storePage, page);
     onProgress?.(page.cursor.revision / page.latest);
     page = await next;

@@ -1,25 +1,23 @@
-import type { PullReply, SyncService } from '@logbook/core/protocol/sync';
+import type { Cursor, PullReply } from '@logbook/core/protocol/sync';
 import { meanwhile } from './round';
 
 /**
  * Returns how to fetch the page after a page. A page is a range of revisions, so the one after that
  * can be asked for at the same time, and a long pull doesn't wait a round trip for each.
  */
-export function readAhead(
-  service: SyncService,
+export function readAhead<Page extends PullReply>(
+  pull: (since: Cursor) => Promise<Page>,
   limit: number,
-): (page: PullReply) => Promise<PullReply> {
-  let ahead: { revision: number; page: Promise<PullReply> } | null = null;
+): (page: Page) => Promise<Page> {
+  let ahead: { revision: number; page: Promise<Page> } | null = null;
   return async ({ cursor, latest }) => {
     const early = ahead?.revision === cursor.revision ? ahead.page : null;
-    const next = early ?? service.pull(cursor, limit);
+    const next = early ?? pull(cursor);
     const revision = cursor.revision + limit;
     ahead =
-      revision < latest
-        ? { revision, page: meanwhile(service.pull({ revision, tag: cursor.tag }, limit)) }
-        : null;
+      revision < latest ? { revision, page: meanwhile(pull({ revision, tag: cursor.tag })) } : null;
     const page = await next;
     // An early page may have been read first. Only the same tag shows that no push came between.
-    return early && page.cursor.tag !== cursor.tag ? service.pull(cursor, limit) : page;
+    return early && page.cursor.tag !== cursor.tag ? pull(cursor) : page;
   };
 }
