@@ -4,6 +4,7 @@ import { selectGym } from '@logbook/client/gyms/currentGym';
 import type { Gym } from '@logbook/core/entities/entities';
 import { dotted } from '@logbook/core/problems/naming';
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { goBack } from '@/ui/navigation';
+import { useLargeText } from '@/ui/textScale';
 import { useColors } from '@/ui/theme';
 import { SystemStripes } from './SystemStripes';
 
@@ -24,6 +26,7 @@ interface GymRowProps {
 export function GymRow({ gym, grading, current }: GymRowProps): ReactNode {
   const run = useCommand();
   const colors = useColors();
+  const large = useLargeText();
   const edit = (): void => router.push(`/gym/${gym.id}`);
   const select = async (): Promise<void> => {
     if (await run(selectGym, gym.id)) goBack();
@@ -31,15 +34,19 @@ export function GymRow({ gym, grading, current }: GymRowProps): ReactNode {
   const look = {
     title: gym.name,
     detail: dotted(current && 'Current gym', grading?.system.name),
-    leading: <SystemStripes levels={grading?.levels ?? []} />,
+    // Large text needs the room, and the words say as much as the stripes and the tick.
+    leading: !large && <SystemStripes levels={grading?.levels ?? []} />,
   };
   if (gym.archived) {
-    const restore = (
-      <Button
-        label="Restore"
-        aria-label={`Restore ${gym.name}`}
-        onPress={() => void run(restoreGym, gym.id)}
-      />
+    const restoring = {
+      'aria-label': `Restore ${gym.name}`,
+      label: 'Restore',
+      onPress: () => void run(restoreGym, gym.id),
+    };
+    const restore = large ? (
+      <IconButton icon={ArchiveRestore} {...restoring} />
+    ) : (
+      <Button {...restoring} />
     );
     return <ListRow {...look} tone="muted" onPress={edit} action={restore} />;
   }
@@ -48,7 +55,7 @@ export function GymRow({ gym, grading, current }: GymRowProps): ReactNode {
       {...look}
       selected={current}
       onPress={() => void select()}
-      trailing={current && <Check aria-hidden size={20} color={colors.ink} />}
+      trailing={current && !large && <Check aria-hidden size={20} color={colors.ink} />}
       action={
         <IconButton icon={Pencil} label={`Edit ${gym.name}`} color={colors.muted} onPress={edit} />
       }

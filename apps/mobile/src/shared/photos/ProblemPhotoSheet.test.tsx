@@ -74,7 +74,7 @@ async function openSheet() {
   return async () => logbook.read(loadPhotoFiles, (await history()).photoId ?? '');
 }
 
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -17,6 +17,7 @@ function CountField({ value, onChange, ...props }: CountFieldProps): ReactNode {
     <TextField
       {...props}
       inputMode="numeric"
+      enterKeyHint="done"
       maxLength={4}
       placeholder="Any"
       value={value === null ? '' : String(value)}

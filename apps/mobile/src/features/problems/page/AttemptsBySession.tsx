@@ -34,12 +34,14 @@ function SessionGoes({ goes, onEdit }: SessionGoesProps): ReactNode {
         onPress={() => router.push(`/session/${first.sessionId}`)}
         style={styles.heading}
       >
-        <Text variant="heading" style={styles.day}>
-          {formatDay(first.at)}
-        </Text>
-        <Text variant="caption" tone="muted" style={styles.counts}>
-          {dotted(fails > 0 && plural(fails, 'fail'), sends > 0 && plural(sends, 'send'))}
-        </Text>
+        <View style={styles.words}>
+          <Text variant="heading" style={styles.phrase}>
+            {formatDay(first.at)}
+          </Text>
+          <Text variant="caption" tone="muted" style={styles.phrase}>
+            {dotted(fails > 0 && plural(fails, 'fail'), sends > 0 && plural(sends, 'send'))}
+          </Text>
+        </View>
         <ChevronRight aria-hidden size={18} color={muted} />
       </Touchable>
       <View style={styles.goes}>
@@ -83,8 +85,15 @@ export function AttemptsBySession({ attempts }: { attempts: Attempt[] }): ReactN
 const useStyles = themedStyles((colors) => ({
   session: { borderBottomWidth: 1, borderColor: colors.line, paddingBottom: space.xs },
   heading: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  day: { flex: 1 },
-  counts: { flexShrink: 1 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  phrase: { flexShrink: 1 },
   goes: { flexDirection: 'row', flexWrap: 'wrap' },
   go: {
     minWidth: TARGET,
