@@ -22,7 +22,10 @@ export interface ImportTotals {
 /** What an import adds. Flashes and first sends are judged against the logbook's attempts too. */
 export function importTotals(added: Held, held: Held): ImportTotals {
   const fresh = groupBy(added.attempts, ({ problemId }) => problemId);
-  const earlier = groupBy(held.attempts, ({ problemId }) => problemId);
+  const earlier = groupBy(
+    held.attempts.filter(({ problemId }) => fresh.has(problemId)),
+    ({ problemId }) => problemId,
+  );
   const counts = { flash: 0, firstSend: 0, improved: 0 };
   for (const problem of [...held.problems, ...added.problems]) {
     const goes = fresh.get(problem.id);
