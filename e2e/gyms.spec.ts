@@ -112,8 +112,9 @@ test('levels reorder by a finger and by buttons, and unranked ones stay last', a
     .click();
   await tapInSheet(page, 'Done');
   await tap(page, 'Add level');
-  await expect(field(page, 'Level 6')).toBeFocused();
-  await page.keyboard.type('Pink');
+  await expect(field(page, 'Level 7')).toHaveValue('Green');
+  await expect(field(page, 'Level 7')).not.toBeFocused();
+  await field(page, 'Level 6').fill('Pink');
   const expected = ['Blue', 'Yellow', 'Purple', 'Black', 'Red', 'Pink', 'Green'];
   await expectLevels(page, expected);
   await tap(page, 'Save');

@@ -54,7 +54,6 @@ export function LevelRow({ form, level, onOpen }: LevelRowProps): ReactNode {
             label={`Level ${index + 1}`}
             hideLabel
             placeholder="Label"
-            autoFocus={level.justAdded}
             hint={unranked ? 'Unranked' : undefined}
             onChange={({ nativeEvent }) => followLabel(nativeEvent.text)}
           />

@@ -1,5 +1,4 @@
 import { MAX_LEVELS, levelInUseMessage } from '@logbook/core/grades/systemInput';
-import { useState } from 'react';
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { announce } from '@/platform/screenReader';
 import { blankLevel, levelName, type LevelDraft, type SystemValues } from './levelDrafts';
@@ -9,7 +8,6 @@ export interface EditableLevel extends LevelDraft {
   key: string;
   index: number;
   name: string;
-  justAdded: boolean;
   /** Why it can't be deleted, if problems use it. */
   protection: string | null;
   /** Missing where the level can go no further. */
@@ -37,7 +35,6 @@ export function useLevels(
   // Watched to draw again as labels and colours change, which `fields` doesn't follow.
   const watched = useWatch({ control, name: 'levels' });
   const drafts = watched.length === list.fields.length ? watched : list.fields;
-  const [hasAdded, setHasAdded] = useState(false);
   const rankedCount = drafts.filter(({ unranked }) => !unranked).length;
 
   const move = (from: number, to: number): void => {
@@ -49,9 +46,8 @@ export function useLevels(
 
   const add = (): void => {
     form.clearErrors('levels');
-    // The list draws its rows a moment later, so the form would focus the one now in this place.
+    // The list places a new row a moment later. Until then, focus would go to its neighbour.
     list.insert(rankedCount, blankLevel(drafts), { shouldFocus: false });
-    setHasAdded(true);
   };
 
   const levels = list.fields.map((field, index): EditableLevel => {
@@ -66,7 +62,6 @@ export function useLevels(
       key: field.key,
       index,
       name,
-      justAdded: hasAdded && index === rankedCount - 1 && draft.label === '',
       protection: problemCount > 0 ? levelInUseMessage(name, problemCount) : null,
       moveUp: index > 0 && index < rankedCount ? () => move(index, index - 1) : undefined,
       moveDown: index < rankedCount - 1 ? () => move(index, index + 1) : undefined,

@@ -78,7 +78,10 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
         </ChipGrid>
       </Field>
       <Field
-        label={`Tap ${target.kind === 'area' ? 'a grade' : 'an area'} for each new problem: ${target.name}`}
+        label={dotted(
+          target.name,
+          `Tap ${target.kind === 'area' ? 'a grade' : 'an area'} for each new problem`,
+        )}
       >
         <ChipGrid>
           {newSetChoices(target, layout).map(({ name, colorHex, place }) => (
