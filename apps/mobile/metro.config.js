@@ -1,6 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// Running a module at its first use makes a start about a sixth less work. It also changes the
+// order of side effects, so it is on only where the tests run the real bundle.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 config.resolver.assetExts.push('wasm');
 config.resolver.resolveRequest = (context, name, platform) => {
   // SQLite's own workers, which op-sqlite doesn't use and Metro can't resolve.
