@@ -94,4 +94,14 @@ test('a forgotten session takes its place, and the first send from a later one',
   await expect(sessions(page).filter({ hasText: '3 Jan' })).toContainText('2 flashes');
   await sessions(page).filter({ hasText: '6 Jan' }).click();
   await expect(page.getByRole('heading', { name: 'You repeated Blue.' })).toBeVisible();
+
+  await test.step('a send in the page’s own colour is still solid on the timeline', async () => {
+    await tap(page, 'Back');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await openTab(page, 'Climb');
+    await tap(page, 'New Black', 'Send', 'End session');
+    const bar = page.getByRole('img', { name: 'Timeline: Black send' }).locator('div div');
+    const edge = await bar.evaluate((element) => getComputedStyle(element).borderColor);
+    await expect(bar).toHaveCSS('background-color', edge);
+  });
 });

@@ -35,7 +35,8 @@ export function Timeline({ goes, small }: { goes: Go[]; small?: boolean }): Reac
             ...shape,
             height: shortest + rise * height,
             borderColor: edgeOf(colorHex, colors),
-            backgroundColor: sent ? colorHex : 'transparent',
+            // Filled with its own colour, a black bar on a dark page would look hollow.
+            backgroundColor: sent ? edgeOf(colorHex, colors) : 'transparent',
           }}
         />
       ))}
