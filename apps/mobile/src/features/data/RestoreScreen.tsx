@@ -1,12 +1,12 @@
 import type { Backup } from '@logbook/client/backup/openBackup';
 import { restoreBackup, type RestoreSummary } from '@logbook/client/backup/restore';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWrite } from '@/shared/logbook/useCommand';
 import { Button } from '@/ui/Button';
 import { CheckRow } from '@/ui/CheckRow';
 import { formatDay, formatTime } from '@/ui/dates';
+import { LongList } from '@/ui/LongList';
 import { Screen } from '@/ui/Screen';
 import { Panel, Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
@@ -85,13 +85,12 @@ export function RestoreScreen({ backup, preview, onClose }: RestoreScreenProps):
         </TaskFooter>
       }
     >
-      <FlashList
+      <LongList
         data={deleted}
         extraData={picked}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.list}
         ListHeaderComponent={header}
-        renderItem={({ item }) => (
+        renderRow={(item) => (
           <CheckRow
             title={item.title}
             detail={deletedDetail(item)}
@@ -105,6 +104,5 @@ export function RestoreScreen({ backup, preview, onClose }: RestoreScreenProps):
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg },
-  header: { paddingTop: space.sm, gap: space.xl },
+  header: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.xl },
 });

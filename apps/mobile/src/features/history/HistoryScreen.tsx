@@ -1,5 +1,4 @@
 import { loadHistoryList, type ListedSession } from '@logbook/client/history/historyPage';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,6 +12,7 @@ import { formatMonth } from '@/ui/dates';
 import { Loading } from '@/ui/EmptyState';
 import { EmptyTab } from '@/ui/EmptyTab';
 import { IconButton } from '@/ui/IconButton';
+import { LongList } from '@/ui/LongList';
 import { TabScreen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
@@ -49,16 +49,13 @@ function Sessions(): ReactNode {
     );
   }
   return (
-    <FlashList
+    <LongList
       data={withHeadings(sessions)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
-      // A new session belongs in sight at the top, not above the row that was there.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => setLimit(Math.max(limit, 2 * sessions.length))}
       onEndReachedThreshold={1}
-      contentContainerStyle={styles.list}
-      renderItem={({ item }) =>
+      renderRow={(item) =>
         typeof item === 'string' ? (
           <Text variant="caption" tone="muted" role="heading" aria-level={2} style={styles.month}>
             {item}
@@ -84,6 +81,5 @@ export function HistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
   month: { paddingTop: space.lg, fontWeight: '600' },
 });
