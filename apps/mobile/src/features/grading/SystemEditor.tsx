@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useFieldInSight } from '@/platform/useFieldInSight';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import type { CommandForm } from '@/shared/forms/useCommandForm';
 import { Button } from '@/ui/Button';
@@ -28,6 +29,7 @@ export function SystemEditor({
 }: SystemEditorProps): ReactNode {
   const { form, submit } = editing;
   const scroller = useAnimatedRef<Animated.ScrollView>();
+  const inSight = useFieldInSight(scroller);
   return (
     <Screen
       title={title}
@@ -35,6 +37,7 @@ export function SystemEditor({
       footer={<Button large kind="primary" label="Save" onPress={submit} />}
     >
       <Animated.ScrollView
+        {...inSight}
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
