@@ -11,6 +11,7 @@ const INPUTS = [
   'package-lock.json',
   'scripts/{build,export}Web.ts',
   'apps/mobile/*.{js,json}',
+  'apps/mobile/.env*',
   '{packages/*/src,apps/mobile/src,apps/mobile/public,apps/mobile/assets}/**/*.*',
 ];
 
