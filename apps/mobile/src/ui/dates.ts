@@ -5,15 +5,13 @@ function formatter(options: Intl.DateTimeFormatOptions): (instant: number) => st
 }
 
 const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+const dayThisYear = formatter(day);
 const dayWithYear = formatter({ ...day, year: 'numeric' });
-
-/** "Wed 6 Jan", for where the year is known. */
-export const formatDayOfYear = formatter(day);
 
 /** "Wed 6 Jan", with the year if it is not this one, in the device's locale and time zone. */
 export function formatDay(instant: number): string {
   const thisYear = new Date(instant).getFullYear() === new Date().getFullYear();
-  return thisYear ? formatDayOfYear(instant) : dayWithYear(instant);
+  return thisYear ? dayThisYear(instant) : dayWithYear(instant);
 }
 
 /** "6 Jan". */

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
-import { formatDayOfYear } from '@/ui/dates';
+import { formatDay } from '@/ui/dates';
 import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -38,7 +38,7 @@ export function SessionRow({ listed }: { listed: ListedSession }): ReactNode {
     >
       <View style={styles.top}>
         <Text variant="heading" style={styles.title}>
-          {dotted(formatDayOfYear((entry ?? listed).startedAt), entry?.gymName)}
+          {dotted(formatDay((entry ?? listed).startedAt), entry?.gymName)}
         </Text>
         <Text variant="caption" tone={listed.open ? 'ink' : 'muted'}>
           {entry && sessionLength(entry)}

@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { useShortWindow } from '../shortWindow';
 import { Text } from '../Text';
-import { radius, shadow, space, themedStyles } from '../theme';
+import { TARGET, radius, shadow, space, themedStyles } from '../theme';
 import type { Description } from './ChartTable';
 
 /** Where a point leads. */
@@ -34,23 +35,25 @@ export function PointDetail({
   onClose,
 }: PointDetailProps): ReactNode {
   const styles = useStyles();
+  const oneLine = useShortWindow();
   return (
-    <View role="region" aria-label="Selected point" style={styles.dock}>
-      <View style={styles.top}>
-        <View accessible aria-live="polite" style={styles.words}>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {name}
-          </Text>
-          <Text variant="heading" numberOfLines={2}>
-            {value}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        </View>
-        <IconButton icon={X} label="Hide point" onPress={onClose} />
+    <View
+      role="region"
+      aria-label="Selected point"
+      style={[styles.dock, oneLine && styles.oneLine]}
+    >
+      <View accessible aria-live="polite" style={oneLine ? styles.fill : styles.words}>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="heading" numberOfLines={2}>
+          {value}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
       </View>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, oneLine && styles.fill]}>
         {action && <Button {...action} style={styles.action} />}
         <IconButton
           icon={ChevronLeft}
@@ -65,6 +68,7 @@ export function PointDetail({
           onPress={() => onSelect(index + 1)}
         />
       </View>
+      <IconButton icon={X} label="Hide point" onPress={onClose} style={!oneLine && styles.corner} />
     </View>
   );
 }
@@ -74,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
     ...shadow,
     paddingLeft: space.lg,
     paddingRight: space.xs + 1,
-    paddingBottom: space.sm,
+    paddingVertical: space.sm,
     gap: space.sm,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
@@ -83,8 +87,10 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  top: { flexDirection: 'row', paddingTop: space.xs },
-  words: { flex: 1, paddingTop: space.sm },
+  oneLine: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  words: { paddingTop: space.xs, paddingRight: TARGET },
+  corner: { position: 'absolute', top: space.xs, right: space.xs + 1 },
   buttons: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'flex-end' },
   action: { flex: 1, marginRight: space.sm },
 }));
