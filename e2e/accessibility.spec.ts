@@ -100,9 +100,9 @@ async function reviewing(page, audit) {
   await audit(dialog(page, 'Edit attempt'));
   await tap(page, 'Change problem');
   await audit(page.getByText('Or one from this session'));
-  await tap(page, 'Close', 'Close', 'Delete session');
-  await audit(dialog(page, 'Delete this session?'));
-  await tap(page, 'Cancel', 'Back');
+  await tap(page, 'Close', 'Delete attempt');
+  await audit(dialog(page, 'Delete this attempt?'));
+  await tap(page, 'Cancel', 'Close', 'Back');
 }
 
 async function settingUp(page, audit) {

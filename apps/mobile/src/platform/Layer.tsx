@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -29,7 +29,16 @@ function useTurnToPresent(): boolean {
   return mayPresent;
 }
 
+/** Tells a window whether another lies over it. */
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+
 function Window({ label, onClose, children }: LayerProps): ReactNode {
+  const [covered, setCovered] = useState(false);
+  const coverParent = use(CoverContext);
+  useEffect(() => {
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [coverParent]);
   if (!useTurnToPresent()) return null;
   return (
     <Modal
@@ -38,11 +47,13 @@ function Window({ label, onClose, children }: LayerProps): ReactNode {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // In a browser a covered modal loses its role, but would still be read out.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       {/* On Android a modal is a window of its own, out of reach of the app's gesture root. */}
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.fill}>
-        {children}
+        <CoverContext value={setCovered}>{children}</CoverContext>
       </GestureHandlerRootView>
     </Modal>
   );

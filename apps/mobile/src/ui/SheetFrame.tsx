@@ -44,7 +44,12 @@ export function SheetFrame({
           },
         ]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.outside]}
+        />
         <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <Text
@@ -74,6 +79,8 @@ export function SheetFrame({
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  // A browser focuses it as the sheet opens, which would draw a ring round the whole window.
+  outside: { outlineStyle: 'solid', outlineWidth: 0 },
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     ...column,
