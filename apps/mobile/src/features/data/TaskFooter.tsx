@@ -7,6 +7,7 @@ import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Panel } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { BAR_TEXT_SCALE } from '@/ui/textScale';
 import { space, useColors } from '@/ui/theme';
 import type { Task } from './useTask';
 
@@ -18,7 +19,13 @@ function Notice({ message, failed }: { message: string; failed: boolean }): Reac
   return (
     <Panel style={styles.notice}>
       <Icon aria-hidden size={20} color={color} />
-      <Text variant="label" tone={tone} role="alert" style={styles.words}>
+      <Text
+        variant="label"
+        tone={tone}
+        role="alert"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        style={styles.words}
+      >
         {message}
       </Text>
     </Panel>
