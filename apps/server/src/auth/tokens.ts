@@ -5,6 +5,7 @@ import type { Credentials } from '@logbook/core/protocol/auth';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { DAY, MINUTE } from '@logbook/core/time';
 import type { Context } from '../Context';
+import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { checkAllowed } from './mailboxes';
 
@@ -71,6 +72,7 @@ function withGrant<T>(
       .select(['previous_hash as previousHash', 'issued_at as issuedAt'])
       .where('tokens.user_id', '=', userId)
       .where((is) => is('hash', '=', hash).or('previous_hash', '=', hash))
+      .modifyEnd(prepared)
       .executeTakeFirst();
     if (!grant) {
       // Only this record says "deleted". A restored server may simply not have the account yet.

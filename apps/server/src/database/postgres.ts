@@ -1,20 +1,9 @@
-import { createHash } from 'node:crypto';
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
 import { SECOND } from '@logbook/core/time';
 import type { Connection } from './Database';
+import { nameOf } from './prepared';
 import type { Tables } from './tables';
-
-const names = new Map<string, string>();
-
-/** Marks a fixed statement that takes longer to plan than to run, so that its plan is kept. */
-export function prepared(statement: string): string {
-  names.set(
-    statement,
-    `logbook_${createHash('sha256').update(statement).digest('hex').slice(0, 16)}`,
-  );
-  return statement;
-}
 
 /**
  * Two savings that Kysely has no option for. `pg` prepares only a statement that has a name. And a
@@ -28,7 +17,7 @@ function thrifty(client: PoolClient): PostgresPoolClient {
     if (start && text.startsWith('set local')) return client.query(`${start};${text}`);
     if (start) await client.query(start);
     if (!text.startsWith('start transaction')) {
-      return client.query({ name: names.get(text), text, values });
+      return client.query({ name: nameOf(text), text, values });
     }
     held = text;
     return { rows: [] };

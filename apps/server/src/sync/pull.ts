@@ -2,7 +2,7 @@ import { CompiledQuery } from 'kysely';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import type { Cursor, PullReply } from '@logbook/core/protocol/sync';
 import type { Account } from '../auth/tokens';
-import { prepared } from '../database/postgres';
+import { PREPARED } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { entityTables, type EntityTable } from './entityTables';
 import { checkTag } from './tags';
@@ -16,11 +16,11 @@ function packedRows({ entity, name, columns }: EntityTable): string {
 
 // One statement, so that the rows, the cursor and the tag are of one moment. Each row has its own
 // revision, so a page is a range of them. Postgres writes the JSON, and it goes out unparsed.
-const PAGE = prepared(`
+const PAGE = `
   select tag, latest, revision, concat_ws(',', ${entityTables.map(packedRows).join()}) as rows
   from (
     select tag, rev as latest, least(rev, $3::bigint) as revision from users where user_id = $1
-  ) as page`);
+  ) as page ${PREPARED}`;
 
 interface Page extends Cursor {
   latest: number;

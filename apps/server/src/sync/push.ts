@@ -5,6 +5,7 @@ import { checkPush, rowKey, winners } from '@logbook/core/protocol/pushedRows';
 import type { PushedRow, PushReply } from '@logbook/core/protocol/sync';
 import { lockUser } from '../auth/lockUser';
 import type { Account } from '../auth/tokens';
+import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { removePhotoFiles } from '../photos/photoFiles';
 import { entityTables, type EntityTable } from './entityTables';
@@ -45,15 +46,18 @@ async function upsert(
   userId: string,
   { name, columns }: EntityTable,
   rows: object[],
+  { allNew }: { allNew: boolean },
 ): Promise<void> {
   const names = ['rev', ...columns.map(({ sqlName }) => sqlName)];
   const fields = ['rev bigint', ...columns.map(({ name, sqlType }) => `"${name}" ${sqlType}`)];
   const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
+  // Under the account's lock a new row stays new, and looking for a conflict is a fifth of the work.
+  const orUpdate = allNew ? '' : `on conflict (user_id, id) do update set ${updates.join()}`;
   await sql`
     insert into ${sql.id(name)} (user_id, ${sql.raw(names.join())})
     select ${userId}::uuid, pushed.*
     from json_to_recordset(${JSON.stringify(rows)}::json) as pushed (${sql.raw(fields.join())})
-    on conflict (user_id, id) do update set ${sql.raw(updates.join())}`.execute(tx);
+    ${sql.raw(orUpdate)} ${prepared}`.execute(tx);
 }
 
 export async function push(
@@ -71,8 +75,9 @@ export async function push(
   const revisions = { before: user.rev, after: user.rev + stored.length };
   if (stored.length === 0) return { tag: user.tag, revisions, refused };
 
+  const isNew = ({ entity, row }: PushedRow): boolean => !held.has(rowKey(entity, row.id));
   // Only new rows count, so that a full account can still edit and delete.
-  const added = stored.filter(({ entity, row }) => !held.has(rowKey(entity, row.id))).length;
+  const added = stored.filter(isNew).length;
   if (added > 0 && user.row_count + added > maxRows) {
     throw new ServiceError('quota_exceeded', {
       message: `Your account has reached this server’s limit of ${maxRows.toLocaleString('en')} rows`,
@@ -81,7 +86,7 @@ export async function push(
 
   for (const [table, rows] of byTable(stored)) {
     const records = rows.map(({ row, rev }) => ({ ...row, rev }));
-    await upsert(tx, userId, table, records);
+    await upsert(tx, userId, table, records, { allNew: rows.every(isNew) });
   }
   const deletedPhotos = stored.flatMap(({ entity, row }) =>
     entity === 'photos' && row.deleted ? [row.id] : [],
@@ -94,6 +99,7 @@ export async function push(
     .updateTable('users')
     .set({ rev: revisions.after, pushes, tag, row_count: user.row_count + added })
     .where('user_id', '=', userId)
+    .modifyEnd(prepared)
     .execute();
   return { tag, revisions, refused };
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import type { Account } from '../auth/tokens';
+import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 
 /** A device that missed more pushes than this syncs everything again, which is slow but safe. */
@@ -18,13 +19,18 @@ export async function checkTag(tx: Tx, account: Account, tag: string | null): Pr
     .select('tag')
     .where('user_id', '=', account.userId)
     .where('tag', '=', tag)
+    .modifyEnd(prepared)
     .executeTakeFirst();
   if (!known) throw new ServiceError('server_restored');
 }
 
 export async function leaveTag(tx: Tx, userId: string, push: number): Promise<string> {
   const tag = randomBytes(12).toString('base64url');
-  await tx.insertInto('push_tags').values({ user_id: userId, tag, push }).execute();
+  await tx
+    .insertInto('push_tags')
+    .values({ user_id: userId, tag, push })
+    .modifyEnd(prepared)
+    .execute();
   if (push % PRUNE_EVERY === 0) {
     await tx
       .deleteFrom('push_tags')
