@@ -70,3 +70,26 @@ it('a page that was read early is dropped if a push came before the page that it
   await tablet.sync({ pull }, { weakSignal: true });
   expect(await tablet.find('attempts', id)).toMatchObject({ quality: 5 });
 });
+
+it('batches sent together lose nothing to a restore between them', async () => {
+  await logNew(phone);
+  await phone.sync();
+  const [attempt] = await phone.live('attempts');
+  const copies = (tx) => Array.from({ length: 400 }, () => tx.build('attempts', attempt));
+  await phone.write((tx) => tx.put('attempts', copies(tx)));
+  const backup = await account.backup();
+  const firstUndone = Promise.withResolvers();
+  const push = vi
+    .fn(account.service.push)
+    .mockImplementationOnce((rows, tag) =>
+      account.service
+        .push(rows, tag)
+        .finally(() => account.restore(backup).then(firstUndone.resolve)),
+    )
+    .mockImplementationOnce((rows, tag) =>
+      firstUndone.promise.then(() => account.service.push(rows, tag)),
+    );
+  await phone.sync({ push });
+  await converge(account, phone, tablet);
+  expect(await tablet.live('attempts')).toHaveLength(401);
+});

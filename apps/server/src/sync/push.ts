@@ -73,7 +73,7 @@ export async function push(
   const held = await heldVersions(tx, userId, valid);
   const stored = winners(valid, held).map((won, index) => ({ ...won, rev: user.rev + index + 1 }));
   const revisions = { before: user.rev, after: user.rev + stored.length };
-  if (stored.length === 0) return { tag: user.tag, revisions, refused };
+  if (stored.length === 0) return { tag: user.tag, previousTag: user.tag, revisions, refused };
 
   const isNew = ({ entity, row }: PushedRow): boolean => !held.has(rowKey(entity, row.id));
   // Only new rows count, so that a full account can still edit and delete.
@@ -101,5 +101,5 @@ export async function push(
     .where('user_id', '=', userId)
     .modifyEnd(prepared)
     .execute();
-  return { tag, revisions, refused };
+  return { tag, previousTag: user.tag, revisions, refused };
 }

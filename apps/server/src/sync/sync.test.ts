@@ -39,7 +39,12 @@ describe('push and pull', () => {
     const rated = edited(changed, { quality: 1 });
     const { tag } = (await account.push([kept, rated])).body;
     const repeat = await account.push([kept, rated]);
-    expect(repeat.body).toEqual({ tag, revisions: { before: 3, after: 3 }, refused: [] });
+    expect(repeat.body).toEqual({
+      tag,
+      previousTag: tag,
+      revisions: { before: 3, after: 3 },
+      refused: [],
+    });
     expect((await account.pullAll(cursor)).rows).toEqual([rated]);
   });
 

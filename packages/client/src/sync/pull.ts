@@ -21,7 +21,7 @@ const WEAK_SIGNAL_PAGE_ROWS = 200;
 export interface PullOptions {
   /** Called with the share done, from 0 to 1, during a pull of more than one page. */
   onProgress?: (share: number) => void;
-  /** Ask for small pages: a page that always takes longer than the timeout would never arrive. */
+  /** Move little at a time: a call that always takes longer than the timeout would never arrive. */
   weakSignal?: boolean;
 }
 

@@ -1,24 +1,18 @@
 import { groupBy } from '@logbook/core/collections';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { PUSH_MAX_ROWS } from '@logbook/core/protocol/limits';
-import type { Cursor, PushedRow } from '@logbook/core/protocol/sync';
+import type { PushedRow } from '@logbook/core/protocol/sync';
 import type { Reader } from '../store/Reader';
 import type { SyncState, Writer } from '../store/Writer';
 import { cursorSlot, loadCursor } from './bookmarks';
-import { rememberReasons, type RefusedRow } from './refusals';
+import { rememberReasons } from './refusals';
 import { meanwhile, type Round } from './round';
+import { BATCHES_TOGETHER, sendBatches, type Receipt } from './sendBatches';
 import { noteChanged } from './settle/unsettled';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
 /** Several batches are read and marked at once. If the app dies first, they are only sent again. */
-const ROWS_AT_ONCE = 5 * PUSH_MAX_ROWS;
-
-/** What the server said to the batches sent so far. */
-interface Receipt {
-  cursor: Cursor;
-  accepted: PushedRow[];
-  refused: RefusedRow[];
-}
+const ROWS_AT_ONCE = 2 * BATCHES_TOGETHER * PUSH_MAX_ROWS;
 
 interface Selection {
   onlyDeletions?: boolean;
@@ -73,22 +67,8 @@ async function storeReceipt(tx: Writer, { cursor, accepted, refused }: Receipt):
   await tx.remember(cursorSlot, cursor);
 }
 
-async function sendBatch(round: Round, batch: PushedRow[], receipt: Receipt): Promise<void> {
-  const { revision, tag } = receipt.cursor;
-  const reply = await round.push(batch, tag);
-  const { before, after } = reply.revisions;
-  // If no other device pushed in between, there is no need to pull these rows back.
-  receipt.cursor = { revision: before === revision ? after : revision, tag: reply.tag };
-  const reasons = new Map(reply.refused.map(({ index, reason }) => [index, reason]));
-  batch.forEach((pushed, index) => {
-    const reason = reasons.get(index);
-    if (reason === undefined) receipt.accepted.push(pushed);
-    else receipt.refused.push({ ...pushed, reason });
-  });
-}
-
-/** Sends one batch at a time. Meanwhile it marks the rows before these, and reads the next. */
-async function drain(round: Round, which: Selection): Promise<void> {
+/** While some rows are being sent, it marks the ones before and reads the next. */
+async function drain(round: Round, which: Selection, together: number): Promise<void> {
   let rows = await round.read(loadPending, which);
   if (rows.length === 0) return;
   let cursor = await round.read(loadCursor);
@@ -100,9 +80,7 @@ async function drain(round: Round, which: Selection): Promise<void> {
         : [];
     const receipt: Receipt = { cursor, accepted: [], refused: [] };
     try {
-      for (let start = 0; start < rows.length; start += PUSH_MAX_ROWS) {
-        await sendBatch(round, rows.slice(start, start + PUSH_MAX_ROWS), receipt);
-      }
+      await sendBatches(round, rows, receipt, together);
     } catch (error) {
       await marking;
       if (receipt.accepted.length + receipt.refused.length > 0)
@@ -118,13 +96,14 @@ async function drain(round: Round, which: Selection): Promise<void> {
 }
 
 /** Pushes until no row is pending. */
-export async function pushAll(round: Round): Promise<void> {
+export async function pushAll(round: Round, { weakSignal = false }): Promise<void> {
+  const together = weakSignal ? 1 : BATCHES_TOGETHER;
   try {
-    await drain(round, {});
+    await drain(round, {}, together);
   } catch (error) {
     // Deletions go last, and a full account must still be able to delete.
     const full = error instanceof ServiceError && error.code === 'quota_exceeded';
-    if (full) await drain(round, { onlyDeletions: true });
+    if (full) await drain(round, { onlyDeletions: true }, together);
     throw error;
   }
 }

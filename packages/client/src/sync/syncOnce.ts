@@ -36,7 +36,7 @@ async function startOver(tx: Writer): Promise<void> {
 async function exchange(round: Round, options: PullOptions): Promise<void> {
   await pullAll(round, options);
   await round.write(settleAfterPull);
-  await pushAll(round);
+  await pushAll(round, options);
   await round.write((tx) => tx.remember(lastSyncedSlot, tx.now));
 }
 

@@ -22,6 +22,8 @@ export const pushRequest = z.object({
 export const pushReply = z.object({
   /** The account's newest, whether or not this push stored anything. */
   tag,
+  /** The account's newest just before. It links the replies to pushes that were sent together. */
+  previousTag: tag,
   /** The account's, equal if nothing was stored. A cursor at `before` may move to `after`. */
   revisions: z.object({ before: revision, after: revision }),
   /** By position in the push. Every other row was stored, or lost to the server's version. */

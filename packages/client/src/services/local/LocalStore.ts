@@ -26,6 +26,7 @@ export class LocalStore {
     this.recognise(tag);
     const { valid, refused } = checkPush(rows);
     const before = this.latest;
+    const previousTag = this.tags.at(-1) ?? null;
     const held = new Map(Array.from(this.rows, ([key, { row }]) => [key, row]));
     for (const pushed of winners(valid, held)) {
       const key = rowKey(pushed.entity, pushed.row.id);
@@ -33,7 +34,12 @@ export class LocalStore {
       this.rows.set(key, { ...pushed, revision: ++this.latest });
     }
     if (this.latest > before) this.tags.push(this.newTag());
-    return { tag: this.tags.at(-1) ?? null, revisions: { before, after: this.latest }, refused };
+    return {
+      tag: this.tags.at(-1) ?? null,
+      previousTag,
+      revisions: { before, after: this.latest },
+      refused,
+    };
   }
 
   pull(since: Cursor, limit = PULL_PAGE_ROWS): PullReply {
