@@ -43,6 +43,7 @@ body {
 #root [inert] {
   display: flex !important;
   visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* As on a phone, an icon keeps its size and a note's field grows with its text. */
