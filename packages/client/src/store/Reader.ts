@@ -6,8 +6,6 @@ import type { Sql, SqlValue } from './sql';
 
 type ColumnOf<E extends EntityName> = keyof Row<E> & string;
 
-const holdsAny = (column: string): string => `${column} IN (SELECT value FROM json_each(?))`;
-
 /** What a query is handed. Conditions are SQL written in the source; values go in `params`. */
 export class Reader {
   readonly sql: Sql;
@@ -44,7 +42,8 @@ export class Reader {
     values: readonly string[],
   ): Promise<Row<E>[]> {
     if (values.length === 0) return [];
-    return this.live(entity, holdsAny(column), [JSON.stringify(values)]);
+    const holdsAny = `${column} IN (SELECT value FROM json_each(?))`;
+    return this.live(entity, holdsAny, [JSON.stringify(values)]);
   }
 
   /** Like `live`, for a few fields of very many rows. */
@@ -55,16 +54,6 @@ export class Reader {
     params: SqlValue[],
   ): Promise<Pick<Row<E>, Field>[]> {
     return this.json(selectRows(entity, `deleted = 0 AND ${condition}`, fields), params);
-  }
-
-  /** Like `liveWith`, for a few fields of very many rows. */
-  fieldsWith<E extends EntityName, Field extends ColumnOf<E>>(
-    entity: E,
-    fields: readonly Field[],
-    column: ColumnOf<E>,
-    values: readonly string[],
-  ): Promise<Pick<Row<E>, Field>[]> {
-    return this.fields(entity, fields, holdsAny(column), [JSON.stringify(values)]);
   }
 
   async find<E extends EntityName>(entity: E, id: string): Promise<Row<E> | null> {

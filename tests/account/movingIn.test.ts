@@ -1,0 +1,81 @@
+import { setPhoto } from '@logbook/client/photos/problemPhoto';
+import { archiveProblems } from '@logbook/client/problems/archive';
+import { describe, expect, test, vi } from 'vitest';
+import {
+  ELSEWHERE,
+  newAddress,
+  offline,
+  server,
+  signIn,
+  signedIn,
+  withoutAccount,
+} from './homeServer';
+
+describe('moving a logbook into the account', () => {
+  test('is offered, may be declined, and stays on offer', async () => {
+    const phone = await withoutAccount('Mine');
+    await signIn(phone, newAddress());
+    const { offer, connection } = await phone.reach('offering');
+    expect(offer.contents).toEqual({
+      gyms: 1,
+      problems: 1,
+      sessions: 1,
+      attempts: 1,
+      absentPhotos: 0,
+    });
+    await phone.accounts.declineOffer();
+    expect(await (await phone.launch()).notes()).toEqual([]);
+    expect(await phone.accounts.offers(connection.account)).toEqual([offer]);
+  });
+
+  test('is offered when the same address has a new account id', async () => {
+    const email = newAddress();
+    const [phone, tablet] = [await signedIn(email), await signedIn(email)];
+    phone.network = offline;
+    await phone.log('Mine');
+    await phone.accounts.signOutKeepingCopy();
+    await tablet.accounts.deleteEverything();
+    phone.network = server.fetch;
+    await signIn(phone, email);
+    await phone.accounts.acceptOffer((await phone.reach('offering')).offer);
+    await phone.sync();
+    expect(await (await signedIn(email)).notes()).toEqual(['Mine']);
+  });
+
+  test('to another server, the offer counts the photos that are only on the old one', async () => {
+    const email = newAddress();
+    const tablet = await signedIn(email);
+    const { problemId } = (await tablet.log()).attempt;
+    const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 1);
+    await tablet.opened.logbook.write(setPhoto, problemId, { full: jpeg, thumbnail: jpeg });
+    await tablet.opened.logbook.write(archiveProblems, [problemId]);
+    await tablet.sync();
+    const phone = await signedIn(email);
+    await signIn(phone, email, ELSEWHERE);
+    expect((await phone.reach('offering')).offer.contents.absentPhotos).toBe(1);
+  });
+
+  test('loses and doubles nothing, at whichever write the app dies', async () => {
+    for (let writes = 0, finished = false; !finished; writes++) {
+      const email = newAddress();
+      const tablet = await signedIn(email);
+      await tablet.log('Theirs');
+      await tablet.sync();
+      const phone = await withoutAccount('Mine');
+      await signIn(phone, email);
+      const { offer } = await phone.reach('offering');
+
+      phone.writesLeft = writes;
+      void phone.accounts.acceptOffer(offer).then(() => (finished = true));
+      await vi.waitUntil(() => finished || phone.writesLeft < 0, { interval: 1, timeout: 60_000 });
+      if ((await phone.launch()).phase === 'offering') await phone.accounts.acceptOffer(offer);
+
+      await phone.sync();
+      await tablet.sync();
+      expect(await tablet.notes()).toEqual(['Mine', 'Theirs']);
+      expect(await tablet.opened.logbook.read((db) => db.count('gyms'))).toBe(1);
+      expect(await phone.accounts.signOut()).toBe(true);
+      expect(phone.holds('Mine')).toBe(false);
+    }
+  });
+});

@@ -1,0 +1,128 @@
+import * as actions from '@logbook/client/account/signIn';
+import { paths } from '@logbook/core/protocol/paths';
+import { DAY } from '@logbook/core/time';
+import { describe, expect, test } from 'vitest';
+import {
+  ELSEWHERE,
+  HOME,
+  advanceServerClock,
+  newAddress,
+  newPhone,
+  offline,
+  server,
+  signIn,
+  signedIn,
+  withoutAccount,
+} from './homeServer';
+
+describe('signing in', () => {
+  test('sends nothing to a home server in the clear until the climber agrees', async () => {
+    const phone = await newPhone();
+    const typed = {
+      server: 'http://192.168.1.20',
+      email: newAddress(),
+      code: '',
+      password: 'two words',
+    };
+    phone.allowPlainHttp = () => Promise.reject(new Error('Declined'));
+    await expect(actions.requestCode(phone.accounts, typed)).rejects.toThrow('Declined');
+    await expect(actions.signInWithPassword(phone.accounts, typed)).rejects.toThrow('Declined');
+    expect(phone.requests).toEqual([]);
+    await actions.requestCode(phone.accounts, { ...typed, server: 'http://localhost:3000' });
+    await signIn(phone, typed.email, typed.server);
+    await expect(actions.requestCode(phone.accounts, typed)).resolves.toBeDefined();
+  });
+
+  test('takes a code, then a password that was set with another', async () => {
+    const email = newAddress();
+    const phone = await newPhone();
+    const typed = {
+      server: 'home.example/',
+      email: ` ${email.toUpperCase()}`,
+      password: 'two words',
+    };
+    const withCode = async () => {
+      await actions.requestCode(phone.accounts, { ...typed, code: '' });
+      return { ...typed, code: server.codeFor(email) };
+    };
+    await actions.signInWithCode(phone.accounts, await withCode());
+    const { opened } = await phone.reach('open');
+    expect(opened.connection?.account).toMatchObject({ server: HOME, email });
+    await actions.setPassword(phone.accounts, await withCode());
+    await phone.log();
+    await phone.sync();
+
+    const second = await newPhone();
+    await actions.signInWithPassword(second.accounts, { ...typed, code: '' });
+    await second.reach('open');
+    expect(await second.notes()).toEqual(['Left heel']);
+  });
+
+  test('the cached logbook opens while the server never answers', async () => {
+    const phone = await signedIn();
+    await phone.log();
+    phone.network = () => new Promise(() => {});
+    await phone.launch();
+    expect(await phone.notes()).toEqual(['Left heel']);
+  });
+
+  test('a restore that was cut short is never shown, and goes on at the next start', async () => {
+    const email = newAddress();
+    const first = await signedIn(email);
+    await first.log();
+    await first.sync();
+    const phone = await newPhone();
+    phone.network = offline;
+    await signIn(phone, email);
+    expect((await phone.launch()).phase).toBe('restoring');
+    phone.network = server.fetch;
+    await (await phone.launch()).reach('open');
+    expect(await phone.notes()).toEqual(['Left heel']);
+  });
+
+  test('cancelling a restore goes back to the logbook that was open', async () => {
+    const phone = await withoutAccount('Mine');
+    phone.network = offline;
+    await signIn(phone, newAddress());
+    await phone.accounts.cancelRestore();
+    expect(await phone.notes()).toEqual(['Mine']);
+    expect(phone.secret).toBeNull();
+  });
+});
+
+describe('the token', () => {
+  test('is renewed when it expires, and the new one survives a restart', async () => {
+    const phone = await signedIn();
+    await phone.sync();
+    advanceServerClock(2 * DAY);
+    await phone.sync();
+    await (await phone.launch()).sync();
+    expect(phone.requests.filter(({ url }) => url.endsWith(paths.renew))).toHaveLength(1);
+  });
+
+  test('past renewal, logging goes on and signing in again keeps the logbook open', async () => {
+    const email = newAddress();
+    const phone = await signedIn(email);
+    const { opened } = phone;
+    advanceServerClock(91 * DAY);
+    await phone.log('Late');
+    await expect(phone.sync()).rejects.toMatchObject({ code: 'unauthorized' });
+    await signIn(phone, email);
+    expect(phone.opened).toBe(opened);
+    await phone.sync();
+    expect(await (await signedIn(email)).notes()).toEqual(['Late']);
+  });
+
+  test('goes only to the server that issued it', async () => {
+    const email = newAddress();
+    const phone = await signedIn(email);
+    const homeSecret = phone.secret!;
+    await signIn(phone, email, ELSEWHERE);
+    await phone.reach('open');
+    phone.secret = homeSecret;
+    await phone.launch();
+    await expect(phone.sync()).rejects.toMatchObject({ code: 'unauthorized' });
+    const sentTo = phone.requests.filter(({ token }) => token === JSON.parse(homeSecret).token);
+    expect(new Set(sentTo.map(({ url }) => new URL(url).origin))).toEqual(new Set([HOME]));
+  });
+});
