@@ -22,6 +22,7 @@ export class Phone {
   secret: string | null = null;
   /** Replace it to drop, hold or change requests. */
   network: Fetch;
+  clock = Date.now;
   allowPlainHttp: (server: string) => Promise<void> = async () => {};
   readonly requests: { url: string; token?: string }[] = [];
   /** The app dies at this many more writes to its files or its vault. */
@@ -52,8 +53,8 @@ export class Phone {
       for (const file of files) await file.close();
     };
     this.accounts = new Accounts({
-      clock: Date.now,
-      newId: idSource(Date.now, () => randomBytes(16)),
+      clock: this.clock,
+      newId: idSource(this.clock, () => randomBytes(16)),
       sha256: async (text) => createHash('sha256').update(text).digest('hex'),
       allowPlainHttp: (server) => this.allowPlainHttp(server),
       setTimer: () => () => {},

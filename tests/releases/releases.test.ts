@@ -58,11 +58,14 @@ describe.each(releases)('what version %s stored', (release) => {
     onTestFinished(() => server.close());
     const file = join(FIXTURES, release, 'server.backup.gz');
     await restore(server.database.connection, file, { deleted: [], replace: true });
-    const phone = await new Phone(server.fetch).launch();
+    const { rows, photos } = contents();
+    const phone = new Phone(server.fetch);
+    // On a later day the device would end the open session.
+    phone.clock = () => rows.attempts.at(-1).at;
+    await phone.launch();
     await phone.accounts.admit('https://home.example', await server.signIn('climber@example.com'));
     const { logbook } = (await phone.reach('open')).opened;
     await phone.sync();
-    const { rows, photos } = contents();
     expect(await logbook.read(loadWhole)).toMatchObject({ rows, photos });
   });
 });
