@@ -142,7 +142,10 @@ test('a long list draws only the rows in sight, also behind a page, and tabs thr
   await page.goto('/problems');
   const rows = page.getByTestId('problem-row');
   await rows.first().click();
-  await tap(page, 'Edit problem', 'Back', 'Back');
+  await tap(page, 'Edit problem');
+  // Until the form shows, Back is the button of the page that is about to be hidden.
+  await expect(field(page, 'Label')).toBeVisible();
+  await tap(page, 'Back', 'Back');
   await expect(rows.first()).toBeVisible();
   expect(await rows.count()).toBeLessThan(60);
 
