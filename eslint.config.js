@@ -61,7 +61,15 @@ export default defineConfig(
     files: ON_PHONES,
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: {
-      'no-restricted-properties': ['error', ...missingFromHermes],
+      'no-restricted-properties': [
+        'error',
+        ...missingFromHermes,
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use navigate. With push, a double tap opens the screen twice.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['crypto', 'Temporal', 'Buffer'].map((name) => ({ name, message: notInHermes(name) })),

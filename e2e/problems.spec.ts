@@ -125,6 +125,16 @@ test('a problem is put on top of the deck from its page, even over a draft', asy
   await expect(page.getByTestId('deck-card')).toContainText('Red · Cave');
 });
 
+test('two taps that arrive together open one page', async ({ page }) => {
+  await addProblem(page, 'Red', 'Cave');
+  await row(page, 'Red · Cave').evaluate((element: HTMLElement) => {
+    element.click();
+    element.click();
+  });
+  await tap(page, 'Back');
+  await expect(row(page, 'Red · Cave')).toBeVisible();
+});
+
 test('a long list draws only the rows in sight, also behind a page, and tabs through them', async ({
   page,
 }) => {

@@ -39,7 +39,7 @@ export function CardFoot({ of: { problem, attempts, stats } }: { of: ProblemHist
       {last && rest && today.length > 0 ? (
         <Touchable
           accessibilityHint="Opens the attempts for editing"
-          onPress={() => router.push(`/session/${last.sessionId}`)}
+          onPress={() => router.navigate(`/session/${last.sessionId}`)}
           style={styles.today}
         >
           {today.length > MARKS_SHOWN && <Caption>{`+${today.length - MARKS_SHOWN}`}</Caption>}

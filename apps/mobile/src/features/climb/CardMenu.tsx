@@ -37,12 +37,12 @@ export function CardMenu({ deck, of, onPhoto, onClose }: CardMenuProps): ReactNo
       title={problemName(of)}
       onClose={onClose}
       items={[
-        { label: 'Open problem', icon: List, onPress: () => router.push(`/problem/${id}`) },
-        { label: 'Edit', icon: Pencil, onPress: () => router.push(`/problem/${id}/edit`) },
+        { label: 'Open problem', icon: List, onPress: () => router.navigate(`/problem/${id}`) },
+        { label: 'Edit', icon: Pencil, onPress: () => router.navigate(`/problem/${id}/edit`) },
         Boolean(of.photoId) && {
           label: 'Open photo',
           icon: Maximize,
-          onPress: () => router.push(`/photo/${id}`),
+          onPress: () => router.navigate(`/photo/${id}`),
         },
         { label: of.photoId ? 'Change photo' : 'Add a photo', icon: Camera, onPress: onPhoto },
         deck.view.isUpNext && {

@@ -21,14 +21,14 @@ export function ClimbHeader({ gym }: { gym: Gym }): ReactNode {
   const { session, attemptCount } = open;
   const end = async (): Promise<void> => {
     const ended = await run(endSession);
-    if (ended?.result) router.push(`/summary/${ended.result}`);
+    if (ended?.result) router.navigate(`/summary/${ended.result}`);
   };
   const where = session.gymId === gym.id ? duration(now - session.startedAt) : 'At another gym';
   return (
     <GymHeader
       title={gym.name}
       detail={dotted(where, plural(attemptCount, 'attempt'))}
-      onPressDetail={() => router.push(`/session/${session.id}`)}
+      onPressDetail={() => router.navigate(`/session/${session.id}`)}
     >
       <Chip label="End session" onPress={() => void end()} />
     </GymHeader>

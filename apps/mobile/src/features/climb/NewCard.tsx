@@ -35,7 +35,7 @@ export function NewCard({ layout, draft, shown, onChange, onSwipe }: NewCardProp
     onChange(null);
     const kept = await run(keepDraft, draft);
     if (!kept) return onChange(draft);
-    const open = (): void => router.push(`/problem/${kept.result}`);
+    const open = (): void => router.navigate(`/problem/${kept.result}`);
     toast({ message: `Kept ${problemName(shown)}`, action: { label: 'Open', onPress: open } });
   };
   return (

@@ -106,7 +106,7 @@ export function DataScreen(): ReactNode {
           FileInput,
           'Import a log',
           'From KAYA, your own spreadsheet or an earlier export',
-          () => router.push('/import'),
+          () => router.navigate('/import'),
         )}
       </Section>
       <Section title="Backups">

@@ -34,13 +34,13 @@ function GradingSystems({ systems }: { systems: SystemLayout[] }): ReactNode {
             gyms.length > 0 ? plural(gyms.length, 'gym') : 'Not in use',
           )}
           leading={<SystemStripes levels={levels} />}
-          onPress={() => router.push(`/grading/${system.id}`)}
+          onPress={() => router.navigate(`/grading/${system.id}`)}
         />
       ))}
       <Button
         icon={Plus}
         label="New grading system"
-        onPress={() => router.push('/grading/new')}
+        onPress={() => router.navigate('/grading/new')}
         style={styles.add}
       />
     </Section>
@@ -66,13 +66,22 @@ export function GymListScreen(): ReactNode {
       title="Gyms"
       back={currentGymId !== null}
       actions={
-        <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+        <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
       }
       footer={
         <>
-          <Button large kind="primary" label="Add gym" onPress={() => router.push('/gym/new')} />
+          <Button
+            large
+            kind="primary"
+            label="Add gym"
+            onPress={() => router.navigate('/gym/new')}
+          />
           {inUse.length === 0 && (
-            <Button kind="quiet" label="Import a logbook" onPress={() => router.push('/import')} />
+            <Button
+              kind="quiet"
+              label="Import a logbook"
+              onPress={() => router.navigate('/import')}
+            />
           )}
         </>
       }

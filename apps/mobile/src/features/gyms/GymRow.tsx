@@ -27,7 +27,7 @@ export function GymRow({ gym, grading, current }: GymRowProps): ReactNode {
   const run = useCommand();
   const colors = useColors();
   const large = useLargeText();
-  const edit = (): void => router.push(`/gym/${gym.id}`);
+  const edit = (): void => router.navigate(`/gym/${gym.id}`);
   const select = async (): Promise<void> => {
     if (await run(selectGym, gym.id)) goBack();
   };

@@ -38,7 +38,11 @@ export function SystemField({ form, choices }: SystemFieldProps): ReactNode {
             onPress={() => void onChange(choice.value)}
           />
         ))}
-        <Chip icon={Plus} label="New grading system" onPress={() => router.push('/grading/new')} />
+        <Chip
+          icon={Plus}
+          label="New grading system"
+          onPress={() => router.navigate('/grading/new')}
+        />
       </ChipGrid>
       {chosen && (
         <Panel style={styles.panel}>
@@ -55,7 +59,7 @@ export function SystemField({ form, choices }: SystemFieldProps): ReactNode {
           <Button
             kind="quiet"
             label="Edit levels"
-            onPress={() => router.push(chosen.editor)}
+            onPress={() => router.navigate(chosen.editor)}
             style={styles.edit}
           />
         </Panel>

@@ -42,7 +42,7 @@ function HighlightRow({ highlight }: { highlight: Highlight }): ReactNode {
       of={highlight.history}
       detail={dotted(holdsName(problem.holdColor), effort(highlight))}
       trailing={<Stars highlight={highlight} />}
-      onPress={() => router.push(`/problem/${problem.id}`)}
+      onPress={() => router.navigate(`/problem/${problem.id}`)}
     />
   );
 }

@@ -21,7 +21,7 @@ import { SessionRow } from './SessionRow';
 /** The list doubles each time its end comes near. */
 const FIRST_LIMIT = 60;
 
-const enterSession = (): void => router.push('/session/new');
+const enterSession = (): void => router.navigate('/session/new');
 const headingOf = ({ open, startedAt }: ListedSession): string =>
   open ? 'Now' : formatMonth(startedAt);
 

@@ -33,7 +33,7 @@ export function SessionRow({ listed }: { listed: ListedSession }): ReactNode {
   return (
     <Touchable
       testID={entry && 'session-row'}
-      onPress={() => router.push(`/session/${listed.id}`)}
+      onPress={() => router.navigate(`/session/${listed.id}`)}
       style={styles.row}
     >
       <View style={styles.top}>

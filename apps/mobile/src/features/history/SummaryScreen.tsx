@@ -26,7 +26,7 @@ export function SummaryScreen(): ReactNode {
             kind="quiet"
             icon={Pencil}
             label="Edit attempts"
-            onPress={() => router.push(`/session/${id}?show=attempts`)}
+            onPress={() => router.navigate(`/session/${id}?show=attempts`)}
           />
         </View>
       ) : (

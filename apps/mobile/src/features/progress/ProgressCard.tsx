@@ -12,7 +12,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { effort } from './descriptions';
 
-const openSession = ({ id }: ClimbedSession): void => router.push(`/session/${id}`);
+const openSession = ({ id }: ClimbedSession): void => router.navigate(`/session/${id}`);
 
 function SessionsSheet({
   title,

@@ -26,19 +26,19 @@ export function SettingsScreen(): ReactNode {
           chevron
           title="Gyms"
           detail="Areas and grading systems"
-          onPress={() => router.push('/gyms')}
+          onPress={() => router.navigate('/gyms')}
         />
         <ListRow
           chevron
           title="Export and backup"
           detail="Your logbook as CSV, or a full copy"
-          onPress={() => router.push('/data')}
+          onPress={() => router.navigate('/data')}
         />
         <ListRow
           chevron
           title="Import"
           detail="From a spreadsheet or another app"
-          onPress={() => router.push('/import')}
+          onPress={() => router.navigate('/import')}
         />
       </Section>
       <LeavingRows connection={connection} />

@@ -50,7 +50,7 @@ export function useUnseenSummary(): void {
   const sessionId = useLogbookQuery(loadUnseenSummary);
   const onClimb = usePathname() === '/';
   const show = useEffectEvent(async (id: string) => {
-    if (await run(markSummarySeen)) router.push(`/summary/${id}`);
+    if (await run(markSummarySeen)) router.navigate(`/summary/${id}`);
   });
   useEffect(() => {
     if (sessionId && onClimb) void show(sessionId);

@@ -34,7 +34,7 @@ export function GymHeader({ title, detail, onPressDetail, children }: GymHeaderP
         <View role="heading" aria-level={1} style={styles.titles}>
           <Touchable
             aria-label={`${title}, change gym`}
-            onPress={() => router.push('/gyms')}
+            onPress={() => router.navigate('/gyms')}
             style={styles.gym}
           >
             <Text variant="title" numberOfLines={1} style={styles.name}>
@@ -52,7 +52,7 @@ export function GymHeader({ title, detail, onPressDetail, children }: GymHeaderP
         </View>
         <SyncBadge />
         {children}
-        <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+        <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
       </View>
     </TextScaleLimit>
   );

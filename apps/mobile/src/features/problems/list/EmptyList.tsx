@@ -41,7 +41,11 @@ export function EmptyList({ listed, query, onOpenFilter }: EmptyListProps): Reac
         title="No problems yet — add one"
         detail="Or tap a grade on Climb to add one as you log it."
       >
-        <Button kind="primary" label="Add a problem" onPress={() => router.push('/problem/new')} />
+        <Button
+          kind="primary"
+          label="Add a problem"
+          onPress={() => router.navigate('/problem/new')}
+        />
       </EmptyState>
     );
   }

@@ -46,7 +46,7 @@ export function ListTools({ listed, onOpenFilter, onSelect }: ListToolsProps): R
           />
         </View>
         <View style={styles.group}>
-          <Button kind="quiet" label="Wall reset" onPress={() => router.push('/wall-reset')} />
+          <Button kind="quiet" label="Wall reset" onPress={() => router.navigate('/wall-reset')} />
           <Button kind="quiet" label="Select" disabled={!onSelect} onPress={onSelect} />
         </View>
       </TextScaleLimit>

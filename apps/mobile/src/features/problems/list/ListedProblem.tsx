@@ -41,7 +41,7 @@ export function ListedProblem({
       detail={large ? `${detail}\n${result}` : detail}
       trailing={!large && <SendStatus stats={stats} />}
       aria-label={dotted(problemName(history), detail, result, drawnHolds(history))}
-      onPress={() => router.push(`/problem/${problem.id}`)}
+      onPress={() => router.navigate(`/problem/${problem.id}`)}
       onLongPress={() => onSelect(problem.id)}
     />
   );

@@ -64,7 +64,11 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
           label={typed === null ? 'Search' : 'Close search'}
           onPress={() => setTyped(typed === null ? '' : null)}
         />
-        <IconButton icon={Plus} label="Add problem" onPress={() => router.push('/problem/new')} />
+        <IconButton
+          icon={Plus}
+          label="Add problem"
+          onPress={() => router.navigate('/problem/new')}
+        />
       </GymHeader>
       {typed !== null && <SearchField autoFocus value={typed} onChangeText={setTyped} />}
       <ViewPicker gymId={layout.gym.id}>

@@ -31,7 +31,7 @@ function SessionGoes({ goes, onEdit }: SessionGoesProps): ReactNode {
     <View style={styles.session}>
       <Touchable
         role="link"
-        onPress={() => router.push(`/session/${first.sessionId}`)}
+        onPress={() => router.navigate(`/session/${first.sessionId}`)}
         style={styles.heading}
       >
         <View style={styles.words}>

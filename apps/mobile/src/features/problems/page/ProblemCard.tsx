@@ -45,7 +45,7 @@ export function ProblemCard({
         {history.photoId ? (
           <Touchable
             aria-label="Open photo"
-            onPress={() => router.push(`/photo/${problem.id}`)}
+            onPress={() => router.navigate(`/photo/${problem.id}`)}
             style={styles.photo}
           >
             <PhotoFill photo={history.photoId} variant="full" />

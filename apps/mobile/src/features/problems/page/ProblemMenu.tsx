@@ -54,7 +54,7 @@ export function ProblemMenu({ history, duplicateCount }: ProblemDetails): ReactN
             {
               label: 'Merge into a duplicate',
               icon: Merge,
-              onPress: () => router.push(`/problem/${id}/merge`),
+              onPress: () => router.navigate(`/problem/${id}/merge`),
             },
             duplicateCount > 0 && {
               label: 'Separate merged problems',

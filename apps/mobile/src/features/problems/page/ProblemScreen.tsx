@@ -37,7 +37,7 @@ function ProblemPage(details: ProblemDetails): ReactNode {
           <IconButton
             icon={Pencil}
             label="Edit problem"
-            onPress={() => router.push(`/problem/${id}/edit`)}
+            onPress={() => router.navigate(`/problem/${id}/edit`)}
           />
           <ProblemMenu {...details} />
         </>

@@ -102,7 +102,7 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
               key={history.problem.id}
               of={history}
               detail={holdsName(history.problem.holdColor)}
-              onPress={() => router.push(`/problem/${history.problem.id}`)}
+              onPress={() => router.navigate(`/problem/${history.problem.id}`)}
               action={
                 <IconButton
                   icon={X}

@@ -32,7 +32,7 @@ export function PickerExtras({
           onPress={() => void run(saveView, gymId, start.name, start)}
         />
       ))}
-      <Chip icon={Pencil} label="Edit views" onPress={() => router.push('/views')} />
+      <Chip icon={Pencil} label="Edit views" onPress={() => router.navigate('/views')} />
     </>
   );
 }
