@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHmac, hash as digest, randomBytes } from 'node:crypto';
 import { v7 } from 'uuid';
 import { id } from '@logbook/core/entities/fields';
 import type { Credentials } from '@logbook/core/protocol/auth';
@@ -29,7 +29,7 @@ interface Grant extends Account {
   issuedAt: number;
 }
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('hex');
+const hashOf = (token: string): string => digest('sha256', token);
 const random = (): string => randomBytes(32).toString('base64url');
 
 /** A token is `<user id>.<secret>`: it is looked up under its user's row-level security and shard. */
@@ -55,6 +55,12 @@ export async function revokeTokens(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('tokens').where('user_id', '=', userId).execute();
 }
 
+const findGrant = prepared<[userId: string, hash: string], Grant>(`
+  select user_id as "userId", email, rev, tag, id as "tokenId", hash,
+    previous_hash as "previousHash", issued_at as "issuedAt"
+  from tokens join users using (user_id)
+  where user_id = $1 and $2 in (hash, previous_hash)`);
+
 /** Finds the token among the current and the just-replaced ones, whatever its age. */
 function withGrant<T>(
   { database, settings }: Context,
@@ -63,17 +69,8 @@ function withGrant<T>(
 ): Promise<T> {
   const userId = userIdOf(token);
   if (!userId) return Promise.reject(new ServiceError('unauthorized'));
-  const hash = hashOf(token);
   return database.as({ userId }, async (tx) => {
-    const grant = await tx
-      .selectFrom('tokens')
-      .innerJoin('users', 'users.user_id', 'tokens.user_id')
-      .select(['users.user_id as userId', 'email', 'rev', 'tag', 'id as tokenId', 'hash'])
-      .select(['previous_hash as previousHash', 'issued_at as issuedAt'])
-      .where('tokens.user_id', '=', userId)
-      .where((is) => is('hash', '=', hash).or('previous_hash', '=', hash))
-      .modifyEnd(prepared)
-      .executeTakeFirst();
+    const [grant] = await findGrant(tx, userId, hashOf(token));
     if (!grant) {
       // Only this record says "deleted". A restored server may simply not have the account yet.
       const record = tx.selectFrom('deleted_accounts').selectAll().where('user_id', '=', userId);

@@ -1,19 +1,25 @@
-import { createHash } from 'node:crypto';
-import { sql } from 'kysely';
+import { hash } from 'node:crypto';
+import { CompiledQuery } from 'kysely';
+import type { Tx } from './tables';
 
-/**
- * Ends a statement that most requests run, so that each connection plans it once. Its text must not
- * vary with the request, and a plan made while the tables were small must do for a while.
- */
-export const PREPARED = '/* prepared */';
-export const prepared = sql.raw(PREPARED);
+export type Prepared<Values extends unknown[], Row = never> = (
+  tx: Tx,
+  ...values: Values
+) => Promise<Row[]>;
 
 const names = new Map<string, string>();
 
-/** The name to prepare a statement under, if it is marked. */
-export function nameOf(statement: string): string | undefined {
-  if (!statement.endsWith(PREPARED)) return undefined;
-  const name = names.get(statement) ?? createHash('sha256').update(statement).digest('base64url');
-  names.set(statement, name);
-  return name;
+/**
+ * A statement that most requests run. It is built once, and each connection plans it once, so a
+ * plan made while the tables were small must do for a while.
+ */
+export function prepared<Values extends unknown[], Row = never>(
+  text: string,
+): Prepared<Values, Row> {
+  names.set(text, hash('sha256', text, 'base64url'));
+  return async (tx, ...values) =>
+    (await tx.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 }
+
+/** The name to prepare a statement under, if it came from `prepared`. */
+export const nameOf = (text: string): string | undefined => names.get(text);

@@ -1,12 +1,13 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
 export async function secureHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+  // Not through Fastify's plugin, which builds the policy again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -30,6 +31,9 @@ export async function secureHeaders(app: FastifyInstance): Promise<void> {
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
 
   // Any origin may call: there are no cookies, so a page can do nothing without a token of its own.
   await app.register(cors, {

@@ -1,8 +1,7 @@
-import { CompiledQuery } from 'kysely';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import type { Cursor, PullReply } from '@logbook/core/protocol/sync';
 import type { Account } from '../auth/tokens';
-import { PREPARED } from '../database/prepared';
+import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { entityTables, type EntityTable } from './entityTables';
 import { checkTag } from './tags';
@@ -14,26 +13,18 @@ function packedRows({ entity, name, columns }: EntityTable): string {
     from ${name} where user_id = $1 and rev > $2::bigint and rev <= $3::bigint)`;
 }
 
-// One statement, so that the rows, the cursor and the tag are of one moment. Each row has its own
-// revision, so a page is a range of them. Postgres writes the JSON, and it goes out unparsed.
-const PAGE = `
-  select tag, latest, revision, concat_ws(',', ${entityTables.map(packedRows).join()}) as rows
-  from (
-    select tag, rev as latest, least(rev, $3::bigint) as revision from users where user_id = $1
-  ) as page ${PREPARED}`;
-
 interface Page extends Cursor {
   latest: number;
   rows: string;
 }
 
-async function readPage(tx: Tx, userId: string, since: number, limit: number): Promise<Page> {
-  const { rows } = await tx.executeQuery<Page>(
-    CompiledQuery.raw(PAGE, [userId, since, since + limit]),
-  );
-  if (!rows[0]) throw new ServiceError('unauthorized');
-  return rows[0];
-}
+// One statement, so that the rows, the cursor and the tag are of one moment. Each row has its own
+// revision, so a page is a range of them. Postgres writes the JSON, and it goes out unparsed.
+const readPage = prepared<[userId: string, after: number, upTo: number], Page>(`
+  select tag, latest, revision, concat_ws(',', ${entityTables.map(packedRows).join()}) as rows
+  from (
+    select tag, rev as latest, least(rev, $3::bigint) as revision from users where user_id = $1
+  ) as page`);
 
 /** The JSON text of a `PullReply`. */
 export async function pull(
@@ -43,10 +34,12 @@ export async function pull(
 ): Promise<string> {
   await checkTag(tx, account, since.tag);
   if (since.revision > account.rev) throw new ServiceError('server_restored');
-  const { rows, revision, tag, latest } =
+  const [page] =
     since.revision === account.rev
-      ? { rows: '', revision: account.rev, tag: account.tag, latest: account.rev }
-      : await readPage(tx, account.userId, since.revision, since.limit);
+      ? [{ rows: '', revision: account.rev, tag: account.tag, latest: account.rev }]
+      : await readPage(tx, account.userId, since.revision, since.revision + since.limit);
+  if (!page) throw new ServiceError('unauthorized');
+  const { rows, revision, tag, latest } = page;
   const cursor: PullReply['cursor'] = { revision, tag };
   return `{"cursor":${JSON.stringify(cursor)},"latest":${latest},"rows":{${rows}}}`;
 }

@@ -41,24 +41,9 @@ async function heldVersions(
   );
 }
 
-async function upsert(
-  tx: Tx,
-  userId: string,
-  { name, columns }: EntityTable,
-  rows: object[],
-  { allNew }: { allNew: boolean },
-): Promise<void> {
-  const names = ['rev', ...columns.map(({ sqlName }) => sqlName)];
-  const fields = ['rev bigint', ...columns.map(({ name, sqlType }) => `"${name}" ${sqlType}`)];
-  const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
-  // Under the account's lock a new row stays new, and looking for a conflict is a fifth of the work.
-  const orUpdate = allNew ? '' : `on conflict (user_id, id) do update set ${updates.join()}`;
-  await sql`
-    insert into ${sql.id(name)} (user_id, ${sql.raw(names.join())})
-    select ${userId}::uuid, pushed.*
-    from json_to_recordset(${JSON.stringify(rows)}::json) as pushed (${sql.raw(fields.join())})
-    ${sql.raw(orUpdate)} ${prepared}`.execute(tx);
-}
+const countPush = prepared<[userId: string, rev: number, tag: string, addedRows: number]>(`
+  update users set rev = $2, tag = $3, pushes = pushes + 1, row_count = row_count + $4
+  where user_id = $1`);
 
 export async function push(
   tx: Tx,
@@ -86,20 +71,16 @@ export async function push(
 
   for (const [table, rows] of byTable(stored)) {
     const records = rows.map(({ row, rev }) => ({ ...row, rev }));
-    await upsert(tx, userId, table, records, { allNew: rows.every(isNew) });
+    // Under the lock a new row stays new, and looking for a conflict is a fifth of the work.
+    const store = rows.every(isNew) ? table.insert : table.upsert;
+    await store(tx, userId, JSON.stringify(records));
   }
   const deletedPhotos = stored.flatMap(({ entity, row }) =>
     entity === 'photos' && row.deleted ? [row.id] : [],
   );
   await removePhotoFiles(tx, userId, deletedPhotos);
 
-  const pushes = user.pushes + 1;
-  const tag = await leaveTag(tx, userId, pushes);
-  await tx
-    .updateTable('users')
-    .set({ rev: revisions.after, pushes, tag, row_count: user.row_count + added })
-    .where('user_id', '=', userId)
-    .modifyEnd(prepared)
-    .execute();
+  const tag = await leaveTag(tx, userId, user.pushes + 1);
+  await countPush(tx, userId, revisions.after, tag, added);
   return { tag, previousTag: user.tag, revisions, refused };
 }
