@@ -5,23 +5,10 @@ import type { Connection } from './Database';
 import { nameOf } from './prepared';
 import type { Tables } from './tables';
 
-/**
- * Two savings that Kysely has no option for. `pg` prepares only a statement that has a name. And a
- * transaction's start waits to share a round trip with the SET LOCALs that follow it.
- */
-function thrifty(client: PoolClient): PostgresPoolClient {
-  let held: string | null = null;
-  async function query(text: string, values: unknown[]): Promise<unknown> {
-    const start = held;
-    held = null;
-    if (start && text.startsWith('set local')) return client.query(`${start};${text}`);
-    if (start) await client.query(start);
-    if (!text.startsWith('start transaction')) {
-      return client.query({ name: nameOf(text), text, values });
-    }
-    held = text;
-    return { rows: [] };
-  }
+/** `pg` prepares only a statement that has a name, and Kysely has no option to give one. */
+function withNames(client: PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): Promise<unknown> =>
+    client.query({ name: nameOf(text), text, values });
   return { query, release: (discard) => client.release(discard) } as PostgresPoolClient;
 }
 
@@ -42,7 +29,7 @@ export function connectToPostgres(url: string, poolSize: number): Connection {
   const admin = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: {
-        connect: () => pool.connect().then(thrifty),
+        connect: () => pool.connect().then(withNames),
         end: () => pool.end(),
         options: pool.options,
       },

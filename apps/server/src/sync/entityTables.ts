@@ -36,9 +36,11 @@ function tableOf(entity: EntityName): EntityTable {
   const names = ['rev', ...columns.map(({ sqlName }) => sqlName)];
   const fields = ['rev bigint', ...columns.map(({ name, sqlType }) => `"${name}" ${sqlType}`)];
   const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
+  // Without `users`, Citus would send the rows by COPY, which row-level security forbids.
   const insert = `
     insert into ${name} (user_id, ${names.join()})
-    select $1::uuid, pushed.* from json_to_recordset($2::json) as pushed (${fields.join()})`;
+    select user_id, pushed.* from users, json_to_recordset($2::json) as pushed (${fields.join()})
+    where user_id = $1`;
   const upsert = `${insert} on conflict (user_id, id) do update set ${updates.join()}`;
   return { entity, name, columns, insert: prepared(insert), upsert: prepared(upsert) };
 }
