@@ -164,7 +164,7 @@ test('broken rules are explained beside their fields, and what was typed stays',
   await expect(field(page, 'Area 2')).toHaveValue('CAVE');
 });
 
-test('a gym changes its system, is archived, restored and deleted', async ({ page }) => {
+test('a gym changes its system, is archived, unarchived and deleted', async ({ page }) => {
   await addGym(page, 'Quarry');
   await openGyms(page);
   await addGym(page, 'Harbour');
@@ -185,7 +185,7 @@ test('a gym changes its system, is archived, restored and deleted', async ({ pag
   await expect(currentGym(page, 'Quarry')).toBeVisible();
 
   await openGyms(page);
-  await tap(page, 'Restore Harbour');
+  await tap(page, 'Unarchive Harbour');
   await expect(button(page, 'Edit Harbour')).toBeVisible();
   await row(page, 'Harbour').click();
   await expect(currentGym(page, 'Harbour')).toBeVisible();
@@ -197,7 +197,9 @@ test('a gym changes its system, is archived, restored and deleted', async ({ pag
   await expect(page.getByRole('heading', { name: 'Add your first gym' })).toBeVisible();
 });
 
-test('restoring a problem of the gym’s former system asks for its new grade', async ({ page }) => {
+test('unarchiving a problem of the gym’s former system asks for its new grade', async ({
+  page,
+}) => {
   await addGym(page, 'Harbour');
   await sendBlue(page);
   await openTab(page, 'Problems');
@@ -206,7 +208,7 @@ test('restoring a problem of the gym’s former system asks for its new grade', 
   await tap(page, 'Edit Harbour', 'V scale', 'Save', /^Harbour Current gym/, 'Filter');
   await tapInSheet(page, 'Archived', 'Show 1 problem');
   await tap(page, /^Blue/, 'Put back on the wall');
-  await tapInSheet(page, 'V1', 'Restore');
+  await tapInSheet(page, 'V1', 'Unarchive');
   await expect(page.getByTestId('problem-card')).toContainText('V1');
   await expect(button(page, 'Put on top of the deck')).toBeVisible();
 });

@@ -108,7 +108,7 @@ test('the form keeps what was typed, and the list searches, tags, archives and s
 
   await tap(page, 'Filter');
   await tapInSheet(page, 'Archived', 'dyno', 'Show 1 problem');
-  await tap(page, 'Select', 'Select all', 'Restore');
+  await tap(page, 'Select', 'Select all', 'Unarchive');
   await expect(shown(page, 'Nothing matches this view')).toBeVisible();
   await tap(page, 'Clear');
   await expectRows(page, ['Red · Roof', 'Blue · Jump']);

@@ -6,9 +6,9 @@ import { readForImport } from '@logbook/client/import/reading';
 import { openDevice } from '@logbook/client/testing/device';
 import { Question, type Answers, type Topic } from '@logbook/core/import/answers';
 import { encodingSample } from '@logbook/core/import/table';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { blobSource, type FileSource } from '@logbook/core/transfer/files';
-import { unpaced } from '@logbook/core/transfer/pace';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
 
 const USAGE =
   'Usage: npm run -s import-preview -- FILE [--gym NAME] [--day-first | --month-first] [--encoding LABEL]';
@@ -32,11 +32,11 @@ async function readArguments(): Promise<{ file: FileSource; answers: Answers }> 
     },
   });
   const [name] = positionals;
-  if (name === undefined || positionals.length > 1) throw new Refusal(USAGE);
+  if (name === undefined || positionals.length > 1) throw new ValidationError(USAGE);
   // npm runs scripts in the project's root, wherever it was called from.
   const path = resolve(process.env.INIT_CWD ?? '', name);
   if (!statSync(path, { throwIfNoEntry: false })?.isFile())
-    throw new Refusal(`There is no file at ${path}.`);
+    throw new ValidationError(`There is no file at ${path}.`);
   const dayOrder = values['day-first']
     ? 'dayFirst'
     : values['month-first']
@@ -51,7 +51,7 @@ async function readArguments(): Promise<{ file: FileSource; answers: Answers }> 
 async function main(): Promise<void> {
   const { file, answers } = await readArguments();
   const { logbook } = await openDevice({ clock: Date.now });
-  const reading = await readForImport(logbook, { file, answers, table: null }, unpaced);
+  const reading = await readForImport(logbook, { file, answers, table: null }, ignoreProgress);
   if (reading.obstacle) throw reading.obstacle;
   const { table } = reading;
   const { totals, skipped, adjusted } = reading.preview;
@@ -67,7 +67,7 @@ async function main(): Promise<void> {
   for (const { row, reason } of adjusted.slice(0, REMARKS_SHOWN))
     console.error(`Row ${row}: ${reason}.`);
   if (totals.problems === 0)
-    throw new Refusal('This file has no indoor boulders that can be imported.');
+    throw new ValidationError('This file has no indoor boulders that can be imported.');
   console.log(JSON.stringify({ ...totals, skipped: skipped.length }, null, 2));
 }
 

@@ -1,6 +1,6 @@
 import { day, instant, name, optionalText, NAME_MAX } from '@logbook/core/entities/fields';
 import { sorted } from '@logbook/core/collections';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import Papa from 'papaparse';
 import { z } from 'zod';
 
@@ -38,7 +38,7 @@ function checkAgreement(rows: LogRow[], key: (keyof LogRow)[], column: keyof Log
     const first = firsts.get(id) ?? row;
     firsts.set(id, first);
     if (first[column] !== row[column]) {
-      throw new Refusal(
+      throw new ValidationError(
         `Row ${row.row}, ${column}: Differs from row ${first.row}, which has the same ${key.join(' and ')}`,
       );
     }
@@ -53,22 +53,24 @@ export function readLog(csv: string): LogRow[] {
   });
   const [header = [], ...records] = data;
   const missing = Object.keys(logRow.shape).filter((column) => !header.includes(column));
-  if (missing.length > 0) throw new Refusal(`The header lacks: ${missing.join(', ')}`);
+  if (missing.length > 0) throw new ValidationError(`The header lacks: ${missing.join(', ')}`);
   const [error] = errors;
-  if (error) throw new Refusal(`Row ${(error.row ?? 0) + 1}: ${error.message}`);
+  if (error) throw new ValidationError(`Row ${(error.row ?? 0) + 1}: ${error.message}`);
 
   const rows = records.flatMap((cells, index) => {
     const row = index + 2;
     if (cells.every((cell) => cell === '')) return [];
     if (cells.length !== header.length) {
-      throw new Refusal(`Row ${row}: Expected ${header.length} cells, found ${cells.length}`);
+      throw new ValidationError(
+        `Row ${row}: Expected ${header.length} cells, found ${cells.length}`,
+      );
     }
     const parsed = logRow.safeParse(Object.fromEntries(header.map((key, i) => [key, cells[i]])));
     if (parsed.success) return [{ ...parsed.data, row }];
     const [issue] = parsed.error.issues;
-    throw new Refusal(`Row ${row}, ${issue?.path.join()}: ${issue?.message}`);
+    throw new ValidationError(`Row ${row}, ${issue?.path.join()}: ${issue?.message}`);
   });
-  if (rows.length === 0) throw new Refusal('The log has no attempts');
+  if (rows.length === 0) throw new ValidationError('The log has no attempts');
   checkAgreement(rows, ['grade'], 'grade_rank');
   checkAgreement(rows, ['gym', 'problem'], 'grade');
   return sorted(rows, (a, b) => a.time - b.time);

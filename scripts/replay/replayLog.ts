@@ -9,7 +9,7 @@ import type { Device } from '@logbook/client/testing/device';
 import { distinct, sorted } from '@logbook/core/collections';
 import { swatches } from '@logbook/core/grades/swatches';
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { findNamed } from '@logbook/core/text/uniqueNames';
 import type { LogRow } from './readLog';
 
@@ -41,7 +41,7 @@ async function draftFor(logbook: Logbook, systemId: string, row: LogRow): Promis
   const [level] = await logbook.read((db) =>
     db.live('gradeLevels', 'systemId = ? AND label = ?', [systemId, row.grade]),
   );
-  if (!gym || !level) throw new Refusal(`Row ${row.row}: Its gym or grade wasn’t stored`);
+  if (!gym || !level) throw new ValidationError(`Row ${row.row}: Its gym or grade wasn’t stored`);
   const area = row.area === null ? null : await logbook.write(addArea, gym.id, row.area);
   return {
     gymId: gym.id,

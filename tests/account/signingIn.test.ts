@@ -66,7 +66,7 @@ describe('signing in', () => {
     expect(await phone.notes()).toEqual(['Left heel']);
   });
 
-  test('a restore that was cut short is never shown, and goes on at the next start', async () => {
+  test('a first sync that was cut short is never shown, and goes on at the next start', async () => {
     const email = newAddress();
     const first = await signedIn(email);
     await first.log();
@@ -74,17 +74,17 @@ describe('signing in', () => {
     const phone = await newPhone();
     phone.network = offline;
     await signIn(phone, email);
-    expect((await phone.launch()).phase).toBe('restoring');
+    expect((await phone.launch()).phase).toBe('firstSync');
     phone.network = server.fetch;
     await (await phone.launch()).reach('open');
     expect(await phone.notes()).toEqual(['Left heel']);
   });
 
-  test('cancelling a restore goes back to the logbook that was open', async () => {
+  test('cancelling the first sync goes back to the logbook that was open', async () => {
     const phone = await withoutAccount('Mine');
     phone.network = offline;
     await signIn(phone, newAddress());
-    await phone.accounts.cancelRestore();
+    await phone.accounts.cancelFirstSync();
     expect(await phone.notes()).toEqual(['Mine']);
     expect(phone.secret).toBeNull();
   });

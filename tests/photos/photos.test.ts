@@ -42,7 +42,7 @@ async function addPhoto(phone, { problemId = undefined, size = KB } = {}) {
 }
 
 const onServer = (phone, { id }) =>
-  phone.opened.connection.access.photos.download({ id, variant: 'full' });
+  phone.opened.connection.client.photos.download({ id, variant: 'full' });
 
 describe('syncing photos', () => {
   test('one added offline counts once in the badge until its bytes are on the server', async () => {

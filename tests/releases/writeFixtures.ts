@@ -40,13 +40,13 @@ async function fill(tx: Writer) {
     note: 'Left heel,\nthen "bump"',
     climbedBefore: 'tried',
   });
-  const [twin, stripped] = [await add(), await add()];
+  const [duplicate, stripped] = [await add(), await add()];
   await setPhoto(tx, project.id, { full: picture(32), thumbnail: picture(8) });
-  await logAttempt(tx, twin.id, 'fail');
+  await logAttempt(tx, duplicate.id, 'fail');
   await rateAttempt(tx, (await logAttempt(tx, stripped.id, 'send')).attempt.id, 4);
   await undoAttempt(tx, await logAttempt(tx, project.id, 'send'));
   await endSession(tx);
-  await mergeProblems(tx, twin.id, project.id);
+  await mergeProblems(tx, duplicate.id, project.id);
   await archiveProblems(tx, [stripped.id]);
   const filter = { ...UP_NEXT.filter, areaIds: [cave.id], attemptsMin: 1 };
   await saveView(tx, gym.id, 'Projects', { filter, sort: { field: 'attempts', dir: 'desc' } });

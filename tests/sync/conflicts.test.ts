@@ -102,7 +102,7 @@ describe('rules across rows', () => {
     ]);
   });
 
-  it('twins with the longest name', async () => {
+  it('duplicates with the longest name', async () => {
     const input = { name: '🧗'.repeat(40), system: gym.systemId };
     await phone.write(saveGym, null, input);
     await tablet.write(saveGym, null, input);

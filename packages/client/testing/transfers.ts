@@ -2,7 +2,7 @@ import type { Answers } from '@logbook/core/import/answers';
 import type { ClimbLog } from '@logbook/core/import/climbLog';
 import { readLog } from '@logbook/core/import/readLog';
 import { readTable } from '@logbook/core/import/table';
-import { unpaced } from '@logbook/core/transfer/pace';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { openBackup } from '../src/backup/openBackup';
 import { restoreBackup, type RestoreSummary } from '../src/backup/restore';
 import { writeBackup } from '../src/backup/writeBackup';
@@ -15,7 +15,11 @@ import { fileOf, written } from './files';
 type Content = string | Uint8Array;
 
 export async function logOf(content: Content, answers: Answers = {}): Promise<ClimbLog> {
-  return readLog(await readTable(fileOf(content), answers.encoding, unpaced), answers, unpaced);
+  return readLog(
+    await readTable(fileOf(content), answers.encoding, ignoreProgress),
+    answers,
+    ignoreProgress,
+  );
 }
 
 export async function importInto(
@@ -23,15 +27,21 @@ export async function importInto(
   content: Content,
   answers: Answers = {},
 ): Promise<LastImport> {
-  return logbook.write(importLog, 'log.csv', await logOf(content, answers), answers, unpaced);
+  return logbook.write(
+    importLog,
+    'log.csv',
+    await logOf(content, answers),
+    answers,
+    ignoreProgress,
+  );
 }
 
 export function exportOf(logbook: Logbook): Promise<Buffer> {
-  return written((write) => exportCsv(logbook, write, unpaced));
+  return written((write) => exportCsv(logbook, write, ignoreProgress));
 }
 
 export function backupOf(logbook: Logbook): Promise<Buffer> {
-  return written((write) => writeBackup(logbook, null, write, unpaced));
+  return written((write) => writeBackup(logbook, null, write, ignoreProgress));
 }
 
 /** Restores a backup, with the deleted items of these ids. */
@@ -40,6 +50,6 @@ export async function restoreInto(
   archive: Uint8Array,
   picked: string[] = [],
 ): Promise<RestoreSummary> {
-  const backup = await openBackup(fileOf(archive), unpaced);
-  return logbook.write(restoreBackup, backup, new Set(picked), unpaced);
+  const backup = await openBackup(fileOf(archive), ignoreProgress);
+  return logbook.write(restoreBackup, backup, new Set(picked), ignoreProgress);
 }

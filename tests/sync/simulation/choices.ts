@@ -1,5 +1,5 @@
 import { loadGymLayout } from '@logbook/client/gyms/currentGym';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { NO_FILTER, UP_NEXT } from '@logbook/core/views/definition';
 
 // Few, so that devices often choose the same one. The last is as long as a name can be.
@@ -8,7 +8,7 @@ const NAMES = ['North', 'north', 'South', 'Скала', 'W'.repeat(40)];
 /** What a climber could choose on this device's screens. With nothing to choose, it refuses. */
 export function choices(tx, { dice, backupFiles }) {
   function oneOf(items) {
-    if (items.length === 0) throw new Refusal('Nothing to choose from');
+    if (items.length === 0) throw new ValidationError('Nothing to choose from');
     return dice.pick(items);
   }
   const all = (entity, where = 'true', ...params) =>

@@ -2,7 +2,7 @@ import { logAttempt, rateAttempt, undoAttempt } from '@logbook/client/attempts/l
 import { previewRestore, restoreBackup } from '@logbook/client/backup/restore';
 import { removeGradingSystem } from '@logbook/client/grading/removeGrades';
 import { saveGradingSystem } from '@logbook/client/grading/saveGradingSystem';
-import { archiveGym, restoreGym } from '@logbook/client/gyms/archiveGym';
+import { archiveGym, unarchiveGym } from '@logbook/client/gyms/archiveGym';
 import { addArea } from '@logbook/client/gyms/areas';
 import { removeGym } from '@logbook/client/gyms/removeGym';
 import { saveGym } from '@logbook/client/gyms/saveGym';
@@ -11,7 +11,7 @@ import { addPastSession, deleteSession, moveSession } from '@logbook/client/hist
 import { importLog } from '@logbook/client/import/importLog';
 import { undoImport } from '@logbook/client/import/undoImport';
 import { setPhoto } from '@logbook/client/photos/problemPhoto';
-import { archiveProblems, restoreProblems } from '@logbook/client/problems/archive';
+import { archiveProblems, unarchiveProblems } from '@logbook/client/problems/archive';
 import { addProblem, editProblem, setDismissed } from '@logbook/client/problems/editProblem';
 import { mergeProblems, separateProblems } from '@logbook/client/problems/mergeProblems';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
@@ -22,7 +22,7 @@ import { setAutoEndMinutes } from '@logbook/client/settings/settings';
 import { logOf } from '@logbook/client/testing/transfers';
 import * as views from '@logbook/client/views/savedViews';
 import { DAY } from '@logbook/core/time';
-import { unpaced } from '@logbook/core/transfer/pace';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
@@ -94,7 +94,7 @@ const problems = [
   command('reset wall', 1, async (tx, choose, memory) => {
     memory.archived = await archiveProblems(tx, await choose.someIds('problems'));
   }),
-  command('undo wall reset', 1, (tx, _, { archived = [] }) => restoreProblems(tx, archived)),
+  command('undo wall reset', 1, (tx, _, { archived = [] }) => unarchiveProblems(tx, archived)),
   command('merge', 4, async (tx, choose) => {
     // Among the first few, so that devices often merge the same pair in opposite directions.
     const first = (await choose.all('problems', 'gymId = ?', await choose.anyId('gyms'))).slice(
@@ -134,7 +134,7 @@ const gyms = [
     addArea(tx, await choose.anyId('gyms'), choose.name()),
   ),
   command('archive gym', 1, async (tx, choose) => archiveGym(tx, await choose.anyId('gyms'))),
-  command('restore gym', 1, async (tx, choose) => restoreGym(tx, await choose.anyId('gyms'))),
+  command('unarchive gym', 1, async (tx, choose) => unarchiveGym(tx, await choose.anyId('gyms'))),
   deletion('delete gym', 2, async (tx, choose) => removeGym(tx, await choose.anyId('gyms'))),
   command('add system', 1, (tx, choose) =>
     saveGradingSystem(tx, null, { name: choose.name(), levels: ['A', 'B'].map(choose.level) }),
@@ -177,13 +177,18 @@ const transfers = [
     const row = () =>
       `2026-03-0${1 + choose.below(2)},${gym},${choose.pick(['Blue', 'Red', 'Black'])},Cave,2,send`;
     const csv = ['date,gym,grade,area,attempts,outcome', row(), row(), row()].join('\n');
-    await importLog(tx, 'log.csv', await logOf(csv), {}, unpaced);
+    await importLog(tx, 'log.csv', await logOf(csv), {}, ignoreProgress);
   }),
-  deletion('undo import', 4, (tx) => undoImport(tx, unpaced)),
+  deletion('undo import', 4, (tx) => undoImport(tx, ignoreProgress)),
   command('restore backup', 5, async (tx, choose) => {
     const backup = choose.backup();
-    const { deleted } = await previewRestore(tx, backup, unpaced);
-    await restoreBackup(tx, backup, new Set(choose.some(deleted).map(({ id }) => id)), unpaced);
+    const { deleted } = await previewRestore(tx, backup, ignoreProgress);
+    await restoreBackup(
+      tx,
+      backup,
+      new Set(choose.some(deleted).map(({ id }) => id)),
+      ignoreProgress,
+    );
   }),
 ];
 

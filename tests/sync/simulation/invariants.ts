@@ -29,7 +29,7 @@ async function expectNoOrphans(db) {
   }
 }
 
-async function expectNoTwins(db) {
+async function expectNoDuplicateNames(db) {
   for (const entity of ['gradingSystems', 'gradeLevels', 'gyms', 'areas', 'savedViews']) {
     const keys = (await db.live(entity)).map((row) =>
       row.label ? `${row.systemId} ${nameKey(row.label)}` : `${row.gymId} ${nameKey(row.name)}`,
@@ -52,7 +52,7 @@ async function expectValidRows(db) {
 export async function expectSoundLogbook(db, expectedAttemptIds) {
   expect(await loadVisibleAttempts(db), 'visible attempts').toEqual(expectedAttemptIds);
   await expectNoOrphans(db);
-  await expectNoTwins(db);
+  await expectNoDuplicateNames(db);
   await expectValidRows(db);
   const open = (await loadStoredOpenSessions(db)).filter(({ attemptCount }) => attemptCount > 0);
   expect(open.length, 'open sessions').toBeLessThanOrEqual(1);

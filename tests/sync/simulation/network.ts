@@ -1,17 +1,17 @@
 import { ServiceError } from '@logbook/core/protocol/errors';
 
 /**
- * A service behind a bad connection. `meanwhile` runs while a request or its reply is on the way,
+ * A service behind a bad connection. `whileInFlight` runs while a request or its reply is on the way,
  * and `strays` collects requests that the network will deliver again later.
  */
-export function unreliable(service, { dice, meanwhile, strays }) {
+export function unreliable(service, { dice, whileInFlight, strays }) {
   const inFlight = [];
 
   async function carry(deliver) {
     if (dice.chance(0.05)) throw new ServiceError('offline');
-    await meanwhile();
+    await whileInFlight();
     const reply = await deliver();
-    await meanwhile();
+    await whileInFlight();
     if (dice.chance(0.08)) throw new ServiceError('timeout');
     return reply;
   }

@@ -3,9 +3,9 @@ import { seedGym } from '@logbook/client/testing/device';
 import { fileOf } from '@logbook/client/testing/files';
 import { backupOf } from '@logbook/client/testing/transfers';
 import { ServiceError } from '@logbook/core/protocol/errors';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { DAY, HOUR, MINUTE, SECOND } from '@logbook/core/time';
-import { unpaced } from '@logbook/core/transfer/pace';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { expect } from 'vitest';
 import { converge } from '../support/devices';
 import { choices } from './choices';
@@ -76,7 +76,7 @@ class World {
         await run(tx, choices(tx, this), memory);
         return true;
       })
-      .catch(tolerate(Refusal));
+      .catch(tolerate(ValidationError));
     if (!done) return;
     this.trace.push(name);
     const after = await app.read(liveAttemptIds);
@@ -86,10 +86,10 @@ class World {
     for (const id of after) this.logged.add(id);
   }
 
-  async sync(phone, meanwhile = () => this.interleave(phone)) {
+  async sync(phone, whileInFlight = () => this.interleave(phone)) {
     if (phone.syncing) return;
     const { account, dice, strays } = this;
-    const network = unreliable(account.service, { dice, meanwhile, strays });
+    const network = unreliable(account.service, { dice, whileInFlight, strays });
     phone.syncing = true;
     await phone.app.sync(network).catch(tolerateOutage).catch(tolerate(Killed));
     await network.drained();
@@ -112,7 +112,7 @@ class World {
   }
 
   async makeBackupFile({ app }) {
-    this.backupFiles.push(await openBackup(fileOf(await backupOf(app.logbook)), unpaced));
+    this.backupFiles.push(await openBackup(fileOf(await backupOf(app.logbook)), ignoreProgress));
   }
 
   async restoreServer() {

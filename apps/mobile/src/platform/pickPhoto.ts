@@ -1,5 +1,5 @@
 import { encodePhoto, type Encoding, type PhotoFiles } from '@logbook/core/photos/photoFiles';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
@@ -12,7 +12,7 @@ import { discardTemporary } from './discardTemporary';
 
 export type PhotoSource = 'camera' | 'library';
 
-export class CameraRefused extends Refusal {
+export class CameraRefused extends ValidationError {
   constructor() {
     super('The app isn’t allowed to use the camera. Allow it, or choose a photo instead.');
   }

@@ -1,5 +1,5 @@
 import type { Credentials } from '@logbook/core/protocol/auth';
-import { takingTurns } from '../store/takingTurns';
+import { readWriteLock } from '../store/readWriteLock';
 import { isAllSynced } from '../sync/waiting';
 import { notices, type AccountState, type Opened } from './accountState';
 import type { Entry } from './catalogue';
@@ -8,7 +8,7 @@ import { isSameAccount, type Account } from './identity';
 import { findOffers, finishMove, type Offer } from './offers';
 import type { AccountPorts } from './ports';
 import { retireToken, revoke } from './revocations';
-import { Shelf } from './Shelf';
+import { LogbookRegistry } from './LogbookRegistry';
 import { storeToken } from './storedToken';
 
 /**
@@ -17,15 +17,15 @@ import { storeToken } from './storedToken';
  */
 export class Accounts {
   readonly ports: AccountPorts;
-  private readonly shelf: Shelf;
+  private readonly registry: LogbookRegistry;
   private readonly listeners = new Set<() => void>();
-  private readonly inTurn = takingTurns();
+  private readonly withLock = readWriteLock();
   private state: AccountState = { phase: 'starting' };
   private opened: Opened | null = null;
 
   constructor(ports: AccountPorts) {
     this.ports = ports;
-    this.shelf = new Shelf(ports);
+    this.registry = new LogbookRegistry(ports);
   }
 
   readonly getState = (): AccountState => this.state;
@@ -37,18 +37,18 @@ export class Accounts {
 
   /** The server last signed in to from this device. */
   get lastServer(): string | null {
-    return this.shelf.catalogue.lastServer;
+    return this.registry.catalogue.lastServer;
   }
 
   /** Opens whatever was open last. It never waits for the network. */
   start(): Promise<void> {
-    return this.change(() => this.shelf.load());
+    return this.change(() => this.registry.load());
   }
 
   /** Closes the logbook until the next `start`. */
   stop(): Promise<void> {
     this.show({ phase: 'starting' });
-    return this.inTurn(async () => {
+    return this.withLock(async () => {
       await this.closeOpened();
       this.show({ phase: 'starting' });
     });
@@ -56,7 +56,7 @@ export class Accounts {
 
   startWithoutAccount(): Promise<void> {
     return this.change(async () => {
-      await this.shelf.record({ current: (await this.shelf.claim(null)).file });
+      await this.registry.record({ current: (await this.registry.claim(null)).file });
     });
   }
 
@@ -65,38 +65,38 @@ export class Accounts {
     const account = { server, userId, email };
     const connection = this.opened?.connection;
     if (connection && isSameAccount(connection.account, account)) {
-      await connection.access.replaceToken(token);
+      await connection.client.replaceToken(token);
       connection.sync.syncNow().catch(() => undefined);
       return;
     }
     await this.change(async (left) => {
-      await retireToken(this.ports, this.shelf);
+      await retireToken(this.ports, this.registry);
       await storeToken(this.ports.vault, account, token);
-      const { file } = await this.shelf.claim(account);
+      const { file } = await this.registry.claim(account);
       const arrival = { from: left?.entry.file ?? null };
-      await this.shelf.record({ current: file, arrival, lastServer: server });
+      await this.registry.record({ current: file, arrival, lastServer: server });
     });
   }
 
   /** Gives up a sign-in whose first pull hasn't finished, and goes back to what was open before. */
-  cancelRestore(): Promise<void> {
+  cancelFirstSync(): Promise<void> {
     return this.change(async (left) => {
       if (left?.entry.status !== 'new') return;
-      await this.leave([left.entry], this.shelf.catalogue.arrival?.from);
-      await retireToken(this.ports, this.shelf);
+      await this.leave([left.entry], this.registry.catalogue.arrival?.from);
+      await retireToken(this.ports, this.registry);
     });
   }
 
   offers(account: Account): Promise<Offer[]> {
-    return this.inTurn(() => findOffers(this.shelf, account));
+    return this.withLock(() => findOffers(this.registry, account));
   }
 
   acceptOffer({ from }: Offer): Promise<void> {
-    return this.change(() => this.shelf.record({ moving: from.file }));
+    return this.change(() => this.registry.record({ moving: from.file }));
   }
 
   declineOffer(): Promise<void> {
-    return this.change(() => this.shelf.record({ arrival: null }));
+    return this.change(() => this.registry.record({ arrival: null }));
   }
 
   /** Syncs, then signs out and erases the copy. False, with nothing done, if that could lose data. */
@@ -110,7 +110,9 @@ export class Accounts {
     if (!safe) return this.opened !== opened;
     await this.changeOpened(opened, async () => {
       // Asked again now that it is closed: an attempt may have been logged in between.
-      const synced = await this.shelf.visit(opened.entry, (logbook) => logbook.read(isAllSynced));
+      const synced = await this.registry.visit(opened.entry, (logbook) =>
+        logbook.read(isAllSynced),
+      );
       await this.leave(synced ? [opened.entry] : []);
       return synced ? undefined : notices.kept;
     });
@@ -128,21 +130,21 @@ export class Accounts {
   /** Erases the open logbook for good: first from its server, if it has one. */
   async deleteEverything(): Promise<void> {
     const { opened } = this;
-    await opened?.connection?.access.deleteAccount();
+    await opened?.connection?.client.deleteAccount();
     await this.erase(opened, opened?.connection ? notices.deleted : undefined);
   }
 
   /** Tells servers of the sign-outs that they have missed, without waiting for them. */
   readonly revokeRetiredTokens = (): void => {
-    for (const pending of this.shelf.catalogue.revocations) {
+    for (const pending of this.registry.catalogue.revocations) {
       const forget = (): Promise<void> =>
-        this.shelf.record({
-          revocations: this.shelf.catalogue.revocations.filter(
+        this.registry.record({
+          revocations: this.registry.catalogue.revocations.filter(
             ({ proof }) => proof !== pending.proof,
           ),
         });
       revoke(this.ports, pending)
-        .then((done) => (done ? this.inTurn(forget) : undefined))
+        .then((done) => (done ? this.withLock(forget) : undefined))
         .catch(() => undefined);
     }
   };
@@ -155,13 +157,13 @@ export class Accounts {
   }
 
   private leave(erased: Entry[], next: number | null = null): Promise<void> {
-    const logbooks = this.shelf.marked('erasing', erased);
-    return this.shelf.record({ logbooks, current: next, arrival: null });
+    const logbooks = this.registry.marked('erasing', erased);
+    return this.registry.record({ logbooks, current: next, arrival: null });
   }
 
   /** Closes the open logbook, takes a step that may give a notice, and shows where that leads. */
   private change(step: (left: Opened | null) => Promise<string | void>): Promise<void> {
-    return this.inTurn(() => this.changeNow(step));
+    return this.withLock(() => this.changeNow(step));
   }
 
   /** A `change` that is dropped if another has closed that logbook first. */
@@ -169,7 +171,7 @@ export class Accounts {
     opened: Opened | null,
     step: (left: Opened) => Promise<string | void>,
   ): Promise<void> {
-    return this.inTurn(async () => {
+    return this.withLock(async () => {
       if (opened && opened === this.opened) await this.changeNow(() => step(opened));
     });
   }
@@ -193,39 +195,39 @@ export class Accounts {
   }
 
   private async resume(notice: string | null): Promise<void> {
-    await finishMove(this.shelf).catch(() => (notice = notices.notMoved));
-    await this.shelf.finishErasing().catch(() => (notice = notices.notErased));
-    const entry = this.shelf.at(this.shelf.catalogue.current);
+    await finishMove(this.registry).catch(() => (notice = notices.notMoved));
+    await this.registry.finishErasing().catch(() => (notice = notices.notErased));
+    const entry = this.registry.at(this.registry.catalogue.current);
     if (!entry) await this.clearTraces().catch(() => (notice ??= notices.notErased));
     this.revokeRetiredTokens();
     if (!entry) return this.show({ phase: 'signedOut', notice });
 
-    const logbook = await this.shelf.open(entry);
+    const logbook = await this.registry.open(entry);
     const onDeleted = (): void => void this.erase(opened, notices.deletedElsewhere);
     const connection = entry.owner && connect(this.ports, logbook, entry.owner, onDeleted);
     const opened = { entry, logbook, connection };
     this.opened = opened;
-    if (connection && entry.status === 'new') return this.restore(opened, connection);
+    if (connection && entry.status === 'new') return this.startFirstSync(opened, connection);
 
-    if (connection && this.shelf.catalogue.arrival) {
-      const [offer] = notice ? [] : await findOffers(this.shelf, connection.account);
+    if (connection && this.registry.catalogue.arrival) {
+      const [offer] = notice ? [] : await findOffers(this.registry, connection.account);
       if (offer) return this.show({ phase: 'offering', connection, offer });
-      await this.shelf.record({ arrival: null });
+      await this.registry.record({ arrival: null });
     }
     this.show({ phase: 'open', opened, notice });
   }
 
   /** What a signed-out device must not hold, even if it keeps a logbook. */
   private async clearTraces(): Promise<void> {
-    await retireToken(this.ports, this.shelf);
+    await retireToken(this.ports, this.registry);
     await this.ports.discardSavedFiles();
   }
 
-  private restore(opened: Opened, connection: Connection): void {
-    this.show({ phase: 'restoring', connection });
+  private startFirstSync(opened: Opened, connection: Connection): void {
+    this.show({ phase: 'firstSync', connection });
     whenPulled(connection, () => {
       void this.changeOpened(opened, ({ entry }) =>
-        this.shelf.record({ logbooks: this.shelf.marked('held', [entry]) }),
+        this.registry.record({ logbooks: this.registry.marked('held', [entry]) }),
       );
     });
   }

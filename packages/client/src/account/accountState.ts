@@ -15,7 +15,7 @@ export type AccountState =
   | { phase: 'starting' | 'switching' }
   | { phase: 'failed'; error: unknown }
   | { phase: 'signedOut'; notice: string | null }
-  | { phase: 'restoring'; connection: Connection }
+  | { phase: 'firstSync'; connection: Connection }
   | { phase: 'offering'; connection: Connection; offer: Offer }
   | { phase: 'open'; opened: Opened; notice: string | null };
 

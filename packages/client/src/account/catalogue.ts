@@ -21,7 +21,7 @@ const catalogue = z.object({
   logbooks: z.array(entry),
   /** The one to open at start. Null once the climber has signed out. */
   current: file.nullable(),
-  /** From a sign-in until its logbook is shown. Cancelling a restore goes back to `from`. */
+  /** From a sign-in until its logbook is shown. Cancelling the first sync goes back to `from`. */
   arrival: z.object({ from: file.nullable() }).nullable(),
   /** A logbook that the climber agreed to move into the current one, until that is done. */
   moving: file.nullable(),

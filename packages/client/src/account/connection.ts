@@ -1,14 +1,14 @@
 import { PhotoSync } from '../photos/PhotoSync';
 import type { Logbook } from '../store/Logbook';
 import { SyncScheduler } from '../sync/SyncScheduler';
-import { Access } from './Access';
+import { AuthenticatedClient } from './AuthenticatedClient';
 import type { Account } from './identity';
 import type { AccountPorts } from './ports';
 
 /** What joins an open logbook to its server. */
 export interface Connection {
   account: Account;
-  access: Access;
+  client: AuthenticatedClient;
   sync: SyncScheduler;
   photos: PhotoSync;
 }
@@ -20,21 +20,21 @@ export function connect(
   account: Account,
   onDeleted: () => void,
 ): Connection {
-  const access = new Access(ports, account, onDeleted);
-  const photos = new PhotoSync(logbook, access.photos);
+  const client = new AuthenticatedClient(ports, account, onDeleted);
+  const photos = new PhotoSync(logbook, client.photos);
   const sync = new SyncScheduler({
     logbook,
-    service: access.sync,
+    service: client.sync,
     setTimer: ports.setTimer,
     afterRows: (signal) => photos.run(signal),
   });
   sync.start();
-  return { account, access, sync, photos };
+  return { account, client, sync, photos };
 }
 
-export function disconnect({ access, sync }: Connection): void {
+export function disconnect({ client, sync }: Connection): void {
   sync.stop();
-  access.close();
+  client.close();
 }
 
 /** Calls back once, when a round has pulled all the rows. It doesn't wait for photos. */

@@ -1,7 +1,7 @@
 import type { Entry } from './catalogue';
 import { isSameAccount, type Account } from './identity';
 import { loadContents, moveLogbook, type Contents } from './moveLogbook';
-import type { Shelf } from './Shelf';
+import type { LogbookRegistry } from './LogbookRegistry';
 
 /** A logbook on this device that could move into the account. */
 export interface Offer {
@@ -10,28 +10,32 @@ export interface Offer {
 }
 
 /** The logbook with no account, and those of the same address under another id or server. */
-export async function findOffers(shelf: Shelf, account: Account): Promise<Offer[]> {
+export async function findOffers(registry: LogbookRegistry, account: Account): Promise<Offer[]> {
   const offers: Offer[] = [];
-  for (const from of shelf.logbooks) {
+  for (const from of registry.logbooks) {
     const { owner } = from;
     if (owner && (owner.email !== account.email || isSameAccount(owner, account))) continue;
     // One that can't be read stays as it is, and mustn't keep the climber out of this account.
-    const contents = await shelf.visit(from, (other) => other.read(loadContents)).catch(() => null);
+    const contents = await registry
+      .visit(from, (other) => other.read(loadContents))
+      .catch(() => null);
     if (contents) offers.push({ from, contents });
   }
   return offers;
 }
 
 /** Does, or does again, the move that was agreed to. If it fails, the source is left whole. */
-export async function finishMove(shelf: Shelf): Promise<void> {
-  const from = shelf.at(shelf.catalogue.moving);
-  const into = shelf.at(shelf.catalogue.current);
+export async function finishMove(registry: LogbookRegistry): Promise<void> {
+  const from = registry.at(registry.catalogue.moving);
+  const into = registry.at(registry.catalogue.current);
   if (!from || !into) return;
   try {
-    await shelf.visit(from, (source) => shelf.visit(into, (target) => moveLogbook(source, target)));
+    await registry.visit(from, (source) =>
+      registry.visit(into, (target) => moveLogbook(source, target)),
+    );
   } catch (error) {
-    await shelf.record({ moving: null });
+    await registry.record({ moving: null });
     throw error;
   }
-  await shelf.record({ moving: null, logbooks: shelf.marked('erasing', [from]) });
+  await registry.record({ moving: null, logbooks: registry.marked('erasing', [from]) });
 }

@@ -16,7 +16,7 @@ export interface AccountPorts {
   /** Removes the copies that exports and backups leave behind. */
   discardSavedFiles: () => Promise<void>;
   backendAt: (server: string) => Backend;
-  /** Resolves if a sign-in may go to this server unencrypted, and else throws a `Refusal`. */
+  /** Resolves if a sign-in may go to this server unencrypted, and else throws a `ValidationError`. */
   allowPlainHttp: (server: string) => Promise<void>;
   /** In hex. */
   sha256: (text: string) => Promise<string>;

@@ -1,14 +1,14 @@
 import { DAY } from '@logbook/core/time';
 import type { Revocation } from './catalogue';
 import type { AccountPorts } from './ports';
-import type { Shelf } from './Shelf';
+import type { LogbookRegistry } from './LogbookRegistry';
 import { loadIssued } from './storedToken';
 
 /** By then the token has lapsed on the server anyway. */
 const GIVE_UP_AFTER = 90 * DAY;
 
 /** Swaps the stored token, if any, for its hash, with which it can be revoked but not used. */
-export async function retireToken(ports: AccountPorts, shelf: Shelf): Promise<void> {
+export async function retireToken(ports: AccountPorts, registry: LogbookRegistry): Promise<void> {
   // A vault that can't be read mustn't stand in the way of clearing it.
   const issued = await loadIssued(ports.vault).catch(() => null);
   try {
@@ -16,7 +16,7 @@ export async function retireToken(ports: AccountPorts, shelf: Shelf): Promise<vo
     const { server, userId } = issued.account;
     const proof = `${userId}.${await ports.sha256(issued.token)}`;
     const revocation = { server, proof, since: ports.clock() };
-    await shelf.record({ revocations: [...shelf.catalogue.revocations, revocation] });
+    await registry.record({ revocations: [...registry.catalogue.revocations, revocation] });
   } finally {
     await ports.vault.clear();
   }

@@ -1,5 +1,5 @@
 import { ServiceError } from '@logbook/core/protocol/errors';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { expect, test } from 'vitest';
 import { newSignInForm, signInReducer, type SignInEvent, type SignInField } from './signInForm';
 
@@ -55,7 +55,7 @@ test('switching method loses neither a sent code nor what was typed', () => {
 });
 
 test.each([
-  [Refusal.of('email', 'Enter an e-mail address'), 'email'],
+  [ValidationError.of('email', 'Enter an e-mail address'), 'email'],
   [new ServiceError('invalid_password'), 'password'],
   [new ServiceError('offline'), 'form'],
   [new Error('Keychain'), 'form'],

@@ -1,6 +1,6 @@
 import type { CodeReply } from '@logbook/core/protocol/auth';
 import { ServiceError, type ErrorCode } from '@logbook/core/protocol/errors';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 
 export type SignInValues = Record<'server' | 'email' | 'code' | 'password', string>;
 export type SignInField = keyof SignInValues;
@@ -31,7 +31,7 @@ const fieldAtFault: Partial<Record<ErrorCode, SignInField>> = {
 
 function errorsOf(error: unknown): SignInForm['errors'] {
   if (error instanceof ServiceError) return { [fieldAtFault[error.code] ?? 'form']: error.message };
-  if (error instanceof Refusal) {
+  if (error instanceof ValidationError) {
     return Object.keys(error.fields).length > 0 ? error.fields : { form: error.message };
   }
   return { form: 'This device couldn’t save the sign-in. Free some storage and try again' };

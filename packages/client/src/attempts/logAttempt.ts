@@ -1,6 +1,6 @@
 import type { Attempt, Outcome, Session } from '@logbook/core/entities/entities';
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { addProblem } from '../problems/editProblem';
 import { removeProblems } from '../problems/removeProblems';
 import { endLapsed } from '../sessions/endSession';
@@ -20,7 +20,7 @@ export interface LoggedAttempt {
 }
 
 /** Only one session is open at a time, so the climber is asked to end that one first. */
-export class SessionOpenElsewhere extends Refusal {
+export class SessionOpenElsewhere extends ValidationError {
   readonly gymName: string;
 
   constructor(gymName: string) {

@@ -1,4 +1,4 @@
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import type { FileSink } from '@logbook/core/transfer/files';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
@@ -53,7 +53,7 @@ export class ZipWriter {
     for (const part of this.output.splice(0)) {
       this.bytes += part.length;
       if (this.bytes > MAX_BYTES || this.files > MAX_FILES) {
-        throw new Refusal(
+        throw new ValidationError(
           'A backup holds up to 4 GB and 30,000 photos. Remove some photos and try again.',
         );
       }

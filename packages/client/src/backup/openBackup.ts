@@ -11,7 +11,7 @@ import { entityNames, type Row } from '@logbook/core/entities/entities';
 import type { RowSet } from '@logbook/core/entities/joinTwins';
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
 import type { FileSource } from '@logbook/core/transfer/files';
-import type { Pace } from '@logbook/core/transfer/pace';
+import type { ProgressCallback } from '@logbook/core/transfer/progress';
 import { ZipReader } from './ZipReader';
 
 /** A backup whose rows have been checked. Its photos stay in the file until they are restored. */
@@ -21,7 +21,7 @@ export interface Backup {
   readPhoto(id: string): Promise<PhotoFiles>;
 }
 
-export async function openBackup(file: FileSource, pace: Pace): Promise<Backup> {
+export async function openBackup(file: FileSource, onProgress: ProgressCallback): Promise<Backup> {
   const zip = await ZipReader.open(file);
   if (!zip.has(MANIFEST_PATH)) throw notABackup();
   const manifest = parseManifest(await zip.readJson(MANIFEST_PATH));
@@ -31,7 +31,7 @@ export async function openBackup(file: FileSource, pace: Pace): Promise<Backup> 
   for (const entity of entityNames) {
     const all: Row[] = (rows[entity] = []);
     for (let page = 1; page <= manifest.pages[entity]; page++) {
-      await pace(pagesRead++ / pageCount);
+      await onProgress(pagesRead++ / pageCount);
       const parsed = parsePage(entity, await zip.readJson(pagePath(entity, page)));
       for (const row of parsed) all.push(row);
     }

@@ -2,7 +2,7 @@ import { derivedId } from '@logbook/core/entities/derivedId';
 import { entityNames } from '@logbook/core/entities/entities';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { MINUTE } from '@logbook/core/time';
-import { unpaced } from '@logbook/core/transfer/pace';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
@@ -196,7 +196,12 @@ describe('backing up photos that are only on the server', () => {
     let result;
     await written(
       async (write) =>
-        (result = await writeBackup(logbook, (id) => fetchPhoto(logbook, id), write, unpaced)),
+        (result = await writeBackup(
+          logbook,
+          (id) => fetchPhoto(logbook, id),
+          write,
+          ignoreProgress,
+        )),
     );
     return result;
   }

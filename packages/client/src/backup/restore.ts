@@ -3,7 +3,7 @@ import { planRestore, type Place, type RestorePlan } from '@logbook/core/backup/
 import { derivedId } from '@logbook/core/entities/derivedId';
 import { entityNames, type EntityName, type Row } from '@logbook/core/entities/entities';
 import { joinTwins, type RowSet } from '@logbook/core/entities/joinTwins';
-import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
+import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import { loadHeldPhotoIds, storePhotoFiles } from '../photos/files';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
@@ -26,15 +26,15 @@ async function locate(
   db: Reader,
   rows: RowSet,
   origins: Record<string, string>,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<Map<string, Place>> {
   const places = new Map<string, Place>();
   const total = entityNames.reduce((sum, entity) => sum + rows[entity].length, 0);
   for (const entity of entityNames) {
     const revivals = await hasRevivedRows(db, entity);
-    await inSteps<Row>(
+    await inChunks<Row>(
       rows[entity],
-      () => pace(places.size / total),
+      () => onProgress(places.size / total),
       async (some) => {
         const found = await loadSuccessors(
           db,
@@ -75,10 +75,10 @@ async function compare(
   db: Reader,
   backup: Backup,
   picked: ReadonlySet<string>,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<Work> {
   const { origins } = backup.manifest;
-  const places = await locate(db, backup.rows, origins, pace);
+  const places = await locate(db, backup.rows, origins, onProgress);
   // A gym set up afresh on a new phone is the backup's gym of that name. One that is here is itself.
   const known = <E extends EntityName>(entity: E): Row<E>[] =>
     backup.rows[entity]
@@ -123,9 +123,9 @@ function summarise({ plan, photos }: Work): RestoreSummary {
 export async function previewRestore(
   db: Reader,
   backup: Backup,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<RestoreSummary> {
-  return summarise(await compare(db, backup, new Set(), pace));
+  return summarise(await compare(db, backup, new Set(), onProgress));
 }
 
 /** Merges a backup into the logbook, bringing back the picked ones of the deleted items. */
@@ -133,17 +133,17 @@ export async function restoreBackup(
   tx: Writer,
   backup: Backup,
   picked: ReadonlySet<string>,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<RestoreSummary> {
-  const work = await compare(tx, backup, picked, stretch(pace, 0, 0.3));
+  const work = await compare(tx, backup, picked, progressBetween(onProgress, 0, 0.3));
   const { rows } = work.plan;
   const total = entityNames.reduce((sum, entity) => sum + rows[entity].length, 0);
   const rowsEnd = work.photos.length === 0 ? 1 : 0.5;
   let written = 0;
   for (const entity of entityNames) {
-    await inSteps<Row>(
+    await inChunks<Row>(
       rows[entity],
-      () => stretch(pace, 0.3, rowsEnd)(written / total),
+      () => progressBetween(onProgress, 0.3, rowsEnd)(written / total),
       (some) => {
         written += some.length;
         return tx.put(entity, some);
@@ -151,7 +151,7 @@ export async function restoreBackup(
     );
   }
   for (const [index, [backedUpId, id]] of work.photos.entries()) {
-    await stretch(pace, rowsEnd, 1)(index / work.photos.length);
+    await progressBetween(onProgress, rowsEnd, 1)(index / work.photos.length);
     await storePhotoFiles(tx, id, await backup.readPhoto(backedUpId));
   }
   if (total > 0) await settleEverything(tx);

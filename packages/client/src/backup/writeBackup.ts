@@ -11,7 +11,7 @@ import { photoVariants } from '@logbook/core/photos/photoFiles';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { byField } from '@logbook/core/transfer/byField';
 import type { FileSink } from '@logbook/core/transfer/files';
-import { stretch, type Pace } from '@logbook/core/transfer/pace';
+import { progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import { loadPhotoFiles } from '../photos/files';
 import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
@@ -25,7 +25,11 @@ export type PhotoFetcher = (id: string) => Promise<void>;
 /** A photo takes about as long to write as this many rows. */
 const PHOTO_WEIGHT = 500;
 
-async function writeRows(db: Reader, zip: ZipWriter, pace: Pace): Promise<Manifest> {
+async function writeRows(
+  db: Reader,
+  zip: ZipWriter,
+  onProgress: ProgressCallback,
+): Promise<Manifest> {
   const photos = (await db.live('photos')).map(({ id }) => id);
   let work = photos.length * PHOTO_WEIGHT;
   for (const entity of entityNames) work += await db.count(entity);
@@ -35,7 +39,7 @@ async function writeRows(db: Reader, zip: ZipWriter, pace: Pace): Promise<Manife
     await eachPage(
       db,
       entity,
-      () => pace(done / work),
+      () => onProgress(done / work),
       (rows) => {
         done += rows.length;
         return zip.addJson(pagePath(entity, ++pages[entity]), byField(entity, rows));
@@ -57,17 +61,19 @@ export async function writeBackup(
   logbook: Logbook,
   fetchPhoto: PhotoFetcher | null,
   write: FileSink,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<{ missingPhotos: number }> {
   const zip = new ZipWriter(write, logbook.ports.clock());
   let rowsEnd = 0;
   // One read, so that the rows agree with each other. Photos never change, and can follow.
-  const manifest = await logbook.read(writeRows, zip, (done: number) => pace((rowsEnd = done)));
+  const manifest = await logbook.read(writeRows, zip, (done: number) =>
+    onProgress((rowsEnd = done)),
+  );
 
   const photos: string[] = [];
   let fetching = fetchPhoto;
   for (const [index, id] of manifest.photos.entries()) {
-    await stretch(pace, rowsEnd, 1)(index / manifest.photos.length);
+    await progressBetween(onProgress, rowsEnd, 1)(index / manifest.photos.length);
     let files = await logbook.read(loadPhotoFiles, id);
     if (!files && fetching) {
       await fetching(id).catch((error: unknown) => {

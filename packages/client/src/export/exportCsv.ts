@@ -10,7 +10,7 @@ import {
 import { compareLevels } from '@logbook/core/grades/order';
 import type { Held } from '@logbook/core/import/NewRows';
 import type { FileSink } from '@logbook/core/transfer/files';
-import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
+import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import { loadMerges } from '../problems/merges';
 import type { Logbook } from '../store/Logbook';
 import { loadHeld } from '../transfer/loadHeld';
@@ -61,13 +61,17 @@ function exportedRows(held: Held, merges: Map<string, string>): ExportedRow[] {
 }
 
 /** Writes a row for each attempt, oldest first, and then one for each problem without any. */
-export async function exportCsv(logbook: Logbook, write: FileSink, pace: Pace): Promise<void> {
+export async function exportCsv(
+  logbook: Logbook,
+  write: FileSink,
+  onProgress: ProgressCallback,
+): Promise<void> {
   const rows = await logbook.read(async (db) =>
-    exportedRows(await loadHeld(db, stretch(pace, 0, 0.4)), await loadMerges(db)),
+    exportedRows(await loadHeld(db, progressBetween(onProgress, 0, 0.4)), await loadMerges(db)),
   );
   const encoder = new TextEncoder();
   await write(encoder.encode(BYTE_ORDER_MARK + csvLines([exportHeadings])));
-  await inSteps(rows, stretch(pace, 0.4, 1), (some) =>
+  await inChunks(rows, progressBetween(onProgress, 0.4, 1), (some) =>
     write(encoder.encode(csvLines(some.map(exportCells)))),
   );
 }

@@ -1,7 +1,7 @@
 import { byId } from '@logbook/core/collections';
 import type { GradeLevel } from '@logbook/core/entities/entities';
 import { levelInUseMessage } from '@logbook/core/grades/systemInput';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { plural } from '@logbook/core/text/plural';
 import { loadMerges } from '../problems/merges';
 import type { Reader } from '../store/Reader';
@@ -30,7 +30,8 @@ export async function removeLevels(
   const use = await loadLevelUse(tx, systemId);
   for (const { id, label } of levels) {
     const problemCount = use.get(id);
-    if (problemCount) throw Refusal.of('removedLevelIds', levelInUseMessage(label, problemCount));
+    if (problemCount)
+      throw ValidationError.of('removedLevelIds', levelInUseMessage(label, problemCount));
   }
   await moveDuplicatesOff(tx, levels);
   await tx.remove('gradeLevels', levels);
@@ -52,7 +53,7 @@ export async function loadSystemProtection(db: Reader, systemId: string): Promis
 export async function removeGradingSystem(tx: Writer, systemId: string): Promise<void> {
   const system = await tx.get('gradingSystems', systemId);
   const protection = await loadSystemProtection(tx, systemId);
-  if (protection !== null) throw new Refusal(protection);
+  if (protection !== null) throw new ValidationError(protection);
   await removeLevels(tx, systemId, await tx.live('gradeLevels', 'systemId = ?', [systemId]));
   await tx.remove('gradingSystems', [system]);
 }

@@ -2,7 +2,7 @@ import { sorted } from '@logbook/core/collections';
 import type { GradingSystem } from '@logbook/core/entities/entities';
 import { compareLevels } from '@logbook/core/grades/order';
 import { gradingSystemInput, type GradingSystemInput } from '@logbook/core/grades/systemInput';
-import { Refusal, parseOrRefuse } from '@logbook/core/refusal';
+import { ValidationError, validate } from '@logbook/core/validation';
 import { nameIsTaken } from '@logbook/core/text/uniqueNames';
 import { saveList } from '../store/saveList';
 import type { Writer } from '../store/Writer';
@@ -18,12 +18,12 @@ export async function saveGradingSystem(
   const removed = stored.filter(({ id }) => input.removedLevelIds?.includes(id));
   const kept = stored.filter((level) => !removed.includes(level)).sort(compareLevels);
   const unlisted = kept.filter(({ id }) => !input.levels.some((level) => level.id === id));
-  const { name, levels } = parseOrRefuse(gradingSystemInput, {
+  const { name, levels } = validate(gradingSystemInput, {
     ...input,
     levels: [...input.levels, ...unlisted],
   });
   if (nameIsTaken(await tx.live('gradingSystems'), systemId, name)) {
-    throw Refusal.of('name', 'Another grading system has this name');
+    throw ValidationError.of('name', 'Another grading system has this name');
   }
 
   const system =

@@ -12,6 +12,6 @@ export async function archiveGym(tx: Writer, gymId: string): Promise<string | nu
   return open?.session.gymId === gymId ? endSession(tx) : null;
 }
 
-export async function restoreGym(tx: Writer, gymId: string): Promise<void> {
+export async function unarchiveGym(tx: Writer, gymId: string): Promise<void> {
   await tx.update('gyms', [await tx.get('gyms', gymId)], { archived: false });
 }

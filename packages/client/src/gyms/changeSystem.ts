@@ -1,5 +1,5 @@
 import { compareLevels } from '@logbook/core/grades/order';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { countProblemsByLevel, type LevelInUse } from '../grading/systems';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
@@ -32,7 +32,7 @@ export async function regradeActiveProblems(
     else unanswered[`levelMapping.${level.id}`] = `Choose what ${level.label} becomes`;
   }
   const [firstUnanswered] = Object.values(unanswered);
-  if (firstUnanswered) throw new Refusal(firstUnanswered, unanswered);
+  if (firstUnanswered) throw new ValidationError(firstUnanswered, unanswered);
 
   await tx.update('problems', await tx.live('problems', ON_THE_WALL, [gymId]), (problem) => ({
     gradeLevelId: newLevelIds.get(problem.gradeLevelId) ?? problem.gradeLevelId,

@@ -5,7 +5,7 @@ import { logAttempt } from '../attempts/logAttempt';
 import { loadHistory } from '../problems/histories';
 import { endSession } from '../sessions/endSession';
 import { loadOpenSession } from '../sessions/openSession';
-import { archiveGym, restoreGym } from './archiveGym';
+import { archiveGym, unarchiveGym } from './archiveGym';
 import { addArea } from './areas';
 import { loadLevelsOnTheWall } from './changeSystem';
 import { loadCurrentGym, loadGymLayout, selectGym } from './currentGym';
@@ -124,14 +124,14 @@ describe('changing a gym’s system', () => {
 });
 
 describe('archiving a gym', () => {
-  it('ends its session and selects another gym, which stays selected on restoring', async () => {
+  it('ends its session and selects another gym, which stays selected on unarchiving', async () => {
     const { logbook, gym, draft } = await setUp();
     const quarry = await logbook.write(seedGym, 'Quarry');
     await logbook.write(selectGym, gym.id);
     const { attempt } = await logbook.write(logAttempt, draft, 'send');
     expect(await logbook.write(archiveGym, gym.id)).toBe(attempt.sessionId);
     expect(await logbook.read(loadOpenSession)).toBeNull();
-    await logbook.write(restoreGym, gym.id);
+    await logbook.write(unarchiveGym, gym.id);
     expect((await logbook.read(loadCurrentGym)).gym.id).toBe(quarry.gym.id);
   });
 

@@ -1,7 +1,7 @@
 import type { GradingSystem, Gym } from '@logbook/core/entities/entities';
 import { isPresetName, preset } from '@logbook/core/grades/presets';
 import { gymInput, type GymInput } from '@logbook/core/gyms/gymInput';
-import { Refusal, parseOrRefuse } from '@logbook/core/refusal';
+import { ValidationError, validate } from '@logbook/core/validation';
 import { findNamed, nameIsTaken } from '@logbook/core/text/uniqueNames';
 import { saveGradingSystem } from '../grading/saveGradingSystem';
 import { saveList } from '../store/saveList';
@@ -17,7 +17,7 @@ async function chosenSystem(tx: Writer, choice: string): Promise<GradingSystem> 
     return findNamed(systems, choice) ?? saveGradingSystem(tx, null, preset(choice));
   }
   const system = systems.find(({ id }) => id === choice);
-  if (!system) throw Refusal.of('system', 'Choose a grading system');
+  if (!system) throw ValidationError.of('system', 'Choose a grading system');
   return system;
 }
 
@@ -28,12 +28,12 @@ export async function saveGym(tx: Writer, gymId: string | null, input: GymInput)
   const removed = stored.filter(({ id }) => input.removedAreaIds?.includes(id));
   const kept = stored.filter((area) => !removed.includes(area));
   const unlisted = kept.filter(({ id }) => !listed.some((area) => area.id === id));
-  const { name, system, areas, levelMapping } = parseOrRefuse(gymInput, {
+  const { name, system, areas, levelMapping } = validate(gymInput, {
     ...input,
     areas: [...listed, ...unlisted],
   });
   if (nameIsTaken(await tx.live('gyms'), gymId, name)) {
-    throw Refusal.of('name', 'Another gym has this name');
+    throw ValidationError.of('name', 'Another gym has this name');
   }
 
   const { id: systemId } = await chosenSystem(tx, system);

@@ -1,6 +1,6 @@
 import type { Attempt, Session } from '@logbook/core/entities/entities';
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { distanceFrom, refitted } from '@logbook/core/sessions/amending';
 import { sessionSpan } from '@logbook/core/sessions/lifecycle';
 import { DAY, localDay } from '@logbook/core/time';
@@ -33,9 +33,9 @@ async function sessionToAmend(tx: Writer, sessionId: string): Promise<Session> {
 async function checkTime(db: Reader, session: Session, at: number): Promise<void> {
   const [first, last] = await attemptTimes(db, session);
   // A clock that has stepped back leaves attempts in the future. They can still be rearranged.
-  if (at > Math.max(db.now, last)) throw Refusal.of('at', 'That time hasn’t come yet');
+  if (at > Math.max(db.now, last)) throw ValidationError.of('at', 'That time hasn’t come yet');
   if (distanceFrom(sessionSpan(session, first, last), at) > DAY) {
-    throw Refusal.of('at', 'Choose a time within a day of this session');
+    throw ValidationError.of('at', 'Choose a time within a day of this session');
   }
 }
 
@@ -55,7 +55,7 @@ async function problemIn(
       ? await getSurvivor(tx, target)
       : await addProblem(tx, { setDate: localDay(at), ...target });
   if (problem.gymId !== session.gymId) {
-    throw Refusal.of('problem', 'Choose a problem at the gym of this session');
+    throw ValidationError.of('problem', 'Choose a problem at the gym of this session');
   }
   return problem.id;
 }

@@ -1,5 +1,5 @@
 import type { Attempt } from '@logbook/core/entities/entities';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import type { Span } from '@logbook/core/sessions/amending';
 import { endAfterLastAttempt } from '@logbook/core/sessions/lifecycle';
 import { DAY } from '@logbook/core/time';
@@ -12,8 +12,8 @@ import { loadEntries, loadEntry } from './summaries';
 
 /** A session entered by hand lies in the past, and clear of the others. */
 async function checkFree(db: Reader, span: Span, ownId = ''): Promise<void> {
-  if (span.endedAt > db.now) throw Refusal.of('at', 'That time hasn’t come yet');
-  if (span.startedAt < 0) throw Refusal.of('at', 'Choose a later date');
+  if (span.endedAt > db.now) throw ValidationError.of('at', 'That time hasn’t come yet');
+  if (span.startedAt < 0) throw ValidationError.of('at', 'Choose a later date');
   const nearby = await db.live('sessions', 'startedAt BETWEEN ? AND ? AND id <> ?', [
     span.startedAt - DAY,
     span.endedAt,
@@ -22,7 +22,8 @@ async function checkFree(db: Reader, span: Span, ownId = ''): Promise<void> {
   const clash = (await loadEntries(db, nearby)).find(
     ({ open, endedAt }) => open || endedAt >= span.startedAt,
   );
-  if (clash) throw Refusal.of('at', `You already have a session at ${clash.gymName} at that time`);
+  if (clash)
+    throw ValidationError.of('at', `You already have a session at ${clash.gymName} at that time`);
 }
 
 /** Enters a forgotten session, already ended. It begins with an attempt, as every session does. */
@@ -47,7 +48,7 @@ export async function moveSession(tx: Writer, sessionId: string, startedAt: numb
   await autoEndSessions(tx);
   const session = await tx.get('sessions', sessionId);
   const entry = await loadEntry(tx, sessionId);
-  if (!entry || session.state === 'open') throw new Refusal('End this session first.');
+  if (!entry || session.state === 'open') throw new ValidationError('End this session first.');
   const shift = startedAt - entry.startedAt;
   if (shift === 0) return;
   const endedAt = entry.endedAt + shift;

@@ -1,4 +1,4 @@
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { DAY, MINUTE } from '@logbook/core/time';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -148,7 +148,10 @@ it('lists flashes, first sends and improved sends as a paper log would, after an
     let paper = [];
     for (const step of steps) {
       paper = await perform(device, problems, paper, step).catch((error) => {
-        if (error instanceof Refusal && /hasn’t come yet|already have|first\.$/.test(error.message))
+        if (
+          error instanceof ValidationError &&
+          /hasn’t come yet|already have|first\.$/.test(error.message)
+        )
           return paper;
         throw error;
       });

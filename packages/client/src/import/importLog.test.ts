@@ -1,5 +1,5 @@
 import { entityNames } from '@logbook/core/entities/entities';
-import { unpaced } from '@logbook/core/transfer/pace';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { describe, expect, it } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
 import { importInto, logOf } from '../../testing/transfers';
@@ -105,7 +105,7 @@ describe('importing', () => {
     const { levels, areas } = await logbook.read(loadGymLayout, gym.id);
     expect(levels.map(({ label }) => label)).toEqual(['Green', 'Blue', 'Purple', 'Red']);
     expect(areas).toHaveLength(2);
-    await logbook.write(undoImport, unpaced);
+    await logbook.write(undoImport, ignoreProgress);
     expect(await counts()).toEqual(before);
   });
 
@@ -143,9 +143,9 @@ describe('undoing an import', () => {
     const { logbook, counts } = await setUp();
     await importInto(logbook, sheet(...ROWS));
     const imported = await counts();
-    await logbook.write(undoImport, unpaced);
+    await logbook.write(undoImport, ignoreProgress);
     expect(await counts()).toEqual({});
-    await expect(logbook.write(undoImport, unpaced)).rejects.toThrow('no import');
+    await expect(logbook.write(undoImport, ignoreProgress)).rejects.toThrow('no import');
     await importInto(logbook, sheet(...ROWS));
     expect(await counts()).toEqual(imported);
   });
@@ -156,7 +156,7 @@ describe('undoing an import', () => {
     const [fin] = await live('problems', `label = 'Big Fin'`);
     await logbook.write(logAttempt, fin.id, 'send');
     const beforeUndo = await counts();
-    expect(await logbook.write(undoImport, unpaced)).toEqual({ keptProblems: 1 });
+    expect(await logbook.write(undoImport, ignoreProgress)).toEqual({ keptProblems: 1 });
     expect(await counts()).toEqual({
       gradingSystems: 1,
       gradeLevels: 3,

@@ -7,7 +7,7 @@ import type { GradeChange } from '@logbook/core/import/planGyms';
 import { planImport } from '@logbook/core/import/planImport';
 import { importTotals, type ImportTotals } from '@logbook/core/import/totals';
 import { byField, parseByField } from '@logbook/core/transfer/byField';
-import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
+import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { loadHeld } from '../transfer/loadHeld';
@@ -25,9 +25,9 @@ export async function previewImport(
   db: Reader,
   log: ClimbLog,
   answers: Answers,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<ImportPreview> {
-  const held = await loadHeld(db, stretch(pace, 0, 0.4));
+  const held = await loadHeld(db, progressBetween(onProgress, 0, 0.4));
   let count = 0;
   const rows = new NewRows(db.now, () => `new ${String(count++).padStart(8, '0')}`);
   const { added, gradeChanges, knownAttempts } = await planImport(
@@ -35,7 +35,7 @@ export async function previewImport(
     answers,
     held,
     rows,
-    stretch(pace, 0.4, 1),
+    progressBetween(onProgress, 0.4, 1),
   );
   return {
     totals: importTotals(added, held),
@@ -53,11 +53,17 @@ export async function importLog(
   fileName: string,
   log: ClimbLog,
   answers: Answers,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<LastImport> {
-  const held = await loadHeld(tx, stretch(pace, 0, 0.1));
+  const held = await loadHeld(tx, progressBetween(onProgress, 0, 0.1));
   const rows = new NewRows(tx.now, tx.newId);
-  const { added, reranked } = await planImport(log, answers, held, rows, stretch(pace, 0.1, 0.3));
+  const { added, reranked } = await planImport(
+    log,
+    answers,
+    held,
+    rows,
+    progressBetween(onProgress, 0.1, 0.3),
+  );
   const summary = {
     fileName,
     at: tx.now,
@@ -73,9 +79,9 @@ export async function importLog(
   }));
   let written = 0;
   for (const entity of importedEntities) {
-    await inSteps<Row>(
+    await inChunks<Row>(
       added[entity],
-      () => pace(0.3 + (0.7 * written) / total),
+      () => onProgress(0.3 + (0.7 * written) / total),
       (some) => {
         written += some.length;
         return tx.put(entity, parseByField(entity, byField(entity, some)));

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { readTable, encodingSample } from '@logbook/core/import/table';
-import { unpaced } from '@logbook/core/transfer/pace';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { openDevice } from '../../testing/device';
 import { fileOf } from '../../testing/files';
@@ -26,7 +26,7 @@ const storyOf = async (...lines) => story(await logOf(lines.join('\n'), { gym: '
 
 async function preview(content, answers = {}) {
   const { logbook } = await openDevice();
-  return logbook.read(previewImport, await logOf(content, answers), answers, unpaced);
+  return logbook.read(previewImport, await logOf(content, answers), answers, ignoreProgress);
 }
 
 afterEach(() => vi.unstubAllEnvs());
@@ -80,7 +80,9 @@ describe('a file as people save it', () => {
 
   it('shows what a guessed encoding gives, and takes another', async () => {
     const bytes = Buffer.from('Date,Gym,Grade\n2025-03-21,\xd1\xea\xe0\xeb\xe0,V1', 'latin1');
-    expect(encodingSample(await readTable(fileOf(bytes), 'windows-1251', unpaced))).toBe('Скала');
+    expect(encodingSample(await readTable(fileOf(bytes), 'windows-1251', ignoreProgress))).toBe(
+      'Скала',
+    );
     await expect(logOf(bytes, { encoding: 'utf-8' })).rejects.toMatchObject({ topic: 'encoding' });
   });
 
@@ -95,7 +97,7 @@ describe('a file as people save it', () => {
 
   it('refuses a file past the limit without reading it', async () => {
     const file = { name: 'big.csv', size: 150_000_001, read: vi.fn() };
-    await expect(readTable(file, undefined, unpaced)).rejects.toThrow('150 MB');
+    await expect(readTable(file, undefined, ignoreProgress)).rejects.toThrow('150 MB');
     expect(file.read).not.toHaveBeenCalled();
   });
 });

@@ -1,7 +1,7 @@
 import type { Row } from '@logbook/core/entities/entities';
 import type { ImportedEntity } from '@logbook/core/import/NewRows';
-import { Refusal } from '@logbook/core/refusal';
-import { inSteps, stretch, type Pace } from '@logbook/core/transfer/pace';
+import { ValidationError } from '@logbook/core/validation';
+import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import { removeAttempts } from '../attempts/removeAttempts';
 import type { Writer } from '../store/Writer';
 import { importedIdsSlot, lastImportSlot, type ImportedIds } from './lastImport';
@@ -88,11 +88,14 @@ async function removeUnusedSetup(tx: Writer, ids: ImportedIds): Promise<void> {
  * Removes what this device's last import added. A problem that has been climbed on since stays
  * with its whole history, or a later send would turn into a flash.
  */
-export async function undoImport(tx: Writer, pace: Pace): Promise<{ keptProblems: number }> {
+export async function undoImport(
+  tx: Writer,
+  onProgress: ProgressCallback,
+): Promise<{ keptProblems: number }> {
   const ids = await tx.recall(importedIdsSlot);
-  if (!ids) throw new Refusal('There is no import to undo.');
+  if (!ids) throw new ValidationError('There is no import to undo.');
   const kept = await loadAdopted(tx, ids);
-  await inSteps(ids.attempts, stretch(pace, 0, 0.7), async (some) => {
+  await inChunks(ids.attempts, progressBetween(onProgress, 0, 0.7), async (some) => {
     const attempts = await tx.liveWith('attempts', 'id', some);
     await removeAttempts(
       tx,
@@ -100,7 +103,7 @@ export async function undoImport(tx: Writer, pace: Pace): Promise<{ keptProblems
     );
   });
   const unwanted = ids.problems.filter((id) => !kept.has(id));
-  await inSteps(unwanted, stretch(pace, 0.7, 1), async (some) => {
+  await inChunks(unwanted, progressBetween(onProgress, 0.7, 1), async (some) => {
     await tx.remove('problems', await tx.liveWith('problems', 'id', some));
   });
   await removeUnusedSetup(tx, ids);

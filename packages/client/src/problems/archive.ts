@@ -1,6 +1,6 @@
 import { groupBy } from '@logbook/core/collections';
 import { closestLevel } from '@logbook/core/grades/closestLevel';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import type { Writer } from '../store/Writer';
 import { formerLevelsOf, type FormerLevels } from './formerLevels';
 import { loadSurvivors } from './merges';
@@ -21,7 +21,7 @@ function newLevelIds(
       const target =
         newLevels.find(({ label }) => label === labelByOldLevel[level.id]) ??
         closestLevel(level, oldLevels, newLevels);
-      if (!target) throw new Refusal('Give this gym a grading system first.');
+      if (!target) throw new ValidationError('Give this gym a grading system first.');
       return [level.id, target.id];
     }),
   );
@@ -31,7 +31,7 @@ function newLevelIds(
  * Puts archived problems back on the wall, and returns their ids. A level of the gym's former
  * system becomes the one chosen for it, or else the closest.
  */
-export async function restoreProblems(
+export async function unarchiveProblems(
   tx: Writer,
   ids: string[],
   labelByOldLevel: Record<string, string> = {},

@@ -1,7 +1,7 @@
 import type { Fields, Problem } from '@logbook/core/entities/entities';
 import { newProblem, type ProblemDraft } from '@logbook/core/problems/newProblem';
 import { distinctTags } from '@logbook/core/problems/tags';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { getSurvivor } from './merges';
@@ -14,13 +14,13 @@ async function checkLevel(db: Reader, gymId: string, levelId: string): Promise<v
   const gym = await db.get('gyms', gymId);
   const level = await db.find('gradeLevels', levelId);
   if (level?.systemId !== gym.systemId) {
-    throw Refusal.of('gradeLevelId', 'Choose one of this gym’s grades');
+    throw ValidationError.of('gradeLevelId', 'Choose one of this gym’s grades');
   }
 }
 
 async function checkArea(db: Reader, gymId: string, areaId: string | null): Promise<void> {
   if (areaId !== null && (await db.find('areas', areaId))?.gymId !== gymId) {
-    throw Refusal.of('areaId', 'Choose one of this gym’s areas');
+    throw ValidationError.of('areaId', 'Choose one of this gym’s areas');
   }
 }
 

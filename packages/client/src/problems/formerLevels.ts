@@ -37,7 +37,7 @@ export async function formerLevelsOf(
   };
 }
 
-/** What to ask before these problems of one gym are restored. */
+/** What to ask before these problems of one gym are unarchived. */
 export async function loadFormerLevels(db: Reader, ids: string[]): Promise<FormerLevels | null> {
   return formerLevelsOf(db, await loadSurvivors(db, ids));
 }

@@ -1,7 +1,7 @@
 import { mergedDetails } from '@logbook/core/problems/mergedDetails';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import type { Writer } from '../store/Writer';
-import { archiveProblems, restoreProblems } from './archive';
+import { archiveProblems, unarchiveProblems } from './archive';
 import { getSurvivor, loadMerges, withDuplicates } from './merges';
 
 /**
@@ -15,16 +15,16 @@ export async function mergeProblems(
 ): Promise<void> {
   const duplicate = await getSurvivor(tx, duplicateId);
   const survivor = await getSurvivor(tx, intoId);
-  if (duplicate.id === survivor.id) throw new Refusal('These are one problem already.');
+  if (duplicate.id === survivor.id) throw new ValidationError('These are one problem already.');
   if (duplicate.gymId !== survivor.gymId) {
-    throw new Refusal('Only problems of the same gym can be merged.');
+    throw new ValidationError('Only problems of the same gym can be merged.');
   }
   await tx.update('problems', [survivor], mergedDetails(survivor, duplicate));
   await tx.update('problems', [duplicate], { mergedInto: survivor.id });
   if (duplicate.status === 'archived') return;
   // If the survivor's grade is of the gym's former system, the duplicate says what it is now.
   const level = await tx.find('gradeLevels', duplicate.gradeLevelId);
-  await restoreProblems(tx, [survivor.id], level ? { [survivor.gradeLevelId]: level.label } : {});
+  await unarchiveProblems(tx, [survivor.id], level ? { [survivor.gradeLevelId]: level.label } : {});
 }
 
 /** Takes every merge into a problem back. Each part keeps the attempts that were logged on it. */

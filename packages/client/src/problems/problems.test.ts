@@ -10,7 +10,7 @@ import { logAttempt } from '../attempts/logAttempt';
 import { loadGymLayout } from '../gyms/currentGym';
 import { saveGym } from '../gyms/saveGym';
 import { selectView } from '../views/currentView';
-import { archiveProblems, restoreProblems } from './archive';
+import { archiveProblems, unarchiveProblems } from './archive';
 import { addProblem, editProblem, setDismissed } from './editProblem';
 import { loadFormerLevels } from './formerLevels';
 import { loadGymHistories, loadHistory } from './histories';
@@ -55,11 +55,9 @@ describe('adding and editing', () => {
       areaId: quarry.cave.id,
     };
     for (const [field, value] of Object.entries(bad)) {
-      const refusal = { fields: { [field]: expect.any(String) } };
-      await expect(add({ [field]: value })).rejects.toMatchObject(refusal);
-      await expect(logbook.write(editProblem, id, { [field]: value })).rejects.toMatchObject(
-        refusal,
-      );
+      const error = { fields: { [field]: expect.any(String) } };
+      await expect(add({ [field]: value })).rejects.toMatchObject(error);
+      await expect(logbook.write(editProblem, id, { [field]: value })).rejects.toMatchObject(error);
     }
   });
 
@@ -112,11 +110,11 @@ describe('archiving', () => {
     );
     const archived = await logbook.write(archiveProblems, [old, current]);
     expect(await shown()).toEqual([loose]);
-    await logbook.write(restoreProblems, archived);
+    await logbook.write(unarchiveProblems, archived);
     expect(await shown()).toEqual([current, loose]);
   });
 
-  it('gives a restored problem the level chosen in the gym’s new system, or the closest', async () => {
+  it('gives a unarchived problem the level chosen in the gym’s new system, or the closest', async () => {
     const { logbook, gym, green, red, add, history } = await setUp();
     const ids = [
       await add({ gradeLevelId: green.id }),
@@ -135,10 +133,10 @@ describe('archiving', () => {
     expect((await history(ids[1])).level.label).toBe('Blue');
     const { inUse } = await logbook.read(loadFormerLevels, ids);
     expect(inUse.map(({ level }) => level.label)).toEqual(['Green', 'Blue', 'Red']);
-    expect(await logbook.write(restoreProblems, ids, { [red.id]: 'V3' })).toEqual(ids);
+    expect(await logbook.write(unarchiveProblems, ids, { [red.id]: 'V3' })).toEqual(ids);
     expect(await logbook.read(loadFormerLevels, ids)).toBeNull();
-    const restored = await Promise.all(ids.map(history));
-    expect(restored.map(({ level }) => level.label)).toEqual(['green', 'V2', 'V3']);
+    const unarchived = await Promise.all(ids.map(history));
+    expect(unarchived.map(({ level }) => level.label)).toEqual(['green', 'V2', 'V3']);
   });
 
   it('gives a problem of a former system the grade of the duplicate merged into it', async () => {
@@ -156,42 +154,44 @@ describe('merging', () => {
   it('joins attempts and details, so that a false flash becomes a first send', async () => {
     const { logbook, cave, add, shown, history } = await setUp();
     const kept = await add({ label: 'Sloper', note: 'Heel', tags: ['a'] });
-    const twin = await add({ label: 'Other', note: 'Toe', tags: ['A', 'b'], areaId: cave.id });
+    const duplicate = await add({ label: 'Other', note: 'Toe', tags: ['A', 'b'], areaId: cave.id });
     await logbook.write(logAttempt, kept, 'fail');
-    await logbook.write(logAttempt, twin, 'send');
-    await logbook.write(mergeProblems, twin, kept);
+    await logbook.write(logAttempt, duplicate, 'send');
+    await logbook.write(mergeProblems, duplicate, kept);
     expect(await shown()).toEqual([kept]);
-    expect(await history(twin)).toMatchObject({
+    expect(await history(duplicate)).toMatchObject({
       problem: { id: kept, label: 'Sloper', note: 'Heel\nToe', tags: ['a', 'b'], areaId: cave.id },
       stats: { attemptCount: 2, sent: true, flashed: false },
     });
-    await expect(logbook.write(mergeProblems, kept, twin)).rejects.toThrow('one problem already');
+    await expect(logbook.write(mergeProblems, kept, duplicate)).rejects.toThrow(
+      'one problem already',
+    );
 
     await logbook.write(separateProblems, kept);
-    expect(await history(twin)).toMatchObject({
+    expect(await history(duplicate)).toMatchObject({
       problem: { label: 'Other' },
       stats: { flashed: true },
     });
   });
 
-  it('offers the likeliest first, and puts an archived twin back on the wall', async () => {
+  it('offers the likeliest first, and puts an archived duplicate back on the wall', async () => {
     const { logbook, red, cave, slab, add, shown } = await setUp();
     const otherGrade = await add({ gradeLevelId: red.id, areaId: cave.id });
-    const twin = await add({ areaId: cave.id });
+    const duplicate = await add({ areaId: cave.id });
     const otherWall = await add({ areaId: slab.id });
-    await logbook.write(archiveProblems, [twin]);
+    await logbook.write(archiveProblems, [duplicate]);
     const again = await add({ areaId: cave.id });
     const candidates = await logbook.read(loadMergeCandidates, again);
-    expect(candidates.map(({ problem }) => problem.id)).toEqual([twin, otherWall, otherGrade]);
-    await logbook.write(mergeProblems, again, twin);
-    expect(await shown()).toEqual([otherGrade, twin, otherWall]);
+    expect(candidates.map(({ problem }) => problem.id)).toEqual([duplicate, otherWall, otherGrade]);
+    await logbook.write(mergeProblems, again, duplicate);
+    expect(await shown()).toEqual([otherGrade, duplicate, otherWall]);
   });
 
   it('deletes a merged problem whole', async () => {
     const { logbook, add, shown } = await setUp();
-    const [kept, twin] = [await add(), await add()];
-    await logbook.write(logAttempt, twin, 'fail');
-    await logbook.write(mergeProblems, twin, kept);
+    const [kept, duplicate] = [await add(), await add()];
+    await logbook.write(logAttempt, duplicate, 'fail');
+    await logbook.write(mergeProblems, duplicate, kept);
     expect(await logbook.read(loadProblemDetails, kept)).toMatchObject({ duplicateCount: 1 });
     await logbook.write(removeProblems, [kept]);
     expect(await shown()).toEqual([]);

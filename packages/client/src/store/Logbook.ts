@@ -2,7 +2,7 @@ import { migrate } from './migrate';
 import type { LogbookPorts } from './ports';
 import { Reader } from './Reader';
 import { inTransaction } from './sql';
-import { takingTurns } from './takingTurns';
+import { readWriteLock } from './readWriteLock';
 import { Writer, type Change } from './Writer';
 
 export type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Promise<Result>;
@@ -16,7 +16,7 @@ export class Logbook {
   readonly ports: LogbookPorts;
   private readonly listeners = new Set<(change: Change) => void>();
   // Queries wait for a command: on the one connection they would see its uncommitted rows.
-  private readonly inTurn = takingTurns();
+  private readonly withLock = readWriteLock();
 
   private constructor(ports: LogbookPorts) {
     this.ports = ports;
@@ -34,7 +34,7 @@ export class Logbook {
 
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result> {
     const { sql, clock } = this.ports;
-    return this.inTurn(() => query(new Reader(sql, clock()), ...args), { shared: true });
+    return this.withLock(() => query(new Reader(sql, clock()), ...args), { shared: true });
   }
 
   /** Runs a command as one durable transaction. */
@@ -42,7 +42,7 @@ export class Logbook {
     command: Command<Args, Result>,
     ...args: Args
   ): Promise<Result> {
-    return this.inTurn(async () => {
+    return this.withLock(async () => {
       const tx = new Writer(this.ports);
       const result = await inTransaction(tx.sql, async () => {
         const returned = await command(tx, ...args);
@@ -62,6 +62,6 @@ export class Logbook {
   }
 
   close(): Promise<void> {
-    return this.inTurn(() => this.ports.sql.close());
+    return this.withLock(() => this.ports.sql.close());
   }
 }

@@ -1,5 +1,5 @@
 import type { EntityName, Row } from '@logbook/core/entities/entities';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import type { DeviceSlot } from './deviceSlot';
 import { selectRows } from './selectRows';
 import type { Sql, SqlValue } from './sql';
@@ -64,7 +64,7 @@ export class Reader {
   /** The live row that a command acts on. Another device may have deleted it meanwhile. */
   async get<E extends EntityName>(entity: E, id: string): Promise<Row<E>> {
     const row = await this.find(entity, id);
-    if (!row) throw new Refusal('This has been deleted, perhaps on another device.');
+    if (!row) throw new ValidationError('This has been deleted, perhaps on another device.');
     return row;
   }
 

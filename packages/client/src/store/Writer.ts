@@ -1,7 +1,7 @@
 import { schemaOf, type EntityName, type Fields, type Row } from '@logbook/core/entities/entities';
 import { nextStamp } from '@logbook/core/entities/mergeOrder';
 import { tombstone } from '@logbook/core/entities/tombstone';
-import { parseOrRefuse } from '@logbook/core/refusal';
+import { validate } from '@logbook/core/validation';
 import type { DeviceSlot } from './deviceSlot';
 import type { LogbookPorts } from './ports';
 import { Reader } from './Reader';
@@ -40,7 +40,7 @@ export class Writer extends Reader {
 
   /** Validates and stamps a new row without storing it, for `put` to store many at once. */
   build<E extends EntityName>(entity: E, fields: Fields<E>, id = this.newId()): Row<E> {
-    return parseOrRefuse(schemaOf(entity), { ...fields, id, updatedAt: this.now, deleted: false });
+    return validate(schemaOf(entity), { ...fields, id, updatedAt: this.now, deleted: false });
   }
 
   async insert<E extends EntityName>(entity: E, fields: Fields<E>, id?: string): Promise<Row<E>> {
@@ -58,7 +58,7 @@ export class Writer extends Reader {
     const table = tables[entity];
     const edited = rows.flatMap((row, index) => {
       const fields = typeof patch === 'function' ? patch(row, index) : patch;
-      const next = parseOrRefuse(schemaOf(entity), { ...row, ...fields, id: row.id });
+      const next = validate(schemaOf(entity), { ...row, ...fields, id: row.id });
       const unchanged = table.encode([next]) === table.encode([row]);
       return unchanged ? [] : [{ ...next, updatedAt: nextStamp(this.now, row) }];
     });

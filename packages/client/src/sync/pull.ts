@@ -8,7 +8,7 @@ import { tables } from '../store/tables';
 import type { Writer } from '../store/Writer';
 import { cursorSlot, loadCursor, loadHasPulled } from './bookmarks';
 import { readAhead } from './readAhead';
-import { meanwhile, type Round } from './round';
+import { markHandled, type Round } from './round';
 import { keepTextOfDeleted } from './settle/lostText';
 import { notePulled } from './settle/unsettled';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
@@ -86,7 +86,7 @@ export async function pullAll(
   let page = await pull(start);
   if (isSameCursor(page.cursor, start)) return;
   while (page.cursor.revision < page.latest) {
-    const next = meanwhile(pageAfter(page));
+    const next = markHandled(pageAfter(page));
     await round.write(storePage, page);
     onProgress?.(page.cursor.revision / page.latest);
     page = await next;

@@ -6,7 +6,7 @@ import type { Reader } from '../store/Reader';
 import type { SyncState, Writer } from '../store/Writer';
 import { cursorSlot, loadCursor } from './bookmarks';
 import { rememberReasons } from './refusals';
-import { meanwhile, type Round } from './round';
+import { markHandled, type Round } from './round';
 import { BATCHES_TOGETHER, sendBatches, type Receipt } from './sendBatches';
 import { noteChanged } from './settle/unsettled';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
@@ -76,7 +76,7 @@ async function drain(round: Round, which: Selection, together: number): Promise<
   while (rows.length > 0) {
     const next =
       rows.length === ROWS_AT_ONCE
-        ? meanwhile(round.read(loadPending, { ...which, underWay: rows }))
+        ? markHandled(round.read(loadPending, { ...which, underWay: rows }))
         : [];
     const receipt: Receipt = { cursor, accepted: [], refused: [] };
     try {
@@ -88,7 +88,7 @@ async function drain(round: Round, which: Selection, together: number): Promise<
       throw error;
     }
     await marking;
-    marking = meanwhile(round.write(storeReceipt, receipt));
+    marking = markHandled(round.write(storeReceipt, receipt));
     cursor = receipt.cursor;
     rows = await next;
     if (rows.length === 0) rows = await marking.then(() => round.read(loadPending, which));

@@ -1,5 +1,5 @@
 import type { Cursor, PullReply } from '@logbook/core/protocol/sync';
-import { meanwhile } from './round';
+import { markHandled } from './round';
 
 /**
  * Returns how to fetch the page after a page. A page is a range of revisions, so the one after that
@@ -15,7 +15,9 @@ export function readAhead<Page extends PullReply>(
     const next = early ?? pull(cursor);
     const revision = cursor.revision + limit;
     ahead =
-      revision < latest ? { revision, page: meanwhile(pull({ revision, tag: cursor.tag })) } : null;
+      revision < latest
+        ? { revision, page: markHandled(pull({ revision, tag: cursor.tag })) }
+        : null;
     const page = await next;
     // An early page may have been read first. Only the same tag shows that no push came between.
     return early && page.cursor.tag !== cursor.tag ? pull(cursor) : page;

@@ -17,7 +17,7 @@ export function startRound(logbook: Logbook, service: SyncService, signal?: Abor
 }
 
 /** Work that is awaited later, or never if something else fails first. */
-export function meanwhile<T>(work: Promise<T>): Promise<T> {
+export function markHandled<T>(work: Promise<T>): Promise<T> {
   work.catch(() => undefined);
   return work;
 }

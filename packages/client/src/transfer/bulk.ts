@@ -1,5 +1,5 @@
 import type { EntityName, Row } from '@logbook/core/entities/entities';
-import type { Pace } from '@logbook/core/transfer/pace';
+import type { ProgressCallback } from '@logbook/core/transfer/progress';
 import type { Reader } from '../store/Reader';
 
 const ROWS_PER_PAGE = 5000;
@@ -8,13 +8,13 @@ const ROWS_PER_PAGE = 5000;
 export async function eachPage<E extends EntityName>(
   db: Reader,
   entity: E,
-  pace: Pace,
+  onProgress: ProgressCallback,
   visit: (rows: Row<E>[]) => Promise<void> | void,
 ): Promise<void> {
   const total = await db.count(entity);
   let after = '';
   for (let seen = 0; seen < total; seen += ROWS_PER_PAGE) {
-    await pace(seen / total);
+    await onProgress(seen / total);
     const page: Row<E>[] = await db.live(entity, 'id > ? ORDER BY id LIMIT ?', [
       after,
       ROWS_PER_PAGE,
@@ -27,9 +27,9 @@ export async function eachPage<E extends EntityName>(
 export async function loadAll<E extends EntityName>(
   db: Reader,
   entity: E,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<Row<E>[]> {
   const all: Row<E>[] = [];
-  await eachPage(db, entity, pace, (rows) => void all.push(...rows));
+  await eachPage(db, entity, onProgress, (rows) => void all.push(...rows));
   return all;
 }

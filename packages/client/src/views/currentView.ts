@@ -1,6 +1,6 @@
 import { id } from '@logbook/core/entities/fields';
 import type { ProblemHistory } from '@logbook/core/problems/history';
-import { parseOrRefuse } from '@logbook/core/refusal';
+import { validate } from '@logbook/core/validation';
 import { filterSchema, sortSchema, type ViewDefinition } from '@logbook/core/views/definition';
 import type { GymParts } from '@logbook/core/views/gymParts';
 import { isOfferedIn, resolveView, type View } from '@logbook/core/views/view';
@@ -27,7 +27,7 @@ export function selectView(
   viewId: string | null,
   changes: ViewDefinition | null = null,
 ): Promise<void> {
-  return tx.remember(selectionSlot(gymId), parseOrRefuse(selectionSchema, { viewId, changes }));
+  return tx.remember(selectionSlot(gymId), validate(selectionSchema, { viewId, changes }));
 }
 
 export async function loadGymParts(db: Reader, gymId: string): Promise<GymParts> {

@@ -1,5 +1,5 @@
 import type { Fields, SavedView } from '@logbook/core/entities/entities';
-import { Refusal, parseOrRefuse } from '@logbook/core/refusal';
+import { ValidationError, validate } from '@logbook/core/validation';
 import { findNamed } from '@logbook/core/text/uniqueNames';
 import {
   MAX_VIEWS,
@@ -38,8 +38,8 @@ function storedForm(
 ): Pick<Fields<'savedViews'>, 'gymId' | 'filter' | 'sort'> {
   return {
     gymId: namesGymParts(filter) ? gymId : null,
-    filter: JSON.stringify(parseOrRefuse(filterSchema, filter)),
-    sort: JSON.stringify(parseOrRefuse(sortSchema, sort)),
+    filter: JSON.stringify(validate(filterSchema, filter)),
+    sort: JSON.stringify(validate(sortSchema, sort)),
   };
 }
 
@@ -47,7 +47,7 @@ function storedForm(
 function checkName(name: string, gymId: string | null, others: SavedView[]): void {
   const neighbours = others.filter((other) => gymId === null || isOfferedIn(gymId, other));
   const taken = findNamed([{ name: UP_NEXT_NAME }, ...neighbours], name);
-  if (taken) throw Refusal.of('name', `You already have a view called “${taken.name}”`);
+  if (taken) throw ValidationError.of('name', `You already have a view called “${taken.name}”`);
 }
 
 async function otherViews(db: Reader, viewId: string): Promise<SavedView[]> {
@@ -64,7 +64,10 @@ export async function saveView(
   await tx.get('gyms', gymId);
   const views = await loadViews(tx);
   if (views.length >= MAX_VIEWS) {
-    throw Refusal.of('name', `You can keep ${MAX_VIEWS} views. Delete one to save another.`);
+    throw ValidationError.of(
+      'name',
+      `You can keep ${MAX_VIEWS} views. Delete one to save another.`,
+    );
   }
   const fields = storedForm(gymId, definition);
   checkName(name, fields.gymId, views);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { entityNames, type EntityName, type Row } from '../entities/entities';
 import { id, instant } from '../entities/fields';
 import type { PhotoFile } from '../protocol/photos';
-import { Refusal, parseOrRefuse } from '../refusal';
+import { ValidationError, validate } from '../validation';
 import { parseByField } from '../transfer/byField';
 
 export const BACKUP_FORMAT = 'bouldering-logbook-backup';
@@ -26,14 +26,14 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export const pagePath = (entity: EntityName, page: number): string => `rows/${entity}-${page}.json`;
 export const photoPath = ({ id, variant }: PhotoFile): string => `photos/${id}-${variant}.jpg`;
 
-export function notABackup(): Refusal {
-  return new Refusal(
+export function notABackup(): ValidationError {
+  return new ValidationError(
     'This isn’t a logbook backup. Choose the .zip file that “Back up” made, or use Import for a CSV file.',
   );
 }
 
-export function damagedBackup(): Refusal {
-  return new Refusal(
+export function damagedBackup(): ValidationError {
+  return new ValidationError(
     'This backup is damaged or incomplete. Nothing has been changed. Try another copy.',
   );
 }
@@ -42,7 +42,7 @@ export function parseManifest(json: unknown): Manifest {
   const version = header.safeParse(json).data?.version;
   if (version === undefined) throw notABackup();
   if (version > BACKUP_VERSION) {
-    throw new Refusal(
+    throw new ValidationError(
       'This backup was made by a newer version of the app. Update the app to restore it. Nothing has been changed.',
     );
   }
@@ -55,11 +55,11 @@ const page = z.record(z.string(), z.custom<unknown[]>(Array.isArray));
 
 export function parsePage(entity: EntityName, json: unknown): Row[] {
   try {
-    const rows = parseByField(entity, parseOrRefuse(page, json));
+    const rows = parseByField(entity, validate(page, json));
     // A tombstone would delete something, which a restore never does.
     if (!rows.some(({ deleted }) => deleted)) return rows;
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof ValidationError)) throw error;
   }
   throw damagedBackup();
 }

@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal';
+import { ValidationError } from '../validation';
 import type { Mapping } from './fields';
 
 export type DayOrder = 'dayFirst' | 'monthFirst';
@@ -18,7 +18,7 @@ export interface Answers {
 export type Topic = 'encoding' | 'mapping' | 'dayOrder' | 'gym';
 
 /** The file can be read in more than one way, and a guess could be wrong. */
-export class Question extends Refusal {
+export class Question extends ValidationError {
   readonly topic: Topic;
 
   constructor(topic: Topic, message: string) {

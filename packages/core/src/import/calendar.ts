@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../time';
-import { eachPaced, type Pace } from '../transfer/pace';
+import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 import { Question, type DayOrder } from './answers';
 import { dayNumber, readClock, readStamp, type Stamp } from './dates';
 import type { Sheet } from './Sheet';
@@ -62,12 +62,12 @@ function orderFrom({ dayFirst, monthFirst, either }: Evidence): DayOrder {
 export async function readCalendar(
   sheet: Sheet,
   answer: DayOrder | undefined,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<Calendar> {
   const evidence: Evidence = {};
   const readSetDate = remembering(readStamp);
   const daysWithTimes = new Set<number | null>();
-  await eachPaced(sheet.rows, pace, (row) => {
+  await forEachInChunks(sheet.rows, onProgress, (row) => {
     const date = sheet.cell(row, 'date');
     const setDate = sheet.cell(row, 'setDate');
     // Our own times leave no doubt, unless a spreadsheet has rewritten them.

@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal';
+import { ValidationError } from '../validation';
 
 const MAX_MEGABYTES = 150;
 const MAX_ROWS = 500_000;
@@ -6,8 +6,8 @@ const MAX_ROWS = 500_000;
 export const MAX_TRIES_PER_ROW = 500;
 export const IMPORT_LIMITS = `${MAX_MEGABYTES} MB and 500,000 rows or attempts`;
 
-function tooLarge(): Refusal {
-  return new Refusal(
+function tooLarge(): ValidationError {
+  return new ValidationError(
     `This file is too large. An import takes up to ${IMPORT_LIMITS}. Split it and import each part.`,
   );
 }

@@ -1,6 +1,6 @@
 import { groupBy, sorted } from '../collections';
 import type { Attempt, Problem } from '../entities/entities';
-import { eachPaced, stretch, type Pace } from '../transfer/pace';
+import { forEachInChunks, progressBetween, type ProgressCallback } from '../transfer/progress';
 import { localDayNumber } from './calendar';
 import type { FileAttempt, FileProblem } from './climbLog';
 import type { Held } from './NewRows';
@@ -35,11 +35,11 @@ function isCompatible({ details }: Candidate, { label, holdColor, area }: FilePr
 export async function matchProblems(
   filed: FileProblem[],
   held: Held,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<Matches> {
   const matches: Matches = { problems: new Map(), attempts: new Map() };
   if (held.problems.length === 0) return matches;
-  const index = await indexProblems(held, filed, stretch(pace, 0, 0.5));
+  const index = await indexProblems(held, filed, progressBetween(onProgress, 0, 0.5));
   const taken = new Set<Attempt>();
 
   /** Attempts are paired by their time or, where the file has only days, by day and outcome. */
@@ -50,21 +50,21 @@ export async function matchProblems(
     const byTime = groupBy(candidate.attempts, ({ at }) => at);
     let byDay: Map<string, Attempt[]> | undefined;
     for (const attempt of problem.attempts) {
-      const twins = attempt.timed
+      const candidates = attempt.timed
         ? byTime.get(attempt.at)
         : (byDay ??= groupBy(
             candidate.attempts,
             ({ at, outcome }) => `${localDayNumber(at)} ${outcome}`,
           )).get(`${attempt.day} ${attempt.outcome}`);
-      const twin = twins?.find((one) => !taken.has(one));
-      if (!twin) continue;
-      taken.add(twin);
-      matches.attempts.set(attempt, twin);
+      const match = candidates?.find((one) => !taken.has(one));
+      if (!match) continue;
+      taken.add(match);
+      matches.attempts.set(attempt, match);
     }
   }
 
   // Exact likenesses are paired first, so that a near one can't take their place.
-  await eachPaced(filed, stretch(pace, 0.5, 0.8), (problem) => {
+  await forEachInChunks(filed, progressBetween(onProgress, 0.5, 0.8), (problem) => {
     pair(
       problem,
       index.climbedLike(problem, (one) => !one.claimed && isIdentical(one, problem)),
@@ -74,7 +74,7 @@ export async function matchProblems(
     filed.filter((problem) => !matches.problems.has(problem)),
     (a, b) => Number(a.attempts.length === 0) - Number(b.attempts.length === 0),
   );
-  await eachPaced(climbedFirst, stretch(pace, 0.8, 1), (problem) => {
+  await forEachInChunks(climbedFirst, progressBetween(onProgress, 0.8, 1), (problem) => {
     const alike = index.climbedLike(problem, (one) => !one.claimed && isCompatible(one, problem));
     pair(problem, alike ?? (problem.isKnownByName ? index.namedLike(problem) : undefined));
   });

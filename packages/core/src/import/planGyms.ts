@@ -3,7 +3,7 @@ import type { GradeLevel, GradingSystem, Gym } from '../entities/entities';
 import { NAME_MAX } from '../entities/fields';
 import { compareLevels } from '../grades/order';
 import { MAX_LEVELS, MIN_LEVELS } from '../grades/systemInput';
-import { Refusal } from '../refusal';
+import { ValidationError } from '../validation';
 import { freeName } from '../text/uniqueNames';
 import type { FileGrade, FileProblem } from './climbLog';
 import { UNGRADED, colourFor, difficulties } from './gradeScales';
@@ -180,7 +180,7 @@ export class GymPlanner {
         .slice(-5)
         .map(({ label }) => label)
         .join(', ');
-      throw new Refusal(
+      throw new ValidationError(
         `${gymNames.join(', ')} would have ${count} grades (${examples} among them), and a grading system holds ${MAX_LEVELS}. Check which column is read as the grade, or use fewer grades in the file.`,
       );
     }

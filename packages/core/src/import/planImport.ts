@@ -2,7 +2,7 @@ import { byId, groupBy } from '../collections';
 import type { GradeLevel, Problem, Session } from '../entities/entities';
 import { endAfterLastAttempt } from '../sessions/lifecycle';
 import { DAY } from '../time';
-import { eachPaced, stretch, type Pace } from '../transfer/pace';
+import { forEachInChunks, progressBetween, type ProgressCallback } from '../transfer/progress';
 import type { Answers } from './answers';
 import { dayText, localDayNumber } from './calendar';
 import type { ClimbLog, FileAttempt, FileProblem } from './climbLog';
@@ -62,14 +62,14 @@ export async function planImport(
   answers: Answers,
   held: Held,
   rows: NewRows,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<ImportPlan> {
-  const matches = await matchProblems(log.problems, held, stretch(pace, 0, 0.4));
+  const matches = await matchProblems(log.problems, held, progressBetween(onProgress, 0, 0.4));
   const planner = new GymPlanner(held, rows, answers.gradeOrders ?? {});
   const unknown = log.problems.filter((problem) => !matches.problems.has(problem));
   const placements = planner.place(unknown);
   const problems = new Map(matches.problems);
-  await eachPaced(unknown, stretch(pace, 0.4, 0.7), (filed) => {
+  await forEachInChunks(unknown, progressBetween(onProgress, 0.4, 0.7), (filed) => {
     const placement = placements.get(filed);
     if (placement) problems.set(filed, addProblem(rows, filed, placement));
   });
@@ -81,7 +81,7 @@ export async function planImport(
 
   const sessions = Array.from(groupBy(log.attempts, ({ session }) => session));
   for (const [index, [filed, attempts]] of sessions.entries()) {
-    if (index % 50 === 0) await pace(0.7 + (0.3 * index) / sessions.length);
+    if (index % 50 === 0) await onProgress(0.7 + (0.3 * index) / sessions.length);
     const fresh = attempts.filter((attempt) => !matches.attempts.has(attempt));
     const [first] = fresh;
     const gymId = first && problems.get(first.problem)?.gymId;

@@ -2,7 +2,7 @@ import { compareAttempts } from '../attempts/order';
 import { byId, groupBy, sorted } from '../collections';
 import type { Attempt, Problem } from '../entities/entities';
 import { resolveMerges } from '../problems/merges';
-import { eachPaced, type Pace } from '../transfer/pace';
+import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 import { localDayNumber } from './calendar';
 import type { FileProblem } from './climbLog';
 import type { Held } from './NewRows';
@@ -68,7 +68,7 @@ function mergesOf(problems: Map<string, Problem>): Map<string, string> {
 export async function indexProblems(
   held: Held,
   filed: FileProblem[],
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<ProblemIndex> {
   const [problems, gyms, levels, areas] = [
     byId(held.problems),
@@ -85,42 +85,42 @@ export async function indexProblems(
       : groupBy(ordered, ({ problemId }) => merges.get(problemId) ?? problemId);
   const hasBareDays = filed.some(({ attempts }) => attempts.some(({ timed }) => !timed));
 
-  type Shelf = Map<string | number, Candidate[]>;
-  const shelves = new Map<string, Shelf>();
-  function shelfOf(gym = '', grade = ''): Shelf {
+  type Bucket = Map<string | number, Candidate[]>;
+  const buckets = new Map<string, Bucket>();
+  function bucketOf(gym = '', grade = ''): Bucket {
     const key = `${matchKey(gym)} ${matchKey(grade)}`;
-    const shelf = shelves.get(key) ?? (new Map() as Shelf);
-    shelves.set(key, shelf);
-    return shelf;
+    const bucket = buckets.get(key) ?? (new Map() as Bucket);
+    buckets.set(key, bucket);
+    return bucket;
   }
 
-  await eachPaced(held.problems, pace, (problem) => {
+  await forEachInChunks(held.problems, onProgress, (problem) => {
     const { id, label, holdColor, note } = problem;
     const survivor = problems.get(merges.get(id) ?? '') ?? problem;
     const details = [label, holdColor, areas.get(problem.areaId ?? '')?.name ?? null, note];
     const candidate = { survivor, attempts: joint.get(survivor.id) ?? [], details, claimed: false };
-    const shelf = shelfOf(gyms.get(problem.gymId)?.name, levels.get(problem.gradeLevelId)?.label);
+    const bucket = bucketOf(gyms.get(problem.gymId)?.name, levels.get(problem.gradeLevelId)?.label);
     for (const fact of [
       `set ${problem.setDate}`,
       `named ${matchKey(label)}`,
       ...(joint.get(id) ?? own.get(id) ?? []).map(({ at }) => at),
       ...(hasBareDays ? dayFacts(own.get(id) ?? []) : []),
     ]) {
-      const others = shelf.get(fact);
+      const others = bucket.get(fact);
       if (others) others.push(candidate);
-      else shelf.set(fact, [candidate]);
+      else bucket.set(fact, [candidate]);
     }
   });
 
   return {
     climbedLike(problem, accepts) {
-      const shelf = shelfOf(problem.gym, problem.grade.label);
+      const bucket = bucketOf(problem.gym, problem.grade.label);
       let found: Candidate | undefined;
-      for (const fact of factsOf(problem)) found ??= shelf.get(fact)?.find(accepts);
+      for (const fact of factsOf(problem)) found ??= bucket.get(fact)?.find(accepts);
       return found;
     },
     namedLike: ({ gym, grade, label }) =>
-      shelfOf(gym, grade.label)
+      bucketOf(gym, grade.label)
         .get(`named ${matchKey(label)}`)
         ?.at(-1),
   };

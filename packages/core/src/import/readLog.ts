@@ -1,5 +1,5 @@
 import { quality as qualitySchema } from '../entities/fields';
-import { eachPaced, stretch, type Pace } from '../transfer/pace';
+import { forEachInChunks, progressBetween, type ProgressCallback } from '../transfer/progress';
 import { Question, type Answers } from './answers';
 import { ascentReader } from './ascent';
 import { readCalendar } from './calendar';
@@ -59,10 +59,14 @@ function problemKey(sheet: Sheet, row: TableRow, gym: string): string | null {
 }
 
 /** Reads a table as problems and attempts. Throws a `Question` where it could only guess. */
-export async function readLog(table: Table, answers: Answers, pace: Pace): Promise<ClimbLog> {
+export async function readLog(
+  table: Table,
+  answers: Answers,
+  onProgress: ProgressCallback,
+): Promise<ClimbLog> {
   const sheet = new Sheet(table, answers.mapping ?? recogniseColumns(table));
   requireColumns(sheet);
-  const calendar = await readCalendar(sheet, answers.dayOrder, stretch(pace, 0, 0.2));
+  const calendar = await readCalendar(sheet, answers.dayOrder, progressBetween(onProgress, 0, 0.2));
   const log: ClimbLog = { problems: [], attempts: [], skipped: [], adjusted: [] };
   const remark = ({ number }: TableRow, reason: string): void => {
     log.adjusted.push({ row: number, reason });
@@ -118,10 +122,10 @@ export async function readLog(table: Table, answers: Answers, pace: Pace): Promi
     return null;
   }
 
-  await eachPaced(sheet.rows, stretch(pace, 0.2, 0.8), (row) => {
+  await forEachInChunks(sheet.rows, progressBetween(onProgress, 0.2, 0.8), (row) => {
     const skip = outOfScope(sheet, row) ?? take(row);
     if (skip) log.skipped.push({ row: row.number, kind: skip.kind, reason: skip.reason });
   });
-  log.attempts = await toAttempts(entries, sheet, calendar, stretch(pace, 0.8, 1));
+  log.attempts = await toAttempts(entries, sheet, calendar, progressBetween(onProgress, 0.8, 1));
   return log;
 }

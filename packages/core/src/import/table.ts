@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import { Refusal } from '../refusal';
+import { ValidationError } from '../validation';
 import type { FileSource } from '../transfer/files';
-import type { Pace } from '../transfer/pace';
+import type { ProgressCallback } from '../transfer/progress';
 import { findLayout, type Layout } from './layout';
 import { checkCount, checkSize } from './limits';
 import { encodingOf, textParts } from './text';
@@ -24,17 +24,17 @@ const LONGEST_ROW = 1_000_000;
 
 async function refuseOtherFormats(file: FileSource): Promise<void> {
   const start = String.fromCharCode(...(await file.read(0, 4)));
-  if (start === '') throw new Refusal('This file is empty.');
+  if (start === '') throw new ValidationError('This file is empty.');
   if (['PK\x03\x04', '\xD0\xCF\x11\xE0', '%PDF'].includes(start)) {
-    throw new Refusal(
+    throw new ValidationError(
       'This isn’t a CSV or TSV file. In your spreadsheet, choose Save as or Download, then CSV. To bring back a backup, use Restore.',
     );
   }
 }
 
 // After an unclosed quote the parser takes the rows that follow for one cell.
-function brokenQuote(rowNumber: number): Refusal {
-  return new Refusal(
+function brokenQuote(rowNumber: number): ValidationError {
+  return new ValidationError(
     `Row ${rowNumber} has a quotation mark that isn’t closed where its cell ends. Correct it and try again.`,
   );
 }
@@ -47,7 +47,7 @@ function trimmed(cells: string[], above: string[] = []): string[] {
 export async function readTable(
   file: FileSource,
   chosenEncoding: string | undefined,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<Table> {
   checkSize(file.size);
   await refuseOtherFormats(file);
@@ -74,12 +74,13 @@ export async function readTable(
     if (done === 1) break;
     const rest = text.slice(meta.cursor);
     if (rest.length > LONGEST_ROW) throw brokenQuote(number + 1);
-    await pace(done);
+    await onProgress(done);
     ({ text, done } = await nextPart());
     text = rest + text;
   }
 
-  if (table.rows.length === 0) throw new Refusal('This file has no rows below its headings.');
+  if (table.rows.length === 0)
+    throw new ValidationError('This file has no rows below its headings.');
   if (headingRow === -1) table.headings = table.rows[0]?.cells.map(() => '') ?? [];
   return table;
 }

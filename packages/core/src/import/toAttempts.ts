@@ -1,5 +1,5 @@
 import { HOUR } from '../time';
-import { eachPaced, type Pace } from '../transfer/pace';
+import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 import type { Ascent } from './ascent';
 import type { Calendar, When } from './calendar';
 import type { FileAttempt, FileProblem, FileSession } from './climbLog';
@@ -58,11 +58,11 @@ export async function toAttempts(
   entries: Entry[],
   sheet: Sheet,
   calendar: Calendar,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<FileAttempt[]> {
   const sessionOf = sessionFinder(sheet, calendar);
   const attempts: FileAttempt[] = [];
-  await eachPaced(inOrder(entries), pace, (entry) => {
+  await forEachInChunks(inOrder(entries), onProgress, (entry) => {
     const { problem, when, ascent } = entry;
     noteEarlierClimbing(entry);
     const session = sessionOf(entry);

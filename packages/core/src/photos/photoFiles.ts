@@ -1,6 +1,6 @@
 import { KB } from '../protocol/limits';
 import type { PhotoFile } from '../protocol/photos';
-import { Refusal } from '../refusal';
+import { ValidationError } from '../validation';
 
 export type PhotoVariant = PhotoFile['variant'];
 
@@ -36,5 +36,5 @@ export async function encodePhoto(
     const full = await encode(encoding);
     if (full.length <= FULL_TARGET_BYTES) return { full, thumbnail: await encode(THUMBNAIL) };
   }
-  throw new Refusal('This picture can’t be made small enough. Choose another.');
+  throw new ValidationError('This picture can’t be made small enough. Choose another.');
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { groupBy } from '../collections';
 import type { Problem } from '../entities/entities';
 import { name } from '../entities/fields';
-import { parseOrRefuse } from '../refusal';
+import { validate } from '../validation';
 import { nameKey } from '../text/names';
 
 /** Each tag once, as it was first spelled. */
@@ -29,12 +29,12 @@ export function completeTag(typed: string, used: string[], chosen: string[]): st
   return used.filter((tag) => !taken.has(nameKey(tag)) && nameKey(tag).includes(part));
 }
 
-/** The tags in what was typed, split at commas. A refusal belongs to the field `newTag`. */
+/** The tags in what was typed, split at commas. An error belongs to the field `newTag`. */
 export function parseTags(typed: string): string[] {
   return typed
     .split(',')
     .filter((part) => part.trim() !== '')
-    .map((newTag) => parseOrRefuse(z.object({ newTag: name }), { newTag }).newTag);
+    .map((newTag) => validate(z.object({ newTag: name }), { newTag }).newTag);
 }
 
 /** The tags that every one of these problems has. */

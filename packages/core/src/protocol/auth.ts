@@ -39,9 +39,9 @@ export type Credentials = z.infer<typeof credentials>;
 /** Every method rejects with a `ServiceError`. No reply reveals whether an address has an account. */
 export interface AuthService {
   requestCode(email: string): Promise<CodeReply>;
-  /** Creates the account if the address has none. Refusal: `invalid_code`. */
+  /** Creates the account if the address has none. ValidationError: `invalid_code`. */
   verifyCode(email: string, code: string): Promise<Credentials>;
-  /** Refusal: `invalid_password`. */
+  /** ValidationError: `invalid_password`. */
   signInWithPassword(email: string, password: string): Promise<Credentials>;
   /**
    * `verifyCode` that also sets the password. Replacing an earlier password revokes every other

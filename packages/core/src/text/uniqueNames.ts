@@ -31,7 +31,7 @@ export function findNamed<T extends { name: string }>(rows: T[], name: string): 
 /** Whether giving a row (null if it is new) this name would repeat another row's. */
 export function nameIsTaken(rows: Named[], rowId: string | null, name: string): boolean {
   const holders = rows.filter((row) => nameKey(row.name) === nameKey(name));
-  // Twins that a sync brought together stay editable under the name they have.
+  // Rows that a sync left with one name stay editable under the name they have.
   return holders.length > 0 && !holders.some((row) => row.id === rowId);
 }
 

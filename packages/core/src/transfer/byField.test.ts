@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { schemaOf } from '../entities/entities';
-import { Refusal } from '../refusal';
+import { ValidationError } from '../validation';
 import { byField, parseByField } from './byField';
 
 const ID = '00000000-0000-7000-8000-000000000001';
@@ -30,5 +30,5 @@ it.each([
   ['missing ids', { id: undefined }],
 ])('refuses %s', (_, fault) => {
   const lists = { ...byField('gradeLevels', rows), ...fault };
-  expect(() => parseByField('gradeLevels', lists)).toThrow(Refusal);
+  expect(() => parseByField('gradeLevels', lists)).toThrow(ValidationError);
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { distinct } from '../collections';
 import { entities, type EntityName, type Row } from '../entities/entities';
-import { Refusal, parseOrRefuse } from '../refusal';
+import { ValidationError, validate } from '../validation';
 
 /** Rows as one list of values for each field: half the text, and a repeated value is checked once. */
 type ByField = Record<string, unknown[]>;
@@ -14,18 +14,18 @@ export function byField(entity: EntityName, rows: readonly Record<string, unknow
 
 function parseValues(field: z.ZodType, values: unknown[]): unknown[] {
   const given = distinct(values);
-  const parsed = parseOrRefuse(z.array(field), given);
+  const parsed = validate(z.array(field), given);
   if (parsed.every((value, index) => value === given[index])) return values;
   const tidied = new Map(given.map((value, index) => [value, parsed[index]]));
   return values.map((value) => tidied.get(value));
 }
 
-/** The rows, checked as their entity's schema would check each. Throws a `Refusal` for a bad one. */
+/** The rows, checked as their entity's schema would check each. Throws a `ValidationError` for a bad one. */
 export function parseByField<E extends EntityName>(entity: E, lists: ByField): Row<E>[] {
   const rows = Array.from(lists.id ?? [], (): Record<string, unknown> => ({}));
   for (const [name, field] of Object.entries<z.ZodType>(entities[entity].shape)) {
     const values = lists[name];
-    if (values?.length !== rows.length) throw new Refusal(`Not every row has a ${name}`);
+    if (values?.length !== rows.length) throw new ValidationError(`Not every row has a ${name}`);
     const parsed = parseValues(field, values);
     rows.forEach((row, index) => (row[name] = parsed[index]));
   }

@@ -11,7 +11,7 @@ import { EmptyState, Loading } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
 import { OfferScreen } from './OfferScreen';
-import { RestoreScreen } from './RestoreScreen';
+import { FirstSyncScreen } from './FirstSyncScreen';
 import { SignInScreen } from './SignInScreen';
 import { SyncCompanion } from './SyncCompanion';
 
@@ -71,8 +71,8 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
       return <Failure error={state.error} />;
     case 'signedOut':
       return <SignInScreen notice={state.notice} />;
-    case 'restoring':
-      return <RestoreScreen connection={state.connection} />;
+    case 'firstSync':
+      return <FirstSyncScreen connection={state.connection} />;
     case 'offering':
       return <OfferScreen offer={state.offer} email={state.connection.account.email} />;
     case 'open':

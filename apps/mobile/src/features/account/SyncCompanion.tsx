@@ -9,7 +9,7 @@ import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { toast } from '@/ui/toast';
 import { toastFailures } from './toastFailures';
 
-/** A notice from the restore or move that led here is still news. */
+/** A notice from the first sync or the move that led here is still news. */
 const RECENT = 10 * SECOND;
 
 /** Wakes sync when it has a new chance, and passes on its news without ever blocking a screen. */

@@ -1,6 +1,6 @@
 import type { Deck } from '@logbook/client/deck/deck';
 import { dismissCard } from '@logbook/client/deck/play';
-import { archiveProblems, restoreProblems } from '@logbook/client/problems/archive';
+import { archiveProblems, unarchiveProblems } from '@logbook/client/problems/archive';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { problemName } from '@logbook/core/problems/naming';
 import { router } from 'expo-router';
@@ -29,7 +29,7 @@ export function CardMenu({ deck, of, onPhoto, onClose }: CardMenuProps): ReactNo
     if (!(await run(archiveProblems, [id]))) return;
     toast({
       message: 'Archived',
-      action: { label: 'Undo', onPress: () => void run(restoreProblems, [id]) },
+      action: { label: 'Undo', onPress: () => void run(unarchiveProblems, [id]) },
     });
   };
   return (

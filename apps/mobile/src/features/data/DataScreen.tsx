@@ -5,7 +5,7 @@ import { exportCsv } from '@logbook/client/export/exportCsv';
 import { plural } from '@logbook/core/text/plural';
 import { localDay } from '@logbook/core/time';
 import type { FileSource } from '@logbook/core/transfer/files';
-import { stretch } from '@logbook/core/transfer/pace';
+import { progressBetween } from '@logbook/core/transfer/progress';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
@@ -38,15 +38,15 @@ export function DataScreen(): ReactNode {
     `bouldering-${what}-${localDay(logbook.ports.clock())}`;
 
   const exportLog = (): void =>
-    task.run('Exporting', async (pace) => {
-      await saveFile(fileName('logbook'), 'csv', (write) => exportCsv(logbook, write, pace));
+    task.run('Exporting', async (onProgress) => {
+      await saveFile(fileName('logbook'), 'csv', (write) => exportCsv(logbook, write, onProgress));
       setOutcome('Your CSV file is ready.');
     });
 
   const backUp = (): void =>
-    task.run('Backing up', async (pace) => {
+    task.run('Backing up', async (onProgress) => {
       const { missingPhotos } = await saveFile(fileName('backup'), 'zip', (write) =>
-        writeBackup(logbook, fetchPhoto, write, pace),
+        writeBackup(logbook, fetchPhoto, write, onProgress),
       );
       setOutcome(
         missingPhotos === 0
@@ -56,11 +56,11 @@ export function DataScreen(): ReactNode {
     });
 
   const open = (file: FileSource): void =>
-    task.run('Reading the backup', async (pace) => {
-      const backup = await openBackup(file, stretch(pace, 0, 0.5));
+    task.run('Reading the backup', async (onProgress) => {
+      const backup = await openBackup(file, progressBetween(onProgress, 0, 0.5));
       setOpened({
         backup,
-        preview: await logbook.read(previewRestore, backup, stretch(pace, 0.5, 1)),
+        preview: await logbook.read(previewRestore, backup, progressBetween(onProgress, 0.5, 1)),
       });
     });
 

@@ -30,8 +30,8 @@ export function ImportScreen(): ReactNode {
   const [finished, setFinished] = useState(false);
 
   const read = (input: Pick<Reading, 'file' | 'answers' | 'table'>): void =>
-    task.run('Reading the file', async (pace) =>
-      setReading(await readForImport(logbook, input, pace)),
+    task.run('Reading the file', async (onProgress) =>
+      setReading(await readForImport(logbook, input, onProgress)),
     );
   const choose = (): void => chooseFile((file) => read({ file, answers: {}, table: null }));
 
@@ -65,9 +65,9 @@ export function ImportScreen(): ReactNode {
   const { problems = 0, attempts = 0 } = reading.obstacle ? {} : reading.preview.totals;
   const ready = problems + attempts > 0;
   const confirmImport = (): void =>
-    task.run('Importing', async (pace) => {
+    task.run('Importing', async (onProgress) => {
       if (reading.obstacle) return;
-      await write(importLog, reading.file.name, reading.log, reading.answers, pace);
+      await write(importLog, reading.file.name, reading.log, reading.answers, onProgress);
       setFinished(true);
       setReading(null);
     });

@@ -32,8 +32,8 @@ export function LastImportPanel({
       danger: true,
     });
     if (!agreed) return;
-    task.run('Undoing the import', async (pace) => {
-      const { keptProblems } = await write(undoImport, pace);
+    task.run('Undoing the import', async (onProgress) => {
+      const { keptProblems } = await write(undoImport, onProgress);
       const kept =
         keptProblems > 0
           ? ` Kept ${plural(keptProblems, 'problem')} that you have used since.`

@@ -36,8 +36,8 @@ export function RestoreScreen({ backup, preview, onClose }: RestoreScreenProps):
   const pick = (id: string, checked: boolean): void =>
     setPicked(new Set(checked ? [...picked, id] : [...picked].filter((other) => other !== id)));
   const restore = (): void =>
-    task.run('Restoring', async (pace) => {
-      const restored = restoredWords(await write(restoreBackup, backup, picked, pace));
+    task.run('Restoring', async (onProgress) => {
+      const restored = restoredWords(await write(restoreBackup, backup, picked, onProgress));
       onClose(`Restored ${restored || 'nothing new'}.`);
     });
 

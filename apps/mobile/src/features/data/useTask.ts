@@ -1,5 +1,5 @@
-import { Refusal } from '@logbook/core/refusal';
-import type { Pace } from '@logbook/core/transfer/pace';
+import { ValidationError } from '@logbook/core/validation';
+import type { ProgressCallback } from '@logbook/core/transfer/progress';
 import { useEffect, useRef, useState } from 'react';
 
 /** The longest that work goes on before the screen gets a turn, in milliseconds. */
@@ -11,13 +11,13 @@ export interface Task {
   running: { label: string; done: number } | null;
   failure: string | null;
   /** Runs long work with progress. If it fails, `failure` says why. */
-  run: (label: string, work: (pace: Pace) => Promise<void>) => void;
+  run: (label: string, work: (onProgress: ProgressCallback) => Promise<void>) => void;
   cancel: () => void;
 }
 
 class Cancelled extends Error {}
 
-function pacer(signal: AbortSignal, report: (done: number) => void): Pace {
+function yieldingProgress(signal: AbortSignal, report: (done: number) => void): ProgressCallback {
   let turnStart = Date.now();
   return async (done) => {
     if (Date.now() - turnStart >= TURN) {
@@ -41,11 +41,11 @@ export function useTask(): Task {
     const { signal } = (current.current = new AbortController());
     setFailure(null);
     setRunning({ label, done: 0 });
-    void work(pacer(signal, (done) => setRunning({ label, done })))
+    void work(yieldingProgress(signal, (done) => setRunning({ label, done })))
       .catch((error: unknown) => {
         if (error instanceof Cancelled) return;
-        if (!(error instanceof Refusal)) console.error(error);
-        setFailure(error instanceof Refusal ? error.message : FAILED);
+        if (!(error instanceof ValidationError)) console.error(error);
+        setFailure(error instanceof ValidationError ? error.message : FAILED);
       })
       .finally(() => {
         current.current = null;

@@ -1,4 +1,4 @@
-import { archiveGym, restoreGym } from '@logbook/client/gyms/archiveGym';
+import { archiveGym, unarchiveGym } from '@logbook/client/gyms/archiveGym';
 import { loadGymContents, removeGym } from '@logbook/client/gyms/removeGym';
 import type { Gym } from '@logbook/core/entities/entities';
 import { plural } from '@logbook/core/text/plural';
@@ -57,8 +57,8 @@ export function GymActions({ gym, unsaved, release }: GymActionsProps): ReactNod
       {gym.archived ? (
         <Button
           icon={ArchiveRestore}
-          label="Restore gym"
-          onPress={() => void run(restoreGym, gym.id)}
+          label="Unarchive gym"
+          onPress={() => void run(unarchiveGym, gym.id)}
         />
       ) : (
         <Button icon={Archive} label="Archive gym" onPress={() => void archive()} />

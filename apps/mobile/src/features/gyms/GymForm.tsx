@@ -62,7 +62,7 @@ export function GymForm({ layout, onTheWall, systems }: GymFormProps): ReactNode
           inUse={onTheWall}
           oldLevels={layout.levels}
           newLevels={changingTo.levels}
-          explanation={`The problems on the wall move to ${changingTo.name}. Archived ones keep their level until you restore them.`}
+          explanation={`The problems on the wall move to ${changingTo.name}. Archived ones keep their level until you unarchive them.`}
           action="Change system"
           onClose={() => setChangingTo(null)}
           onConfirm={(levelMapping) => {

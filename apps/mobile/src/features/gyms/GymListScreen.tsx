@@ -94,7 +94,10 @@ export function GymListScreen(): ReactNode {
         />
       )}
       {gyms.length > 0 && inUse.length === 0 && (
-        <EmptyState title="No gym to climb in" detail="Restore an archived gym, or add another." />
+        <EmptyState
+          title="No gym to climb in"
+          detail="Unarchive an archived gym, or add another."
+        />
       )}
       {inUse.length > 0 && <View>{inUse.map(row)}</View>}
       {archived.length > 0 && <Section title="Archived">{archived.map(row)}</Section>}

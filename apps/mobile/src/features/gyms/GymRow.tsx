@@ -1,5 +1,5 @@
 import type { SystemLayout } from '@logbook/client/grading/systems';
-import { restoreGym } from '@logbook/client/gyms/archiveGym';
+import { unarchiveGym } from '@logbook/client/gyms/archiveGym';
 import { selectGym } from '@logbook/client/gyms/currentGym';
 import type { Gym } from '@logbook/core/entities/entities';
 import { dotted } from '@logbook/core/problems/naming';
@@ -38,17 +38,17 @@ export function GymRow({ gym, grading, current }: GymRowProps): ReactNode {
     leading: !large && <SystemStripes levels={grading?.levels ?? []} />,
   };
   if (gym.archived) {
-    const restoring = {
-      'aria-label': `Restore ${gym.name}`,
-      label: 'Restore',
-      onPress: () => void run(restoreGym, gym.id),
+    const unarchiving = {
+      'aria-label': `Unarchive ${gym.name}`,
+      label: 'Unarchive',
+      onPress: () => void run(unarchiveGym, gym.id),
     };
-    const restore = large ? (
-      <IconButton icon={ArchiveRestore} {...restoring} />
+    const unarchive = large ? (
+      <IconButton icon={ArchiveRestore} {...unarchiving} />
     ) : (
-      <Button {...restoring} />
+      <Button {...unarchiving} />
     );
-    return <ListRow {...look} tone="muted" onPress={edit} action={restore} />;
+    return <ListRow {...look} tone="muted" onPress={edit} action={unarchive} />;
   }
   return (
     <ListRow

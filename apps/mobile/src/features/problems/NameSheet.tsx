@@ -17,7 +17,7 @@ interface NameSheetProps {
   onClose: () => void;
 }
 
-/** Asks for one name. A refusal appears beside the field. */
+/** Asks for one name. A validation error appears beside the field. */
 export function NameSheet({
   title,
   label,

@@ -1,4 +1,4 @@
-import { archiveProblems, restoreProblems } from '@logbook/client/problems/archive';
+import { archiveProblems, unarchiveProblems } from '@logbook/client/problems/archive';
 import { mergeProblems } from '@logbook/client/problems/mergeProblems';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
 import type { ProblemHistory } from '@logbook/core/problems/history';
@@ -16,7 +16,7 @@ const TOAST_RISE = 144;
 /** Each asks what it has to, says what it did, and resolves to whether it was done. */
 interface ProblemActions {
   archive: (ids: string[]) => Promise<boolean>;
-  restore: (ids: string[], labelByOldLevel?: Record<string, string>) => Promise<boolean>;
+  unarchive: (ids: string[], labelByOldLevel?: Record<string, string>) => Promise<boolean>;
   remove: (history: ProblemHistory) => Promise<boolean>;
   merge: (duplicate: ProblemHistory, into: ProblemHistory) => Promise<boolean>;
 }
@@ -25,8 +25,8 @@ export function useProblemActions(): ProblemActions {
   const run = useCommand();
   const top = useWindowDimensions().height - useSafeAreaInsets().bottom - TOAST_RISE;
 
-  const restore: ProblemActions['restore'] = async (ids, labelByOldLevel) => {
-    const done = await run(restoreProblems, ids, labelByOldLevel);
+  const unarchive: ProblemActions['unarchive'] = async (ids, labelByOldLevel) => {
+    const done = await run(unarchiveProblems, ids, labelByOldLevel);
     if (!done) return false;
     toast({ top, message: `${plural(done.result.length, 'problem')} back on the wall` });
     return true;
@@ -38,7 +38,7 @@ export function useProblemActions(): ProblemActions {
     toast({
       top,
       message: `${plural(archived.length, 'problem')} archived`,
-      action: { label: 'Undo', onPress: () => void restore(archived) },
+      action: { label: 'Undo', onPress: () => void unarchive(archived) },
     });
     return true;
   };
@@ -70,5 +70,5 @@ export function useProblemActions(): ProblemActions {
     return agreed && (await run(mergeProblems, duplicate.problem.id, into.problem.id)) !== null;
   };
 
-  return { archive, restore, remove, merge };
+  return { archive, unarchive, remove, merge };
 }

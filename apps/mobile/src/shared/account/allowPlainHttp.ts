@@ -1,4 +1,4 @@
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { reachesPlainHttp } from '@/platform/network';
 import { confirm } from '@/ui/confirm';
 
@@ -7,7 +7,7 @@ let agreedTo: string | undefined;
 /** A private address means another machine on each network, so the climber has to know the risk. */
 export async function allowPlainHttp(server: string): Promise<void> {
   if (!reachesPlainHttp) {
-    throw Refusal.of('server', 'A browser can only reach another machine over https://');
+    throw ValidationError.of('server', 'A browser can only reach another machine over https://');
   }
   if (server === agreedTo) return;
   const agreed = await confirm({
@@ -16,6 +16,6 @@ export async function allowPlainHttp(server: string): Promise<void> {
     action: 'Use it unencrypted',
     danger: true,
   });
-  if (!agreed) throw Refusal.of('server', 'Nothing was sent. Enter an https:// address');
+  if (!agreed) throw ValidationError.of('server', 'Nothing was sent. Enter an https:// address');
   agreedTo = server;
 }

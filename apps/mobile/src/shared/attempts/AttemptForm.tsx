@@ -1,7 +1,7 @@
 import type { AttemptInput } from '@logbook/client/history/editAttempts';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { holdsName } from '@logbook/core/problems/naming';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { timeNear, type Span } from '@logbook/core/sessions/amending';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ReactNode } from 'react';
@@ -85,7 +85,7 @@ export function AttemptForm({
     // A toast would be hidden behind the sheet, so a failure is shown in it.
     save(write, { ...fields, problem: choice.target }).then(onClose, (error: unknown) => {
       saving.current = false;
-      const time = error instanceof Refusal ? error.fields.at : undefined;
+      const time = error instanceof ValidationError ? error.fields.at : undefined;
       setFailure(time ? { time } : { other: failureMessage(error) });
     });
   };

@@ -1,4 +1,4 @@
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import { useRef } from 'react';
 import {
   get,
@@ -29,7 +29,7 @@ export interface CommandForm<Values extends FieldValues> {
   release: () => void;
 }
 
-/** A form whose rules are its command's: a refusal's messages appear beside their fields. */
+/** A form whose rules are its command's: validation errors appear beside their fields. */
 export function useCommandForm<Values extends FieldValues, Result>({
   values,
   save,
@@ -42,7 +42,7 @@ export function useCommandForm<Values extends FieldValues, Result>({
   const saving = useRef(false);
 
   const showFailure = (error: unknown): void => {
-    const messages = Object.entries(error instanceof Refusal ? error.fields : {});
+    const messages = Object.entries(error instanceof ValidationError ? error.fields : {});
     const placed = messages.filter(([path]) => get(form.getValues(), path) !== undefined);
     placed.forEach(([path, message], index) => {
       form.setError(path as Path<Values>, { message }, { shouldFocus: index === 0 });

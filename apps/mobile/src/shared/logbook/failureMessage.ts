@@ -1,8 +1,8 @@
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 
-/** What to tell the climber about a failed command. A fault, unlike a refusal, is also logged. */
+/** What to tell the climber about a failed command. An unexpected error is also logged. */
 export function failureMessage(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
+  if (error instanceof ValidationError) return error.message;
   console.error(error);
   return 'That wasn’t saved. Check that the device has free storage, then try again.';
 }

@@ -1,5 +1,5 @@
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
-import { Refusal } from '@logbook/core/refusal';
+import { ValidationError } from '@logbook/core/validation';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
@@ -27,7 +27,7 @@ const UNUSABLE: Record<PhotoSource, string> = {
 /** Take, choose or remove a photo. It stays open meanwhile: iOS can't present from a closing modal. */
 export function PhotoSheet({ hasPhoto, onChange, onClose }: PhotoSheetProps): ReactNode {
   const [busyWith, setBusyWith] = useState<PhotoSource | null>(null);
-  const [failure, setFailure] = useState<Refusal | null>(null);
+  const [failure, setFailure] = useState<ValidationError | null>(null);
 
   const finish = (files: PhotoFiles | null): void => {
     onClose();
@@ -41,7 +41,9 @@ export function PhotoSheet({ hasPhoto, onChange, onClose }: PhotoSheetProps): Re
       .then(
         (files) => files && finish(files),
         (error: unknown) =>
-          setFailure(error instanceof Refusal ? error : new Refusal(UNUSABLE[source])),
+          setFailure(
+            error instanceof ValidationError ? error : new ValidationError(UNUSABLE[source]),
+          ),
       )
       .finally(() => setBusyWith(null));
   };

@@ -16,8 +16,8 @@ export function FormTagsField({ form }: { form: UseFormReturn<ProblemValues> }):
     try {
       tags.field.onChange(distinctTags([...tags.field.value, ...parseTags(text)]));
       type('');
-    } catch (refusal) {
-      form.setError('newTag', { message: failureMessage(refusal) });
+    } catch (error) {
+      form.setError('newTag', { message: failureMessage(error) });
     }
   };
   return (

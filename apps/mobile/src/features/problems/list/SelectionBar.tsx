@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space, themedStyles } from '@/ui/theme';
 import { useProblemActions } from '../useProblemActions';
-import { useRestore } from '../useRestore';
+import { useUnarchive } from '../useUnarchive';
 import { TagSheet } from './TagSheet';
 
 interface SelectionBarProps {
@@ -29,7 +29,7 @@ const idsOf = (histories: ProblemHistory[]): string[] => histories.map(({ proble
 export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): ReactNode {
   const styles = useStyles();
   const actions = useProblemActions();
-  const { restore, question } = useRestore(() => onChange(null));
+  const { unarchive, question } = useUnarchive(() => onChange(null));
   const [tagging, setTagging] = useState(false);
   // Only what is listed counts: a ticked problem that a filter has since hidden is left alone.
   const tickedIds = new Set(ticked);
@@ -62,7 +62,11 @@ export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): Rea
             onPress={() => finish(actions.archive(idsOf(active)))}
           />
           {active.length < chosen.length && (
-            <Chip icon={ArchiveRestore} label="Restore" onPress={() => restore(idsOf(chosen))} />
+            <Chip
+              icon={ArchiveRestore}
+              label="Unarchive"
+              onPress={() => unarchive(idsOf(chosen))}
+            />
           )}
           <Chip
             icon={Tag}

@@ -6,7 +6,7 @@ import { usePutOnTop } from '@/shared/problems/usePutOnTop';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
-import { useRestore } from '../useRestore';
+import { useUnarchive } from '../useUnarchive';
 import { withProblem } from '../withProblem';
 import { AttemptsBySession } from './AttemptsBySession';
 import { ProblemCard } from './ProblemCard';
@@ -16,7 +16,7 @@ function ProblemPage(details: ProblemDetails): ReactNode {
   const { history, layout } = details;
   const { id, status } = history.problem;
   const putOnTop = usePutOnTop();
-  const { restore, question } = useRestore();
+  const { unarchive, question } = useUnarchive();
   const footer =
     status === 'active' ? (
       <Button
@@ -26,7 +26,7 @@ function ProblemPage(details: ProblemDetails): ReactNode {
         onPress={() => void putOnTop(id)}
       />
     ) : (
-      <Button large label="Put back on the wall" onPress={() => restore([id])} />
+      <Button large label="Put back on the wall" onPress={() => unarchive([id])} />
     );
   return (
     <Screen

@@ -36,7 +36,7 @@ interface NewSetProps {
 /** After a reset: Undo, for as long as the screen is open, and one tap for each new problem. */
 export function NewSet({ layout, target, archived, active, onUndone }: NewSetProps): ReactNode {
   const run = useCommand();
-  const { restore, remove } = useProblemActions();
+  const { unarchive, remove } = useProblemActions();
   const [holdColor, setHoldColor] = useState<string | null>(null);
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const added = addedIds.flatMap((id) => active.filter(({ problem }) => problem.id === id));
@@ -49,7 +49,7 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
   const takeBack = (history: ProblemHistory): Promise<unknown> =>
     history.stats.attemptCount > 0 ? remove(history) : run(removeProblems, [history.problem.id]);
   const undo = async (): Promise<void> => {
-    if (await restore(archived)) onUndone();
+    if (await unarchive(archived)) onUndone();
   };
 
   return (

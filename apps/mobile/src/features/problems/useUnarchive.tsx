@@ -5,9 +5,9 @@ import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { reportFailure } from '@/shared/logbook/useCommand';
 import { useProblemActions } from './useProblemActions';
 
-/** Restores problems, first asking for the new grades of any from a former grading system. */
-export function useRestore(onRestored?: () => void): {
-  restore: (ids: string[]) => void;
+/** Unarchives problems, first asking for the new grades of any from a former grading system. */
+export function useUnarchive(onUnarchived?: () => void): {
+  unarchive: (ids: string[]) => void;
   question: ReactNode;
 } {
   const logbook = useLogbook();
@@ -16,9 +16,9 @@ export function useRestore(onRestored?: () => void): {
 
   const finish = async (ids: string[], labelByOldLevel?: Record<string, string>): Promise<void> => {
     setAsking(null);
-    if (await actions.restore(ids, labelByOldLevel)) onRestored?.();
+    if (await actions.unarchive(ids, labelByOldLevel)) onUnarchived?.();
   };
-  const restore = (ids: string[]): void =>
+  const unarchive = (ids: string[]): void =>
     void logbook
       .read(loadFormerLevels, ids)
       .then((former) => (former ? setAsking({ ids, former }) : finish(ids)), reportFailure);
@@ -27,10 +27,10 @@ export function useRestore(onRestored?: () => void): {
     <LevelMappingSheet
       {...asking.former}
       explanation="This gym has changed its grading system. What goes back on the wall needs a grade of the new one."
-      action="Restore"
+      action="Unarchive"
       onConfirm={(labelByOldLevel) => void finish(asking.ids, labelByOldLevel)}
       onClose={() => setAsking(null)}
     />
   );
-  return { restore, question };
+  return { unarchive, question };
 }

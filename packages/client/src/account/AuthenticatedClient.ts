@@ -10,7 +10,7 @@ const is = (error: unknown, code: ErrorCode): boolean =>
   error instanceof ServiceError && error.code === code;
 
 /** One account's calls to its server. It adds the token, and renews it when it is refused. */
-export class Access {
+export class AuthenticatedClient {
   private readonly account: Account;
   private readonly backend: Backend;
   private readonly vault: Vault;

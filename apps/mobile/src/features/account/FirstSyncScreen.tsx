@@ -12,10 +12,10 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
 import { useColors } from '@/ui/theme';
 
-const cancel = (): void => void accounts.cancelRestore();
+const cancel = (): void => void accounts.cancelFirstSync();
 
 /** The first pull on this device. */
-export function RestoreScreen({ connection }: { connection: Connection }): ReactNode {
+export function FirstSyncScreen({ connection }: { connection: Connection }): ReactNode {
   const { state, failure, progress } = useSyncStatus(connection);
   const { muted } = useColors();
   useBackButton(cancel);

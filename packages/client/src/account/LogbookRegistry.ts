@@ -16,7 +16,7 @@ const CATALOGUE_FILE = 'device.db';
 const fileName = ({ file }: Entry): string => `logbook-${file}.db`;
 
 /** The logbooks on this device: a file for each server and account, and one for no account. */
-export class Shelf {
+export class LogbookRegistry {
   catalogue = EMPTY_CATALOGUE;
   private readonly ports: AccountPorts;
 
