@@ -1,7 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { test } from './support/account';
-import { button, card, startInGym, swipe, tap } from './support/climb';
+import { button, card, swipe, tap } from './support/climb';
+import { startInGym } from './support/firstRun';
 import { enlargeText } from './support/largeText';
 
 const question = (page) => page.getByText('How well did you climb it?');

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/account';
-import { button, card, startInGym, tap } from './support/climb';
+import { button, card, tap } from './support/climb';
+import { startInGym } from './support/firstRun';
 
 /** Makes SQLite fail the statements that contain some text, or none for null. */
 const failStatementsWith = (page, text) => page.evaluate((text) => (window.failing = text), text);

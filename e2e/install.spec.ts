@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { startProcess } from '@logbook/server/testing/process';
 import { expect, test as base } from '@playwright/test';
-import { button, card, startInGym, tap } from './support/climb';
+import { button, card, tap } from './support/climb';
+import { startInGym } from './support/firstRun';
 
 const test = base.extend<{ installed: string }>({
   /** A copy of the built package, which the test may upgrade. */

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/account';
-import { startInGym, tap } from './support/climb';
+import { tap } from './support/climb';
+import { startInGym } from './support/firstRun';
 import { enlargeText } from './support/largeText';
 import { field, openTab, shown } from './support/screen';
 

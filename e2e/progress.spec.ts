@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/account';
-import { startInGym, tap } from './support/climb';
+import { tap } from './support/climb';
+import { startInGym } from './support/firstRun';
 import { openTab } from './support/screen';
 
 test.use({ locale: 'en-GB', timezoneId: 'Europe/London' });

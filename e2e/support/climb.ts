@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { touchDrag } from './touchDrag';
 
 export const button = (page: Page, name: string | RegExp) =>
@@ -8,19 +8,6 @@ export const card = (page: Page) => page.getByTestId('deck-card');
 
 export async function tap(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await button(page, name).click();
-}
-
-/** From a fresh install to Climb, with no account, in a gym that uses the Colours preset. */
-export async function startInGym(page: Page, areas: string[] = []) {
-  await page.goto('/');
-  await tap(page, 'Start without an account', 'Add gym');
-  await page.getByRole('textbox', { name: 'Gym name' }).fill('Harbour');
-  for (const [index, area] of areas.entries()) {
-    await tap(page, 'Add area');
-    await page.getByRole('textbox', { name: `Area ${index + 1}`, exact: true }).fill(area);
-  }
-  await tap(page, 'Save');
-  await expect(button(page, 'New Blue')).toBeVisible();
 }
 
 /** Drags the card by a share of its width with real touch: positive is right. */

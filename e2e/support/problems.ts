@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { startInGym, tap } from './climb';
+import { tap } from './climb';
+import { startInGym } from './firstRun';
 import { openTab } from './screen';
 
 export async function startOnProblems(page: Page) {

@@ -1,9 +1,13 @@
 import { globSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { httpBackend } from '@logbook/client/services/httpBackend';
 import type { Reader } from '@logbook/client/store/Reader';
 import { openDevice } from '@logbook/client/testing/device';
 import { restoreInto } from '@logbook/client/testing/transfers';
+import { SCHEMA_VERSION } from '@logbook/core/entities/columns';
+import { FIRST_CURSOR } from '@logbook/core/protocol/sync';
+import { caller } from '@logbook/server/testing/caller';
 import { startTestServer } from '@logbook/server/testing/server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { restore } from '../../apps/server/src/operations/restore';
@@ -67,5 +71,41 @@ describe.each(releases)('what version %s stored', (release) => {
     const { logbook } = (await phone.reach('open')).opened;
     await phone.sync();
     expect(await logbook.read(loadWhole)).toMatchObject({ rows, photos });
+  });
+});
+
+describe.each(releases)('the calls recorded from version %s', (release) => {
+  const calls = () => JSON.parse(readFileSync(join(FIXTURES, release, 'calls.json'), 'utf8'));
+
+  test('get the replies that they got then', async () => {
+    const server = await startTestServer();
+    onTestFinished(() => server.close());
+    const { post } = caller(server, (await server.signIn()).token);
+    // Tags are random, and a page's rows come in no order.
+    const comparable = (reply) =>
+      JSON.parse(JSON.stringify(reply), (key, value) => {
+        if (/tag$/i.test(key)) return value !== null;
+        return Array.isArray(value?.[0]) ? value.sort() : value;
+      });
+    const tags = new Map([[null, null]]);
+    for (const { path, request, reply } of calls()) {
+      const { body } = await post(path, { ...request, tag: tags.get(request.tag) });
+      expect(comparable(body)).toEqual(comparable(reply));
+      tags.set((reply.cursor ?? reply).tag, (body.cursor ?? body).tag);
+    }
+  });
+
+  test('make today’s app ask for an update of that server, if its schema is older', async () => {
+    const replyTo = (address) => calls().find(({ path }) => address.endsWith(path)).reply;
+    const send = async (address) => Response.json(replyTo(address));
+    const service = httpBackend('https://home.example', send).sync('token');
+    const isOlder = (calls()[0].reply.schemaVersion ?? 1) < SCHEMA_VERSION;
+    for (const call of [() => service.pull(FIRST_CURSOR), () => service.push([], null)]) {
+      const said = await call().then(
+        () => 'Synced',
+        ({ message }) => message,
+      );
+      expect(said).toContain(isOlder ? 'Update the server' : 'Synced');
+    }
   });
 });

@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { logAttempt, rateAttempt, undoAttempt } from '@logbook/client/attempts/logAttempt';
@@ -19,6 +19,7 @@ import { encode } from 'jpeg-js';
 import { backup } from '../../apps/server/src/operations/backup';
 import { Phone } from '../account/phone';
 import { loadWhole } from './contents';
+import { recordCalls } from './recordCalls';
 
 const picture = (side: number) =>
   encode({ width: side, height: side, data: Buffer.alloc(4 * side * side, '2f6fd6ff', 'hex') })
@@ -63,8 +64,8 @@ export async function writeFixtures(folder: string) {
   await phone.sync();
   await logbook.write(logAttempt, project.id, 'fail');
 
-  rmSync(folder, { recursive: true, force: true });
-  mkdirSync(folder, { recursive: true });
+  // Fails if the folder exists: a released version's fixtures are never rewritten.
+  mkdirSync(folder);
   writeFileSync(join(folder, 'backup.zip'), await backupOf(logbook));
   writeFileSync(join(folder, 'contents.json'), JSON.stringify(await logbook.read(loadWhole)));
   await phone.accounts.stop();
@@ -73,5 +74,6 @@ export async function writeFixtures(folder: string) {
   }
   await (await phone.launch()).sync();
   await backup(server.database, join(folder, 'server.backup.gz'));
+  writeFileSync(join(folder, 'calls.json'), JSON.stringify(await recordCalls(server, fill)));
   await server.close();
 }

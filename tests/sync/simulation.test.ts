@@ -1,10 +1,12 @@
-import * as mergeOrder from '@logbook/core/entities/mergeOrder';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { stampEdit } from '@logbook/core/entities/stamps';
+import { mergeRows } from '@logbook/core/reconcile/mergeRows';
+import { describe, expect, it, vi } from 'vitest';
 import { commands } from './simulation/commands';
 import { simulate } from './simulation/simulate';
 import { useServer } from './support/server';
 
-vi.mock('@logbook/core/entities/mergeOrder', { spy: true });
+vi.mock('@logbook/core/entities/stamps', { spy: true });
+vi.mock('@logbook/core/reconcile/mergeRows', { spy: true });
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEEDS = Number(process.env.SYNC_SEEDS ?? 10);
@@ -13,7 +15,12 @@ const MOST_TRIES = 80;
 const server = useServer();
 
 describe('devices on a bad network converge and keep every attempt', () => {
-  const untried = new Set([...commands.map(({ name }) => name), 'restart', 'server restore']);
+  const untried = new Set([
+    ...commands.map(({ name }) => name),
+    'restart',
+    'server restore',
+    'upgrade',
+  ]);
 
   async function run(seed) {
     for (const name of await simulate(await server.newAccount(), seed)) untried.delete(name);
@@ -30,15 +37,20 @@ describe('devices on a bad network converge and keep every attempt', () => {
 });
 
 describe.runIf(SEEDS > 1)('the simulation fails when', () => {
-  async function firstFailure({ distort = (service) => service, rewriteSql } = {}) {
+  /** A seed counts only if it fails with the fault and passes without it. */
+  async function firstFailure({ distort = () => ({}), rewriteSql, spy, faulty }) {
     for (let seed = 1; seed <= MOST_TRIES; seed++) {
       const account = await server.newAccount();
       const service = { ...account.service, ...distort(account.service) };
+      spy?.mockImplementation(faulty);
       const error = await simulate({ ...account, service }, seed, rewriteSql).then(
         () => null,
         (thrown) => thrown,
       );
-      if (error) return error.name;
+      spy?.mockReset();
+      if (!error) continue;
+      await simulate(await server.newAccount(), seed);
+      return error.name;
     }
     return null;
   }
@@ -63,9 +75,14 @@ describe.runIf(SEEDS > 1)('the simulation fails when', () => {
   });
 
   it('an edit is stamped with the clock alone', async () => {
-    const nextStamp = vi.mocked(mergeOrder.nextStamp).mockImplementation((now) => now);
-    onTestFinished(() => nextStamp.mockReset());
-    expect(await firstFailure()).toBe('AssertionError');
+    const faulty = (entity, before, after, now) => ({ ...after, updatedAt: now, stamps: null });
+    expect(await firstFailure({ spy: stampEdit, faulty })).toBe('AssertionError');
+  });
+
+  it('rows are merged whole and not by field', async () => {
+    const weight = (row) => row.deleted * 2e13 + (row.state === 'ended') * 1e13 + row.updatedAt;
+    const faulty = (entity, a, b) => (weight(b) > weight(a) ? b : a);
+    expect(await firstFailure({ spy: mergeRows, faulty })).toBe('AssertionError');
   });
 
   it('a row edited during its push is marked as synced', async () => {

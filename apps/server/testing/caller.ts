@@ -1,3 +1,4 @@
+import { SCHEMA_VERSION as schemaVersion } from '@logbook/core/entities/columns';
 import { entityNames } from '@logbook/core/entities/entities';
 import { unpackRows } from '@logbook/core/protocol/packedRows';
 import { paths } from '@logbook/core/protocol/paths';
@@ -29,13 +30,14 @@ export function caller(server: Reachable, token?: string) {
     };
   }
   const post = (path: string, body?: unknown) => call('POST', path, body);
-  const pull = (since: object = FIRST_CURSOR) => post(paths.pull, since);
+  const pull = (since: object = FIRST_CURSOR) => post(paths.pull, { schemaVersion, ...since });
 
   return {
     call,
     post,
     pull,
-    push: (rows: unknown[], tag: string | null = null) => post(paths.push, { rows, tag }),
+    push: (rows: unknown[], tag: string | null = null) =>
+      post(paths.push, { schemaVersion, rows, tag }),
 
     /** Every page from a cursor on. */
     async pullAll(cursor = FIRST_CURSOR, limit?: number) {

@@ -1,16 +1,18 @@
 import { v7 } from 'uuid';
-import type { EntityName, Fields, Row } from '@logbook/core/entities/entities';
+import { newRow } from '@logbook/core/entities/columns';
+import type { EntityName, NewFields, Row } from '@logbook/core/entities/entities';
 import type { PushedRow } from '@logbook/core/protocol/sync';
 
 const AT = 1_800_000_000_000;
 const PARENT = '00000000-0000-7000-8000-0000000000aa';
 
-const samples: { [E in EntityName]: Fields<E> } = {
+const samples: { [E in EntityName]: NewFields<E> } = {
   settings: { autoEndMinutes: 90 },
   gradingSystems: { name: 'Colours', createdAt: AT },
   gradeLevels: { systemId: PARENT, label: 'Blue', colorHex: '#2F6FD6', rank: 2, unranked: false },
   gyms: { name: 'Kletterhöhle 壁 🧗', systemId: PARENT, archived: false, createdAt: AT },
   areas: { gymId: PARENT, name: `The "Cave" \\ O'Neill`, sortOrder: 0 },
+  wallPhotos: { areaId: PARENT, width: 1200, height: 1600, createdAt: AT },
   problems: {
     gymId: PARENT,
     areaId: null,
@@ -34,7 +36,7 @@ const samples: { [E in EntityName]: Fields<E> } = {
 
 /** A valid row with a new id, ready to push. */
 export function sample<E extends EntityName>(entity: E, changes: Partial<Row<E>> = {}): PushedRow {
-  const row: object = { id: v7(), updatedAt: AT, deleted: false, ...samples[entity], ...changes };
+  const row: object = { ...newRow(entity, samples[entity], v7(), AT), ...changes };
   return { entity, row } as PushedRow;
 }
 

@@ -81,6 +81,13 @@ const problems = [
     const { gradeLevelId, areaId } = await choose.draft(gymId);
     await editProblem(tx, id, { gradeLevelId, areaId, note: choose.name() });
   }),
+  command('edit one field', 8, async (tx, choose) => {
+    // Among the first few, so that devices often edit the same row.
+    const [problem] = choose.shuffle((await choose.all('problems')).slice(0, 2));
+    const field = choose.pick(['label', 'note', 'holdColor', 'secondHoldColor']);
+    const value = choose.chance(0.2) ? null : choose.name();
+    if (problem) await editProblem(tx, problem.id, { [field]: value });
+  }),
   command('set photo', 3, async (tx, choose) => {
     const files = choose.chance(0.8) ? { full: JPEG, thumbnail: JPEG } : null;
     await setPhoto(tx, await choose.anyId('problems'), files);

@@ -1,6 +1,7 @@
 import { idSource } from '@logbook/client/store/ids';
 import { nodeSql } from '@logbook/client/testing/nodeSql';
 import { joinDevice } from '../support/devices';
+import { holdAtFirstVersion } from '../support/firstVersion';
 
 export class Killed extends Error {}
 
@@ -13,6 +14,8 @@ export class SimulatedPhone {
   /** The app dies when this counts down to zero, part-way through whatever it is doing. */
   statementsLeft = Infinity;
   file = nodeSql();
+  /** Set while its app is of the first version. */
+  upgradeFile = null;
 
   constructor(world) {
     this.world = world;
@@ -26,10 +29,25 @@ export class SimulatedPhone {
       return this.file.execute(rewriteSql(statement), params);
     };
     this.statementsLeft = Infinity;
-    this.app = await joinDevice(account, {
-      sql: { execute, close: () => this.file.close() },
-      clock,
-      newId: idSource(clock, () => dice.bytes(16)),
-    });
+    const service = this.upgradeFile ? account.firstVersion : account.service;
+    this.app = await joinDevice(
+      { ...account, service },
+      {
+        sql: { execute, close: () => this.file.close() },
+        clock,
+        newId: idSource(clock, () => dice.bytes(16)),
+      },
+    );
+  }
+
+  async useFirstVersion() {
+    this.upgradeFile = await holdAtFirstVersion(this.file);
+    await this.start();
+  }
+
+  async upgrade() {
+    await this.upgradeFile();
+    this.upgradeFile = null;
+    await this.start();
   }
 }

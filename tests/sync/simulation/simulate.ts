@@ -7,11 +7,12 @@ import { ValidationError } from '@logbook/core/validation';
 import { DAY, HOUR, MINUTE, SECOND } from '@logbook/core/time';
 import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { expect } from 'vitest';
-import { converge } from '../support/devices';
+import { converge, loadEverything, loadVisibleAttempts, syncUntilQuiet } from '../support/devices';
 import { choices } from './choices';
 import { commands } from './commands';
 import { seededDice } from './dice';
-import { expectPhotosUploaded, expectSoundLogbook } from './invariants';
+import { expectOneOwnSession, expectPhotosUploaded, expectSoundLogbook } from './invariants';
+import { LastEdits } from './lastEdits';
 import { unreliable } from './network';
 import { Killed, SimulatedPhone } from './phone';
 
@@ -19,7 +20,8 @@ const STEPS = 120;
 const SKEWS = [0, 0, SECOND, -MINUTE, HOUR, -HOUR, DAY, -DAY];
 const PAUSES = [0, SECOND, SECOND, 20 * SECOND, 20 * SECOND, 3 * MINUTE, 3 * MINUTE, 20 * MINUTE];
 
-const liveAttemptIds = async (db) => (await db.live('attempts')).map(({ id }) => id);
+const liveAttemptIds = ({ attempts }) =>
+  attempts.filter(({ deleted }) => !deleted).map(({ id }) => id);
 
 function tolerate(...kinds) {
   return (error) => {
@@ -40,6 +42,7 @@ class World {
   backupFiles = [];
   logged = new Set();
   removed = new Set();
+  lastEdits = new LastEdits();
   /** The names of the steps that took effect, in order. */
   trace = [];
 
@@ -60,6 +63,7 @@ class World {
     { weight: 1, run: () => (this.now += this.dice.pick([4 * HOUR, DAY])) },
     { weight: 2, run: async () => (this.serverBackup = await this.account.backup()) },
     { weight: 2, run: () => this.restoreServer() },
+    { weight: 3, run: (phone) => this.upgrade(phone) },
   ];
 
   async step(phone = this.dice.pick(this.phones)) {
@@ -70,7 +74,7 @@ class World {
 
   async runCommand({ app, memory }) {
     const { name, run, deletes } = this.dice.weighted(commands);
-    const before = await app.read(liveAttemptIds);
+    const before = await app.read(loadEverything);
     const done = await app
       .write(async (tx) => {
         await run(tx, choices(tx, this), memory);
@@ -79,8 +83,10 @@ class World {
       .catch(tolerate(ValidationError));
     if (!done) return;
     this.trace.push(name);
-    const after = await app.read(liveAttemptIds);
-    const gone = before.filter((id) => !after.includes(id));
+    const rows = await app.read(loadEverything);
+    this.lastEdits.record(before, rows);
+    const after = liveAttemptIds(rows);
+    const gone = liveAttemptIds(before).filter((id) => !after.includes(id));
     if (!deletes) expect(gone, `attempts removed by "${name}"`).toEqual([]);
     for (const id of gone) this.removed.add(id);
     for (const id of after) this.logged.add(id);
@@ -88,8 +94,8 @@ class World {
 
   async sync(phone, whileInFlight = () => this.interleave(phone)) {
     if (phone.syncing) return;
-    const { account, dice, strays } = this;
-    const network = unreliable(account.service, { dice, whileInFlight, strays });
+    const { dice, strays } = this;
+    const network = unreliable(phone.app.service, { dice, whileInFlight, strays });
     phone.syncing = true;
     await phone.app.sync(network).catch(tolerateOutage).catch(tolerate(Killed));
     await network.drained();
@@ -111,6 +117,14 @@ class World {
     this.trace.push('restart');
   }
 
+  async upgrade(phone) {
+    if (!phone.upgradeFile || phone.syncing) return;
+    const held = Object.values(await phone.app.read(loadEverything)).flat();
+    for (const { id } of held) this.lastEdits.pushedWhole.add(id);
+    await phone.upgrade();
+    this.trace.push('upgrade');
+  }
+
   async makeBackupFile({ app }) {
     this.backupFiles.push(await openBackup(fileOf(await backupOf(app.logbook)), ignoreProgress));
   }
@@ -122,14 +136,16 @@ class World {
 }
 
 /**
- * Runs one seed on an empty account, and expects that the devices converge and that every attempt
- * which nobody deleted is visible. Returns the names of the steps that took effect.
+ * Runs one seed on an empty account, and expects that the devices converge, that every attempt
+ * which nobody deleted is visible, and that each field's last edit survives. On even seeds some apps
+ * begin at the first version. Returns the names of the steps that took effect.
  */
 export async function simulate(account, seed, rewriteSql = (statement) => statement) {
   const world = new World(account, seed, rewriteSql);
   for (const phone of world.phones) {
     phone.skew = world.dice.pick(SKEWS);
     await phone.start();
+    if (seed % 2 === 0 && world.dice.chance(0.5)) await phone.useFirstVersion();
   }
   world.serverBackup = await account.backup();
   await world.phones[0].app.write(seedGym);
@@ -137,10 +153,19 @@ export async function simulate(account, seed, rewriteSql = (statement) => statem
 
   while (world.stepsLeft > 0) await world.step();
 
+  const kept = [...world.logged].filter((id) => !world.removed.has(id)).sort();
+  const outdated = world.phones.filter((phone) => phone.upgradeFile);
+  if (outdated.length > 0) await syncUntilQuiet(world.phones.map(({ app }) => app));
+  for (const phone of outdated) {
+    expect(await phone.app.read(loadVisibleAttempts), 'attempts on an old app').toEqual(kept);
+    await world.upgrade(phone);
+  }
+
   const apps = world.phones.map(({ app }) => app);
   await converge(account, ...apps);
-  const kept = [...world.logged].filter((id) => !world.removed.has(id)).sort();
   await apps[0].read(expectSoundLogbook, kept);
+  world.lastEdits.expectSurvivedIn(await apps[0].read(loadEverything));
+  for (const app of apps) await app.write(expectOneOwnSession);
   await expectPhotosUploaded(account, apps);
   for (const { logbook } of apps) await logbook.close();
   return world.trace;

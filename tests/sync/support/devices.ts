@@ -2,7 +2,7 @@ import { logAttempt } from '@logbook/client/attempts/logAttempt';
 import { loadHistoryPage } from '@logbook/client/history/historyPage';
 import { PhotoSync } from '@logbook/client/photos/PhotoSync';
 import { loadGymHistories } from '@logbook/client/problems/histories';
-import { loadNotices } from '@logbook/client/sync/notices';
+import { loadNotices } from '@logbook/client/reconcile/notices';
 import { syncOnce } from '@logbook/client/sync/syncOnce';
 import { isAllSynced } from '@logbook/client/sync/waiting';
 import { openDevice, seedGym } from '@logbook/client/testing/device';
@@ -15,6 +15,7 @@ export async function joinDevice(account, ports = {}) {
   return {
     logbook,
     clock,
+    service: account.service,
     read: (query, ...args) => logbook.read(query, ...args),
     write: (command, ...args) => logbook.write(command, ...args),
     live: (entity) => logbook.read((db) => db.live(entity, 'true ORDER BY id')),
@@ -50,17 +51,24 @@ export async function loadEverything(db) {
   return everything;
 }
 
-/** Syncs the devices in turn until a whole lap pushes nothing, then expects them to be equal. */
-export async function converge(account, ...devices) {
+/** Syncs the devices in turn until a whole lap pushes nothing. */
+export async function syncUntilQuiet(devices) {
   for (let lap = 0, pushed = true; pushed; lap++) {
     expect(lap, 'laps until the devices fall quiet').toBeLessThan(8);
     pushed = false;
-    const push = (rows, tag) => {
-      pushed = true;
-      return account.service.push(rows, tag);
-    };
-    for (const device of devices) await device.sync({ push });
+    for (const device of devices) {
+      const push = (rows, tag) => {
+        pushed = true;
+        return device.service.push(rows, tag);
+      };
+      await device.sync({ push });
+    }
   }
+}
+
+/** Syncs the devices until they fall quiet, then expects them to equal the server. */
+export async function converge(account, ...devices) {
+  await syncUntilQuiet(devices);
   const newPhone = await joinDevice(account);
   await newPhone.sync();
   const onServer = await newPhone.read(loadEverything);

@@ -1,6 +1,7 @@
 import { httpBackend } from '@logbook/client/services/httpBackend';
 import { startTestServer } from '@logbook/server/testing/server';
 import { afterAll, beforeAll } from 'vitest';
+import { firstVersionService } from './firstVersion';
 
 /** A new account on a running server, reached over HTTP with a real token. */
 export async function accountOn(server) {
@@ -9,6 +10,7 @@ export async function accountOn(server) {
   return {
     userId,
     service: backend.sync(token),
+    firstVersion: firstVersionService(server, token),
     photos: backend.photos(token),
     backup: () => server.backup(userId),
     restore: (snapshot) => server.restore(snapshot),

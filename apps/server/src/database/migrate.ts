@@ -2,9 +2,10 @@ import { sql, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import { OperatorError } from '../OperatorError';
 import * as first from './migrations/0001-first';
+import * as second from './migrations/0002-second';
 import type { Tables } from './tables';
 
-function migration({ statements }: { statements: string[] }): Migration {
+function migration(statements: string[]): Migration {
   return {
     async up(db) {
       for (const statement of statements) await sql.raw(statement).execute(db);
@@ -13,18 +14,20 @@ function migration({ statements }: { statements: string[] }): Migration {
 }
 
 /** A released migration is never edited. */
-const migrations: Record<string, Migration> = { '0001-first': migration(first) };
-
-export const schemaVersions = Object.keys(migrations);
+export const migrations: Record<string, string[]> = {
+  '0001-first': first.statements,
+  '0002-second': second.statements,
+};
 
 function migratorFor(db: Kysely<Tables>): Migrator {
-  return new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const all = Object.entries(migrations).map(([name, steps]) => [name, migration(steps)] as const);
+  return new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(all) } });
 }
 
-/** Brings the schema up to a version, by default the newest. Processes that start together take turns. */
-export async function migrate(db: Kysely<Tables>, version?: string): Promise<void> {
+/** Runs the migrations up to one, by default the last. Processes that start together take turns. */
+export async function migrate(db: Kysely<Tables>, upTo?: string): Promise<void> {
   const migrator = migratorFor(db);
-  const { error } = await (version ? migrator.migrateTo(version) : migrator.migrateToLatest());
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (!error) return;
   const { message } = error as Error;
   throw new OperatorError(
@@ -35,7 +38,7 @@ export async function migrate(db: Kysely<Tables>, version?: string): Promise<voi
   );
 }
 
-export async function schemaVersionOf(db: Kysely<Tables>): Promise<string | undefined> {
+export async function lastMigrationOf(db: Kysely<Tables>): Promise<string | undefined> {
   const known = await migratorFor(db).getMigrations();
   return known.findLast(({ executedAt }) => executedAt)?.name;
 }

@@ -27,10 +27,10 @@ async function connect(settings: Settings, options: { create: boolean }): Promis
   return openEmbedded(settings.DATA_DIR, options);
 }
 
-/** Migrates to a schema version, by default the newest, and puts row-level security in force. */
-export async function prepare(connection: Connection, version?: string): Promise<Database> {
+/** Migrates, and puts row-level security in force. */
+export async function prepare(connection: Connection): Promise<Database> {
   await checkPostgres(connection);
-  await migrate(connection.admin, version);
+  await migrate(connection.admin);
   return new Database(connection, await restrictedRole(connection.admin));
 }
 

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { columnsOf } from '@logbook/core/entities/columns';
+import { entityNames } from '@logbook/core/entities/entities';
 import { API_ROOT, paths } from '@logbook/core/protocol/paths';
 import { caller } from '../../testing/caller';
 import { fillAccount } from '../../testing/fullAccount';
 import { edited, jpeg } from '../../testing/rows';
 import { startTestServer, type TestServer } from '../../testing/server';
-import { entityTables } from '../sync/entityTables';
+import { sqlName, sqlType } from './entityColumns';
 import { accountTables, DIRECTORY_TABLES } from './catalog';
 import type { Scope } from './Database';
 import { migrate } from './migrate';
@@ -44,18 +46,20 @@ describe('the schema', () => {
     expect(found).toEqual(tables.toSorted().map((relname) => ({ relname, guarded: true })));
   });
 
-  test.each(entityTables)('$name has the columns of its entity', async ({ name, columns }) => {
+  test.each(entityNames)('%s has the columns of its entity', async (entity) => {
     const found = await run(
       {},
       `select attname, replace(atttypid::regtype::text, 'integer', 'bigint') as type, attnotnull
-       from pg_attribute where attrelid = '${name}'::regclass and attnum > 0 and not attisdropped`,
+       from pg_attribute where attrelid = '${sqlName(entity)}'::regclass and attnum > 0 and not attisdropped`,
     );
     const describe = (values: unknown[]) => values.join(' ');
     expect(found.map(Object.values).map(describe).sort()).toEqual(
       [
         'user_id uuid true',
         'rev bigint true',
-        ...columns.map(({ sqlName, sqlType, nullable }) => describe([sqlName, sqlType, !nullable])),
+        ...columnsOf(entity).map((one) =>
+          describe([sqlName(one.name), sqlType(one), !one.nullable]),
+        ),
       ].sort(),
     );
   });

@@ -36,7 +36,6 @@ export interface Tables {
     issued_at: number;
   };
   push_tags: { user_id: string; tag: string; push: number };
-  photos: { user_id: string; id: string; deleted: boolean };
   photo_files: PhotoFile & { user_id: string; bytes: Uint8Array };
 }
 

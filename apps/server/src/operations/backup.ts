@@ -5,7 +5,7 @@ import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { accountIds, accountTables, DIRECTORY_TABLES } from '../database/catalog';
 import type { Database } from '../database/Database';
-import { schemaVersionOf } from '../database/migrate';
+import { lastMigrationOf } from '../database/migrate';
 import type { Tx } from '../database/tables';
 import { BACKUP_FORMAT } from './backupFormat';
 
@@ -39,7 +39,7 @@ async function* lines(database: Database, tx: Tx, userIds: string[]): AsyncGener
 export async function backup(database: Database, file: string): Promise<number> {
   const header = {
     format: BACKUP_FORMAT,
-    schema: await schemaVersionOf(database.connection.admin),
+    schema: await lastMigrationOf(database.connection.admin),
   };
   // A backup that fails half-way must not replace the last good one.
   const partial = `${file}.partial`;

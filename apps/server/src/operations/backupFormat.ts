@@ -9,5 +9,5 @@ export const backupHeader = z.object({ format: z.literal(BACKUP_FORMAT), schema:
 export const backupBatch = z.object({
   table: z.string(),
   userId: z.string().nullable(),
-  rows: z.array(z.unknown()),
+  rows: z.array(z.record(z.string(), z.unknown())).min(1),
 });

@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { accountIds, accountTables, DIRECTORY_TABLES } from '../database/catalog';
 import type { Connection, Database } from '../database/Database';
-import { schemaVersionOf, schemaVersions } from '../database/migrate';
+import { migrations } from '../database/migrate';
 import { prepare } from '../database/open';
 import type { Tx } from '../database/tables';
 import { OperatorError } from '../OperatorError';
@@ -42,9 +42,9 @@ async function* readLines<T>(
   }
 }
 
-async function schemaOfBackup(file: string): Promise<string> {
+async function checkHeader(file: string): Promise<void> {
   for await (const { schema } of readLines(file, (line) => backupHeader.parse(line))) {
-    if (schemaVersions.includes(schema)) return schema;
+    if (Object.hasOwn(migrations, schema)) return;
     throw new OperatorError(`${file} was made by a newer version of the server.`);
   }
   throw unreadable(file, null);
@@ -63,17 +63,14 @@ async function makeRoom(database: Database, tx: Tx, replace: boolean): Promise<v
   }
 }
 
-/** Loads a backup in one transaction, at the schema it was made with, and then migrates it. */
+/** Loads a backup in one transaction. Columns that came after it take their defaults. */
 export async function restore(
   connection: Connection,
   file: string,
   options: RestoreOptions,
 ): Promise<RestoreReport> {
-  const schema = await schemaOfBackup(file);
-  const database = await prepare(connection, schema);
-  if ((await schemaVersionOf(connection.admin)) !== schema) {
-    throw new OperatorError(`${file} is from an older version. Restore it into a new database.`);
-  }
+  await checkHeader(file);
+  const database = await prepare(connection);
   const tables = [...DIRECTORY_TABLES, ...(await accountTables(connection.admin))];
 
   await database.as({ operator: true }, async (tx) => {
@@ -82,11 +79,12 @@ export async function restore(
     for await (const { table, userId, rows } of batches) {
       if (!tables.includes(table)) throw unreadable(file, null);
       await database.enter(tx, userId ? { userId } : { operator: true });
+      const columns = sql.join(Object.keys(rows[0] ?? {}).map((name) => sql.id(name)));
       await sql`
-        insert into ${sql.id(table)}
-        select * from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)}::json)
+        insert into ${sql.id(table)} (${columns})
+        select ${columns} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)}::json)
         on conflict do nothing`.execute(tx);
     }
   });
-  return afterRestore(await prepare(connection), options);
+  return afterRestore(database, options);
 }

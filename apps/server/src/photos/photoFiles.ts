@@ -1,9 +1,19 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { photoEntities } from '@logbook/core/entities/entities';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { MB } from '@logbook/core/protocol/limits';
 import { checkPhoto, photoFile, type PhotoFile } from '@logbook/core/protocol/photos';
 import { lockUser } from '../auth/lockUser';
+import { sqlName } from '../database/entityColumns';
 import type { Tx } from '../database/tables';
+
+/** An account's rows of every entity that has JPEG files. */
+function photoRows(userId: string): RawBuilder<unknown> {
+  const selects = photoEntities.map(
+    (entity) => sql`select id, deleted from ${sql.id(sqlName(entity))} where user_id = ${userId}`,
+  );
+  return sql`(${sql.join(selects, sql` union all `)}) as photo`;
+}
 
 async function addToUsage(tx: Tx, userId: string, bytes: number): Promise<void> {
   await tx
@@ -23,12 +33,9 @@ export async function storePhotoFile(
   checkPhoto(variant, bytes);
   // The lock that a push takes, so that no bytes slip in behind their row's tombstone.
   const user = await lockUser(tx, userId);
-  const photo = await tx
-    .selectFrom('photos')
-    .select('deleted')
-    .where('user_id', '=', userId)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const found = await sql<{ deleted: boolean }>`
+    select deleted from ${photoRows(userId)} where id = ${id}`.execute(tx);
+  const [photo] = found.rows;
   if (!photo) throw new ServiceError('not_found');
   if (photo.deleted) return;
 
@@ -61,8 +68,8 @@ export async function readPhotoFile(tx: Tx, userId: string, file: PhotoFile): Pr
 
 export async function missingPhotoFiles(tx: Tx, userId: string): Promise<PhotoFile[]> {
   const { rows } = await sql<PhotoFile>`
-    select id, variant from photos, unnest(${photoFile.shape.variant.options}::text[]) as variant
-    where user_id = ${userId} and not deleted
+    select id, variant from ${photoRows(userId)}, unnest(${photoFile.shape.variant.options}::text[]) as variant
+    where not deleted
     except
     select id, variant from photo_files where user_id = ${userId}
     order by id, variant`.execute(tx);

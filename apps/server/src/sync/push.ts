@@ -1,43 +1,45 @@
 import { sql } from 'kysely';
-import type { Version } from '@logbook/core/entities/mergeOrder';
+import { groupBy } from '@logbook/core/collections';
+import { photoEntities, type EntityName, type Row } from '@logbook/core/entities/entities';
 import { ServiceError } from '@logbook/core/protocol/errors';
-import { checkPush, rowKey, winners } from '@logbook/core/protocol/pushedRows';
+import { unpackRows, type PackedRow } from '@logbook/core/protocol/packedRows';
+import { checkPush, mergePush, rowKey, type CheckedPush } from '@logbook/core/protocol/pushedRows';
+import { servedVersion } from '@logbook/core/protocol/schemaVersion';
 import type { PushedRow, PushReply } from '@logbook/core/protocol/sync';
 import { lockUser } from '../auth/lockUser';
 import type { Account } from '../auth/tokens';
+import { sqlName } from '../database/entityColumns';
 import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { removePhotoFiles } from '../photos/photoFiles';
-import { entityTables, type EntityTable } from './entityTables';
+import { packedRow, storesOf } from './entityTables';
 import { checkTag, leaveTag } from './tags';
 
-function byTable<T extends PushedRow>(rows: T[]): [EntityTable, T[]][] {
-  return entityTables.flatMap((table) => {
-    const own = rows.filter(({ entity }) => entity === table.entity);
-    return own.length > 0 ? [[table, own]] : [];
-  });
-}
-
-/** Read and compared here, so that the merge order is one function and not also SQL. */
-async function heldVersions(
+/** Read and merged here, so that the merge is one function and not also SQL. */
+async function heldRows(
   tx: Tx,
   userId: string,
-  pushed: PushedRow[],
-): Promise<Map<string, Version>> {
+  pushed: CheckedPush['valid'],
+): Promise<Map<string, Row>> {
   if (pushed.length === 0) return new Map();
   // One lookup an id. Given `id = any(…)`, Postgres reads the whole of an account it takes for small.
-  const selects = byTable(pushed).map(
-    ([{ entity, name }, rows]) => sql`
-      select ${sql.lit(entity)} as entity, id, deleted, updated_at as "updatedAt",
-        ${sql.raw(entity === 'sessions' ? 'state' : 'null::text')} as state
+  const selects = Array.from(
+    groupBy(pushed, ({ entity }) => entity),
+    ([entity, rows]) => sql`
+      select ${sql.lit(entity)} as entity, ${sql.raw(packedRow(entity))} as packed
       from unnest(${rows.map(({ row }) => row.id)}::uuid[]) as pushed_id, lateral (
-        select * from ${sql.id(name)} where user_id = ${userId} and id = pushed_id limit 1
+        select * from ${sql.id(sqlName(entity))} where user_id = ${userId} and id = pushed_id limit 1
       ) as held`,
   );
-  const { rows } = await sql<Version & { entity: string; id: string }>`
+  const { rows } = await sql<{ entity: EntityName; packed: string }>`
     ${sql.join(selects, sql` union all `)}`.execute(tx);
   return new Map(
-    rows.map((row) => [rowKey(row.entity, row.id), { ...row, state: row.state ?? undefined }]),
+    rows.flatMap(({ entity, packed }) =>
+      unpackRows(entity, [JSON.parse(packed) as PackedRow]).map((row) => [
+        rowKey(entity, row.id),
+        row,
+      ]),
+    ),
   );
 }
 
@@ -48,17 +50,23 @@ const countPush = prepared<[userId: string, rev: number, tag: string, addedRows:
 export async function push(
   tx: Tx,
   account: Account,
-  request: { tag: string | null; rows: unknown[] },
+  request: { tag: string | null; rows: unknown[]; schemaVersion?: number },
   maxRows: number,
 ): Promise<PushReply> {
   const { userId } = account;
-  const { valid, refused } = checkPush(request.rows);
+  const version = servedVersion(request);
+  const checked = checkPush(request.rows);
   await checkTag(tx, account, request.tag);
   const user = await lockUser(tx, userId);
-  const held = await heldVersions(tx, userId, valid);
-  const stored = winners(valid, held).map((won, index) => ({ ...won, rev: user.rev + index + 1 }));
-  const revisions = { before: user.rev, after: user.rev + stored.length };
-  if (stored.length === 0) return { tag: user.tag, previousTag: user.tag, revisions, refused };
+  const held = await heldRows(tx, userId, checked.valid);
+  const { asSent, combined, refused } = mergePush(checked, held, version);
+  const stored = [...asSent, ...combined].map((one, index) => ({
+    ...one,
+    rev: user.rev + index + 1,
+  }));
+  const revisions = { before: user.rev, after: user.rev + asSent.length };
+  const reply = { schemaVersion: request.schemaVersion, previousTag: user.tag, revisions, refused };
+  if (stored.length === 0) return { ...reply, tag: user.tag };
 
   const isNew = ({ entity, row }: PushedRow): boolean => !held.has(rowKey(entity, row.id));
   // Only new rows count, so that a full account can still edit and delete.
@@ -69,18 +77,18 @@ export async function push(
     });
   }
 
-  for (const [table, rows] of byTable(stored)) {
+  for (const [entity, rows] of groupBy(stored, (one) => one.entity)) {
     const records = rows.map(({ row, rev }) => ({ ...row, rev }));
     // Under the lock a new row stays new, and looking for a conflict is a fifth of the work.
-    const store = rows.every(isNew) ? table.insert : table.upsert;
+    const store = storesOf(entity)[rows.every(isNew) ? 'insert' : 'upsert'];
     await store(tx, userId, JSON.stringify(records));
   }
   const deletedPhotos = stored.flatMap(({ entity, row }) =>
-    entity === 'photos' && row.deleted ? [row.id] : [],
+    row.deleted && photoEntities.some((name) => name === entity) ? [row.id] : [],
   );
   await removePhotoFiles(tx, userId, deletedPhotos);
 
   const tag = await leaveTag(tx, userId, user.pushes + 1);
-  await countPush(tx, userId, revisions.after, tag, added);
-  return { tag, previousTag: user.tag, revisions, refused };
+  await countPush(tx, userId, user.rev + stored.length, tag, added);
+  return { ...reply, tag };
 }

@@ -1,14 +1,19 @@
-import { byId } from '@logbook/core/collections';
-import { entityNames, type EntityName, type Row } from '@logbook/core/entities/entities';
-import { joinTwins, type RowSet } from '@logbook/core/entities/joinTwins';
-import { beats } from '@logbook/core/entities/mergeOrder';
+import {
+  entityNames,
+  type EntityName,
+  type Row,
+  type RowSet,
+} from '@logbook/core/entities/entities';
+import { withoutEquivalents } from '@logbook/core/reconcile/equivalents';
 import { loadCurrentGym, selectGym } from '../gyms/currentGym';
 import { copyPhotoFiles } from '../photos/copyPhotoFiles';
-import { ownSessionSlot } from '../sessions/openSession';
+import { countProblems } from '../problems/mergedProblems';
+import { loadSetup, mergeIncoming } from '../reconcile/mergeIncoming';
+import { repairAll } from '../reconcile/repair';
+import { claimSession, lastLoggedSlot, ownSessionSlot } from '../sessions/ownSession';
 import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { settleEverything } from '../sync/settle/settle';
 import { loadAbsentPhotoIds } from './absentPhotos';
 
 /** What the climber is told a logbook holds. */
@@ -25,6 +30,7 @@ interface Belongings {
   rows: RowSet;
   currentGymId: string | undefined;
   ownSessionId: string | null;
+  lastLoggedAt: number | null;
 }
 
 /** Null if there is nothing worth moving. */
@@ -33,7 +39,7 @@ export async function loadContents(db: Reader): Promise<Contents | null> {
   if (gyms === 0 && (await db.count('gradingSystems')) === 0) return null;
   return {
     gyms,
-    problems: await db.count('problems', 'mergedInto IS NULL'),
+    problems: await countProblems(db),
     sessions: await db.count('sessions'),
     attempts: await db.count('attempts'),
     absentPhotos: (await loadAbsentPhotoIds(db)).length,
@@ -47,45 +53,26 @@ async function loadBelongings(db: Reader): Promise<Belongings> {
     rows: rows as RowSet,
     currentGymId: (await loadCurrentGym(db))?.gym.id,
     ownSessionId: await db.recall(ownSessionSlot),
+    lastLoggedAt: await db.recall(lastLoggedSlot),
   };
 }
 
-// The account may have some of them already: from a move that was cut short, or another device's.
-async function putNewer<E extends EntityName>(
-  tx: Writer,
-  entity: E,
-  rows: Row<E>[],
-): Promise<void> {
-  const ids = JSON.stringify(rows.map((row) => row.id));
-  const held = byId(await tx.stored(entity, 'id IN (SELECT value FROM json_each(?))', [ids]));
-  await tx.put(
-    entity,
-    rows.filter((row) => {
-      const holder = held.get(row.id);
-      return !holder || beats(row, holder);
-    }),
-  );
-}
-
 async function adopt(tx: Writer, belongings: Belongings): Promise<void> {
-  const { rows, twins } = joinTwins(belongings.rows, {
-    gradingSystems: await tx.stored('gradingSystems'),
-    gradeLevels: await tx.stored('gradeLevels'),
-    gyms: await tx.stored('gyms'),
-    areas: await tx.stored('areas'),
-    savedViews: await tx.stored('savedViews'),
-  });
-  for (const entity of entityNames) await putNewer(tx, entity, rows[entity]);
+  // The account may have some rows already: from a move that was cut short, or another device's.
+  const held = await loadSetup(tx);
+  const heldIds = new Set(Object.values(held).flatMap((some) => some.map(({ id }) => id)));
+  const { rows, equivalents } = withoutEquivalents(belongings.rows, held, (id) => heldIds.has(id));
+  for (const entity of entityNames) await mergeIncoming(tx, entity, rows[entity]);
 
   const joinedAndInUse = belongings.rows.gyms.flatMap(({ id, archived }) =>
-    archived ? [] : (twins.get(id) ?? []),
+    archived ? [] : (equivalents.get(id) ?? []),
   );
   await tx.update('gyms', await tx.liveWith('gyms', 'id', joinedAndInUse), { archived: false });
 
-  const { currentGymId, ownSessionId } = belongings;
-  if (currentGymId) await selectGym(tx, twins.get(currentGymId) ?? currentGymId);
-  if (ownSessionId) await tx.remember(ownSessionSlot, ownSessionId);
-  await settleEverything(tx);
+  const { currentGymId, ownSessionId, lastLoggedAt } = belongings;
+  if (currentGymId) await selectGym(tx, equivalents.get(currentGymId) ?? currentGymId);
+  if (ownSessionId) await claimSession(tx, ownSessionId, lastLoggedAt ?? 0);
+  await repairAll(tx);
 }
 
 /**

@@ -2,17 +2,13 @@ import type { Attempt, Outcome, Session } from '@logbook/core/entities/entities'
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { ValidationError } from '@logbook/core/validation';
 import { addProblem } from '../problems/editProblem';
-import { removeProblems } from '../problems/removeProblems';
 import { endLapsed } from '../sessions/endSession';
-import {
-  loadStoredOpenSessions,
-  ownSessionSlot,
-  stillOpen,
-  type OpenSession,
-} from '../sessions/openSession';
+import { loadStoredOpenSessions, stillOpen, type OpenSession } from '../sessions/openSession';
+import { claimSession } from '../sessions/ownSession';
+import { deleteRows } from '../store/deleteRows';
+import { isReferenced } from '../store/references';
 import type { Writer } from '../store/Writer';
-import { claimAttemptTime } from './attemptTime';
-import { removeAttempts } from './removeAttempts';
+import { loadAttemptTime } from './attemptTime';
 
 export interface LoggedAttempt {
   attempt: Attempt;
@@ -36,7 +32,7 @@ async function sessionAt(
   at: number,
 ): Promise<Session> {
   await endLapsed(tx, stored);
-  const open = stillOpen(stored, tx.now);
+  const [open] = stillOpen(stored, tx.now);
   if (!open) return tx.insert('sessions', { gymId, startedAt: at, endedAt: null, state: 'open' });
   if (open.session.gymId === gymId) return open.session;
   const gym = await tx.find('gyms', open.session.gymId);
@@ -52,11 +48,11 @@ export async function logAttempt(
   const createdProblem = typeof target !== 'string';
   const [problem, at, stored] = await Promise.all([
     createdProblem ? await addProblem(tx, target) : tx.get('problems', target),
-    claimAttemptTime(tx),
+    loadAttemptTime(tx),
     loadStoredOpenSessions(tx),
   ]);
   const session = await sessionAt(tx, stored, problem.gymId, at);
-  await tx.remember(ownSessionSlot, session.id);
+  await claimSession(tx, session.id, at);
   const attempt = await tx.insert('attempts', {
     sessionId: session.id,
     problemId: problem.id,
@@ -80,12 +76,10 @@ export async function undoAttempt(
   tx: Writer,
   { attempt, createdProblem }: LoggedAttempt,
 ): Promise<{ removedProblem: boolean }> {
-  await removeAttempts(tx, await tx.liveWith('attempts', 'id', [attempt.id]));
-  const { problemId } = attempt;
-  const removedProblem =
-    createdProblem &&
-    (await tx.count('attempts', 'problemId = ?', [problemId])) === 0 &&
-    (await tx.count('problems', 'mergedInto = ?', [problemId])) === 0;
-  if (removedProblem) await removeProblems(tx, [problemId]);
-  return { removedProblem };
+  await deleteRows(tx, 'attempts', await tx.liveWith('attempts', 'id', [attempt.id]));
+  if (!createdProblem) return { removedProblem: false };
+  const isUnused = `id = ? AND NOT ${isReferenced('problems', 'photos')}`;
+  const unused = await tx.live('problems', isUnused, [attempt.problemId]);
+  await deleteRows(tx, 'problems', unused);
+  return { removedProblem: unused.length > 0 };
 }

@@ -7,8 +7,7 @@ import {
   photoPath,
   type Manifest,
 } from '@logbook/core/backup/format';
-import { entityNames, type Row } from '@logbook/core/entities/entities';
-import type { RowSet } from '@logbook/core/entities/joinTwins';
+import { entityNames, type Row, type RowSet } from '@logbook/core/entities/entities';
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
 import type { FileSource } from '@logbook/core/transfer/files';
 import type { ProgressCallback } from '@logbook/core/transfer/progress';
@@ -30,7 +29,7 @@ export async function openBackup(file: FileSource, onProgress: ProgressCallback)
   let pagesRead = 0;
   for (const entity of entityNames) {
     const all: Row[] = (rows[entity] = []);
-    for (let page = 1; page <= manifest.pages[entity]; page++) {
+    for (let page = 1; page <= (manifest.pages[entity] ?? 0); page++) {
       await onProgress(pagesRead++ / pageCount);
       const parsed = parsePage(entity, await zip.readJson(pagePath(entity, page)));
       for (const row of parsed) all.push(row);

@@ -9,7 +9,7 @@ import { openDevice, seedGym } from '../../testing/device';
 import { written } from '../../testing/files';
 import { backupOf, restoreInto } from '../../testing/transfers';
 import { logAttempt } from '../attempts/logAttempt';
-import { removeAttempts } from '../attempts/removeAttempts';
+import { deleteRows } from '../store/deleteRows';
 import { removeGradingSystem } from '../grading/removeGrades';
 import { removeGym } from '../gyms/removeGym';
 import { loadPhotoFiles, storePhotoFiles } from '../photos/files';
@@ -111,7 +111,7 @@ describe('restoring', () => {
 
   it('lists a single deleted attempt', async () => {
     const { logbook, archive, attempt } = await setUp();
-    await logbook.write(removeAttempts, [attempt]);
+    await logbook.write(deleteRows, 'attempts', [attempt]);
     expect((await restoreInto(logbook, archive)).deleted).toMatchObject([
       { entity: 'attempts', title: 'Blue · Cave · Fin · Harbour', at: attempt.at },
     ]);
@@ -168,7 +168,8 @@ describe('a file that can’t be restored', () => {
     ['another zip file', () => zipSync({ a: strToU8('a') }), /isn’t a logbook backup/],
     [
       'a newer format',
-      (zip) => edited(zip, 'manifest.json', (json) => json.replace('"version":1', '"version":2')),
+      (zip) =>
+        edited(zip, 'manifest.json', (json) => json.replace(/"version":\d+/, '"version":99')),
       /newer version/,
     ],
     ['a file cut short', (zip) => zip.subarray(0, zip.length - 40), /damaged/],

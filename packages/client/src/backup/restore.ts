@@ -1,14 +1,21 @@
 import type { DeletedItem } from '@logbook/core/backup/deletedItems';
 import { planRestore, type Place, type RestorePlan } from '@logbook/core/backup/planRestore';
 import { derivedId } from '@logbook/core/entities/derivedId';
-import { entityNames, type EntityName, type Row } from '@logbook/core/entities/entities';
-import { joinTwins, type RowSet } from '@logbook/core/entities/joinTwins';
+import {
+  entityNames,
+  photoEntities,
+  type EntityName,
+  type Row,
+  type RowSet,
+} from '@logbook/core/entities/entities';
+import { withoutEquivalents } from '@logbook/core/reconcile/equivalents';
 import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import { loadHeldPhotoIds, storePhotoFiles } from '../photos/files';
+import { loadSetup, mergeIncoming } from '../reconcile/mergeIncoming';
+import { repairAll } from '../reconcile/repair';
+import { loadSuccessors } from '../reconcile/successors';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { settleEverything } from '../sync/settle/settle';
-import { loadSuccessors } from '../sync/successors';
 import type { Backup } from './openBackup';
 import { hasRevivedRows } from './origins';
 
@@ -80,24 +87,13 @@ async function compare(
   const { origins } = backup.manifest;
   const places = await locate(db, backup.rows, origins, onProgress);
   // A gym set up afresh on a new phone is the backup's gym of that name. One that is here is itself.
-  const known = <E extends EntityName>(entity: E): Row<E>[] =>
-    backup.rows[entity]
-      .filter(({ id }) => isKnown(places.get(id)))
-      .map((row) => ({ ...row, deleted: true }));
-  const held = async <E extends EntityName>(entity: E): Promise<Row<E>[]> => [
-    ...(await db.live(entity)),
-    ...known(entity),
-  ];
-  const { rows } = joinTwins(backup.rows, {
-    gradingSystems: await held('gradingSystems'),
-    gradeLevels: await held('gradeLevels'),
-    gyms: await held('gyms'),
-    areas: await held('areas'),
-    savedViews: await held('savedViews'),
-  });
+  const isHeld = (id: string): boolean => isKnown(places.get(id));
+  const { rows } = withoutEquivalents(backup.rows, await loadSetup(db), isHeld);
   const plan = planRestore(rows, places, picked);
 
-  const restored = new Set(plan.rows.photos.map(({ id }) => id));
+  const restored = new Set(
+    photoEntities.flatMap((entity) => plan.rows[entity].map(({ id }) => id)),
+  );
   const onDevice = new Set(await loadHeldPhotoIds(db));
   const photos = backup.manifest.photos.flatMap((id): [string, string][] => {
     const place = places.get(id);
@@ -146,7 +142,7 @@ export async function restoreBackup(
       () => progressBetween(onProgress, 0.3, rowsEnd)(written / total),
       (some) => {
         written += some.length;
-        return tx.put(entity, some);
+        return mergeIncoming(tx, entity, some);
       },
     );
   }
@@ -154,6 +150,6 @@ export async function restoreBackup(
     await progressBetween(onProgress, rowsEnd, 1)(index / work.photos.length);
     await storePhotoFiles(tx, id, await backup.readPhoto(backedUpId));
   }
-  if (total > 0) await settleEverything(tx);
+  if (total > 0) await repairAll(tx);
   return summarise(work);
 }

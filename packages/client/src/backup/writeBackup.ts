@@ -1,11 +1,11 @@
 import {
   BACKUP_FORMAT,
-  BACKUP_VERSION,
   MANIFEST_PATH,
   pagePath,
   photoPath,
   type Manifest,
 } from '@logbook/core/backup/format';
+import { SCHEMA_VERSION } from '@logbook/core/entities/columns';
 import { entityNames } from '@logbook/core/entities/entities';
 import { photoVariants } from '@logbook/core/photos/photoFiles';
 import { ServiceError } from '@logbook/core/protocol/errors';
@@ -13,6 +13,7 @@ import { byField } from '@logbook/core/transfer/byField';
 import type { FileSink } from '@logbook/core/transfer/files';
 import { progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import { loadPhotoFiles } from '../photos/files';
+import { loadPhotoIds } from '../photos/photoRows';
 import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
 import { eachPage } from '../transfer/bulk';
@@ -30,11 +31,13 @@ async function writeRows(
   zip: ZipWriter,
   onProgress: ProgressCallback,
 ): Promise<Manifest> {
-  const photos = (await db.live('photos')).map(({ id }) => id);
+  const photos = await loadPhotoIds(db);
   let work = photos.length * PHOTO_WEIGHT;
   for (const entity of entityNames) work += await db.count(entity);
   let done = 0;
-  const pages = Object.fromEntries(entityNames.map((entity) => [entity, 0])) as Manifest['pages'];
+  const pages = Object.fromEntries(entityNames.map((entity) => [entity, 0])) as Required<
+    Manifest['pages']
+  >;
   for (const entity of entityNames) {
     await eachPage(
       db,
@@ -48,7 +51,7 @@ async function writeRows(
   }
   return {
     format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
+    version: SCHEMA_VERSION,
     createdAt: db.now,
     pages,
     photos,

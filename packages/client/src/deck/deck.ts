@@ -4,8 +4,8 @@ import { definitionKey } from '@logbook/core/views/definition';
 import { applyView, type View } from '@logbook/core/views/view';
 import { z } from 'zod';
 import { loadHistories } from '../problems/histories';
-import { loadMerges } from '../problems/merges';
 import type { DeviceSlot } from '../store/deviceSlot';
+import { loadMerges } from '../store/merges';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { loadGymParts, loadSelectedView } from '../views/currentView';
@@ -52,10 +52,11 @@ async function loadDismissals(
   const status = view.filter.status.includes('archived') ? '' : `AND status = 'active'`;
   const [problems, merges] = await Promise.all([
     db.fields('problems', ['id', 'dismissed'], `gymId = ? ${status}`, [gymId]),
-    loadMerges(db),
+    loadMerges(db, 'problems'),
   ]);
-  const survivors = problems.filter(({ id }) => !merges.has(id));
-  return new Map(survivors.map(({ id, dismissed }) => [id, view.isUpNext && dismissed]));
+  return new Map(
+    merges.group(problems).map(([{ id, dismissed }]) => [id, view.isUpNext && dismissed]),
+  );
 }
 
 /**

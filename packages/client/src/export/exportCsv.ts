@@ -7,18 +7,19 @@ import {
   type ExportedProblem,
   type ExportedRow,
 } from '@logbook/core/csv/exportColumns';
+import { mergesAmong, type Merges } from '@logbook/core/entities/merges';
 import { compareLevels } from '@logbook/core/grades/order';
 import type { Held } from '@logbook/core/import/NewRows';
+import { combinedProblem } from '@logbook/core/problems/mergedProblem';
 import type { FileSink } from '@logbook/core/transfer/files';
 import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
-import { loadMerges } from '../problems/merges';
 import type { Logbook } from '../store/Logbook';
 import { loadHeld } from '../transfer/loadHeld';
 
 /** Without it Excel reads UTF-8 as the system's old code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-function describeProblems(held: Held, merges: Map<string, string>): Map<string, ExportedProblem> {
+function describeProblems(held: Held, merges: Merges): Map<string, ExportedProblem> {
   const [gyms, systems, levels, areas] = [
     byId(held.gyms),
     byId(held.gradingSystems),
@@ -27,10 +28,10 @@ function describeProblems(held: Held, merges: Map<string, string>): Map<string, 
   ];
   const scales = groupBy(sorted(held.gradeLevels, compareLevels), ({ systemId }) => systemId);
   const subjects = new Map<string, ExportedProblem>();
-  for (const problem of held.problems) {
+  for (const problem of merges.group(held.problems).map(combinedProblem)) {
     const level = levels.get(problem.gradeLevelId);
     // Part-way through a pull, a problem can be here before its level.
-    if (!level || merges.has(problem.id)) continue;
+    if (!level) continue;
     subjects.set(problem.id, {
       key: `p${subjects.size + 1}`,
       problem,
@@ -44,13 +45,14 @@ function describeProblems(held: Held, merges: Map<string, string>): Map<string, 
   return subjects;
 }
 
-function exportedRows(held: Held, merges: Map<string, string>): ExportedRow[] {
+function exportedRows(held: Held): ExportedRow[] {
+  const merges = mergesAmong(held.problems);
   const subjects = describeProblems(held, merges);
   const sessions = byId(held.sessions);
   const sessionKeys = new Map<string, string>();
   const unclimbed = new Set(subjects.values());
   const climbed = held.attempts.sort(compareAttempts).flatMap((attempt) => {
-    const subject = subjects.get(merges.get(attempt.problemId) ?? attempt.problemId);
+    const subject = subjects.get(merges.keptId(attempt.problemId));
     if (!subject) return [];
     unclimbed.delete(subject);
     const sessionKey = sessionKeys.get(attempt.sessionId) ?? `s${sessionKeys.size + 1}`;
@@ -66,9 +68,7 @@ export async function exportCsv(
   write: FileSink,
   onProgress: ProgressCallback,
 ): Promise<void> {
-  const rows = await logbook.read(async (db) =>
-    exportedRows(await loadHeld(db, progressBetween(onProgress, 0, 0.4)), await loadMerges(db)),
-  );
+  const rows = exportedRows(await logbook.read(loadHeld, progressBetween(onProgress, 0, 0.4)));
   const encoder = new TextEncoder();
   await write(encoder.encode(BYTE_ORDER_MARK + csvLines([exportHeadings])));
   await inChunks(rows, progressBetween(onProgress, 0.4, 1), (some) =>

@@ -1,23 +1,21 @@
-import { byId } from '@logbook/core/collections';
 import type { GradeLevel } from '@logbook/core/entities/entities';
 import { levelInUseMessage } from '@logbook/core/grades/systemInput';
 import { ValidationError } from '@logbook/core/validation';
 import { plural } from '@logbook/core/text/plural';
-import { loadMerges } from '../problems/merges';
+import { loadParts } from '../store/merges';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { loadLevelUse } from './systems';
 
-/** A merged duplicate can't be seen or edited, so it gives way by taking its survivor's level. */
+/** A merged duplicate can't be seen or edited, so it gives way by taking the kept problem's level. */
 async function moveDuplicatesOff(tx: Writer, levels: GradeLevel[]): Promise<void> {
   const levelIds = levels.map(({ id }) => id);
   const duplicates = await tx.liveWith('problems', 'gradeLevelId', levelIds);
-  const merges = await loadMerges(tx);
-  const survivorIds = duplicates.flatMap(({ id }) => merges.get(id) ?? []);
-  const survivors = byId(await tx.liveWith('problems', 'id', survivorIds));
-  await tx.update('problems', duplicates, (duplicate) => ({
-    gradeLevelId: (survivors.get(merges.get(duplicate.id) ?? '') ?? duplicate).gradeLevelId,
-  }));
+  const duplicateIds = duplicates.map(({ id }) => id);
+  for (const [kept, ...merged] of await loadParts(tx, 'problems', duplicateIds)) {
+    const stranded = merged.filter(({ gradeLevelId }) => levelIds.includes(gradeLevelId));
+    await tx.update('problems', stranded, { gradeLevelId: kept.gradeLevelId });
+  }
 }
 
 /** Deletes levels of a system, unless a problem uses one of them. */

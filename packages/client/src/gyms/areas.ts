@@ -9,15 +9,3 @@ export async function addArea(tx: Writer, gymId: string, name: string): Promise<
   const sortOrder = Math.max(-1, ...areas.map((area) => area.sortOrder)) + 1;
   return findNamed(areas, name) ?? tx.insert('areas', { gymId, name, sortOrder });
 }
-
-/** Deletes areas. Their problems stay, with no area. */
-export async function removeAreas(tx: Writer, gymId: string, areas: Area[]): Promise<void> {
-  if (areas.length === 0) return;
-  const problems = await tx.live(
-    'problems',
-    'gymId = ? AND areaId IN (SELECT value FROM json_each(?))',
-    [gymId, JSON.stringify(areas.map(({ id }) => id))],
-  );
-  await tx.update('problems', problems, { areaId: null });
-  await tx.remove('areas', areas);
-}

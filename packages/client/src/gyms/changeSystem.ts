@@ -1,6 +1,7 @@
 import { compareLevels } from '@logbook/core/grades/order';
 import { ValidationError } from '@logbook/core/validation';
-import { countProblemsByLevel, type LevelInUse } from '../grading/systems';
+import type { LevelInUse } from '../grading/systems';
+import { countProblemsByLevel } from '../problems/mergedProblems';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 

@@ -1,5 +1,5 @@
-import { countProblemsByLevel } from '../grading/systems';
-import { removeProblems } from '../problems/removeProblems';
+import { countProblems } from '../problems/mergedProblems';
+import { deleteRows } from '../store/deleteRows';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 
@@ -11,9 +11,8 @@ export interface GymContents {
 
 /** What deleting a gym would take with it. */
 export async function loadGymContents(db: Reader, gymId: string): Promise<GymContents> {
-  const byLevel = await countProblemsByLevel(db, 'gymId = ?', [gymId]);
   return {
-    problems: Array.from(byLevel.values()).reduce((sum, count) => sum + count, 0),
+    problems: await countProblems(db, 'gymId = ?', [gymId]),
     sessions: await db.count('sessions', 'gymId = ?', [gymId]),
     attempts: await db.count(
       'attempts',
@@ -23,16 +22,7 @@ export async function loadGymContents(db: Reader, gymId: string): Promise<GymCon
   };
 }
 
-/** Deletes a gym with its problems, attempts, sessions, views and areas. Its system stays. */
+/** Deletes a gym with all that belongs to it. Its grading system stays. */
 export async function removeGym(tx: Writer, gymId: string): Promise<void> {
-  const gym = await tx.get('gyms', gymId);
-  const problems = await tx.live('problems', 'gymId = ?', [gymId]);
-  await removeProblems(
-    tx,
-    problems.map(({ id }) => id),
-  );
-  for (const entity of ['sessions', 'savedViews', 'areas'] as const) {
-    await tx.remove(entity, await tx.live(entity, 'gymId = ?', [gymId]));
-  }
-  await tx.remove('gyms', [gym]);
+  await deleteRows(tx, 'gyms', [await tx.get('gyms', gymId)]);
 }

@@ -1,12 +1,13 @@
+import { changedFields, rebaseList } from '@logbook/core/changes';
 import type { GradingSystem, Gym } from '@logbook/core/entities/entities';
 import { isPresetName, preset } from '@logbook/core/grades/presets';
 import { gymInput, type GymInput } from '@logbook/core/gyms/gymInput';
 import { ValidationError, validate } from '@logbook/core/validation';
 import { findNamed, nameIsTaken } from '@logbook/core/text/uniqueNames';
 import { saveGradingSystem } from '../grading/saveGradingSystem';
+import { deleteRows } from '../store/deleteRows';
 import { saveList } from '../store/saveList';
 import type { Writer } from '../store/Writer';
-import { removeAreas } from './areas';
 import { regradeActiveProblems } from './changeSystem';
 import { loadGymLayout, selectGym } from './currentGym';
 
@@ -21,16 +22,24 @@ async function chosenSystem(tx: Writer, choice: string): Promise<GradingSystem> 
   return system;
 }
 
-/** Creates a gym (with a null id), which becomes the current one, or edits a gym. */
-export async function saveGym(tx: Writer, gymId: string | null, input: GymInput): Promise<Gym> {
-  const stored = gymId === null ? [] : ((await loadGymLayout(tx, gymId))?.areas ?? []);
-  const listed = input.areas ?? [];
+/**
+ * Creates a gym (with a null id), which becomes the current one, or edits a gym. Given the values
+ * that its form opened with, it saves only what differs from them.
+ */
+export async function saveGym(
+  tx: Writer,
+  gymId: string | null,
+  input: GymInput,
+  opened?: GymInput,
+): Promise<Gym> {
+  const layout = gymId === null ? null : await loadGymLayout(tx, gymId);
+  const stored = layout?.areas ?? [];
   const removed = stored.filter(({ id }) => input.removedAreaIds?.includes(id));
   const kept = stored.filter((area) => !removed.includes(area));
-  const unlisted = kept.filter(({ id }) => !listed.some((area) => area.id === id));
   const { name, system, areas, levelMapping } = validate(gymInput, {
-    ...input,
-    areas: [...listed, ...unlisted],
+    ...(layout && { ...layout.gym, system: layout.gym.systemId }),
+    ...(layout && opened ? changedFields(opened, input) : input),
+    areas: rebaseList(kept, opened?.areas ?? kept, input.areas ?? []),
   });
   if (nameIsTaken(await tx.live('gyms'), gymId, name)) {
     throw ValidationError.of('name', 'Another gym has this name');
@@ -43,7 +52,7 @@ export async function saveGym(tx: Writer, gymId: string | null, input: GymInput)
       : await tx.get('gyms', gymId);
   if (gym.systemId !== systemId) await regradeActiveProblems(tx, gym.id, systemId, levelMapping);
   await tx.update('gyms', [gym], { name, systemId });
-  await removeAreas(tx, gym.id, removed);
+  await deleteRows(tx, 'areas', removed);
   await saveList(
     tx,
     'areas',

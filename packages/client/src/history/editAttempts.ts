@@ -4,10 +4,11 @@ import { ValidationError } from '@logbook/core/validation';
 import { distanceFrom, refitted } from '@logbook/core/sessions/amending';
 import { sessionSpan } from '@logbook/core/sessions/lifecycle';
 import { DAY, localDay } from '@logbook/core/time';
-import { removeAttempts } from '../attempts/removeAttempts';
 import { addProblem } from '../problems/editProblem';
-import { getSurvivor } from '../problems/merges';
+import { getProblem } from '../problems/mergedProblems';
 import { autoEndSessions } from '../sessions/endSession';
+import { claimSession } from '../sessions/ownSession';
+import { deleteRows } from '../store/deleteRows';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 
@@ -39,10 +40,13 @@ async function checkTime(db: Reader, session: Session, at: number): Promise<void
   }
 }
 
-async function refit(tx: Writer, sessionId: string): Promise<void> {
+/** Entering an open session's last attempt is logging into it, like a swipe. */
+async function refit(tx: Writer, sessionId: string, enteredAt?: number): Promise<void> {
   const session = await tx.find('sessions', sessionId);
   if (!session) return;
-  await tx.update('sessions', [session], refitted(session, ...(await attemptTimes(tx, session))));
+  const [first, last] = await attemptTimes(tx, session);
+  await tx.update('sessions', [session], refitted(session, first, last));
+  if (session.state === 'open' && last === enteredAt) await claimSession(tx, sessionId, last);
 }
 
 async function problemIn(
@@ -52,7 +56,7 @@ async function problemIn(
 ): Promise<string> {
   const problem =
     typeof target === 'string'
-      ? await getSurvivor(tx, target)
+      ? await getProblem(tx, target)
       : await addProblem(tx, { setDate: localDay(at), ...target });
   if (problem.gymId !== session.gymId) {
     throw ValidationError.of('problem', 'Choose a problem at the gym of this session');
@@ -71,7 +75,7 @@ export async function addAttempt(
   await checkTime(tx, session, at);
   const problemId = await problemIn(tx, session, input);
   const attempt = await tx.insert('attempts', { sessionId, problemId, outcome, quality, at });
-  await refit(tx, sessionId);
+  await refit(tx, sessionId, at);
   return attempt;
 }
 
@@ -89,13 +93,13 @@ export async function editAttempt(
   const problemId =
     problem === undefined ? attempt.problemId : await problemIn(tx, session, { problem, at });
   await tx.update('attempts', [attempt], { ...fields, problemId });
-  if (retimed) await refit(tx, session.id);
+  if (retimed) await refit(tx, session.id, at);
 }
 
 /** Deletes an attempt, and its session if no other is left in it. */
 export async function deleteAttempt(tx: Writer, attemptId: string): Promise<void> {
   const attempt = await tx.find('attempts', attemptId);
   if (!attempt) return;
-  await removeAttempts(tx, [attempt]);
+  await deleteRows(tx, 'attempts', [attempt]);
   await refit(tx, attempt.sessionId);
 }

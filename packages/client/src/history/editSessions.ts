@@ -3,8 +3,8 @@ import { ValidationError } from '@logbook/core/validation';
 import type { Span } from '@logbook/core/sessions/amending';
 import { endAfterLastAttempt } from '@logbook/core/sessions/lifecycle';
 import { DAY } from '@logbook/core/time';
-import { removeAttempts } from '../attempts/removeAttempts';
 import { autoEndSessions } from '../sessions/endSession';
+import { deleteRows } from '../store/deleteRows';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { addAttempt, type AttemptInput } from './editAttempts';
@@ -48,17 +48,17 @@ export async function moveSession(tx: Writer, sessionId: string, startedAt: numb
   await autoEndSessions(tx);
   const session = await tx.get('sessions', sessionId);
   const entry = await loadEntry(tx, sessionId);
-  if (!entry || session.state === 'open') throw new ValidationError('End this session first.');
+  if (!entry || entry.open) throw new ValidationError('End this session first.');
   const shift = startedAt - entry.startedAt;
   if (shift === 0) return;
   const endedAt = entry.endedAt + shift;
   await checkFree(tx, { startedAt, endedAt }, sessionId);
   const attempts = await tx.liveWith('attempts', 'sessionId', [sessionId]);
   await tx.update('attempts', attempts, ({ at }) => ({ at: at + shift }));
-  await tx.update('sessions', [session], { startedAt, endedAt });
+  await tx.update('sessions', [session], { startedAt, endedAt, state: 'ended' });
 }
 
 /** Deletes a session with its attempts. Its problems stay. */
 export async function deleteSession(tx: Writer, sessionId: string): Promise<void> {
-  await removeAttempts(tx, await tx.liveWith('attempts', 'sessionId', [sessionId]));
+  await deleteRows(tx, 'sessions', await tx.liveWith('sessions', 'id', [sessionId]));
 }

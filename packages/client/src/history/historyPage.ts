@@ -1,7 +1,7 @@
 import type { Session } from '@logbook/core/entities/entities';
-import { HAS_ATTEMPTS } from '../attempts/removeAttempts';
 import { loadOpenSession } from '../sessions/openSession';
 import type { Reader } from '../store/Reader';
+import { isInUse } from '../store/references';
 import { loadEntries, type SessionEntry } from './summaries';
 
 const PAGE_SIZE = 20;
@@ -34,7 +34,7 @@ async function loadSessions(
   const open = (await loadOpenSession(db))?.session;
   const ended = await db.live(
     'sessions',
-    `(startedAt, id) < (?, ?) AND id <> ? AND ${HAS_ATTEMPTS}
+    `(startedAt, id) < (?, ?) AND id <> ? AND ${isInUse('sessions')}
      ORDER BY startedAt DESC, id DESC LIMIT ?`,
     [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', open?.id ?? '', limit],
   );

@@ -5,7 +5,7 @@ import { summarise, type SessionSummary } from '@logbook/core/sessions/summary';
 import { loadHistories } from '../problems/histories';
 import { loadOpenSession } from '../sessions/openSession';
 import type { Reader } from '../store/Reader';
-import { isNewGrade } from './newGrade';
+import { loadIsNewGrade } from './newGrade';
 
 export interface SessionEntry extends SessionSummary {
   gymName: string;
@@ -42,6 +42,6 @@ export async function loadSummary(db: Reader, sessionId: string): Promise<Sessio
   const entry = await loadEntry(db, sessionId);
   if (!entry) return null;
   const best = bestHighlight(entry.highlights);
-  const newGrade = best !== undefined && (await isNewGrade(db, best.history.level, entry));
+  const newGrade = best !== undefined && (await loadIsNewGrade(db, best.history.level, entry));
   return { ...entry, headline: headline(entry, newGrade) };
 }

@@ -1,87 +1,43 @@
 import type { Row } from '@logbook/core/entities/entities';
+import { keysTo } from '@logbook/core/entities/foreignKeys';
 import type { ImportedEntity } from '@logbook/core/import/NewRows';
 import { ValidationError } from '@logbook/core/validation';
 import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
-import { removeAttempts } from '../attempts/removeAttempts';
+import { deleteRows } from '../store/deleteRows';
+import { loadMerges } from '../store/merges';
+import { isInUse, isReferenced } from '../store/references';
+import { IN_LIST } from '../store/sql';
 import type { Writer } from '../store/Writer';
 import { importedIdsSlot, lastImportSlot, type ImportedIds } from './lastImport';
 
-const IN_LIST = 'IN (SELECT value FROM json_each(?))';
-
-/** SQL that is true when no live row of `children` points at this row of `parent`. */
-const unusedBy = (children: string, link: string, parent: string): string =>
-  `NOT EXISTS (SELECT 1 FROM ${children} AS child WHERE child.${link} = ${parent}.id AND child.deleted = 0)`;
-
 /** Problems that have been climbed on, photographed or merged since the import. */
 async function loadAdopted(tx: Writer, ids: ImportedIds): Promise<Set<string>> {
-  const rows = await tx.sql.execute(
-    `SELECT problemId AS id FROM attempts WHERE deleted = 0 AND id NOT ${IN_LIST}
-     UNION SELECT problemId FROM photos WHERE deleted = 0
-     UNION SELECT id FROM problems WHERE deleted = 0 AND mergedInto IS NOT NULL
-     UNION SELECT mergedInto FROM problems WHERE deleted = 0 AND mergedInto IS NOT NULL`,
-    [JSON.stringify(ids.attempts)],
-  );
-  const inUse = new Set(rows.map(({ id }) => id));
+  const inUse = new Set<unknown>((await loadMerges(tx, 'problems')).mergedIds);
+  for (const { child, column } of keysTo('problems', 'cascade')) {
+    const rows = await tx.sql.execute(
+      `SELECT DISTINCT ${column} AS parentId FROM ${child} WHERE deleted = 0 AND id NOT ${IN_LIST}`,
+      [JSON.stringify(ids.attempts)],
+    );
+    for (const { parentId } of rows) inUse.add(parentId);
+  }
   return new Set(ids.problems.filter((id) => inUse.has(id)));
 }
 
 async function removeUnusedSetup(tx: Writer, ids: ImportedIds): Promise<void> {
-  const imported = <E extends ImportedEntity>(
-    entity: E,
-    ...conditions: string[]
-  ): Promise<Row<E>[]> =>
-    tx.live(entity, [`id ${IN_LIST}`, ...conditions].join(' AND '), [JSON.stringify(ids[entity])]);
-
-  const gyms = await imported(
-    'gyms',
-    ...['problems', 'sessions', 'savedViews'].map((children) =>
-      unusedBy(children, 'gymId', 'gyms'),
-    ),
-  );
-  const notInViews = (entity: string): string =>
-    `NOT EXISTS (SELECT 1 FROM savedViews WHERE savedViews.deleted = 0 AND instr(filter, ${entity}.id))`;
-  await tx.remove(
-    'areas',
-    await tx.liveWith(
-      'areas',
-      'gymId',
-      gyms.map(({ id }) => id),
-    ),
-  );
-  await tx.remove(
-    'areas',
-    await imported(
-      'areas',
-      'id NOT IN (SELECT areaId FROM problems WHERE deleted = 0 AND areaId NOT NULL)',
-      notInViews('areas'),
-    ),
-  );
-  await tx.remove('gyms', gyms);
-
-  const systems = await imported(
-    'gradingSystems',
-    unusedBy('gyms', 'systemId', 'gradingSystems'),
-    `id NOT IN (SELECT systemId FROM gradeLevels WHERE NOT ${unusedBy('problems', 'gradeLevelId', 'gradeLevels')})`,
-  );
-  await tx.remove(
-    'gradeLevels',
-    await tx.liveWith(
-      'gradeLevels',
-      'systemId',
-      systems.map(({ id }) => id),
-    ),
-  );
-  await tx.remove('gradingSystems', systems);
+  const unused = <E extends ImportedEntity>(entity: E, isUsed: string): Promise<Row<E>[]> =>
+    tx.live(
+      entity,
+      `id ${IN_LIST} AND NOT ${isUsed} AND NOT EXISTS (
+         SELECT 1 FROM savedViews WHERE savedViews.deleted = 0 AND instr(filter, ${entity}.id))`,
+      [JSON.stringify(ids[entity])],
+    );
+  await deleteRows(tx, 'areas', await unused('areas', isReferenced('areas')));
+  await deleteRows(tx, 'gyms', await unused('gyms', isReferenced('gyms')));
+  await deleteRows(tx, 'gradingSystems', await unused('gradingSystems', isInUse('gradingSystems')));
   // An imported system that stays keeps all its levels. An older one loses those it gained.
-  const gained = await imported(
-    'gradeLevels',
-    unusedBy('problems', 'gradeLevelId', 'gradeLevels'),
-    notInViews('gradeLevels'),
-  );
-  await tx.remove(
-    'gradeLevels',
-    gained.filter(({ systemId }) => !ids.gradingSystems.includes(systemId)),
-  );
+  const levels = await unused('gradeLevels', isReferenced('gradeLevels'));
+  const gained = levels.filter(({ systemId }) => !ids.gradingSystems.includes(systemId));
+  await deleteRows(tx, 'gradeLevels', gained);
 }
 
 /**
@@ -97,8 +53,9 @@ export async function undoImport(
   const kept = await loadAdopted(tx, ids);
   await inChunks(ids.attempts, progressBetween(onProgress, 0, 0.7), async (some) => {
     const attempts = await tx.liveWith('attempts', 'id', some);
-    await removeAttempts(
+    await deleteRows(
       tx,
+      'attempts',
       attempts.filter(({ problemId }) => !kept.has(problemId)),
     );
   });

@@ -4,6 +4,7 @@ import type { PhotoFile, PhotoService } from '@logbook/core/protocol/photos';
 import { MINUTE } from '@logbook/core/time';
 import type { Logbook } from '../store/Logbook';
 import { keepPhotoFile, loadPhotoFile } from './files';
+import { loadPhotoIds } from './photoRows';
 import { hasPendingRows, loadReadyUploads, loadWantedFiles } from './transfers';
 import { finishPhotoUploads, refusePhotoUploads } from './uploads';
 
@@ -119,7 +120,7 @@ export class PhotoSync {
     return rested || (await this.countPhotos()) < photoCount;
   }
 
-  private countPhotos(): Promise<number> {
-    return this.logbook.read((db) => db.count('photos'));
+  private async countPhotos(): Promise<number> {
+    return (await this.logbook.read(loadPhotoIds)).length;
   }
 }

@@ -2,6 +2,7 @@ import { photoVariants, type PhotoFiles } from '@logbook/core/photos/photoFiles'
 import { checkPhoto, type PhotoFile } from '@logbook/core/protocol/photos';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
+import { LIVE_PHOTOS } from './photoRows';
 import { queuePhotoUpload } from './uploads';
 
 /** Null if the file isn't on this device. */
@@ -38,7 +39,7 @@ export async function keepPhotoFile(tx: Writer, file: PhotoFile, jpeg: Uint8Arra
   checkPhoto(file.variant, jpeg);
   await tx.sql.execute(
     `INSERT OR IGNORE INTO photoFiles (photoId, variant, bytes)
-     SELECT id, ?, ? FROM photos WHERE id = ? AND deleted = 0`,
+     SELECT id, ?, ? FROM ${LIVE_PHOTOS} WHERE id = ?`,
     [file.variant, jpeg, file.id],
   );
 }

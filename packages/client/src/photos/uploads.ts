@@ -20,14 +20,12 @@ const QUEUE_HELD = 'INSERT OR IGNORE INTO photoUploads (photoId) SELECT photoId 
 
 export async function queuePhotoUpload(tx: Writer, photoId: string): Promise<void> {
   await tx.sql.execute(`${QUEUE_HELD} WHERE photoId = ?`, [photoId]);
-  tx.change.visible = true;
-  tx.change.pending = true;
+  tx.hasPending = true;
 }
 
 /** For a restored server. Only the files that it turns out to lack are sent again. */
 export async function requeuePhotoUploads(tx: Writer): Promise<void> {
   await tx.sql.execute(QUEUE_HELD);
-  tx.change.visible = true;
 }
 
 export async function finishPhotoUploads(tx: Writer, photoIds: string[]): Promise<void> {
@@ -35,7 +33,6 @@ export async function finishPhotoUploads(tx: Writer, photoIds: string[]): Promis
     'DELETE FROM photoUploads WHERE photoId IN (SELECT value FROM json_each(?))',
     [JSON.stringify(photoIds)],
   );
-  tx.change.visible = true;
 }
 
 export async function refusePhotoUploads(
@@ -47,5 +44,4 @@ export async function refusePhotoUploads(
     'UPDATE photoUploads SET refusal = ? WHERE photoId IN (SELECT value FROM json_each(?))',
     [refusal, JSON.stringify(photoIds)],
   );
-  tx.change.visible = true;
 }

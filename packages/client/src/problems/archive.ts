@@ -3,13 +3,14 @@ import { closestLevel } from '@logbook/core/grades/closestLevel';
 import { ValidationError } from '@logbook/core/validation';
 import type { Writer } from '../store/Writer';
 import { formerLevelsOf, type FormerLevels } from './formerLevels';
-import { loadSurvivors } from './merges';
+import { loadProblems, updateProblems } from './mergedProblems';
 
 /** Takes problems off the wall. Returns the ids of those that were on it, for Undo. */
 export async function archiveProblems(tx: Writer, ids: string[]): Promise<string[]> {
-  const active = (await loadSurvivors(tx, ids)).filter(({ status }) => status === 'active');
-  await tx.update('problems', active, { status: 'archived' });
-  return active.map(({ id }) => id);
+  const active = (await loadProblems(tx, ids)).filter(({ status }) => status === 'active');
+  const activeIds = active.map(({ id }) => id);
+  await updateProblems(tx, activeIds, () => ({ status: 'archived' }));
+  return activeIds;
 }
 
 function newLevelIds(
@@ -36,12 +37,13 @@ export async function unarchiveProblems(
   ids: string[],
   labelByOldLevel: Record<string, string> = {},
 ): Promise<string[]> {
-  const archived = (await loadSurvivors(tx, ids)).filter(({ status }) => status === 'archived');
+  const archived = (await loadProblems(tx, ids)).filter(({ status }) => status === 'archived');
   for (const problems of groupBy(archived, ({ gymId }) => gymId).values()) {
     const former = await formerLevelsOf(tx, problems);
     const replacements = former && newLevelIds(former, labelByOldLevel);
-    await tx.update('problems', problems, ({ gradeLevelId }) => ({
-      status: 'active' as const,
+    const problemIds = problems.map(({ id }) => id);
+    await updateProblems(tx, problemIds, ({ gradeLevelId }) => ({
+      status: 'active',
       gradeLevelId: replacements?.get(gradeLevelId) ?? gradeLevelId,
     }));
   }

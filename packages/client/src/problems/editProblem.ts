@@ -4,7 +4,7 @@ import { distinctTags } from '@logbook/core/problems/tags';
 import { ValidationError } from '@logbook/core/validation';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { getSurvivor } from './merges';
+import { getProblem, updateProblems } from './mergedProblems';
 
 export type ProblemPatch = Partial<
   Omit<Fields<'problems'>, 'gymId' | 'status' | 'mergedInto' | 'createdAt'>
@@ -33,11 +33,12 @@ export async function addProblem(tx: Writer, draft: ProblemDraft): Promise<Probl
 
 /** A level or an area that the patch leaves alone may be one that the gym no longer has. */
 export async function editProblem(tx: Writer, id: string, patch: ProblemPatch): Promise<void> {
-  const problem = await getSurvivor(tx, id);
-  const { gymId, gradeLevelId, areaId, tags } = { ...problem, ...patch };
+  const problem = await getProblem(tx, id);
+  const { gymId, gradeLevelId, areaId } = { ...problem, ...patch };
   if (gradeLevelId !== problem.gradeLevelId) await checkLevel(tx, gymId, gradeLevelId);
   if (areaId !== problem.areaId) await checkArea(tx, gymId, areaId);
-  await tx.update('problems', [problem], { ...patch, tags: distinctTags(tags) });
+  const tidied = patch.tags ? { ...patch, tags: distinctTags(patch.tags) } : patch;
+  await updateProblems(tx, [id], () => tidied);
 }
 
 /** "Not for me", or its reversal. */

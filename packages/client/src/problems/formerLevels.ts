@@ -4,7 +4,7 @@ import { compareLevels } from '@logbook/core/grades/order';
 import type { LevelInUse } from '../grading/systems';
 import { loadGymLayout } from '../gyms/currentGym';
 import type { Reader } from '../store/Reader';
-import { loadSurvivors } from './merges';
+import { loadProblems } from './mergedProblems';
 
 /** Archived problems keep their levels when their gym changes its grading system. */
 export interface FormerLevels {
@@ -39,5 +39,5 @@ export async function formerLevelsOf(
 
 /** What to ask before these problems of one gym are unarchived. */
 export async function loadFormerLevels(db: Reader, ids: string[]): Promise<FormerLevels | null> {
-  return formerLevelsOf(db, await loadSurvivors(db, ids));
+  return formerLevelsOf(db, await loadProblems(db, ids));
 }

@@ -1,51 +1,45 @@
 import { compareAttempts } from '@logbook/core/attempts/order';
 import { byId, distinct, groupBy } from '@logbook/core/collections';
 import type { Problem } from '@logbook/core/entities/entities';
-import { shownPhotos } from '@logbook/core/photos/shownPhotos';
+import type { Parts } from '@logbook/core/entities/merges';
+import { shownPhoto } from '@logbook/core/photos/shownPhoto';
 import { problemStats, type ProblemHistory } from '@logbook/core/problems/history';
+import { combinedProblem } from '@logbook/core/problems/mergedProblem';
+import { loadParts, loadPartsWhere } from '../store/merges';
 import type { Reader } from '../store/Reader';
-import { loadMerges, withDuplicates } from './merges';
+import { IN_LIST } from '../store/sql';
 
-async function withHistories(
-  db: Reader,
-  problems: Problem[],
-  merges: Map<string, string>,
-): Promise<ProblemHistory[]> {
-  const survivors = problems.filter(({ id }) => !merges.has(id));
-  const ids = survivors.map(({ id }) => id);
-  const levelIds = distinct(survivors.map(({ gradeLevelId }) => gradeLevelId));
-  const areaIds = distinct(survivors.flatMap(({ areaId }) => areaId ?? []));
-  const partIds = withDuplicates(ids, merges);
-  const [levels, areas, photos, allAttempts] = await Promise.all([
+const byProblem = <T extends { problemId: string }>(rows: T[]): Map<string, T[]> =>
+  groupBy(rows, ({ problemId }) => problemId);
+
+async function withHistories(db: Reader, problems: Parts<Problem>[]): Promise<ProblemHistory[]> {
+  const rows = problems.flat();
+  const levelIds = distinct(rows.map(({ gradeLevelId }) => gradeLevelId));
+  const areaIds = distinct(rows.flatMap(({ areaId }) => areaId ?? []));
+  const partIds = rows.map(({ id }) => id);
+  const [levels, areas, photos, attemptsOn] = await Promise.all([
     // Tombstones too: a level deleted on another device must not hide the problems that use it.
-    db
-      .stored('gradeLevels', 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(levelIds)])
-      .then(byId),
+    db.stored('gradeLevels', `id ${IN_LIST}`, [JSON.stringify(levelIds)]).then(byId),
     db.liveWith('areas', 'id', areaIds).then(byId),
-    db.liveWith('photos', 'problemId', partIds),
-    db.liveWith('attempts', 'problemId', partIds),
+    db.liveWith('photos', 'problemId', partIds).then(byProblem),
+    db.liveWith('attempts', 'problemId', partIds).then(byProblem),
   ]);
-  const photoIds = shownPhotos(photos, merges);
-  const attemptsByProblem = groupBy(
-    allAttempts,
-    ({ problemId }) => merges.get(problemId) ?? problemId,
-  );
-  return survivors.flatMap((problem) => {
+  return problems.flatMap((parts) => {
+    const problem = combinedProblem(parts);
     const level = levels.get(problem.gradeLevelId);
     // Part-way through a pull, a problem can be here before its level.
     if (!level) return [];
-    const attempts = attemptsByProblem.get(problem.id)?.sort(compareAttempts) ?? [];
+    const ofParts = <T>(all: Map<string, T[]>): T[] => parts.flatMap(({ id }) => all.get(id) ?? []);
+    const attempts = ofParts(attemptsOn).sort(compareAttempts);
     const area = areas.get(problem.areaId ?? '') ?? null;
-    const photoId = photoIds.get(problem.id) ?? null;
+    const photoId = shownPhoto(problem.id, ofParts(photos))?.id ?? null;
     return [{ problem, level, area, photoId, attempts, stats: problemStats(problem, attempts) }];
   });
 }
 
 /** The histories of these problems. A merged duplicate's id gives the problem it was merged into. */
 export async function loadHistories(db: Reader, problemIds: string[]): Promise<ProblemHistory[]> {
-  const merges = await loadMerges(db);
-  const ids = distinct(problemIds.map((id) => merges.get(id) ?? id));
-  return withHistories(db, await db.liveWith('problems', 'id', ids), merges);
+  return withHistories(db, await loadParts(db, 'problems', problemIds));
 }
 
 export async function loadHistory(db: Reader, problemId: string): Promise<ProblemHistory | null> {
@@ -58,11 +52,7 @@ async function loadHistoriesWhere(
   condition: string,
   params: string[],
 ): Promise<ProblemHistory[]> {
-  const [problems, merges] = await Promise.all([
-    db.live('problems', condition, params),
-    loadMerges(db),
-  ]);
-  return withHistories(db, problems, merges);
+  return withHistories(db, await loadPartsWhere(db, 'problems', condition, params));
 }
 
 /** The histories of what is on a gym's walls, or of what has been taken down. */

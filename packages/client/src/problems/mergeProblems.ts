@@ -1,36 +1,24 @@
-import { mergedDetails } from '@logbook/core/problems/mergedDetails';
+import { keptFirst } from '@logbook/core/problems/mergedProblem';
 import { ValidationError } from '@logbook/core/validation';
 import type { Writer } from '../store/Writer';
-import { archiveProblems, unarchiveProblems } from './archive';
-import { getSurvivor, loadMerges, withDuplicates } from './merges';
+import { getProblemParts } from './mergedProblems';
 
 /**
- * Makes one problem stand for both. Nothing is deleted or moved, so attempts that another
- * device logs on the duplicate follow it, and the two can be separated again.
+ * Makes one problem stand for both. Only the link is stored, so attempts that another device logs
+ * on the duplicate follow it, and the two can be separated again.
  */
-export async function mergeProblems(
-  tx: Writer,
-  duplicateId: string,
-  intoId: string,
-): Promise<void> {
-  const duplicate = await getSurvivor(tx, duplicateId);
-  const survivor = await getSurvivor(tx, intoId);
-  if (duplicate.id === survivor.id) throw new ValidationError('These are one problem already.');
-  if (duplicate.gymId !== survivor.gymId) {
+export async function mergeProblems(tx: Writer, otherId: string, intoId: string): Promise<void> {
+  const [other] = await getProblemParts(tx, otherId);
+  const [into] = await getProblemParts(tx, intoId);
+  if (other.id === into.id) throw new ValidationError('These are one problem already.');
+  if (other.gymId !== into.gymId) {
     throw new ValidationError('Only problems of the same gym can be merged.');
   }
-  await tx.update('problems', [survivor], mergedDetails(survivor, duplicate));
-  await tx.update('problems', [duplicate], { mergedInto: survivor.id });
-  if (duplicate.status === 'archived') return;
-  // If the survivor's grade is of the gym's former system, the duplicate says what it is now.
-  const level = await tx.find('gradeLevels', duplicate.gradeLevelId);
-  await unarchiveProblems(tx, [survivor.id], level ? { [survivor.gradeLevelId]: level.label } : {});
+  const [kept, duplicate] = keptFirst({ problem: into }, { problem: other });
+  await tx.update('problems', [duplicate.problem], { mergedInto: kept.problem.id });
 }
 
 /** Takes every merge into a problem back. Each part keeps the attempts that were logged on it. */
 export async function separateProblems(tx: Writer, id: string): Promise<void> {
-  const survivor = await getSurvivor(tx, id);
-  const parts = withDuplicates([survivor.id], await loadMerges(tx));
-  await tx.update('problems', await tx.liveWith('problems', 'id', parts), { mergedInto: null });
-  if (survivor.status === 'archived') await archiveProblems(tx, parts);
+  await tx.update('problems', await getProblemParts(tx, id), { mergedInto: null });
 }

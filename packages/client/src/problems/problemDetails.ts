@@ -3,7 +3,7 @@ import { likeliestDuplicates } from '@logbook/core/problems/likeness';
 import { loadGymLayout, type GymLayout } from '../gyms/currentGym';
 import type { Reader } from '../store/Reader';
 import { loadGymHistories, loadHistories, loadHistory } from './histories';
-import { loadMerges, withDuplicates } from './merges';
+import { getProblemParts } from './mergedProblems';
 
 /** A problem archived by mistake and added again is among the last few that were archived. */
 const RECENTLY_ARCHIVED = 30;
@@ -19,7 +19,7 @@ export async function loadProblemDetails(db: Reader, id: string): Promise<Proble
   const history = await loadHistory(db, id);
   const layout = history && (await loadGymLayout(db, history.problem.gymId));
   if (!history || !layout) return null;
-  const parts = withDuplicates([history.problem.id], await loadMerges(db));
+  const parts = await getProblemParts(db, id);
   return { history, layout, duplicateCount: parts.length - 1 };
 }
 

@@ -1,7 +1,7 @@
 import { distinctTags, tagsByUse, withoutTag } from '@logbook/core/problems/tags';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { loadSurvivors } from './merges';
+import { updateProblems } from './mergedProblems';
 
 /** Enough to hold every tag that is still in use, without reading ten years of problems. */
 const RECENT_TAGGED = 1000;
@@ -14,13 +14,13 @@ export async function loadUsedTags(db: Reader): Promise<string[]> {
 }
 
 export async function tagProblems(tx: Writer, ids: string[], ...added: string[]): Promise<void> {
-  await tx.update('problems', await loadSurvivors(tx, ids), ({ tags }) => ({
+  await updateProblems(tx, ids, ({ tags }) => ({
     tags: distinctTags([...tags, ...added]),
   }));
 }
 
 export async function untagProblems(tx: Writer, ids: string[], tag: string): Promise<void> {
-  await tx.update('problems', await loadSurvivors(tx, ids), ({ tags }) => ({
+  await updateProblems(tx, ids, ({ tags }) => ({
     tags: withoutTag(tags, tag),
   }));
 }

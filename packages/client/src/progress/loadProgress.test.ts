@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
 import { nodeSql } from '../../testing/nodeSql';
 import { logAttempt, rateAttempt } from '../attempts/logAttempt';
-import { removeAttempts } from '../attempts/removeAttempts';
+import { deleteRows } from '../store/deleteRows';
 import { endSession } from '../sessions/endSession';
 import { loadProgress } from './loadProgress';
 
@@ -116,7 +116,7 @@ describe('sends', () => {
     await climb(duplicate, 'send');
     await edit('problems', duplicate, { mergedInto: problem.id });
     expect(pyramid((await charts()).grades[0])).toEqual([['Blue', 0, 1, 0]]);
-    await logbook.write(removeAttempts, [fail]);
+    await logbook.write(deleteRows, 'attempts', [fail]);
     expect(pyramid((await charts()).grades[0])).toEqual([['Blue', 1, 0, 0]]);
   });
 

@@ -1,10 +1,10 @@
-import { groupBy } from '@logbook/core/collections';
+import { mostClimbed } from '@logbook/core/problems/mergedProblem';
 import {
   countBySession,
   type CountedProblem,
   type CountsByLevel,
 } from '@logbook/core/progress/counts';
-import { loadMerges } from '../problems/merges';
+import { loadMerges } from '../store/merges';
 import type { Reader } from '../store/Reader';
 
 type Part = CountedProblem['problem'] & Pick<CountedProblem, 'attempts'> & { id: string };
@@ -28,20 +28,17 @@ export async function loadSessionCounts(
   db: Reader,
   sessionIds: string[],
 ): Promise<Map<string, CountsByLevel>> {
-  const merges = await loadMerges(db);
+  const merges = await loadMerges(db, 'problems');
   const parts = await db.json<Part[]>(PROBLEMS_WITH_ATTEMPTS, [
     JSON.stringify(sessionIds),
-    JSON.stringify(Array.from(merges).flat()),
+    JSON.stringify(merges.mergedIds),
   ]);
-  const duplicates = groupBy(
-    parts.filter(({ id }) => merges.has(id)),
-    ({ id }) => merges.get(id),
-  );
-  const survivors = parts.filter(({ id }) => !merges.has(id));
   return countBySession(
-    survivors.map((problem) => {
-      const merged = duplicates.get(problem.id)?.flatMap(({ attempts }) => attempts);
-      return { problem, attempts: merged?.concat(problem.attempts) ?? problem.attempts };
+    merges.group(parts).map((merged) => {
+      const [kept] = merged;
+      if (merged.length === 1) return { problem: kept, attempts: kept.attempts };
+      const problem = { ...kept, climbedBefore: mostClimbed(merged) };
+      return { problem, attempts: merged.flatMap(({ attempts }) => attempts) };
     }),
   );
 }

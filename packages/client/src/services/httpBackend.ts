@@ -1,8 +1,11 @@
+import { SCHEMA_VERSION } from '@logbook/core/entities/columns';
 import { codeReply, credentials } from '@logbook/core/protocol/auth';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { paths, photoPath } from '@logbook/core/protocol/paths';
 import { missingPhotosReply } from '@logbook/core/protocol/photos';
+import { checkReplyVersion } from '@logbook/core/protocol/schemaVersion';
 import { pullReply, pushReply } from '@logbook/core/protocol/sync';
+import { withoutUnwritten } from '@logbook/core/reconcile/partialRows';
 import { MINUTE } from '@logbook/core/time';
 import { z } from 'zod';
 import type { Backend } from './Backend';
@@ -40,9 +43,18 @@ export function httpBackend(server: string, send: Fetch = fetch): Backend {
     },
 
     sync: (token) => ({
-      push: (rows, tag) => ask(pushReply, { path: paths.push, token, json: { rows, tag } }),
-      pull: (since, limit) =>
-        ask(pullReply, { path: paths.pull, token, json: { ...since, limit } }),
+      push(pushed, tag) {
+        const rows = pushed.map(({ entity, row }) => ({
+          entity,
+          row: withoutUnwritten(entity, row),
+        }));
+        const json = { schemaVersion: SCHEMA_VERSION, rows, tag };
+        return ask(pushReply, { path: paths.push, token, json }).then(checkReplyVersion);
+      },
+      pull(since, limit) {
+        const json = { schemaVersion: SCHEMA_VERSION, ...since, limit };
+        return ask(pullReply, { path: paths.pull, token, json }).then(checkReplyVersion);
+      },
     }),
 
     photos: (token) => ({

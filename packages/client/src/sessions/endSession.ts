@@ -1,20 +1,20 @@
 import { id } from '@logbook/core/entities/fields';
 import { endAfterLastAttempt, manualEnd } from '@logbook/core/sessions/lifecycle';
 import type { DeviceSlot } from '../store/deviceSlot';
-import { NO_ACCOUNT } from '../store/ports';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import {
   loadOpenSession,
   loadStoredOpenSessions,
-  ownSessionSlot,
+  stillOpen,
   type OpenSession,
 } from './openSession';
+import { ownSessionSlot, ownSessions } from './ownSession';
 
 const unseenSummarySlot: DeviceSlot<string> = { key: 'unseenSummary', schema: id };
 
 /** Ends a session that the climber walked away from, one minute after its last attempt. */
-export function endUnattended(tx: Writer, { session, lastAttemptAt }: OpenSession): Promise<void> {
+function endUnattended(tx: Writer, { session, lastAttemptAt }: OpenSession): Promise<void> {
   const endedAt = endAfterLastAttempt(lastAttemptAt);
   return tx.update('sessions', [session], { state: 'ended', endedAt });
 }
@@ -28,27 +28,26 @@ export async function endSession(tx: Writer): Promise<string | null> {
   return open.session.id;
 }
 
-/**
- * Writes the end of sessions that are past their deadline. Another device's session may have
- * attempts that haven't arrived yet, and ending is final, so that one waits for a fresh pull.
- */
-export async function endLapsed(
-  tx: Writer,
-  stored: OpenSession[],
-  justPulled = false,
-): Promise<void> {
+/** Writes the end of this device's sessions that are past their deadline. */
+export async function endLapsed(tx: Writer, stored: OpenSession[]): Promise<void> {
   const lapsed = stored.filter(({ deadline }) => tx.now >= deadline);
-  if (lapsed.length === 0) return;
-  const ownSessionId = await tx.recall(ownSessionSlot);
-  for (const open of lapsed) {
-    const own = open.session.id === ownSessionId;
-    if (own || justPulled || tx.userId === NO_ACCOUNT) await endUnattended(tx, open);
-    if (own) await tx.remember(unseenSummarySlot, open.session.id);
+  for (const open of await ownSessions(tx, lapsed)) {
+    await endUnattended(tx, open);
+    const loggedHere = open.session.id === (await tx.recall(ownSessionSlot));
+    if (loggedHere) await tx.remember(unseenSummarySlot, open.session.id);
   }
 }
 
-export async function autoEndSessions(tx: Writer, { justPulled = false } = {}): Promise<void> {
-  await endLapsed(tx, await loadStoredOpenSessions(tx), justPulled);
+export async function autoEndSessions(tx: Writer): Promise<void> {
+  await endLapsed(tx, await loadStoredOpenSessions(tx));
+}
+
+/** Ends this device's session if a newer one is open too. Returns whether it did. */
+export async function endSupersededSessions(tx: Writer): Promise<boolean> {
+  const [, ...older] = stillOpen(await loadStoredOpenSessions(tx), tx.now);
+  const own = await ownSessions(tx, older);
+  for (const open of own) await endUnattended(tx, open);
+  return own.length > 0;
 }
 
 /** The session that ended by itself and whose summary hasn't been shown yet. */

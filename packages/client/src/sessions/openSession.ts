@@ -1,12 +1,7 @@
 import type { Session } from '@logbook/core/entities/entities';
-import { id } from '@logbook/core/entities/fields';
-import { autoEndDeadline } from '@logbook/core/sessions/lifecycle';
+import { CLOCK_STEP_MAX, autoEndDeadline } from '@logbook/core/sessions/lifecycle';
 import { loadAutoEndMinutes } from '../settings/settings';
-import type { DeviceSlot } from '../store/deviceSlot';
 import type { Reader } from '../store/Reader';
-
-/** The session that this device last logged into. */
-export const ownSessionSlot: DeviceSlot<string> = { key: 'ownSession', schema: id, quiet: true };
 
 export interface OpenSession {
   session: Session;
@@ -16,30 +11,33 @@ export interface OpenSession {
   deadline: number;
 }
 
-const OPEN_TOTALS = `SELECT sessionId, count(*) AS count, max(at) AS last FROM attempts
-  WHERE deleted = 0 AND sessionId IN (SELECT id FROM sessions WHERE state = 'open')
+const OPEN_TOTALS = `SELECT sessionId, count(*) AS count, max(at) AS last,
+    max(at) FILTER (WHERE at <= ?) AS lastPlausible
+  FROM attempts WHERE deleted = 0 AND sessionId IN (SELECT id FROM sessions WHERE state = 'open')
   GROUP BY sessionId`;
 
-/** Sessions stored as open, newest first. More than one appears only after a merge. */
+/** Sessions stored as open, newest first. Only the device that logs into one ends it unasked. */
 export async function loadStoredOpenSessions(db: Reader): Promise<OpenSession[]> {
   const [sessions, totals, autoEndMinutes] = await Promise.all([
     db.live('sessions', `state = 'open' ORDER BY startedAt DESC, id DESC`),
-    db.sql.execute(OPEN_TOTALS),
+    db.sql.execute(OPEN_TOTALS, [db.now + CLOCK_STEP_MAX]),
     loadAutoEndMinutes(db),
   ]);
   return sessions.map((session) => {
     const total = totals.find(({ sessionId }) => sessionId === session.id);
-    const lastAttemptAt = Number(total?.last ?? session.startedAt);
-    const deadline = autoEndDeadline(lastAttemptAt, autoEndMinutes);
+    const lastAttemptAt = Number(total?.lastPlausible ?? total?.last ?? session.startedAt);
+    // An attempt from a wrong clock, far in the future, keeps no session open.
+    const deadline =
+      total?.lastPlausible === null ? 0 : autoEndDeadline(lastAttemptAt, autoEndMinutes);
     return { session, attemptCount: Number(total?.count ?? 0), lastAttemptAt, deadline };
   });
 }
 
-/** The session that the next attempt would join. One past its deadline no longer counts. */
-export function stillOpen(stored: OpenSession[], now: number): OpenSession | null {
-  return stored.find((open) => open.attemptCount > 0 && now < open.deadline) ?? null;
+/** Those that haven't timed out. The next attempt would join the first. */
+export function stillOpen(stored: OpenSession[], now: number): OpenSession[] {
+  return stored.filter((open) => open.attemptCount > 0 && now < open.deadline);
 }
 
 export async function loadOpenSession(db: Reader): Promise<OpenSession | null> {
-  return stillOpen(await loadStoredOpenSessions(db), db.now);
+  return stillOpen(await loadStoredOpenSessions(db), db.now)[0] ?? null;
 }

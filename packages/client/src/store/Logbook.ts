@@ -3,13 +3,21 @@ import type { LogbookPorts } from './ports';
 import { Reader } from './Reader';
 import { inTransaction } from './sql';
 import { readWriteLock } from './readWriteLock';
-import { Writer, type Change } from './Writer';
+import { Writer } from './Writer';
 
 export type Query<Args extends unknown[], Result> = (db: Reader, ...args: Args) => Promise<Result>;
 export type Command<Args extends unknown[], Result> = (
   tx: Writer,
   ...args: Args
 ) => Promise<Result>;
+
+/** What a committed command did. */
+interface Change {
+  /** A query that has read any of these is out of date. */
+  writes: ReadonlySet<string>;
+  /** There is something new to push. */
+  pending: boolean;
+}
 
 /** One owner's logbook on this device. Queries and commands are plain functions passed to it. */
 export class Logbook {
@@ -49,8 +57,8 @@ export class Logbook {
         await tx.storeRemembered();
         return returned;
       });
-      const { change } = tx;
-      if (change.visible || change.remembered) for (const listen of this.listeners) listen(change);
+      const change = { writes: tx.touched.writes, pending: tx.hasPending };
+      if (change.writes.size > 0) for (const listen of this.listeners) listen(change);
       return result;
     });
   }

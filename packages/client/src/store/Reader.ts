@@ -2,18 +2,24 @@ import type { EntityName, Row } from '@logbook/core/entities/entities';
 import { ValidationError } from '@logbook/core/validation';
 import type { DeviceSlot } from './deviceSlot';
 import { selectRows } from './selectRows';
-import type { Sql, SqlValue } from './sql';
+import { IN_LIST, type Sql, type SqlValue } from './sql';
+import { recording, type Touched } from './touched';
 
 type ColumnOf<E extends EntityName> = keyof Row<E> & string;
 
+export function deletedElsewhere(): ValidationError {
+  return new ValidationError('This has been deleted, perhaps on another device.');
+}
+
 /** What a query is handed. Conditions are SQL written in the source; values go in `params`. */
 export class Reader {
+  readonly touched: Touched = { reads: new Set(), writes: new Set() };
   readonly sql: Sql;
   /** The time when this query or command began. */
   readonly now: number;
 
   constructor(sql: Sql, now: number) {
-    this.sql = sql;
+    this.sql = recording(sql, this.touched);
     this.now = now;
   }
 
@@ -42,8 +48,7 @@ export class Reader {
     values: readonly string[],
   ): Promise<Row<E>[]> {
     if (values.length === 0) return [];
-    const holdsAny = `${column} IN (SELECT value FROM json_each(?))`;
-    return this.live(entity, holdsAny, [JSON.stringify(values)]);
+    return this.live(entity, `${column} ${IN_LIST}`, [JSON.stringify(values)]);
   }
 
   /** Like `live`, for a few fields of very many rows. */
@@ -64,7 +69,7 @@ export class Reader {
   /** The live row that a command acts on. Another device may have deleted it meanwhile. */
   async get<E extends EntityName>(entity: E, id: string): Promise<Row<E>> {
     const row = await this.find(entity, id);
-    if (!row) throw new ValidationError('This has been deleted, perhaps on another device.');
+    if (!row) throw deletedElsewhere();
     return row;
   }
 
@@ -83,6 +88,7 @@ export class Reader {
   }
 
   async recall<T>(slot: DeviceSlot<T>): Promise<T | null> {
+    this.touched.reads.add(slot.key);
     return slot.schema.safeParse(JSON.parse(await this.slotJson(slot.key))).data ?? null;
   }
 

@@ -1,5 +1,12 @@
-import { schemaOf, type EntityName, type Fields, type Row } from '@logbook/core/entities/entities';
-import { nextStamp } from '@logbook/core/entities/mergeOrder';
+import { newRow } from '@logbook/core/entities/columns';
+import {
+  schemaOf,
+  type EntityName,
+  type Fields,
+  type NewFields,
+  type Row,
+} from '@logbook/core/entities/entities';
+import { nextStamp, stampEdit } from '@logbook/core/entities/stamps';
 import { tombstone } from '@logbook/core/entities/tombstone';
 import { validate } from '@logbook/core/validation';
 import type { DeviceSlot } from './deviceSlot';
@@ -9,16 +16,6 @@ import { tables } from './tables';
 
 export type SyncState = 'pending' | 'synced' | 'refused';
 
-/** What a committed command did. */
-export interface Change {
-  /** Rows that a screen may show are different. */
-  visible: boolean;
-  /** A `DeviceSlot` that a screen may show is different. */
-  remembered: boolean;
-  /** There are new rows to push. */
-  pending: boolean;
-}
-
 /** Bounds the JSON that one statement has to hold. */
 const ROWS_PER_STATEMENT = 5000;
 
@@ -27,7 +24,8 @@ const ROWS_PER_STATEMENT = 5000;
  * Reads may run side by side, but await each write: one sent after a failure could outlive the rollback.
  */
 export class Writer extends Reader {
-  readonly change: Change = { visible: false, remembered: false, pending: false };
+  /** It has left something to push. */
+  hasPending = false;
   readonly newId: () => string;
   readonly userId: string;
   private readonly remembered = new Map<string, string>();
@@ -39,17 +37,21 @@ export class Writer extends Reader {
   }
 
   /** Validates and stamps a new row without storing it, for `put` to store many at once. */
-  build<E extends EntityName>(entity: E, fields: Fields<E>, id = this.newId()): Row<E> {
-    return validate(schemaOf(entity), { ...fields, id, updatedAt: this.now, deleted: false });
+  build<E extends EntityName>(entity: E, fields: NewFields<E>, id = this.newId()): Row<E> {
+    return validate(schemaOf(entity), newRow(entity, fields, id, this.now));
   }
 
-  async insert<E extends EntityName>(entity: E, fields: Fields<E>, id?: string): Promise<Row<E>> {
+  async insert<E extends EntityName>(
+    entity: E,
+    fields: NewFields<E>,
+    id?: string,
+  ): Promise<Row<E>> {
     const row = this.build(entity, fields, id);
     await this.put(entity, [row]);
     return row;
   }
 
-  /** Edits rows. One that the patch leaves as it was is not stamped, so it can't win a merge. */
+  /** Edits rows. Only the fields that change are stamped, so no other can win a merge. */
   async update<E extends EntityName>(
     entity: E,
     rows: readonly Row<E>[],
@@ -60,16 +62,19 @@ export class Writer extends Reader {
       const fields = typeof patch === 'function' ? patch(row, index) : patch;
       const next = validate(schemaOf(entity), { ...row, ...fields, id: row.id });
       const unchanged = table.encode([next]) === table.encode([row]);
-      return unchanged ? [] : [{ ...next, updatedAt: nextStamp(this.now, row) }];
+      return unchanged ? [] : [stampEdit(entity, row, next, this.now)];
     });
     await this.put(entity, edited);
   }
 
-  /** Replaces rows with their tombstones. The caller removes their children first. */
+  /** Replaces rows with their tombstones. `deleteRows` also sees to their children. */
   remove<E extends EntityName>(entity: E, rows: readonly Row<E>[]): Promise<void> {
     return this.put(
       entity,
-      rows.map((row) => ({ ...tombstone(entity, row), updatedAt: nextStamp(this.now, row) })),
+      rows.map((row) => ({
+        ...tombstone(entity, row),
+        updatedAt: nextStamp(this.now, row.updatedAt),
+      })),
     );
   }
 
@@ -83,14 +88,13 @@ export class Writer extends Reader {
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
       const encoded = table.encode(rows.slice(start, start + ROWS_PER_STATEMENT));
       await this.sql.execute(table.upsert, [this.userId, syncState, encoded]);
-      this.change.visible = true;
-      this.change.pending ||= syncState === 'pending';
+      this.hasPending ||= syncState === 'pending';
     }
   }
 
   async remember<T>(slot: DeviceSlot<T>, value: T | null): Promise<void> {
     this.remembered.set(slot.key, JSON.stringify(value));
-    this.change.remembered ||= !slot.quiet;
+    this.touched.writes.add(slot.key);
   }
 
   /** The last step of a command: all that it remembered is stored by one statement. */

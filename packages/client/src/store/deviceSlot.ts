@@ -4,6 +4,4 @@ import type { z } from 'zod';
 export interface DeviceSlot<T> {
   key: string;
   schema: z.ZodType<T>;
-  /** Writing it refreshes no screen. */
-  quiet?: boolean;
 }

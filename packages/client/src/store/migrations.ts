@@ -1,3 +1,5 @@
+import { additions } from './additions';
+
 const SYNCED_COLUMNS = `
   id TEXT PRIMARY KEY NOT NULL,
   updatedAt INTEGER NOT NULL,
@@ -65,6 +67,15 @@ export const migrations: string[][] = [
     'CREATE TABLE photoUploads (photoId TEXT PRIMARY KEY NOT NULL, refusal TEXT) STRICT',
     // The bytes go with the row, whether a command, a pull or a restore deletes it.
     `CREATE TRIGGER photoDeleted AFTER UPDATE OF deleted ON photos WHEN new.deleted BEGIN
+       DELETE FROM photoFiles WHERE photoId = new.id;
+       DELETE FROM photoUploads WHERE photoId = new.id;
+     END`,
+  ],
+  [
+    ...additions(2),
+    'CREATE INDEX problemsPinned ON problems (wallPhotoId) WHERE wallPhotoId IS NOT NULL',
+    'CREATE INDEX sessionsMerged ON sessions (mergedInto) WHERE mergedInto IS NOT NULL',
+    `CREATE TRIGGER wallPhotoDeleted AFTER UPDATE OF deleted ON wallPhotos WHEN new.deleted BEGIN
        DELETE FROM photoFiles WHERE photoId = new.id;
        DELETE FROM photoUploads WHERE photoId = new.id;
      END`,

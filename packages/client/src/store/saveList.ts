@@ -1,5 +1,5 @@
 import { byId } from '@logbook/core/collections';
-import type { EntityName, Fields, Row } from '@logbook/core/entities/entities';
+import type { EntityName, Fields, NewFields, Row } from '@logbook/core/entities/entities';
 import type { Writer } from './Writer';
 
 /** Stores a list from a form. An item that is new, or was deleted meanwhile, gets a new row. */
@@ -7,7 +7,7 @@ export async function saveList<E extends EntityName>(
   tx: Writer,
   entity: E,
   stored: Row<E>[],
-  items: { id: string | null; fields: Fields<E> }[],
+  items: { id: string | null; fields: NewFields<E> & Partial<Fields<E>> }[],
 ): Promise<void> {
   const storedIds = byId(stored);
   const fieldsById = new Map(items.map(({ id, fields }) => [id, fields]));

@@ -1,12 +1,10 @@
 import { columnsOf, type Column } from '@logbook/core/entities/columns';
-import { entityNames, type EntityName } from '@logbook/core/entities/entities';
+import type { EntityName } from '@logbook/core/entities/entities';
 
 function asJson({ name, kind }: Column): string {
   if (kind === 'boolean') return `json(iif(${name}, 'true', 'false'))`;
-  return kind === 'list' ? `json(${name})` : name;
+  return kind === 'list' || kind === 'json' ? `json(${name})` : name;
 }
-
-const columns = new Map(entityNames.map((entity) => [entity, columnsOf(entity)]));
 
 /**
  * A statement whose one result, `json`, is the array of matching rows. Handing each cell from
@@ -17,7 +15,7 @@ export function selectRows(
   condition: string,
   only?: readonly string[],
 ): string {
-  const wanted = columns.get(entity)?.filter(({ name }) => only?.includes(name) ?? true) ?? [];
+  const wanted = columnsOf(entity).filter(({ name }) => only?.includes(name) ?? true);
   const fields = wanted.map((column) => `'${column.name}', ${asJson(column)}`).join(', ');
   return `SELECT json_group_array(json_object(${fields})) AS json
     FROM (SELECT * FROM ${entity} WHERE ${condition})`;

@@ -1,5 +1,8 @@
 export type SqlValue = string | number | Uint8Array | null;
 
+/** SQL for "is any of", with the values as one JSON parameter. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
 /** One connection to one SQLite file. Each call runs a single statement. */
 export interface Sql {
   execute(statement: string, params?: SqlValue[]): Promise<Record<string, unknown>[]>;

@@ -2,13 +2,13 @@ import { groupBy } from '@logbook/core/collections';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { PUSH_MAX_ROWS } from '@logbook/core/protocol/limits';
 import type { PushedRow } from '@logbook/core/protocol/sync';
+import { markForRepair } from '../reconcile/repairScope';
 import type { Reader } from '../store/Reader';
 import type { SyncState, Writer } from '../store/Writer';
-import { cursorSlot, loadCursor } from './bookmarks';
+import { loadCursor, saveCursor } from './cursor';
 import { rememberReasons } from './refusals';
 import { markHandled, type Round } from './round';
 import { BATCHES_TOGETHER, sendBatches, type Receipt } from './sendBatches';
-import { noteChanged } from './settle/unsettled';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
 /** Several batches are read and marked at once. If the app dies first, they are only sent again. */
@@ -55,7 +55,6 @@ async function markUnchanged(tx: Writer, sent: PushedRow[], state: SyncState): P
        WHERE (id, updatedAt) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
       [state, JSON.stringify(rows.map(({ row }) => [row.id, row.updatedAt]))],
     );
-    tx.change.visible = true;
   }
 }
 
@@ -63,8 +62,14 @@ async function storeReceipt(tx: Writer, { cursor, accepted, refused }: Receipt):
   await markUnchanged(tx, accepted, 'synced');
   await markUnchanged(tx, refused, 'refused');
   await rememberReasons(tx, refused);
-  await noteChanged(tx, accepted);
-  await tx.remember(cursorSlot, cursor);
+  for (const [entity, pushed] of groupBy(accepted, (one) => one.entity)) {
+    await markForRepair(
+      tx,
+      entity,
+      pushed.map(({ row }) => row),
+    );
+  }
+  await saveCursor(tx, cursor);
 }
 
 /** While some rows are being sent, it marks the ones before and reads the next. */

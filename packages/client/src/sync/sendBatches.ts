@@ -15,7 +15,7 @@ export interface Receipt {
 function note(receipt: Receipt, batch: PushedRow[], reply: PushReply): void {
   const { revision } = receipt.cursor;
   const { before, after } = reply.revisions;
-  // If no other device pushed in between, there is no need to pull these rows back.
+  // If no other device pushed in between, there is no need to pull back what was stored as sent.
   receipt.cursor = { revision: before === revision ? after : revision, tag: reply.tag };
   const reasons = new Map(reply.refused.map(({ index, reason }) => [index, reason]));
   batch.forEach((pushed, index) => {

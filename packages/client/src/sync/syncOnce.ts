@@ -2,15 +2,16 @@ import { entityNames } from '@logbook/core/entities/entities';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { FIRST_CURSOR, type SyncService } from '@logbook/core/protocol/sync';
 import { requeuePhotoUploads } from '../photos/uploads';
+import { addNotice } from '../reconcile/notices';
+import { repairMarked } from '../reconcile/repair';
+import { autoEndSessions } from '../sessions/endSession';
 import type { Logbook } from '../store/Logbook';
 import type { Writer } from '../store/Writer';
-import { cursorSlot, lastSyncedSlot } from './bookmarks';
-import { addNotice } from './notices';
+import { hasPulledSlot, lastSyncedSlot, loadHasPulled, saveCursor } from './cursor';
 import { pullAll, type PullOptions } from './pull';
 import { pushAll } from './push';
 import { requeueRefused } from './refusals';
 import { startRound, type Round } from './round';
-import { settleAfterPull } from './settle/settle';
 
 export interface SyncOptions extends PullOptions {
   signal?: AbortSignal;
@@ -24,7 +25,7 @@ async function startOver(tx: Writer): Promise<void> {
     await tx.sql.execute(`UPDATE ${entity} SET syncState = 'pending'`);
   }
   await requeuePhotoUploads(tx);
-  await tx.remember(cursorSlot, FIRST_CURSOR);
+  await saveCursor(tx, FIRST_CURSOR);
   await addNotice(
     tx,
     'serverRestored',
@@ -32,16 +33,22 @@ async function startOver(tx: Writer): Promise<void> {
   );
 }
 
+async function finishPull(tx: Writer): Promise<void> {
+  await repairMarked(tx);
+  await autoEndSessions(tx);
+  if (!(await loadHasPulled(tx))) await tx.remember(hasPulledSlot, true);
+}
+
 // Pulling first lets a device mend its own conflicts before any other device sees them.
 async function exchange(round: Round, options: PullOptions): Promise<void> {
   await pullAll(round, options);
-  await round.write(settleAfterPull);
+  await round.write(finishPull);
   await pushAll(round, options);
   await round.write((tx) => tx.remember(lastSyncedSlot, tx.now));
 }
 
 /**
- * One round: pull everything, settle conflicts, push everything. It is safe to interrupt at any
+ * One round: pull everything, repair, push everything. It is safe to interrupt at any
  * point. Run one at a time on a logbook.
  */
 export async function syncOnce(

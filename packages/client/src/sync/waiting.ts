@@ -1,10 +1,11 @@
-import type { EntityName } from '@logbook/core/entities/entities';
+import { entityNames, photoEntities, type EntityName } from '@logbook/core/entities/entities';
+import { keysFrom, keysTo, type ForeignKey } from '@logbook/core/entities/foreignKeys';
+import { counted } from '@logbook/core/entities/nouns';
 import { plural } from '@logbook/core/text/plural';
 import { loadPhotoUploads } from '../photos/uploads';
 import type { Reader } from '../store/Reader';
-import { lastSyncedSlot } from './bookmarks';
-import { loadNotices, type Notice } from './notices';
-import { counted } from './nouns';
+import { lastSyncedSlot } from './cursor';
+import { loadNotices, type Notice } from '../reconcile/notices';
 import { loadRefused } from './refusals';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
@@ -22,59 +23,69 @@ const unsynced = (entity: EntityName, column: string, deleted: 0 | 1): string =>
   `SELECT ${column} FROM ${entity} INDEXED BY ${entity}Unsynced
    WHERE ${UNSYNCED} AND deleted = ${deleted}`;
 
-const without = (ids: string, ...covered: string[]): string => [ids, ...covered].join(' EXCEPT ');
+const without = (ids: string, covered: string[]): string => [ids, ...covered].join(' EXCEPT ');
 
-const underLiveParent = (entity: EntityName, column: string, parent: EntityName): string =>
-  `${unsynced(entity, 'id', 1)} AND coalesce(${column}, '') NOT IN (${unsynced(parent, 'id', 1)})`;
+const isPair = (pairs: [EntityName, EntityName][], key: ForeignKey): boolean =>
+  pairs.some(([child, parent]) => key.child === child && key.parent === parent);
 
-// Levels count as an edit of their system and areas as an edit of their gym.
-const editedWith = (parent: EntityName, child: EntityName, column: string): string =>
-  without(
-    [unsynced(parent, 'id', 0), unsynced(child, column, 0), unsynced(child, column, 1)].join(
-      ' UNION ',
-    ),
-    unsynced(parent, 'id', 1),
+/** A child that counts as an edit of its parent. */
+const isPart = (key: ForeignKey): boolean =>
+  isPair(
+    [
+      ['gradeLevels', 'gradingSystems'],
+      ['areas', 'gyms'],
+    ],
+    key,
   );
 
-/** One id for each thing that the climber did. What an attempt or a gym brought along has none. */
-const SAVED: [EntityName, string][] = [
-  ['attempts', unsynced('attempts', 'id', 0)],
-  ['sessions', without(unsynced('sessions', 'id', 0), unsynced('attempts', 'sessionId', 0))],
-  ['problems', without(unsynced('problems', 'id', 0), unsynced('attempts', 'problemId', 0))],
-  ['photos', `${unsynced('photos', 'id', 0)} UNION SELECT photoId FROM photoUploads`],
-  ['gyms', editedWith('gyms', 'areas', 'gymId')],
-  [
-    'gradingSystems',
-    without(
-      editedWith('gradingSystems', 'gradeLevels', 'systemId'),
-      unsynced('gyms', 'systemId', 0),
-    ),
-  ],
-  ['savedViews', unsynced('savedViews', 'id', 0)],
-  ['settings', unsynced('settings', 'id', 0)],
-];
+/** A parent that isn't counted when it came with its child. */
+const bringsParent = (key: ForeignKey): boolean =>
+  key.child === 'attempts' || isPair([['gyms', 'gradingSystems']], key);
 
-/** One id for each deletion. What went along with its parent has none. */
-const DELETED = [
-  underLiveParent('attempts', 'problemId', 'problems'),
-  without(underLiveParent('sessions', 'gymId', 'gyms'), unsynced('attempts', 'sessionId', 1)),
-  underLiveParent('problems', 'gymId', 'gyms'),
-  // A photo that was replaced is counted as its replacement.
-  `${underLiveParent('photos', 'problemId', 'problems')}
-     AND problemId NOT IN (${unsynced('photos', 'problemId', 0)})`,
-  underLiveParent('savedViews', 'gymId', 'gyms'),
-  unsynced('gyms', 'id', 1),
-  unsynced('gradingSystems', 'id', 1),
-];
+const COUNTED = entityNames.filter((entity) => !keysFrom(entity).some(isPart)).reverse();
+
+const isPhoto = (entity: EntityName): boolean => photoEntities.some((name) => name === entity);
+
+/** One id for each thing that the climber saved. */
+function savedIds(entity: EntityName): string {
+  const edits = keysTo(entity)
+    .filter(isPart)
+    .flatMap(({ child, column }) => [unsynced(child, column, 0), unsynced(child, column, 1)]);
+  const uploads = isPhoto(entity)
+    ? [`SELECT photoId FROM photoUploads CROSS JOIN ${entity} ON id = photoId`]
+    : [];
+  const broughtAlong = keysTo(entity)
+    .filter(bringsParent)
+    .map(({ child, column }) => unsynced(child, column, 0));
+  const deleted = edits.length > 0 ? [unsynced(entity, 'id', 1)] : [];
+  const saved = [unsynced(entity, 'id', 0), ...edits, ...uploads];
+  return without(saved.join(' UNION '), [...broughtAlong, ...deleted]);
+}
+
+/** One id for each deletion. What went along with another row has none. */
+function deletedIds(entity: EntityName): string {
+  // A session goes with its last attempt, and not the other way round.
+  const owners = keysFrom(entity, 'cascade').filter(({ parent }) => parent !== 'sessions');
+  const byItself = owners.flatMap(({ column, parent }) => [
+    `coalesce(${column}, '') NOT IN (${unsynced(parent, 'id', 1)})`,
+    // A photo that was replaced is counted as its replacement.
+    ...(isPhoto(entity) ? [`${column} NOT IN (${unsynced(entity, column, 0)})`] : []),
+  ]);
+  const emptied = entity === 'sessions' ? keysTo(entity, 'cascade') : [];
+  return without(
+    [unsynced(entity, 'id', 1), ...byItself].join(' AND '),
+    emptied.map(({ child, column }) => unsynced(child, column, 1)),
+  );
+}
 
 const countOf = (ids: string): string => `(SELECT count(*) FROM (${ids}))`;
 
-const COUNTS = `SELECT ${SAVED.map(([entity, ids]) => `${countOf(ids)} AS ${entity}`).join(', ')},
-  ${DELETED.map(countOf).join(' + ')} AS deletions`;
+const COUNTS = `SELECT ${COUNTED.map((entity) => `${countOf(savedIds(entity))} AS ${entity}`).join(', ')},
+  ${COUNTED.map(deletedIds).map(countOf).join(' + ')} AS deletions`;
 
 async function loadWaiting(db: Reader): Promise<{ count: number; words: string }[]> {
   const [counts = {}] = await db.sql.execute(COUNTS);
-  const saved = SAVED.map(([entity]) => {
+  const saved = COUNTED.map((entity) => {
     const count = Number(counts[entity]);
     return { count, words: counted(entity, count) };
   });

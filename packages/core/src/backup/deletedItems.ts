@@ -1,6 +1,6 @@
-import { byId } from '../collections';
-import { entityNames, type EntityName, type Row } from '../entities/entities';
-import type { RowSet } from '../entities/joinTwins';
+import { byId, sorted } from '../collections';
+import { entityNames, type EntityName, type Row, type RowSet } from '../entities/entities';
+import { ownerKeys, parentId } from '../entities/foreignKeys';
 import { dotted } from '../problems/naming';
 
 /** Something in a backup that has been deleted since, with all that went with it. */
@@ -18,21 +18,6 @@ export interface DeletedItem {
 
 /** Where a backup's row stands in the logbook. */
 export type Standing = (id: string) => 'live' | 'deleted' | 'unknown';
-
-/** The links to the rows that a row is deleted along with, the nearest first. */
-const CONTAINERS: Partial<Record<EntityName, string[]>> = {
-  gradeLevels: ['systemId'],
-  areas: ['gymId'],
-  problems: ['gymId', 'mergedInto'],
-  photos: ['problemId'],
-  sessions: ['gymId'],
-  attempts: ['problemId', 'sessionId'],
-  savedViews: ['gymId'],
-};
-
-export function linkOf(row: Row, field: string): string {
-  return (row as unknown as Record<string, string | null>)[field] ?? '';
-}
 
 function titler(rows: RowSet): (entity: EntityName, row: Row) => string {
   const [gyms, levels, areas, problems] = [
@@ -56,8 +41,10 @@ function titler(rows: RowSet): (entity: EntityName, row: Row) => string {
     if (entity === 'problems') return problemTitle(row.id);
     if ('problemId' in row) return problemTitle(row.problemId);
     return dotted(
-      linkOf(row, 'name') || linkOf(row, 'label'),
-      gyms.get(linkOf(row, 'gymId'))?.name,
+      'name' in row && row.name,
+      'label' in row && row.label,
+      'areaId' in row && areas.get(row.areaId ?? '')?.name,
+      'gymId' in row && gyms.get(row.gymId ?? '')?.name,
     );
   };
 }
@@ -67,14 +54,13 @@ export function deletedItems(rows: RowSet, standing: Standing): DeletedItem[] {
   const items: DeletedItem[] = [];
   const itemOf = new Map<string, DeletedItem>();
   const titleOf = titler(rows);
-  const survivorsFirst = [...rows.problems].sort(
-    (a, b) => Number(!!a.mergedInto) - Number(!!b.mergedInto),
-  );
+  const isDuplicate = (row: Row): number => Number('mergedInto' in row && row.mergedInto !== null);
   for (const entity of entityNames) {
-    for (const row of entity === 'problems' ? survivorsFirst : rows[entity]) {
+    const owners = ownerKeys(entity);
+    for (const row of sorted<Row>(rows[entity], (a, b) => isDuplicate(a) - isDuplicate(b))) {
       const stands = standing(row.id);
       if (stands === 'live' || (stands === 'unknown' && items.length === 0)) continue;
-      let item = CONTAINERS[entity]?.map((link) => itemOf.get(linkOf(row, link))).find(Boolean);
+      let item = owners.map((key) => itemOf.get(parentId(row, key) ?? '')).find(Boolean);
       if (!item && stands === 'unknown') continue;
       if (!item) {
         const at = 'at' in row ? row.at : 'startedAt' in row ? row.startedAt : null;

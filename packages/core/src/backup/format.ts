@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SCHEMA_VERSION, entitiesAt } from '../entities/columns';
 import { entityNames, type EntityName, type Row } from '../entities/entities';
 import { id, instant } from '../entities/fields';
 import type { PhotoFile } from '../protocol/photos';
@@ -6,15 +7,15 @@ import { ValidationError, validate } from '../validation';
 import { parseByField } from '../transfer/byField';
 
 export const BACKUP_FORMAT = 'bouldering-logbook-backup';
-export const BACKUP_VERSION = 1;
 export const MANIFEST_PATH = 'manifest.json';
 
+/** Its version is the schema version of its rows. */
 const header = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 
 const manifestSchema = header.extend({
   createdAt: instant,
   /** How many files of rows each entity has. */
-  pages: z.record(z.enum(entityNames), z.int().min(0)),
+  pages: z.partialRecord(z.enum(entityNames), z.int().min(0)),
   /** The photos whose files are in the archive. */
   photos: z.array(id),
   /** For a row that was deleted and brought back, the id that it had at first. */
@@ -41,13 +42,15 @@ export function damagedBackup(): ValidationError {
 export function parseManifest(json: unknown): Manifest {
   const version = header.safeParse(json).data?.version;
   if (version === undefined) throw notABackup();
-  if (version > BACKUP_VERSION) {
+  if (version > SCHEMA_VERSION) {
     throw new ValidationError(
       'This backup was made by a newer version of the app. Update the app to restore it. Nothing has been changed.',
     );
   }
   const manifest = manifestSchema.safeParse(json).data;
-  if (!manifest) throw damagedBackup();
+  if (!manifest || entitiesAt(version).some((entity) => !(entity in manifest.pages))) {
+    throw damagedBackup();
+  }
   return manifest;
 }
 

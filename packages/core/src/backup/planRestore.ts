@@ -1,8 +1,9 @@
-import { columnsOf } from '../entities/columns';
-import { entities, entityNames, type EntityName, type Row } from '../entities/entities';
-import type { RowSet } from '../entities/joinTwins';
-import { beats, nextStamp } from '../entities/mergeOrder';
-import { deletedItems, linkOf, type DeletedItem, type Standing } from './deletedItems';
+import { entityNames, type EntityName, type Row, type RowSet } from '../entities/entities';
+import { keysFrom, parentId } from '../entities/foreignKeys';
+import { nextStamp } from '../entities/stamps';
+import { isSameRow, mergeRows } from '../reconcile/mergeRows';
+import { relink } from '../reconcile/relink';
+import { deletedItems, type DeletedItem, type Standing } from './deletedItems';
 
 /** The id that a backup's row has in the logbook, or would come back under. */
 export interface Place {
@@ -17,17 +18,14 @@ export interface RestorePlan {
   deleted: DeletedItem[];
 }
 
-/** The links that a row can't be shown without. */
-const NEEDS = ['sessionId', 'problemId', 'gradeLevelId', 'gymId', 'systemId'];
-
 /** Adds the missing rows that chosen ones need. A grading system needs its levels, too. */
 function addNeeded(rows: RowSet, chosen: Set<string>, standing: Standing): void {
-  const need = (id: string): unknown =>
-    id !== '' && !chosen.has(id) && standing(id) !== 'live' && chosen.add(id);
+  const need = (id: string | null): unknown =>
+    id !== null && !chosen.has(id) && standing(id) !== 'live' && chosen.add(id);
   for (const entity of [...entityNames].reverse()) {
-    const links = NEEDS.filter((link) => link in entities[entity].shape);
+    const keys = keysFrom(entity, 'cascade', 'restrict');
     for (const row of rows[entity]) {
-      if (chosen.has(row.id)) for (const link of links) need(linkOf(row, link));
+      if (chosen.has(row.id)) for (const key of keys) need(parentId(row, key));
     }
   }
   for (const { id, systemId } of rows.gradeLevels) {
@@ -35,7 +33,7 @@ function addNeeded(rows: RowSet, chosen: Set<string>, standing: Standing): void 
   }
 }
 
-/** Decides what a restore writes: rows that are missing or older here, and deleted ones if picked. */
+/** Decides what a restore brings in: missing rows, those with later edits, and picked deleted ones. */
 export function planRestore(
   backup: RowSet,
   places: ReadonlyMap<string, Place>,
@@ -45,13 +43,15 @@ export function planRestore(
     const place = places.get(id);
     return place?.live ? 'live' : place?.tombstone ? 'deleted' : 'unknown';
   };
+  const presentId = (id: string): string => places.get(id)?.id ?? id;
   const deleted = deletedItems(backup, standing);
   const withheld = new Set(deleted.flatMap(({ rowIds }) => rowIds));
   const chosen = new Set(deleted.flatMap(({ id, rowIds }) => (picked.has(id) ? rowIds : [])));
   for (const entity of entityNames) {
     for (const row of backup[entity]) {
       const live = places.get(row.id)?.live;
-      const isNewer = !!live && beats(row, live);
+      const isNewer =
+        !!live && !isSameRow(entity, live, mergeRows(entity, live, relink(entity, row, presentId)));
       // A session comes only with an attempt, so that none arrives empty.
       const isMissing =
         standing(row.id) === 'unknown' && !withheld.has(row.id) && entity !== 'sessions';
@@ -67,23 +67,17 @@ export function planRestore(
     if (place.id !== id) moved.set(id, place);
     if (!place.live && !chosen.has(id)) gone.add(id);
   }
-  const relink = (id: string): string => moved.get(id)?.id ?? id;
+  const placeOf = (id: string): string | null => (gone.has(id) ? null : presentId(id));
   function placed(entity: EntityName): Row[] {
-    const links = columnsOf(entity).filter(({ kind }) => kind === 'id');
     const all: Row[] = backup[entity];
     const rows = all.filter(({ id }) => chosen.has(id));
     if (moved.size + gone.size === 0) return rows;
     return rows.map((row) => {
-      const copy: Record<string, unknown> = { ...row };
-      for (const { name } of links) {
-        const target = linkOf(row, name);
-        copy[name] = target === '' || gone.has(target) ? null : relink(target);
-      }
-      if ('filter' in row) copy.filter = row.filter.replace(/[\da-f-]{36}/g, relink);
-      // The same on every device, so that a second restore undoes no edit made after the first.
+      const copy = relink(entity, row, placeOf);
       const { tombstone, live } = moved.get(row.id) ?? {};
-      if (tombstone && !live) copy.updatedAt = nextStamp(row.updatedAt, tombstone);
-      return copy as Row;
+      if (!tombstone || live) return copy;
+      // The same on every device, so that a second restore undoes no edit made after the first.
+      return { ...copy, updatedAt: nextStamp(row.updatedAt, tombstone.updatedAt), stamps: null };
     });
   }
   const rows = Object.fromEntries(entityNames.map((entity) => [entity, placed(entity)])) as RowSet;

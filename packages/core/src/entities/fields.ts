@@ -54,3 +54,8 @@ export const colorHex = z
   .toUpperCase();
 
 export const quality = z.int().min(1).max(5);
+
+export const STAMP_HISTORY_MAX = 10;
+
+/** By field, when it was written, the newest time first. `stamps.ts` reads and writes it. */
+export const stamps = z.record(z.string(), z.array(instant).min(1).max(STAMP_HISTORY_MAX));

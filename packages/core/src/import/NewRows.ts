@@ -1,4 +1,5 @@
-import type { Fields, Row } from '../entities/entities';
+import { newRow } from '../entities/columns';
+import type { NewFields, Row } from '../entities/entities';
 
 /** What an import writes, parents before children. */
 export const importedEntities = [
@@ -39,8 +40,8 @@ export class NewRows {
     this.newId = newId;
   }
 
-  add<E extends ImportedEntity>(entity: E, fields: Fields<E>): Row<E> {
-    const row = { id: this.newId(), updatedAt: this.now, deleted: false, ...fields } as Row<E>;
+  add<E extends ImportedEntity>(entity: E, fields: NewFields<E>): Row<E> {
+    const row = newRow(entity, fields, this.newId(), this.now);
     this.added[entity].push(row);
     return row;
   }

@@ -1,7 +1,7 @@
 import { compareAttempts } from '../attempts/order';
 import { byId, groupBy, sorted } from '../collections';
 import type { Attempt, Problem } from '../entities/entities';
-import { resolveMerges } from '../problems/merges';
+import { mergesAmong } from '../entities/merges';
 import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 import { localDayNumber } from './calendar';
 import type { FileProblem } from './climbLog';
@@ -57,14 +57,6 @@ function dayFacts(attempts: Attempt[]): string[] {
   );
 }
 
-function mergesOf(problems: Map<string, Problem>): Map<string, string> {
-  const links = new Map<string, string>();
-  for (const { id, mergedInto } of problems.values()) {
-    if (mergedInto !== null && problems.has(mergedInto)) links.set(id, mergedInto);
-  }
-  return resolveMerges(links);
-}
-
 export async function indexProblems(
   held: Held,
   filed: FileProblem[],
@@ -76,13 +68,13 @@ export async function indexProblems(
     byId(held.gradeLevels),
     byId(held.areas),
   ];
-  const merges = mergesOf(problems);
+  const merges = mergesAmong(held.problems);
   const ordered = sorted(held.attempts, compareAttempts);
   const own = groupBy(ordered, ({ problemId }) => problemId);
   const joint =
-    merges.size === 0
+    merges.duplicateIds.length === 0
       ? own
-      : groupBy(ordered, ({ problemId }) => merges.get(problemId) ?? problemId);
+      : groupBy(ordered, ({ problemId }) => merges.keptId(problemId));
   const hasBareDays = filed.some(({ attempts }) => attempts.some(({ timed }) => !timed));
 
   type Bucket = Map<string | number, Candidate[]>;
@@ -96,7 +88,7 @@ export async function indexProblems(
 
   await forEachInChunks(held.problems, onProgress, (problem) => {
     const { id, label, holdColor, note } = problem;
-    const survivor = problems.get(merges.get(id) ?? '') ?? problem;
+    const survivor = problems.get(merges.keptId(id)) ?? problem;
     const details = [label, holdColor, areas.get(problem.areaId ?? '')?.name ?? null, note];
     const candidate = { survivor, attempts: joint.get(survivor.id) ?? [], details, claimed: false };
     const bucket = bucketOf(gyms.get(problem.gymId)?.name, levels.get(problem.gradeLevelId)?.label);

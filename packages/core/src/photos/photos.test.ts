@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { KB } from '../protocol/limits';
 import { encodePhoto } from './photoFiles';
-import { shownPhotos } from './shownPhotos';
+import { shownPhoto } from './shownPhoto';
 
 const encoder =
   (bytesPerPixel) =>
@@ -21,8 +21,7 @@ it('shows a problem’s own newest photo, or else that of a duplicate', () => {
     { id: 'new', problemId: 'a', createdAt: 2 },
     { id: 'old', problemId: 'a', createdAt: 1 },
     { id: 'outranked', problemId: 'a2', createdAt: 3 },
-    { id: 'inherited', problemId: 'b2', createdAt: 1 },
   ];
-  const merges = new Map(Object.entries({ a2: 'a', b2: 'b' }));
-  expect(Object.fromEntries(shownPhotos(photos, merges))).toEqual({ a: 'new', b: 'inherited' });
+  expect(shownPhoto('a', photos).id).toBe('new');
+  expect(shownPhoto('a', photos.slice(2)).id).toBe('outranked');
 });

@@ -1,3 +1,4 @@
+import { withDefaults } from '../entities/columns';
 import type { Fields } from '../entities/entities';
 import { localDay } from '../time';
 
@@ -6,7 +7,7 @@ export type ProblemDraft = Pick<Fields<'problems'>, 'gymId' | 'gradeLevelId'> &
   Partial<Fields<'problems'>>;
 
 export function newProblem(draft: ProblemDraft, now: number): Fields<'problems'> {
-  return {
+  return withDefaults('problems', {
     areaId: null,
     label: null,
     holdColor: null,
@@ -19,5 +20,5 @@ export function newProblem(draft: ProblemDraft, now: number): Fields<'problems'>
     mergedInto: null,
     createdAt: now,
     ...draft,
-  };
+  });
 }

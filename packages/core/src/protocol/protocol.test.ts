@@ -27,7 +27,14 @@ describe('a failed reply', () => {
 });
 
 describe('packed rows', () => {
-  const row = { id: 'a', updatedAt: 1, deleted: false, autoEndMinutes: 5 };
+  const row = {
+    id: 'a',
+    updatedAt: 1,
+    deleted: false,
+    autoEndMinutes: 5,
+    stamps: null,
+    gradeScale: 'V',
+  };
 
   test('unpack to what was packed', () => {
     const { settings = [] } = packedRows.parse({ settings: packRows('settings', [row]) });
@@ -35,7 +42,7 @@ describe('packed rows', () => {
   });
 
   test.each([
-    ['an extra column', { settings: [['a', 1, false, 5, 6]] }],
+    ['an extra column', { settings: [['a', 1, false, 5, null, null, 6]] }],
     ['a missing column', { settings: [['a', 1, false]] }],
     ['a wrong type', { settings: [['a', '1', false, 5]] }],
     ['a null', { settings: [['a', 1, false, null]] }],

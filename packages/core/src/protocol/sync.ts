@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { EntityName, Row } from '../entities/entities';
+import { FIRST_SCHEMA_VERSION } from '../entities/since';
 import { PULL_PAGE_ROWS } from './limits';
 import { packedRows } from './packedRows';
 
@@ -13,20 +14,23 @@ const tag = z
   .regex(/^[\w.-]{1,64}$/)
   .nullable();
 
-export const pushRequest = z.object({
+/** The shape of a call's rows. A reply repeats it. Without it, they have the first version's. */
+const versioned = z.object({ schemaVersion: z.int().min(FIRST_SCHEMA_VERSION).optional() });
+
+export const pushRequest = versioned.extend({
   tag,
   // Checked one by one, so that a bad row is refused alone.
   rows: z.array(z.unknown().meta({ description: '{ entity, row }' })),
 });
 
-export const pushReply = z.object({
+export const pushReply = versioned.extend({
   /** The account's newest, whether or not this push stored anything. */
   tag,
   /** The account's newest just before. It links the replies to pushes that were sent together. */
   previousTag: tag,
-  /** The account's, equal if nothing was stored. A cursor at `before` may move to `after`. */
+  /** The range of the rows that were stored just as sent. A cursor at `before` may move to `after`. */
   revisions: z.object({ before: revision, after: revision }),
-  /** By position in the push. Every other row was stored, or lost to the server's version. */
+  /** By position in the push. Every other row has been merged into the server's version. */
   refused: z.array(z.object({ index: z.int().min(0), reason: z.string() })),
 });
 export type PushReply = z.infer<typeof pushReply>;
@@ -37,10 +41,11 @@ export type Cursor = z.infer<typeof cursor>;
 export const FIRST_CURSOR: Cursor = { revision: 0, tag: null };
 
 export const pullRequest = cursor.extend({
+  ...versioned.shape,
   limit: z.int().min(1).max(PULL_PAGE_ROWS).default(PULL_PAGE_ROWS),
 });
 
-export const pullReply = z.object({
+export const pullReply = versioned.extend({
   /** An entity with no change is left out. */
   rows: packedRows,
   /** Where the next pull starts. Commit it together with the rows. */

@@ -1,8 +1,11 @@
 import type { Session } from '../entities/entities';
-import { MINUTE } from '../time';
+import { HOUR, MINUTE } from '../time';
 
 /** After this long without an attempt, "End session" no longer counts the wait. */
 const IDLE_LIMIT = 30 * MINUTE;
+
+/** A time up to this far ahead comes of a small step of a clock. A later one comes of a wrong clock. */
+export const CLOCK_STEP_MAX = 2 * HOUR + MINUTE;
 
 export function autoEndDeadline(lastAttemptAt: number, autoEndMinutes: number): number {
   return lastAttemptAt + autoEndMinutes * MINUTE;
@@ -20,7 +23,10 @@ export function manualEnd(lastAttemptAt: number, now: number): number {
     : Math.max(now, lastAttemptAt);
 }
 
-/** A session's start and end, stretched over attempts that were added or synced later. */
+/**
+ * A session's start and end, stretched over attempts that were added or synced later. One that is
+ * stored as open has the end that it would get by timing out.
+ */
 export function sessionSpan(
   session: Session,
   firstAttemptAt: number,
@@ -28,6 +34,6 @@ export function sessionSpan(
 ): { startedAt: number; endedAt: number } {
   return {
     startedAt: Math.min(session.startedAt, firstAttemptAt),
-    endedAt: Math.max(session.endedAt ?? 0, lastAttemptAt),
+    endedAt: Math.max(session.endedAt ?? endAfterLastAttempt(lastAttemptAt), lastAttemptAt),
   };
 }

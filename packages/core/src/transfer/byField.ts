@@ -24,8 +24,10 @@ function parseValues(field: z.ZodType, values: unknown[]): unknown[] {
 export function parseByField<E extends EntityName>(entity: E, lists: ByField): Row<E>[] {
   const rows = Array.from(lists.id ?? [], (): Record<string, unknown> => ({}));
   for (const [name, field] of Object.entries<z.ZodType>(entities[entity].shape)) {
-    const values = lists[name];
-    if (values?.length !== rows.length) throw new ValidationError(`Not every row has a ${name}`);
+    // Rows of an older schema version lack the field. Its default, if it has one, fills the gaps.
+    const values = lists[name] ?? rows.map(() => undefined);
+    if (!lists.id || values.length !== rows.length)
+      throw new ValidationError(`Not every row has a ${name}`);
     const parsed = parseValues(field, values);
     rows.forEach((row, index) => (row[name] = parsed[index]));
   }

@@ -1,5 +1,5 @@
 import type { Connection } from '@logbook/client/account/connection';
-import { loadNotices } from '@logbook/client/sync/notices';
+import { loadNotices } from '@logbook/client/reconcile/notices';
 import { SECOND } from '@logbook/core/time';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';

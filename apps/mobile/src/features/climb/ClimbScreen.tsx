@@ -27,7 +27,13 @@ import { useLogging, type Card } from './useLogging';
 function draftCard(draft: DraftCard | null, { levels, areas }: GymLayout): Card | null {
   const level = levels.find(({ id }) => id === draft?.fields.gradeLevelId);
   if (!draft || !level) return null;
-  const problem = { ...newProblem(draft.fields, 0), id: '', updatedAt: 0, deleted: false };
+  const problem = {
+    ...newProblem(draft.fields, 0),
+    id: '',
+    updatedAt: 0,
+    deleted: false,
+    stamps: null,
+  };
   const area = areas.find(({ id }) => id === problem.areaId) ?? null;
   return { shown: { problem, level, area, attempts: [] }, draft };
 }

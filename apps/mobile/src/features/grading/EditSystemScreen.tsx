@@ -37,7 +37,8 @@ function EditSystemForm({
   const protection = useLogbookQuery(loadSystemProtection, system.id);
   const editing = useCommandForm({
     values: { name: system.name, levels: levels.map(levelDraft), removedLevelIds: [] },
-    save: (write, values: SystemValues) => write(saveGradingSystem, system.id, values),
+    save: (write, entered: SystemValues, opened) =>
+      write(saveGradingSystem, system.id, entered, opened),
     onSaved: goBack,
   });
 

@@ -25,7 +25,8 @@ export function GymForm({ layout, onTheWall, systems }: GymFormProps): ReactNode
   const [changingTo, setChangingTo] = useState<SystemChoice | null>(null);
   const { form, submit, unsaved, release } = useCommandForm({
     values: gymValues(layout, systems),
-    save: (write, values: GymValues) => write(saveGym, layout?.gym.id ?? null, values),
+    save: (write, entered: GymValues, opened) =>
+      write(saveGym, layout?.gym.id ?? null, entered, opened),
     onSaved: layout ? goBack : goHome,
   });
   const choices = systemChoices(systems);

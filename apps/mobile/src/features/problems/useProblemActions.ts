@@ -2,6 +2,7 @@ import { archiveProblems, unarchiveProblems } from '@logbook/client/problems/arc
 import { mergeProblems } from '@logbook/client/problems/mergeProblems';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
 import type { ProblemHistory } from '@logbook/core/problems/history';
+import { keptFirst } from '@logbook/core/problems/mergedProblem';
 import { problemName } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { useWindowDimensions } from 'react-native';
@@ -64,7 +65,7 @@ export function useProblemActions(): ProblemActions {
     const attempts = plural(duplicate.stats.attemptCount + into.stats.attemptCount, 'attempt');
     const agreed = await confirm({
       title: 'Merge these two?',
-      message: `They become one problem, ${problemName(into)}, with ${attempts} in all. Flashes and first sends are worked out again. You can separate them later.`,
+      message: `They become one problem, ${problemName(keptFirst(into, duplicate)[0])}, with ${attempts} in all. Flashes and first sends are worked out again. You can separate them later.`,
       action: 'Merge',
     });
     return agreed && (await run(mergeProblems, duplicate.problem.id, into.problem.id)) !== null;

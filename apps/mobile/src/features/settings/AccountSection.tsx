@@ -1,4 +1,5 @@
 import type { Connection } from '@logbook/client/account/connection';
+import { loadSyncDetails } from '@logbook/client/sync/waiting';
 import type { Offer } from '@logbook/client/account/offers';
 import { isUnencrypted, serverName } from '@logbook/client/account/serverAddress';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { moveIn } from '@/shared/account/moveIn';
 import { MOVE_EFFECT, offerContents, offerGap, offerTitle } from '@/shared/account/offerWords';
 import { SyncSheet } from '@/shared/account/SyncSheet';
 import { statusWords } from '@/shared/account/syncWords';
-import { useSyncDetails } from '@/shared/account/useSyncDetails';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
@@ -32,7 +33,7 @@ function SyncRow({
   onPress: () => void;
 }): ReactNode {
   const status = useSyncStatus(connection);
-  const details = useSyncDetails(connection);
+  const details = useLogbookQuery(loadSyncDetails);
   if (status.failure?.code === 'unauthorized') {
     const detail = 'Nothing syncs until you do';
     return (

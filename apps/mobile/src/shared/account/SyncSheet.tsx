@@ -1,6 +1,6 @@
 import type { Connection } from '@logbook/client/account/connection';
-import { dismissNotices } from '@logbook/client/sync/notices';
-import type { SyncDetails } from '@logbook/client/sync/waiting';
+import { dismissNotices } from '@logbook/client/reconcile/notices';
+import { loadSyncDetails, type SyncDetails } from '@logbook/client/sync/waiting';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/Button';
@@ -9,10 +9,10 @@ import { Panel, Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useCommand } from '../logbook/useCommand';
+import { useLogbookQuery } from '../logbook/useLogbookQuery';
 import { syncNow, useSyncStatus } from './connection';
 import { SignInFields } from './SignInFields';
 import { failureWords, statusWords } from './syncWords';
-import { useSyncDetails } from './useSyncDetails';
 
 function Details({ waiting, refused, notices }: SyncDetails): ReactNode {
   const run = useCommand();
@@ -31,8 +31,10 @@ function Details({ waiting, refused, notices }: SyncDetails): ReactNode {
       {notices.length > 0 && (
         <Section title="What sync changed">
           <Panel>
-            {notices.map(({ message }) => (
-              <Text key={message}>{message}</Text>
+            {notices.map(({ message, text }) => (
+              <Text key={message + text} selectable>
+                {text === undefined ? message : `${message} It read: “${text}”`}
+              </Text>
             ))}
             <Button label="Dismiss" onPress={() => void run(dismissNotices)} />
           </Panel>
@@ -49,7 +51,7 @@ interface SyncSheetProps {
 
 export function SyncSheet({ connection, onClose }: SyncSheetProps): ReactNode {
   const status = useSyncStatus(connection);
-  const details = useSyncDetails(connection);
+  const details = useLogbookQuery(loadSyncDetails);
   const { failure, state } = status;
   const expired = failure?.code === 'unauthorized';
   const syncButton = (

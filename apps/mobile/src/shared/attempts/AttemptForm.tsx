@@ -1,4 +1,5 @@
 import type { AttemptInput } from '@logbook/client/history/editAttempts';
+import { changedFields } from '@logbook/core/changes';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { holdsName } from '@logbook/core/problems/naming';
 import { ValidationError } from '@logbook/core/validation';
@@ -31,7 +32,8 @@ interface AttemptFormProps {
   /** The session's problems, which are offered first. */
   climbed: ProblemHistory[];
   initial: Values;
-  save: (write: Write, input: AttemptInput) => Promise<unknown>;
+  /** `changes` is the part of the input that the climber touched. */
+  save: (write: Write, input: AttemptInput, changes: Partial<AttemptInput>) => Promise<unknown>;
   onDelete?: () => void;
   onClose: () => void;
 }
@@ -82,8 +84,10 @@ export function AttemptForm({
   const submit = (): void => {
     if (saving.current) return;
     saving.current = true;
+    const input = { ...fields, problem: choice.target };
+    const touched = changedFields({ ...initial, problem: initial.choice?.target ?? '' }, input);
     // A toast would be hidden behind the sheet, so a failure is shown in it.
-    save(write, { ...fields, problem: choice.target }).then(onClose, (error: unknown) => {
+    save(write, input, touched).then(onClose, (error: unknown) => {
       saving.current = false;
       const time = error instanceof ValidationError ? error.fields.at : undefined;
       setFailure(time ? { time } : { other: failureMessage(error) });

@@ -42,7 +42,7 @@ export function AttemptSheet({ attemptId, onClose }: AttemptSheetProps): ReactNo
       span={entry}
       climbed={problemsClimbed(entry.goes)}
       initial={{ outcome, quality, at, choice: { target: history.problem.id, placed: history } }}
-      save={(write, input) => write(editAttempt, attemptId, input)}
+      save={(write, _, changes) => write(editAttempt, attemptId, changes)}
       onDelete={() => void remove()}
       onClose={onClose}
     />

@@ -36,7 +36,13 @@ export function NewProblemFields({
       holdColor,
       status: onTheWall ? 'active' : 'archived',
     };
-    const problem = { ...newProblem(target, at), id: '', updatedAt: at, deleted: false };
+    const problem = {
+      ...newProblem(target, at),
+      id: '',
+      updatedAt: at,
+      deleted: false,
+      stamps: null,
+    };
     onPick({ target, placed: { problem, level, area } });
   };
   return (

@@ -16,7 +16,8 @@ import { useDiscardGuard } from './useDiscardGuard';
 interface Options<Values extends FieldValues, Result> {
   /** Read once. Render the form only when they have loaded. */
   values: DefaultValues<Values>;
-  save: (write: Write, values: Values) => Promise<Result>;
+  /** With `opened`, a command saves only what changed, and keeps an edit that synced in since. */
+  save: (write: Write, entered: Values, opened: Values) => Promise<Result>;
   onSaved: (result: Result) => void;
 }
 
@@ -57,7 +58,7 @@ export function useCommandForm<Values extends FieldValues, Result>({
     saving.current = true;
     form.clearErrors();
     const entered = form.getValues();
-    void save(write, entered)
+    void save(write, entered, form.formState.defaultValues as Values)
       .then((result) => {
         release();
         form.reset(entered, { keepValues: true });

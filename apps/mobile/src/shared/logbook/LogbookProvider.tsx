@@ -1,8 +1,17 @@
 import type { Logbook } from '@logbook/client/store/Logbook';
-import { QueryClient, QueryClientProvider, notifyManager } from '@tanstack/react-query';
+import {
+  QueryClient,
+  QueryClientProvider,
+  notifyManager,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 
 const LogbookContext = createContext<Logbook | null>(null);
+
+/** What each query read when it last ran. */
+export const readsByQuery = new WeakMap<QueryKey, ReadonlySet<string>>();
 
 // The default waits for a timer, which would add a frame to every swipe.
 notifyManager.setScheduler(queueMicrotask);
@@ -33,11 +42,21 @@ export function LogbookProvider({
   const [queryClient] = useState(createQueryClient);
   useEffect(
     () =>
-      logbook.subscribe(({ visible }) => {
-        void queryClient.invalidateQueries({ predicate: ({ meta }) => visible || !meta?.rowsOnly });
+      logbook.subscribe(({ writes }) => {
+        void queryClient.invalidateQueries({
+          predicate: ({ queryKey }) =>
+            Array.from(writes).some((name) => readsByQuery.get(queryKey)?.has(name)),
+        });
       }),
     [logbook, queryClient],
   );
+  useEffect(() => {
+    // Results also depend on the time, and the app may have slept for days.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void queryClient.invalidateQueries();
+    });
+    return () => subscription.remove();
+  }, [queryClient]);
   return (
     <LogbookContext value={logbook}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

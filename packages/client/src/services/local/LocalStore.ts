@@ -1,10 +1,11 @@
 import { groupBy } from '@logbook/core/collections';
-import type { Row } from '@logbook/core/entities/entities';
+import { SCHEMA_VERSION } from '@logbook/core/entities/columns';
+import { photoEntities, type Row } from '@logbook/core/entities/entities';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { PULL_PAGE_ROWS } from '@logbook/core/protocol/limits';
 import { packRows } from '@logbook/core/protocol/packedRows';
 import { checkPhoto, photoFile, type PhotoFile } from '@logbook/core/protocol/photos';
-import { checkPush, rowKey, winners } from '@logbook/core/protocol/pushedRows';
+import { checkPush, mergePush, rowKey } from '@logbook/core/protocol/pushedRows';
 import type { Cursor, PullReply, PushedRow, PushReply } from '@logbook/core/protocol/sync';
 
 const fileKey = ({ id, variant }: PhotoFile): string => `${id}/${variant}`;
@@ -24,11 +25,11 @@ export class LocalStore {
 
   push(rows: readonly PushedRow[], tag: Cursor['tag']): PushReply {
     this.recognise(tag);
-    const { valid, refused } = checkPush(rows);
     const before = this.latest;
     const previousTag = this.tags.at(-1) ?? null;
     const held = new Map(Array.from(this.rows, ([key, { row }]) => [key, row]));
-    for (const pushed of winners(valid, held)) {
+    const { asSent, combined, refused } = mergePush(checkPush(rows), held, SCHEMA_VERSION);
+    for (const pushed of [...asSent, ...combined]) {
       const key = rowKey(pushed.entity, pushed.row.id);
       this.rows.delete(key);
       this.rows.set(key, { ...pushed, revision: ++this.latest });
@@ -37,7 +38,7 @@ export class LocalStore {
     return {
       tag: this.tags.at(-1) ?? null,
       previousTag,
-      revisions: { before, after: this.latest },
+      revisions: { before, after: before + asSent.length },
       refused,
     };
   }
@@ -70,7 +71,7 @@ export class LocalStore {
 
   missing(): PhotoFile[] {
     return Array.from(this.rows.values())
-      .filter(({ entity, row }) => entity === 'photos' && !row.deleted)
+      .filter(({ entity, row }) => !row.deleted && photoEntities.some((name) => name === entity))
       .flatMap(({ row }) =>
         photoFile.shape.variant.options.map((variant) => ({ id: row.id, variant })),
       )
@@ -78,7 +79,7 @@ export class LocalStore {
   }
 
   private photoRow({ id }: PhotoFile): Row | undefined {
-    return this.rows.get(rowKey('photos', id))?.row;
+    return photoEntities.map((entity) => this.rows.get(rowKey(entity, id))?.row).find(Boolean);
   }
 
   private recognise(tag: Cursor['tag']): void {

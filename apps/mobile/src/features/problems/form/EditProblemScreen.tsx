@@ -1,10 +1,11 @@
 import { setPhoto } from '@logbook/client/photos/problemPhoto';
 import { editProblem } from '@logbook/client/problems/editProblem';
 import type { ProblemDetails } from '@logbook/client/problems/problemDetails';
+import { changedFields } from '@logbook/core/changes';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCommandForm } from '@/shared/forms/useCommandForm';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
@@ -13,20 +14,19 @@ import { Screen } from '@/ui/Screen';
 import { useProblemActions } from '../useProblemActions';
 import { withProblem } from '../withProblem';
 import { ProblemFields } from './ProblemFields';
-import { changesOf, valuesOf, type ProblemValues } from './problemValues';
+import { fieldsOf, valuesOf, type ProblemValues } from './problemValues';
 import { SaveFooter } from './SaveFooter';
 
 function EditProblem({ history, layout }: ProblemDetails): ReactNode {
   const { problem, level } = history;
   const actions = useProblemActions();
-  const [values] = useState(() => valuesOf(problem, history.photoId));
   const { form, submit, release } = useCommandForm({
-    values,
-    save: async (write, entered: ProblemValues) =>
+    values: valuesOf(problem, history.photoId),
+    save: async (write, entered: ProblemValues, opened) =>
       write(async (tx) => {
-        await editProblem(tx, problem.id, changesOf(values, entered));
+        await editProblem(tx, problem.id, changedFields(fieldsOf(opened), fieldsOf(entered)));
         const { photo } = entered;
-        if (photo !== values.photo && typeof photo !== 'string')
+        if (photo !== opened.photo && typeof photo !== 'string')
           await setPhoto(tx, problem.id, photo);
       }),
     onSaved: goBack,

@@ -1,4 +1,3 @@
-import type { ProblemPatch } from '@logbook/client/problems/editProblem';
 import type { Fields } from '@logbook/core/entities/entities';
 import { parseTags } from '@logbook/core/problems/tags';
 import type { AnyPhoto } from '@/shared/photos/PhotoFill';
@@ -31,14 +30,4 @@ export function valuesOf(problem: Edited, photo: string | null = null): ProblemV
 
 export function fieldsOf(values: ProblemValues): Edited {
   return { ...editedPart(values), tags: [...values.tags, ...parseTags(values.newTag)] };
-}
-
-/** Only what was changed here, so that an edit which synced in meanwhile is kept. */
-export function changesOf(before: ProblemValues, after: ProblemValues): ProblemPatch {
-  const old: Record<string, unknown> = fieldsOf(before);
-  return Object.fromEntries(
-    Object.entries(fieldsOf(after)).filter(
-      ([key, value]) => JSON.stringify(value) !== JSON.stringify(old[key]),
-    ),
-  );
 }

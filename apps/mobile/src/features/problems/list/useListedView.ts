@@ -8,7 +8,7 @@ import type { ViewDefinition } from '@logbook/core/views/definition';
 import { applyView, resolveView, type View } from '@logbook/core/views/view';
 import { useState } from 'react';
 import { useCommand } from '@/shared/logbook/useCommand';
-import { useLogbookQuery, useRowsQuery } from '@/shared/logbook/useLogbookQuery';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 
 export interface ListedView {
   view: View;
@@ -40,7 +40,7 @@ export function useListedView(layout: GymLayout, now: number): ListedView | null
   const view =
     choices && (draft ? resolveView(choices.selected.saved, draft, layout) : choices.selected);
   const withArchived = view?.filter.status.includes('archived') ?? false;
-  const loaded = useRowsQuery(loadProblems, gymId, withArchived);
+  const loaded = useLogbookQuery(loadProblems, gymId, withArchived);
   if (!choices || !view || !loaded) return null;
   const { all } = loaded;
 

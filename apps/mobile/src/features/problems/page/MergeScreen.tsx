@@ -5,7 +5,7 @@ import { searchProblems } from '@logbook/core/problems/search';
 import { MINUTE } from '@logbook/core/time';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRowsQuery } from '@/shared/logbook/useLogbookQuery';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { ProblemRow } from '@/shared/problems/ProblemRow';
 import { EmptyState, Loading } from '@/ui/EmptyState';
 import { goBack } from '@/ui/navigation';
@@ -22,7 +22,7 @@ import { fullDetail } from '../wording';
 function Merge({ history }: ProblemDetails): ReactNode {
   const now = useNow(MINUTE);
   const { merge } = useProblemActions();
-  const candidates = useRowsQuery(loadMergeCandidates, history.problem.id);
+  const candidates = useLogbookQuery(loadMergeCandidates, history.problem.id);
   const [query, setQuery] = useState('');
   const pick = async (into: ProblemHistory): Promise<void> => {
     if (await merge(history, into)) goBack();

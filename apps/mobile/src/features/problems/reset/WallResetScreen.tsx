@@ -3,13 +3,13 @@ import { loadGymHistories } from '@logbook/client/problems/histories';
 import { resetTargets, type ResetTarget } from '@logbook/core/problems/wallReset';
 import { useState, type ReactNode } from 'react';
 import { withGym } from '@/shared/gyms/currentGym';
-import { useRowsQuery } from '@/shared/logbook/useLogbookQuery';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { LoadingScreen } from '@/ui/LoadingScreen';
 import { NewSet } from './NewSet';
 import { TakeDown } from './TakeDown';
 
 function WallReset({ layout }: { layout: GymLayout }): ReactNode {
-  const active = useRowsQuery(loadGymHistories, layout.gym.id, 'active');
+  const active = useLogbookQuery(loadGymHistories, layout.gym.id, 'active');
   const [done, setDone] = useState<{ target: ResetTarget; archived: string[] } | null>(null);
   if (!active) return <LoadingScreen title="Wall reset" />;
   if (done)

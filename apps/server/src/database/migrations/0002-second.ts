@@ -1,0 +1,3 @@
+import { additions } from './additions';
+
+export const statements = [...additions(2)];
