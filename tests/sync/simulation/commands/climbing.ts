@@ -1,0 +1,19 @@
+import { logAttempt, rateAttempt, undoAttempt } from '@logbook/client/attempts/logAttempt';
+import { autoEndSessions, endSession } from '@logbook/client/sessions/endSession';
+import { loadOpenSession } from '@logbook/client/sessions/openSession';
+import { setAutoEndMinutes } from '@logbook/client/settings/settings';
+import { command, deletion } from './command';
+
+export const climbing = [
+  command('log', 22, async (tx, choose, memory) => {
+    const gymId = (await loadOpenSession(tx))?.session.gymId ?? (await choose.anyId('gyms'));
+    memory.logged = await logAttempt(tx, await choose.problemAt(gymId), choose.outcome());
+  }),
+  command('rate', 6, async (tx, choose) =>
+    rateAttempt(tx, await choose.anyId('attempts'), 1 + choose.below(5)),
+  ),
+  deletion('undo', 3, async (tx, _, { logged }) => logged && undoAttempt(tx, logged)),
+  command('end session', 3, (tx) => endSession(tx)),
+  command('auto-end', 1, (tx) => autoEndSessions(tx)),
+  command('set auto-end', 1, (tx, choose) => setAutoEndMinutes(tx, choose.pick([1, 60, 180]))),
+];
