@@ -160,7 +160,7 @@ it('reads a summary and a page of History without scanning a table that grows', 
   );
   const steps = plans.flat().map(({ detail }) => detail);
   expect(steps).toContainEqual(expect.stringMatching(/SEARCH attempts/));
-  const smallIndex = /INDEX (sessionsOpen|problemsMerged)/;
+  const smallIndex = /INDEX (sessionsOpen|sessionsMerged|problemsMerged)/;
   const scans = steps.filter((step) => /SCAN (attempts|problems|sessions)/.test(step));
   expect(scans.filter((scan) => !smallIndex.test(scan))).toEqual([]);
 });

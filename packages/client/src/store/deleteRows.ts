@@ -1,5 +1,6 @@
 import type { EntityName, Row } from '@logbook/core/entities/entities';
 import { keysTo } from '@logbook/core/entities/foreignKeys';
+import { loadParts } from './merges';
 import { isInUse } from './references';
 import { IN_LIST } from './sql';
 import type { Writer } from './Writer';
@@ -22,6 +23,24 @@ async function cascade(
   }
 }
 
+/** An empty part of a joined session stays while the others need it, for their link or its note. */
+async function removeEmptySessions(tx: Writer, ids: string[]): Promise<void> {
+  const isEmpty = `id ${IN_LIST} AND NOT ${isInUse('sessions')}`;
+  const loadEmptyIds = async (among: string[]): Promise<string[]> =>
+    (await tx.fields('sessions', ['id'], isEmpty, [JSON.stringify(among)])).map(({ id }) => id);
+  const emptied = await loadEmptyIds(ids);
+  if (emptied.length === 0) return;
+  const sessions = await loadParts(tx, 'sessions', emptied);
+  const emptyIds = new Set(await loadEmptyIds(sessions.flat().map(({ id }) => id)));
+  const unneeded = sessions.flatMap((parts) => {
+    const empty = parts.filter(({ id }) => emptyIds.has(id));
+    if (empty.length === parts.length) return empty;
+    const linkedIds = parts.map(({ mergedInto }) => mergedInto);
+    return empty.filter(({ id, note }) => note === null && !linkedIds.includes(id));
+  });
+  await tx.remove('sessions', unneeded);
+}
+
 /**
  * Deletes rows by the rules of their foreign keys, and the sessions that this leaves with no
  * attempt. The caller checks any `restrict` rule, since it words the reason.
@@ -33,9 +52,5 @@ export async function deleteRows<E extends EntityName>(
 ): Promise<void> {
   const sessionIds = new Set<string>();
   await cascade(tx, entity, rows, sessionIds);
-  if (sessionIds.size === 0) return;
-  const emptied = await tx.live('sessions', `id ${IN_LIST} AND NOT ${isInUse('sessions')}`, [
-    JSON.stringify(Array.from(sessionIds)),
-  ]);
-  await tx.remove('sessions', emptied);
+  if (sessionIds.size > 0) await removeEmptySessions(tx, Array.from(sessionIds));
 }
