@@ -2,6 +2,7 @@ import type { Fields, Problem } from '@logbook/core/entities/entities';
 import { newProblem, type ProblemDraft } from '@logbook/core/problems/newProblem';
 import { distinctTags } from '@logbook/core/problems/tags';
 import { ValidationError } from '@logbook/core/validation';
+import { NO_PIN, pinOn } from '@logbook/core/wall/pins';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { getProblem, updateProblems } from './mergedProblems';
@@ -24,20 +25,35 @@ async function checkArea(db: Reader, gymId: string, areaId: string | null): Prom
   }
 }
 
+/** A pin is dropped when its problem is in another area, or its photo has been replaced. */
+async function hasStrayPin(db: Reader, fields: Fields<'problems'>): Promise<boolean> {
+  const { wallPhotoId } = fields;
+  return wallPhotoId !== null && !pinOn(await db.find('wallPhotos', wallPhotoId), fields);
+}
+
 export async function addProblem(tx: Writer, draft: ProblemDraft): Promise<Problem> {
   const fields = newProblem(draft, tx.now);
   await checkLevel(tx, fields.gymId, fields.gradeLevelId);
   await checkArea(tx, fields.gymId, fields.areaId);
-  return tx.insert('problems', { ...fields, tags: distinctTags(fields.tags) });
+  return tx.insert('problems', {
+    ...fields,
+    ...((await hasStrayPin(tx, fields)) && NO_PIN),
+    tags: distinctTags(fields.tags),
+  });
 }
 
 /** A level or an area that the patch leaves alone may be one that the gym no longer has. */
 export async function editProblem(tx: Writer, id: string, patch: ProblemPatch): Promise<void> {
   const problem = await getProblem(tx, id);
-  const { gymId, gradeLevelId, areaId } = { ...problem, ...patch };
+  const edited = { ...problem, ...patch };
+  const { gymId, gradeLevelId, areaId } = edited;
   if (gradeLevelId !== problem.gradeLevelId) await checkLevel(tx, gymId, gradeLevelId);
   if (areaId !== problem.areaId) await checkArea(tx, gymId, areaId);
-  const tidied = patch.tags ? { ...patch, tags: distinctTags(patch.tags) } : patch;
+  const tidied = {
+    ...patch,
+    ...(patch.tags && { tags: distinctTags(patch.tags) }),
+    ...((await hasStrayPin(tx, edited)) && NO_PIN),
+  };
   await updateProblems(tx, [id], () => tidied);
 }
 

@@ -5,9 +5,10 @@ import type { Parts } from '@logbook/core/entities/merges';
 import { shownPhoto } from '@logbook/core/photos/shownPhoto';
 import { problemStats, type ProblemHistory } from '@logbook/core/problems/history';
 import { combinedProblem } from '@logbook/core/problems/mergedProblem';
+import { pinOn } from '@logbook/core/wall/pins';
 import { loadParts, loadPartsWhere } from '../store/merges';
 import type { Reader } from '../store/Reader';
-import { IN_LIST } from '../store/sql';
+import { IN_LIST, type SqlValue } from '../store/sql';
 
 const byProblem = <T extends { problemId: string }>(rows: T[]): Map<string, T[]> =>
   groupBy(rows, ({ problemId }) => problemId);
@@ -16,11 +17,13 @@ async function withHistories(db: Reader, problems: Parts<Problem>[]): Promise<Pr
   const rows = problems.flat();
   const levelIds = distinct(rows.map(({ gradeLevelId }) => gradeLevelId));
   const areaIds = distinct(rows.flatMap(({ areaId }) => areaId ?? []));
+  const wallPhotoIds = distinct(rows.flatMap(({ wallPhotoId }) => wallPhotoId ?? []));
   const partIds = rows.map(({ id }) => id);
-  const [levels, areas, photos, attemptsOn] = await Promise.all([
+  const [levels, areas, wallPhotos, photos, attemptsOn] = await Promise.all([
     // Tombstones too: a level deleted on another device must not hide the problems that use it.
     db.stored('gradeLevels', `id ${IN_LIST}`, [JSON.stringify(levelIds)]).then(byId),
     db.liveWith('areas', 'id', areaIds).then(byId),
+    db.liveWith('wallPhotos', 'id', wallPhotoIds).then(byId),
     db.liveWith('photos', 'problemId', partIds).then(byProblem),
     db.liveWith('attempts', 'problemId', partIds).then(byProblem),
   ]);
@@ -33,7 +36,9 @@ async function withHistories(db: Reader, problems: Parts<Problem>[]): Promise<Pr
     const attempts = ofParts(attemptsOn).sort(compareAttempts);
     const area = areas.get(problem.areaId ?? '') ?? null;
     const photoId = shownPhoto(problem.id, ofParts(photos))?.id ?? null;
-    return [{ problem, level, area, photoId, attempts, stats: problemStats(problem, attempts) }];
+    const pin = pinOn(wallPhotos.get(problem.wallPhotoId ?? ''), problem);
+    const stats = problemStats(problem, attempts);
+    return [{ problem, level, area, photoId, pin, attempts, stats }];
   });
 }
 
@@ -47,10 +52,11 @@ export async function loadHistory(db: Reader, problemId: string): Promise<Proble
   return history ?? null;
 }
 
-async function loadHistoriesWhere(
+/** The histories of the problems whose kept rows meet a condition. */
+export async function loadHistoriesWhere(
   db: Reader,
   condition: string,
-  params: string[],
+  params: SqlValue[],
 ): Promise<ProblemHistory[]> {
   return withHistories(db, await loadPartsWhere(db, 'problems', condition, params));
 }

@@ -5,7 +5,7 @@ import { filterSchema, sortSchema, type ViewDefinition } from '@logbook/core/vie
 import type { GymParts } from '@logbook/core/views/gymParts';
 import { isOfferedIn, resolveView, type View } from '@logbook/core/views/view';
 import { z } from 'zod';
-import { loadGymLayout } from '../gyms/currentGym';
+import { loadGymLayout, selectGym } from '../gyms/currentGym';
 import { loadGymHistories } from '../problems/histories';
 import type { DeviceSlot } from '../store/deviceSlot';
 import type { Reader } from '../store/Reader';
@@ -30,8 +30,19 @@ export function selectView(
   return tx.remember(selectionSlot(gymId), validate(selectionSchema, { viewId, changes }));
 }
 
+/** "Climb these": makes a filter and sort that aren't saved the deck, and their gym the current one. */
+export async function dealView(
+  tx: Writer,
+  gymId: string,
+  viewId: string | null,
+  changes: ViewDefinition,
+): Promise<void> {
+  await selectGym(tx, gymId);
+  await selectView(tx, gymId, viewId, changes);
+}
+
 export async function loadGymParts(db: Reader, gymId: string): Promise<GymParts> {
-  return (await loadGymLayout(db, gymId)) ?? { levels: [], areas: [] };
+  return (await loadGymLayout(db, gymId)) ?? { gym: { stayUpWeeks: null }, levels: [], areas: [] };
 }
 
 /** The view selected in a gym or, if that is gone or now belongs to another gym, Up next. */

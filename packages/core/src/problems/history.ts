@@ -1,5 +1,6 @@
 import { bestRating, breakthrough, isSend } from '../attempts/sends';
 import type { Area, Attempt, GradeLevel, Problem } from '../entities/entities';
+import type { Pin } from '../wall/pins';
 
 /** A problem with what is needed to name and draw it. */
 export interface PlacedProblem {
@@ -7,6 +8,7 @@ export interface PlacedProblem {
   level: GradeLevel;
   area: Area | null;
   photoId?: string | null;
+  pin?: Pin | null;
 }
 
 export interface ProblemStats {

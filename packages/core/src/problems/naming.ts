@@ -1,3 +1,4 @@
+import type { Problem } from '../entities/entities';
 import type { PlacedProblem } from './history';
 
 /** Joins the parts that are there: "Purple · Cave". */
@@ -13,4 +14,24 @@ export function problemName({ problem, level, area }: PlacedProblem): string {
 /** "Orange holds". */
 export function holdsName(holdColor: string | null): string | null {
   return holdColor === null ? null : `${holdColor} holds`;
+}
+
+export const positionNames = { left: 'Left', middle: 'Middle', right: 'Right' } as const;
+
+/** What tells a problem from its neighbours: "Orange holds with black · Left". */
+export function appearance({
+  holdColor = null,
+  secondHoldColor,
+  position,
+}: Partial<Pick<Problem, 'holdColor' | 'secondHoldColor' | 'position'>>): string {
+  const holds = holdsName(holdColor ?? secondHoldColor ?? null);
+  return dotted(
+    holdColor && secondHoldColor ? `${holds} with ${secondHoldColor.toLowerCase()}` : holds,
+    position && positionNames[position],
+  );
+}
+
+/** "Purple · Cave · Orange holds · Big sloper", for a screen reader. */
+export function fullName({ problem, level, area }: PlacedProblem): string {
+  return dotted(level.label, area?.name, appearance(problem), problem.label);
 }

@@ -16,7 +16,7 @@ export interface ResetTarget {
 /** Every area and grade of a gym with its active problems. An empty one can still get a new set. */
 export function resetTargets(active: ProblemHistory[], gym: GymParts): ResetTarget[] {
   const inOrder = (field: 'area' | 'grade'): ProblemHistory[] =>
-    sortProblems(active, { field, dir: 'asc' }, gym);
+    sortProblems(active, { field, dir: 'asc' }, gym, 0);
   const byArea = groupBy(inOrder('grade'), ({ area }) => area?.id ?? null);
   const byLevel = groupBy(inOrder('area'), ({ level }) => level.id);
   const noArea = { id: null, name: gym.areas.length > 0 ? 'No area' : 'Whole gym' };

@@ -1,7 +1,9 @@
 import type { Area, GradeLevel } from '../entities/entities';
+import type { Turnover } from '../wall/presence';
 
-/** The gym that a view is applied to: its current levels and its areas, each in order. */
+/** The gym that a view is applied to, with its current levels and its areas, each in order. */
 export interface GymParts {
+  gym: Turnover;
   levels: GradeLevel[];
   areas: Area[];
 }

@@ -1,8 +1,8 @@
-import { compareIds, sorted } from '../collections';
+import { compareIds } from '../collections';
 import type { ProblemHistory } from '../problems/history';
 import type { Sort } from './definition';
 import type { GymParts } from './gymParts';
-import { compareUpNext } from './upNext';
+import { upNextKeys } from './upNext';
 
 type SortValue = (history: ProblemHistory) => number | null;
 
@@ -36,13 +36,20 @@ export function compareAdded(
 export function sortProblems(
   histories: ProblemHistory[],
   { field, dir }: Sort,
-  gym: GymParts,
+  parts: GymParts,
+  now: number,
 ): ProblemHistory[] {
   const sign = dir === 'asc' ? 1 : -1;
   if (field === 'upNext') {
-    return sorted(histories, (a, b) => sign * compareUpNext(a, b) || compareAdded(a, b));
+    return histories
+      .map((history) => ({ history, keys: upNextKeys(history, parts.gym, now) }))
+      .sort(
+        ({ keys: a, history: first }, { keys: b, history: second }) =>
+          sign * (a[0] - b[0] || a[1] - b[1] || a[2] - b[2]) || compareAdded(first, second),
+      )
+      .map(({ history }) => history);
   }
-  const valueOf = sortValue(field, gym);
+  const valueOf = sortValue(field, parts);
   return histories
     .map((history) => {
       const value = valueOf(history);

@@ -1,40 +1,51 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ProblemHistory } from '../problems/history';
-import { daysAgo } from '../text/times';
+import { dotted } from '../problems/naming';
+import { DAY } from '../time';
+import { isLikelyToGoSoon, setAt, type Turnover } from '../wall/presence';
 
 const PROJECT_ATTEMPTS = 3;
-const NEGLECTED_DAYS = 14;
+const RECENT = 14 * DAY;
 const UNRATED = 6;
 
 /** A send rated this or lower is worth another go. */
 export const ROUGH_QUALITY = 3;
 
-function neglectedSince({ problem, stats }: ProblemHistory): number {
-  return stats.lastClimbedAt ?? problem.createdAt;
+/**
+ * Up next sorts by these numbers in turn. First come the unsent problems tried in the last two
+ * weeks, latest first; then the other unsent, likely to go soonest first; then sent, roughest first.
+ */
+export function upNextKeys(
+  { problem, stats }: ProblemHistory,
+  gym: Turnover,
+  now: number,
+): [tier: number, rank: number, neglectedSince: number] {
+  const { sent, bestQuality, lastClimbedAt } = stats;
+  const neglectedSince = lastClimbedAt ?? problem.createdAt;
+  if (sent) return [2, bestQuality ?? UNRATED, neglectedSince];
+  // An attempt that a wrong clock put years ahead must not hold the top until then.
+  if (lastClimbedAt !== null && Math.abs(now - lastClimbedAt) <= RECENT) {
+    return [0, -lastClimbedAt, neglectedSince];
+  }
+  return [1, gym.stayUpWeeks === null ? 0 : setAt(problem), neglectedSince];
 }
 
-/** Unsent problems come before all sent ones, and an unrated send after all rated ones. */
-function tier({ stats }: ProblemHistory): number {
-  return stats.sent ? (stats.bestQuality ?? UNRATED) : 0;
-}
-
-/** Unsent first, longest neglected first. Then sent, roughest first. */
-export function compareUpNext(a: ProblemHistory, b: ProblemHistory): number {
-  return tier(a) - tier(b) || neglectedSince(a) - neglectedSince(b);
+function unsentReason({ problem, stats }: ProblemHistory): string {
+  if (stats.attemptCount >= PROJECT_ATTEMPTS) return 'Project';
+  if (stats.attemptCount > 0) return 'Not sent yet';
+  return problem.climbedBefore === 'tried' ? 'Tried before, not sent yet' : 'Not tried yet';
 }
 
 /** A few words on why a problem is in Up next. */
-export function upNextReason({ problem, stats }: ProblemHistory, now: number): string {
-  const { sent, flashed, bestQuality, attemptCount, lastClimbedAt } = stats;
-  if (sent) {
-    if (bestQuality !== null && bestQuality <= ROUGH_QUALITY) return 'Sent, could be smoother';
-    return flashed ? 'Flashed, worth a repeat' : 'Sent, worth a repeat';
+export function upNextReason(
+  history: ProblemHistory,
+  now: number,
+  gym: Turnover = { stayUpWeeks: null },
+): string {
+  const { sent, flashed, bestQuality } = history.stats;
+  if (!sent) {
+    const soon = isLikelyToGoSoon(history.problem, gym, now);
+    return dotted(unsentReason(history), soon && 'likely to go soon');
   }
-  if (lastClimbedAt === null) {
-    return problem.climbedBefore === 'tried' ? 'Tried before, not sent yet' : 'Not tried yet';
-  }
-  if (differenceInCalendarDays(now, lastClimbedAt) >= NEGLECTED_DAYS) {
-    return `Last tried ${daysAgo(lastClimbedAt, now)}`;
-  }
-  return attemptCount >= PROJECT_ATTEMPTS ? 'Project' : 'Not sent yet';
+  if (bestQuality !== null && bestQuality <= ROUGH_QUALITY) return 'Sent, could be smoother';
+  return flashed ? 'Flashed, worth a repeat' : 'Sent, worth a repeat';
 }

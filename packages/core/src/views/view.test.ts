@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { problemStats } from '../problems/history';
 import { newProblem } from '../problems/newProblem';
 import { searchProblems } from '../problems/search';
-import { DAY, HOUR } from '../time';
+import { DAY, HOUR, localDay } from '../time';
 import { conditionsOf, describeView } from './conditions';
 import { NO_FILTER, UP_NEXT, isFiltering, sortFields, statuses } from './definition';
 import { upNextReason } from './upNext';
@@ -15,7 +15,7 @@ const levels = [level('V0', 1), level('V1', 2), level('V2', 5), level('V3', 9)];
 const joker = level('Joker', 3, { unranked: true });
 const former = level('6A', 2, { former: true });
 const areas = ['Slab', 'Cave', 'Prow'].map((name, sortOrder) => ({ id: name, name, sortOrder }));
-const gym = { levels: [...levels, joker], areas };
+const gym = { gym: { stayUpWeeks: 6 }, levels: [...levels, joker], areas };
 
 function history({ id = 'p', level = levels[0], area = null, goes = [], ...fields }) {
   const problem = { id, ...newProblem({ gymId: 'g', gradeLevelId: level.id, ...fields }, NOW) };
@@ -115,7 +115,9 @@ function naiveSort(items, { field, dir }) {
   const valuesOf = (item) => {
     const { sent, quality, last } = facts(item);
     return {
-      upNext: [Number(sent), sent ? (quality ?? 99) : 0, last ?? item.problem.createdAt],
+      upNext: sent
+        ? [2, quality ?? 99, last ?? item.problem.createdAt]
+        : [Number(last === null), -last, last ?? item.problem.createdAt],
       grade: [item.level.unranked || item.level.former ? null : item.level.rank],
       area: [item.area?.sortOrder ?? null],
       attempts: [item.attempts.length],
@@ -199,22 +201,38 @@ describe('a view', () => {
 
 describe('Up next', () => {
   const fail = (days) => ['fail', null, days * DAY];
+  const set = (days) => ({ setDate: localDay(NOW - days * DAY) });
   const cases = [
-    ['Last tried 19 days ago', { goes: [fail(19)] }],
-    ['Not tried yet', { createdAt: NOW - 10 * DAY }],
-    ['Project', { goes: [fail(30), fail(5), fail(5)] }],
-    ['Tried before, not sent yet', { climbedBefore: 'tried', createdAt: NOW - DAY }],
     ['Not sent yet', { goes: [fail(0)] }],
+    ['Project', { goes: [fail(20), fail(13), fail(13)], ...set(20) }],
+    ['Not sent yet · likely to go soon', { goes: [fail(19)], ...set(50) }],
+    ['Not tried yet · likely to go soon', set(30)],
+    ['Not tried yet', set(10)],
+    ['Tried before, not sent yet', { climbedBefore: 'tried', ...set(1) }],
     ['Sent, could be smoother', { goes: [['send', 2, 0]] }],
     ['Flashed, worth a repeat', { goes: [['send', 5, 40 * DAY]] }],
     ['Sent, worth a repeat', { climbedBefore: 'sent' }],
   ];
 
-  it('puts the longest neglected first, then the roughest sends, each with its reason', () => {
+  it('puts recent tries first, then what goes soonest, then the roughest sends, and says why', () => {
     const problems = cases.map(([id, fields]) => history({ id, ...fields })).reverse();
     const ordered = applyView(resolveView(null, null, gym), problems, gym, NOW);
     expect(ids(ordered)).toEqual(cases.map(([reason]) => reason));
-    expect(ordered.map((item) => upNextReason(item, NOW))).toEqual(ids(ordered));
+    expect(ordered.map((item) => upNextReason(item, NOW, gym.gym))).toEqual(ids(ordered));
+  });
+
+  it('leaves out what is probably gone, which a saved view puts last', () => {
+    const problems = [
+      history({ id: 'gone', goes: [fail(22)], ...set(43) }),
+      history({ id: 'climbed', goes: [fail(20)], ...set(90) }),
+      history({ id: 'confirmed', confirmedAt: NOW - 41 * DAY, ...set(80) }),
+      history({ id: 'young', ...set(41) }),
+    ];
+    const held = (view, parts) =>
+      ids(applyView(resolveView(view, null, gym), problems, parts, NOW));
+    expect(held(null, gym)).toEqual(['climbed', 'confirmed', 'young']);
+    expect(held(saved(NO_FILTER), gym)).toEqual(['climbed', 'confirmed', 'young', 'gone']);
+    expect(held(null, { ...gym, gym: { stayUpWeeks: null } })).toContain('gone');
   });
 });
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { SavedView } from '../entities/entities';
 import type { ProblemHistory } from '../problems/history';
+import { splitByPresence } from '../wall/presence';
 import {
   NO_FILTER,
   UP_NEXT,
@@ -98,17 +99,23 @@ export function resolveView(
   };
 }
 
-/** The problems that a view holds, in its order. The list and the deck both come from here. */
+/**
+ * The problems that a view holds, in its order. The list and the deck both come from here. Up next
+ * leaves out what is probably gone, and any other view puts it last.
+ */
 export function applyView(
   view: View,
   histories: ProblemHistory[],
-  gym: GymParts,
+  parts: GymParts,
   now: number,
 ): ProblemHistory[] {
   if (view.unreadable) return [];
-  const matches = matcher(view.filter, gym.levels, now);
+  const matches = matcher(view.filter, parts.levels, now);
   const held = histories.filter(
     (history) => matches(history) && !(view.isUpNext && history.problem.dismissed),
   );
-  return sortProblems(held, view.sort, gym);
+  const { up, gone } = splitByPresence(held, parts.gym, now);
+  return (view.isUpNext ? [up] : [up, gone]).flatMap((group) =>
+    sortProblems(group, view.sort, parts, now),
+  );
 }

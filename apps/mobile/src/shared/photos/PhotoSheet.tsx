@@ -3,7 +3,7 @@ import { ValidationError } from '@logbook/core/validation';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { CameraRefused, pickPhoto, type PhotoSource } from '@/platform/pickPhoto';
 import { Button } from '@/ui/Button';
@@ -13,10 +13,13 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
 interface PhotoSheetProps {
+  title?: string;
   hasPhoto: boolean;
   /** Null removes the photo. */
   onChange: (files: PhotoFiles | null) => void;
   onClose: () => void;
+  /** More buttons. */
+  children?: ReactNode;
 }
 
 const UNUSABLE: Record<PhotoSource, string> = {
@@ -25,12 +28,25 @@ const UNUSABLE: Record<PhotoSource, string> = {
 };
 
 /** Take, choose or remove a photo. It stays open meanwhile: iOS can't present from a closing modal. */
-export function PhotoSheet({ hasPhoto, onChange, onClose }: PhotoSheetProps): ReactNode {
+export function PhotoSheet({
+  hasPhoto,
+  title = hasPhoto ? 'Replace the photo' : 'Add a photo',
+  onChange,
+  onClose,
+  children,
+}: PhotoSheetProps): ReactNode {
   const [busyWith, setBusyWith] = useState<PhotoSource | null>(null);
   const [failure, setFailure] = useState<ValidationError | null>(null);
+  const closed = useRef(false);
 
-  const finish = (files: PhotoFiles | null): void => {
+  const close = (): void => {
+    closed.current = true;
     onClose();
+  };
+  const finish = (files: PhotoFiles | null): void => {
+    // A picture that was still being shrunk when the sheet closed is no longer wanted.
+    if (closed.current) return;
+    close();
     onChange(files);
   };
   const pick = (source: PhotoSource): void => {
@@ -58,7 +74,7 @@ export function PhotoSheet({ hasPhoto, onChange, onClose }: PhotoSheetProps): Re
   };
 
   return (
-    <Sheet title={hasPhoto ? 'Replace the photo' : 'Add a photo'} onClose={onClose}>
+    <Sheet title={title} onClose={close}>
       <Text tone={failure ? 'danger' : 'muted'} role={failure ? 'alert' : undefined}>
         {failure?.message ?? 'Only you can see it, and its location is not kept.'}
       </Text>
@@ -90,6 +106,7 @@ export function PhotoSheet({ hasPhoto, onChange, onClose }: PhotoSheetProps): Re
             onPress={() => void remove()}
           />
         )}
+        {children}
       </View>
     </Sheet>
   );

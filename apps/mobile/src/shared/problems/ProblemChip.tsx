@@ -3,25 +3,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { edgeOf } from '@/ui/contrast';
 import { useColors } from '@/ui/theme';
-import { PhotoFill } from '../photos/PhotoFill';
+import { ProblemPicture, hasPicture } from '../wall/ProblemPicture';
 import { Hold } from './Hold';
 
-/** A problem in a list: its grade's colour with a hold in its hold colour. */
-export function ProblemChip({
-  of: { problem, level, photoId },
-  size = 40,
-}: {
-  of: PlacedProblem;
-  size?: number;
-}): ReactNode {
+/** A problem in a list: its grade's colour with a hold in its hold colour, or its picture. */
+export function ProblemChip({ of, size = 40 }: { of: PlacedProblem; size?: number }): ReactNode {
+  const { problem, level } = of;
   const borderColor = edgeOf(level.colorHex, useColors());
   const shape = { width: size, height: size, borderRadius: size / 4 };
   return (
     <View style={[styles.chip, shape, { backgroundColor: level.colorHex, borderColor }]}>
-      <Hold holdColor={problem.holdColor} ground={level.colorHex} width={size * 0.45} />
-      {photoId && (
+      <Hold
+        holdColor={problem.holdColor}
+        secondColor={problem.secondHoldColor}
+        ground={level.colorHex}
+        width={size * 0.55}
+      />
+      {hasPicture(of) && (
         <View style={styles.photo}>
-          <PhotoFill photo={photoId} variant="thumbnail" />
+          <ProblemPicture of={of} variant="thumbnail" />
         </View>
       )}
     </View>
