@@ -12,8 +12,7 @@ export type ProblemPatch = Partial<
 >;
 
 async function checkLevel(db: Reader, gymId: string, levelId: string): Promise<void> {
-  const gym = await db.get('gyms', gymId);
-  const level = await db.find('gradeLevels', levelId);
+  const [gym, level] = await Promise.all([db.get('gyms', gymId), db.find('gradeLevels', levelId)]);
   if (level?.systemId !== gym.systemId) {
     throw ValidationError.of('gradeLevelId', 'Choose one of this gym’s grades');
   }
@@ -31,15 +30,15 @@ async function hasStrayPin(db: Reader, fields: Fields<'problems'>): Promise<bool
   return wallPhotoId !== null && !pinOn(await db.find('wallPhotos', wallPhotoId), fields);
 }
 
-export async function addProblem(tx: Writer, draft: ProblemDraft): Promise<Problem> {
+export async function addProblem(tx: Writer, draft: ProblemDraft, id?: string): Promise<Problem> {
   const fields = newProblem(draft, tx.now);
-  await checkLevel(tx, fields.gymId, fields.gradeLevelId);
-  await checkArea(tx, fields.gymId, fields.areaId);
-  return tx.insert('problems', {
-    ...fields,
-    ...((await hasStrayPin(tx, fields)) && NO_PIN),
-    tags: distinctTags(fields.tags),
-  });
+  const [strayPin] = await Promise.all([
+    hasStrayPin(tx, fields),
+    checkLevel(tx, fields.gymId, fields.gradeLevelId),
+    checkArea(tx, fields.gymId, fields.areaId),
+  ]);
+  const tags = distinctTags(fields.tags);
+  return tx.insert('problems', { ...fields, ...(strayPin && NO_PIN), tags }, id);
 }
 
 /** A level or an area that the patch leaves alone may be one that the gym no longer has. */

@@ -6,6 +6,7 @@ import { shownPhoto } from '@logbook/core/photos/shownPhoto';
 import { problemStats, type ProblemHistory } from '@logbook/core/problems/history';
 import { combinedProblem } from '@logbook/core/problems/mergedProblem';
 import { pinOn } from '@logbook/core/wall/pins';
+import { loadShownAttempts } from '../attempts/shownAttempts';
 import { loadParts, loadPartsWhere } from '../store/merges';
 import type { Reader } from '../store/Reader';
 import { IN_LIST, type SqlValue } from '../store/sql';
@@ -25,7 +26,7 @@ async function withHistories(db: Reader, problems: Parts<Problem>[]): Promise<Pr
     db.liveWith('areas', 'id', areaIds).then(byId),
     db.liveWith('wallPhotos', 'id', wallPhotoIds).then(byId),
     db.liveWith('photos', 'problemId', partIds).then(byProblem),
-    db.liveWith('attempts', 'problemId', partIds).then(byProblem),
+    loadShownAttempts(db, partIds).then(byProblem),
   ]);
   return problems.flatMap((parts) => {
     const problem = combinedProblem(parts);

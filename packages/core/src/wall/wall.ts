@@ -15,6 +15,9 @@ export interface Wall {
   olderCount: number;
 }
 
+/** A new problem so far. Its grade may be yet to choose. */
+export type WallDraft = Omit<ProblemDraft, 'gradeLevelId'> & { gradeLevelId?: string | null };
+
 function lastUsed({ problem, stats }: ProblemHistory): number {
   return stats.lastClimbedAt ?? problem.createdAt;
 }
@@ -29,7 +32,7 @@ export function wallOrder(problems: ProblemHistory[], levelId: string | null): P
   );
 }
 
-function matches({ problem }: ProblemHistory, draft: ProblemDraft): boolean {
+function matches({ problem }: ProblemHistory, draft: WallDraft): boolean {
   const { gradeLevelId, areaId = null, holdColor, position } = draft;
   if (problem.gradeLevelId !== gradeLevelId || problem.areaId !== areaId) return false;
   const sameHolds = [problem.holdColor, problem.secondHoldColor].some(
@@ -39,7 +42,7 @@ function matches({ problem }: ProblemHistory, draft: ProblemDraft): boolean {
 }
 
 /** The known problem that a new one may well be: same grade, area, and hold colour or position. */
-export function matchingProblem(wall: Wall, draft: ProblemDraft): ProblemHistory | null {
+export function matchingProblem(wall: Wall, draft: WallDraft): ProblemHistory | null {
   const best = (problems: ProblemHistory[]): ProblemHistory | undefined =>
     wallOrder(problems, null).find((history) => matches(history, draft));
   return best(wall.up) ?? best(wall.older) ?? null;

@@ -1,8 +1,8 @@
 import { loadPhotoFile } from '@logbook/client/photos/files';
 import type { PhotoVariant } from '@logbook/core/photos/photoFiles';
-import { PHOTO_TYPE } from '@logbook/core/protocol/photos';
+import { PHOTO_TYPE, type PhotoFile } from '@logbook/core/protocol/photos';
 import { SECOND } from '@logbook/core/time';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { useConnection } from '../account/connection';
 import { useLogbook } from '../logbook/LogbookProvider';
@@ -16,19 +16,19 @@ export function jpegUri(jpeg: Uint8Array): string {
  * it is `absent`, and asked for again at growing intervals.
  */
 export function usePhotoUri(
-  id: string,
+  id: string | null,
   variant: PhotoVariant,
 ): { uri: string | undefined; absent: boolean } {
   const logbook = useLogbook();
   const photos = useConnection()?.photos;
+  const load = async (file: PhotoFile): Promise<string> => {
+    const jpeg = await (photos ? photos.file(file) : logbook.read(loadPhotoFile, file));
+    if (!jpeg) throw new Error('The photo has not arrived');
+    return jpegUri(jpeg);
+  };
   const { data, failureCount } = useQuery({
     queryKey: ['photo', id, variant],
-    async queryFn() {
-      const file = { id, variant };
-      const jpeg = await (photos ? photos.file(file) : logbook.read(loadPhotoFile, file));
-      if (!jpeg) throw new Error('The photo has not arrived');
-      return jpegUri(jpeg);
-    },
+    queryFn: id === null ? skipToken : () => load({ id, variant }),
     // A photo's bytes never change, so a commit is no reason to read them again.
     staleTime: 'static',
     gcTime: 30 * SECOND,

@@ -1,13 +1,14 @@
 import type { Gym } from '@logbook/core/entities/entities';
 import { swatchNames } from '@logbook/core/grades/swatches';
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
-import type { Wall } from '@logbook/core/wall/wall';
+import type { Wall, WallDraft } from '@logbook/core/wall/wall';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { TARGET, radius, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { Hold } from '../problems/Hold';
 import { PositionChoice } from './PositionChoice';
+import { useWallPhoto } from './useWallPhoto';
 
 /** The common colours fill the row, and the rare ones are a scroll away. */
 const COLORS_IN_SIGHT = 8;
@@ -58,7 +59,7 @@ function HoldColorRow({ value, onChange }: HoldColorRowProps): ReactNode {
 interface AppearancePickerProps {
   gym: Gym;
   wall: Wall | undefined;
-  draft: ProblemDraft;
+  draft: WallDraft;
   onChange: (patch: Partial<ProblemDraft>) => void;
 }
 
@@ -68,7 +69,8 @@ interface AppearancePickerProps {
  */
 export function AppearancePicker({ gym, wall, draft, onChange }: AppearancePickerProps): ReactNode {
   const styles = useStyles();
-  if (gym.holdsShowGrade && wall?.photo) return null;
+  const photo = useWallPhoto(wall);
+  if (gym.holdsShowGrade && photo) return null;
   return gym.holdsShowGrade ? (
     <View style={[styles.bar, styles.positions]}>
       <PositionChoice

@@ -1,7 +1,7 @@
+import type { Point } from '@logbook/core/wall/pins';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Point } from '@logbook/core/wall/pins';
 import { textOn } from '@/ui/contrast';
 import { Text } from '@/ui/Text';
 

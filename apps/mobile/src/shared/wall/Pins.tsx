@@ -24,7 +24,7 @@ interface PinsProps extends ProblemChoice {
   /** The size of the photo on screen. */
   size: Size;
   /** Pins of other grades are drawn smaller. */
-  levelId?: string;
+  levelId?: string | null;
   /** Wraps a pin's button, given its problem and where its centre is drawn. */
   wrap?: (button: ReactNode, problemId: string, at: Point) => ReactNode;
 }

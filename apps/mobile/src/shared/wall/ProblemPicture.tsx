@@ -4,6 +4,7 @@ import { closeUp, type Pin, type Size } from '@logbook/core/wall/pins';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoFill } from '../photos/PhotoFill';
+import { usePhotoUri } from '../photos/usePhotoUri';
 import { PinMark } from './PinMark';
 
 const closeUps: Record<PhotoVariant, { zoom: number; pinSize: number }> = {
@@ -20,7 +21,8 @@ interface WallPartProps {
 function WallPart({ pin, color, variant }: WallPartProps): ReactNode {
   const [frame, setFrame] = useState<Size | null>(null);
   const { zoom, pinSize } = closeUps[variant];
-  const part = frame && closeUp(pin, frame, zoom);
+  const { uri } = usePhotoUri(pin.photo.id, variant);
+  const part = frame && uri !== undefined && closeUp(pin, frame, zoom);
   return (
     <View
       testID="wall-part"

@@ -1,9 +1,9 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import { swatches } from '@logbook/core/grades/swatches';
 import type { ProblemHistory } from '@logbook/core/problems/history';
-import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { MINUTE } from '@logbook/core/time';
-import { pinOn } from '@logbook/core/wall/pins';
-import { matchingProblem, wallOrder, type Wall } from '@logbook/core/wall/wall';
+import { pinOn, type PinFields } from '@logbook/core/wall/pins';
+import { matchingProblem, wallOrder, type Wall, type WallDraft } from '@logbook/core/wall/wall';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ import { useNow } from '@/ui/useNow';
 import { PinBoard } from './PinBoard';
 import { Pins } from './Pins';
 import { ProblemTiles } from './ProblemTiles';
+import { useWallPhoto } from './useWallPhoto';
 import { WallFoot } from './WallFoot';
 
 /** On a lower photo the pins would hide the holds, so the wall scrolls instead. */
@@ -23,9 +24,9 @@ interface WallViewProps {
   layout: GymLayout;
   /** Undefined, or another area's, while it is being read. */
   wall: Wall | undefined;
-  draft: ProblemDraft;
+  draft: WallDraft;
   onPick: (history: ProblemHistory) => void;
-  onChange: (patch: Partial<ProblemDraft>) => void;
+  onChange: (pin: PinFields) => void;
 }
 
 function WallContent({
@@ -37,8 +38,8 @@ function WallContent({
   onChange,
 }: WallViewProps & { wall: Wall; height: number }): ReactNode {
   const now = useNow(MINUTE);
-  const { photo } = wall;
-  const levelId = draft.gradeLevelId;
+  const photo = useWallPhoto(wall);
+  const levelId = draft.gradeLevelId ?? null;
   const match = matchingProblem(wall, draft);
   // A match comes out of the fold, behind the others so that no tile moves.
   const unfolded = wall.older.filter((history) => history === match);
@@ -64,7 +65,7 @@ function WallContent({
           maxHeight={Math.max(MIN_PHOTO_HEIGHT, height - rowsBelow * (TARGET + space.xs))}
           label="Pin it on the wall"
           pin={pinOn(photo, draft)}
-          pinColor={layout.levels.find(({ id }) => id === levelId)?.colorHex}
+          pinColor={layout.levels.find(({ id }) => id === levelId)?.colorHex ?? swatches.Grey}
           onPlace={onChange}
         >
           {(size) => <Pins {...choice} problems={pinned} size={size} levelId={levelId} />}

@@ -45,11 +45,11 @@ function SessionGoes({ goes, onEdit }: SessionGoesProps): ReactNode {
         <ChevronRight aria-hidden size={18} color={muted} />
       </Touchable>
       <View style={styles.goes}>
-        {goes.map(({ id, outcome, quality, at }) => (
+        {goes.map(({ id, outcome, quality, at, timeKnown }, index) => (
           <Touchable
             key={id}
             aria-label={dotted(
-              `Edit ${outcome} at ${formatTime(at)}`,
+              `Edit ${outcome} at ${timeKnown ? formatTime(at) : `go ${index + 1}`}`,
               quality !== null && `rated ${quality} of 5`,
             )}
             onPress={() => onEdit(id)}
