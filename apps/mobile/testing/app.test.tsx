@@ -63,7 +63,6 @@ async function signInAndOut() {
 test('a first visit: a swipe logs a flash, and every screen opens on it', async () => {
   await renderRouter(join(__dirname, '../src/app'));
   await press('Start without an account');
-  await press('Add gym');
   await type('Gym name', 'The Arch');
   await press('Save');
 

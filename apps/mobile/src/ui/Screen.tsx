@@ -12,6 +12,8 @@ interface ScreenProps {
   /** Without a title there is no header. */
   title?: string;
   back?: boolean;
+  /** For a screen that isn't a route of its own. */
+  onBack?: () => void;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -25,6 +27,7 @@ interface ScreenProps {
 export function Screen({
   title,
   back = true,
+  onBack = goBack,
   actions,
   footer,
   scroll = true,
@@ -36,7 +39,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {title !== undefined && (
           <View style={[styles.header, !back && styles.headerWithoutBack]}>
-            {back && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
+            {back && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
             <Text
               variant="title"
               role="heading"

@@ -50,6 +50,14 @@ describe('a grading system', () => {
       { levels: [level('A'), level('B', { colorHex: '#12F' })] },
       { 'levels.1.colorHex': 'Use six hex digits, such as #2F6FD6' },
     ],
+    [
+      { levels: ['A', 'B'].map((label) => level(label, { unranked: true })) },
+      { levels: 'At least one level must be ranked' },
+    ],
+    [
+      { levels: [level('A', { equivalent: 'V4' }), level('B'), level('C', { equivalent: '6A' })] },
+      { levels: 'C is harder than A, so its equivalent can’t be easier' },
+    ],
     [{ name: 'harbour GRADES' }, { name: 'Another grading system has this name' }],
   ])('is refused with a message for the field (%#)', async (input, fields) => {
     const { logbook } = await setUp();
@@ -62,6 +70,17 @@ describe('a grading system', () => {
     const { edit, ranks, green, blue, red } = await setUp();
     await edit([level('Joker', { unranked: true }), red, green, level('Pink')], [blue]);
     expect(await ranks()).toEqual(['1 Red', '2 Green', '3 Pink', '4 Joker']);
+  });
+
+  it('stores an equivalent, keeps it when an edit leaves it out, and clears it', async () => {
+    const { logbook, edit, green, blue, red } = await setUp();
+    const stored = async () =>
+      (await logbook.read((db) => db.get('gradeLevels', blue.id))).equivalent;
+    await edit([green, { ...blue, equivalent: 'V3' }, red]);
+    await edit([green, level('Navy', { id: blue.id }), red]);
+    expect(await stored()).toBe('V3');
+    await edit([green, { ...blue, equivalent: null }, red]);
+    expect(await stored()).toBeNull();
   });
 
   it('keeps a level that arrived while the editor was open', async () => {
@@ -102,7 +121,9 @@ describe('deleting a grading system', () => {
     await expect(remove()).rejects.toThrow('still used by 1 archived problem');
     await logbook.write(removeGym, gym.id);
     await remove();
-    expect(await logbook.read(loadGradingSystems)).toMatchObject([{ system: { name: 'Numbers' } }]);
+    expect(await logbook.read(loadGradingSystems)).toMatchObject([
+      { system: { name: 'Numbers at Harbour' } },
+    ]);
     expect(await logbook.read((db) => db.count('gradeLevels'))).toBe(10);
   });
 });

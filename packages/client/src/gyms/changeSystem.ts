@@ -1,11 +1,16 @@
 import { compareLevels } from '@logbook/core/grades/order';
 import { ValidationError } from '@logbook/core/validation';
+import { mapLevels } from '../grading/mapLevels';
 import type { LevelInUse } from '../grading/systems';
 import { countProblemsByLevel } from '../problems/mergedProblems';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 
 const ON_THE_WALL = `gymId = ? AND status = 'active'`;
+
+export async function loadIdsOnTheWall(db: Reader, gymId: string): Promise<string[]> {
+  return (await db.fields('problems', ['id'], ON_THE_WALL, [gymId])).map(({ id }) => id);
+}
 
 /** The levels of a gym's active problems: a change of system asks what each one becomes. */
 export async function loadLevelsOnTheWall(db: Reader, gymId: string): Promise<LevelInUse[]> {
@@ -23,18 +28,17 @@ export async function regradeActiveProblems(
   systemId: string,
   labelByOldLevel: Record<string, string>,
 ): Promise<void> {
-  const targets = await tx.live('gradeLevels', 'systemId = ?', [systemId]);
-  const newLevelIds = new Map<string, string>();
-  const unanswered: Record<string, string> = {};
-  for (const { level } of await loadLevelsOnTheWall(tx, gymId)) {
-    if (level.systemId === systemId) continue;
-    const target = targets.find(({ label }) => label === labelByOldLevel[level.id]);
-    if (target) newLevelIds.set(level.id, target.id);
-    else unanswered[`levelMapping.${level.id}`] = `Choose what ${level.label} becomes`;
+  const onTheWall = await loadLevelsOnTheWall(tx, gymId);
+  const inUse = onTheWall.filter(({ level }) => level.systemId !== systemId);
+  const unanswered = inUse.find(({ level }) => labelByOldLevel[level.id] === undefined)?.level;
+  if (unanswered) {
+    throw ValidationError.of(
+      `levelMapping.${unanswered.id}`,
+      `Choose what ${unanswered.label} becomes`,
+    );
   }
-  const [firstUnanswered] = Object.values(unanswered);
-  if (firstUnanswered) throw new ValidationError(firstUnanswered, unanswered);
-
+  const newLevels = (await tx.live('gradeLevels', 'systemId = ?', [systemId])).sort(compareLevels);
+  const newLevelIds = await mapLevels(tx, { inUse, newLevels }, labelByOldLevel);
   await tx.update('problems', await tx.live('problems', ON_THE_WALL, [gymId]), (problem) => ({
     gradeLevelId: newLevelIds.get(problem.gradeLevelId) ?? problem.gradeLevelId,
   }));

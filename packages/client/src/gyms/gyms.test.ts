@@ -1,3 +1,5 @@
+import { closestLevel, targetLevels } from '@logbook/core/grades/closestLevel';
+import { preset } from '@logbook/core/grades/presets';
 import { describe, expect, it } from 'vitest';
 import { seedGym } from '../../testing/device';
 import { openGym } from '../../testing/openGym';
@@ -37,7 +39,40 @@ describe('adding a gym', () => {
     expect(current.areas.map((area) => area.name)).toEqual(['Roof', 'Prow']);
   });
 
-  it('shares a preset between gyms', async () => {
+  it('makes a system of its own from the colours tapped, named after it', async () => {
+    const { logbook, live } = await setUp();
+    const long = 'x'.repeat(39);
+    await logbook.write(saveGym, null, { name: `${long}1`, system: 'Colours' });
+    await logbook.write(saveGym, null, { name: `${long}2`, system: 'Colours' });
+    await logbook.write(saveGym, null, {
+      name: 'Arch',
+      system: 'Colours',
+      colors: ['Pink', 'Grey'],
+    });
+    expect((await logbook.read(loadCurrentGym)).levels.map((l) => l.label)).toEqual([
+      'Pink',
+      'Grey',
+    ]);
+    const systems = await live('gradingSystems');
+    expect([systems.length, systems.at(-1).name]).toEqual([4, 'Colours at Arch']);
+  });
+
+  it.each([
+    [{ system: 'Colours' }, { holdsShowGrade: true, stayUpWeeks: 6 }],
+    [{ system: 'Colours', holdsShowGrade: false }, { holdsShowGrade: false }],
+    [
+      { system: 'Font', stayUpWeeks: null },
+      { holdsShowGrade: false, stayUpWeeks: null },
+    ],
+  ])('with %j has %j, which a rename leaves alone', async (input, expected) => {
+    const { logbook } = await setUp();
+    const { id, systemId } = await logbook.write(saveGym, null, { name: 'Arch', ...input });
+    expect(await logbook.write(saveGym, id, { name: 'Arc', system: systemId })).toMatchObject(
+      expected,
+    );
+  });
+
+  it('shares a scale between gyms', async () => {
     const { logbook } = await setUp();
     const first = await logbook.write(saveGym, null, { name: 'A', system: 'Font' });
     const second = await logbook.write(saveGym, null, { name: 'B', system: 'Font' });
@@ -49,6 +84,7 @@ describe('adding a gym', () => {
     [{ name: 'x'.repeat(41) }, { name: 'Use 40 characters or fewer' }],
     [{ name: 'HARBOUR ' }, { name: 'Another gym has this name' }],
     [{ areas: [fresh('Cave'), fresh('cave')] }, { 'areas.1.name': 'Another area has this name' }],
+    [{ colors: ['Blue'] }, { colors: 'Tap at least 2 colours' }],
     [{ areas: [fresh('')] }, { 'areas.0.name': 'Enter a name' }],
     [{ system: '00000000-0000-7000-8000-00000000000a' }, { system: 'Choose a grading system' }],
   ])('refuses %j and stores nothing', async (input, fields) => {
@@ -120,6 +156,33 @@ describe('changing a gym’s system', () => {
     await edit({ system: 'V scale', levelMapping: { [blue.id]: 'V2', [red.id]: 'V5' } });
     const histories = await Promise.all(problems.map(({ id }) => logbook.read(loadHistory, id)));
     expect(histories.map(({ level }) => level.label)).toEqual(['V2', 'V5', 'Green', 'Blue']);
+  });
+
+  it('can archive the wall instead, so that past sessions keep their grades', async () => {
+    const { edit, addProblem, blue, live } = await setUp();
+    await addProblem();
+    await edit({ system: 'V scale', archiveWall: true });
+    expect(await live('problems')).toMatchObject([{ status: 'archived', gradeLevelId: blue.id }]);
+  });
+
+  it.each([
+    ['Joker', 'Joker'],
+    ['Yellow', 'Yellow 2'],
+  ])('offers to take an unranked %s along as an unranked %s', async (oldLabel, label) => {
+    const { logbook, edit, addProblem, blue } = await setUp();
+    const joker = { ...blue, label: oldLabel, unranked: true };
+    await logbook.write((tx) => tx.put('gradeLevels', [joker]));
+    const { id } = await addProblem();
+    const offered = closestLevel(joker, [], targetLevels([joker], preset('Colours').levels));
+    const { systemId } = await edit({
+      system: 'Colours',
+      levelMapping: { [joker.id]: offered.label },
+    });
+    expect((await logbook.read(loadHistory, id)).level).toMatchObject({
+      systemId,
+      label,
+      unranked: true,
+    });
   });
 });
 

@@ -1,5 +1,22 @@
 import type { GradeLevel } from '../entities/entities';
 import { nameKey } from '../text/names';
+import { freeName } from '../text/uniqueNames';
+import { MAX_LEVELS, type LevelInput } from './systemInput';
+
+/**
+ * What levels of other systems can become in a new one. If it has no unranked level, theirs are
+ * offered as additions, so that a joker doesn't turn into a grade.
+ */
+export function targetLevels(moving: GradeLevel[], to: LevelInput[]): LevelInput[] {
+  if (to.some(({ unranked }) => unranked)) return to;
+  const targets = [...to];
+  for (const { label, colorHex, unranked } of moving) {
+    if (!unranked || targets.length >= MAX_LEVELS) continue;
+    const taken = targets.map((target) => ({ name: target.label }));
+    targets.push({ id: null, label: freeName(taken, label), colorHex, unranked });
+  }
+  return targets;
+}
 
 /**
  * What a level of one system most likely is in another: the level of the same name, or else
@@ -10,14 +27,13 @@ export function closestLevel<Target extends Pick<GradeLevel, 'label' | 'unranked
   from: GradeLevel[],
   to: Target[],
 ): Target | undefined {
-  const namesake = to.find(({ label }) => nameKey(label) === nameKey(level.label));
-  if (namesake) return namesake;
-  if (level.unranked) return to.find(({ unranked }) => unranked) ?? to[0];
+  const alike = to.filter(({ unranked }) => unranked === level.unranked);
+  const namesake = alike.find(({ label }) => nameKey(label) === nameKey(level.label));
+  if (namesake || level.unranked) return namesake ?? alike[0] ?? to[0];
   const oldScale = from.filter(
     ({ systemId, unranked }) => systemId === level.systemId && !unranked,
   );
-  const newScale = to.filter(({ unranked }) => !unranked);
   const easier = oldScale.filter(({ rank }) => rank < level.rank).length;
   const height = Math.min(1, easier / Math.max(1, oldScale.length - 1));
-  return newScale[Math.round(height * (newScale.length - 1))] ?? to[0];
+  return alike[Math.round(height * (alike.length - 1))] ?? to[0];
 }

@@ -1,3 +1,4 @@
+import { NAME_MAX } from '../entities/fields';
 import { swatches, type SwatchName } from './swatches';
 import type { GradingSystemInput, LevelInput } from './systemInput';
 
@@ -52,7 +53,20 @@ export function isPresetName(name: string): name is PresetName {
   return presetNames.some((presetName) => presetName === name);
 }
 
-/** A new grading system, ready to save or to edit first. */
-export function preset(name: PresetName): GradingSystemInput {
-  return { name, levels: levelsByPreset[name].map((level) => ({ ...level })) };
+/** A scale is the same in every gym, so gyms share it. Colours and numbers are each gym's own. */
+export function isSharedPreset(name: PresetName): boolean {
+  return name !== 'Colours' && name !== 'Numbers';
+}
+
+/** A new grading system, ready to save or to edit first. `colors` replace the usual six. */
+export function preset(name: PresetName, colors: SwatchName[] = []): GradingSystemInput {
+  const levels = name === 'Colours' && colors.length > 0 ? colours(colors) : levelsByPreset[name];
+  return { name, levels: levels.map((level) => ({ ...level })) };
+}
+
+/** Names a system that is made for one gym, such as "Colours at Harbour". */
+export function ownSystemName(gymName: string, origin: string): string {
+  const kind = isPresetName(origin) && !isSharedPreset(origin) ? origin : 'Grades';
+  const name = `${kind} at ${gymName.trim() || 'my gym'}`;
+  return Array.from(name).slice(0, NAME_MAX).join('').trimEnd();
 }

@@ -28,3 +28,9 @@ const hexByName = new Map<string, string>([
 export function swatchHex(name: string | null): string | undefined {
   return name === null ? undefined : hexByName.get(nameKey(name));
 }
+
+/** Whether a system grades by colour: most of its levels are named after one. */
+export function isColorScale(levels: { label: string }[]): boolean {
+  const named = levels.filter(({ label }) => label.split(/\s+/).some((word) => swatchHex(word)));
+  return named.length > levels.length / 2;
+}

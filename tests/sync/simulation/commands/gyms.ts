@@ -14,7 +14,13 @@ export const gyms = [
   command('edit gym', 2, async (tx, choose) => {
     const { id, systemId } = await choose.any('gyms');
     const removedAreaIds = await choose.someIds('areas', 'gymId = ?', id);
-    await saveGym(tx, id, { name: choose.name(), system: systemId, removedAreaIds });
+    await saveGym(tx, id, {
+      name: choose.name(),
+      system: systemId,
+      removedAreaIds,
+      holdsShowGrade: choose.chance(0.5),
+      stayUpWeeks: choose.chance(0.5) ? 4 : null,
+    });
   }),
   command('change system', 1, async (tx, choose) => {
     const { id, name } = await choose.any('gyms');
@@ -22,7 +28,7 @@ export const gyms = [
     const levelMapping = Object.fromEntries(
       (await choose.all('gradeLevels')).map((level) => [level.id, label]),
     );
-    await saveGym(tx, id, { name, system, levelMapping });
+    await saveGym(tx, id, { name, system, levelMapping, archiveWall: choose.chance(0.3) });
   }),
   command('add area', 1, async (tx, choose) =>
     addArea(tx, await choose.anyId('gyms'), choose.name()),

@@ -12,8 +12,9 @@ export interface SystemValues {
   removedLevelIds: string[];
 }
 
-export function levelDraft({ id, label, colorHex, unranked }: LevelInput): LevelDraft {
-  return { id, label, colorHex, unranked, colorFollowsLabel: id === null };
+export function levelDraft(level: LevelInput): LevelDraft {
+  const { id, label, colorHex, unranked, equivalent = null } = level;
+  return { id, label, colorHex, unranked, equivalent, colorFollowsLabel: id === null };
 }
 
 /** A level with no label yet, in the colour that the others use least. */

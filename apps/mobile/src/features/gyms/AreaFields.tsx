@@ -1,3 +1,4 @@
+import { gymInput } from '@logbook/core/gyms/gymInput';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -5,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/shared/forms/FormTextField';
+import { useListErrors } from '@/shared/forms/useListErrors';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { Field } from '@/ui/Field';
@@ -21,6 +23,7 @@ export function AreaFields({ form }: { form: UseFormReturn<GymValues> }): ReactN
     name: 'areas',
     keyName: 'key',
   });
+  useListErrors(form, 'areas', gymInput.shape.areas);
   const [ordering, setOrdering] = useState(false);
   const removedIds = useWatch({ control, name: 'removedAreaIds' });
   const removeArea = (id: string | null, index: number): void => {

@@ -1,42 +1,55 @@
 import type { LevelInUse, SystemLayout } from '@logbook/client/grading/systems';
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { saveGym } from '@logbook/client/gyms/saveGym';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { useCommandForm } from '@/shared/forms/useCommandForm';
-import { LevelMappingSheet } from '@/shared/grading/LevelMappingSheet';
 import { Button } from '@/ui/Button';
 import { goBack, goHome } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { AreaFields } from './AreaFields';
+import { BringLogbook } from './BringLogbook';
+import { ChangeSystemSheet } from './ChangeSystemSheet';
 import { GymActions } from './GymActions';
 import { gymValues, type GymValues } from './gymValues';
+import { SettingsButton } from './SettingsButton';
 import { findChoice, systemChoices, type SystemChoice } from './systemChoices';
 import { SystemField } from './SystemField';
+import { HoldsField, StayUpField } from './WallFields';
 
 interface GymFormProps {
   /** Null for a new gym. */
   layout: GymLayout | null;
   onTheWall: LevelInUse[];
   systems: SystemLayout[];
+  /** The logbook has no gym, and the form stands in for the tabs. */
+  first?: boolean;
 }
 
-export function GymForm({ layout, onTheWall, systems }: GymFormProps): ReactNode {
+/** The first gym's form has nothing to close: the tabs take its place. */
+function showNewGym(): void {
+  if (router.canDismiss()) goHome();
+}
+
+export function GymForm({ layout, onTheWall, systems, first }: GymFormProps): ReactNode {
   const [changingTo, setChangingTo] = useState<SystemChoice | null>(null);
   const { form, submit, unsaved, release } = useCommandForm({
     values: gymValues(layout, systems),
     save: (write, entered: GymValues, opened) =>
       write(saveGym, layout?.gym.id ?? null, entered, opened),
-    onSaved: layout ? goBack : goHome,
+    onSaved: layout ? goBack : showNewGym,
   });
-  const choices = systemChoices(systems);
+  const [system, colors] = useWatch({ control: form.control, name: ['system', 'colors'] });
+  const choices = systemChoices(systems, colors);
+  const chosen = findChoice(choices, system);
 
   const save = (): void => {
     // A row that was added and never filled in is no mistake to report.
     const areas = form.getValues('areas');
     const named = areas.filter(({ id, name }) => id !== null || name.trim() !== '');
     if (named.length < areas.length) form.setValue('areas', named);
-    const chosen = findChoice(choices, form.getValues('system'));
     const regrades = onTheWall.length > 0 && chosen?.value !== layout?.gym.systemId;
     if (chosen && regrades) setChangingTo(chosen);
     else submit();
@@ -44,8 +57,15 @@ export function GymForm({ layout, onTheWall, systems }: GymFormProps): ReactNode
 
   return (
     <Screen
-      title={layout ? 'Edit gym' : 'New gym'}
-      footer={<Button large kind="primary" label="Save" onPress={save} />}
+      title={layout ? 'Edit gym' : first ? 'Add your first gym' : 'New gym'}
+      back={!first}
+      actions={first && <SettingsButton />}
+      footer={
+        <>
+          <Button large kind="primary" label="Save" onPress={save} />
+          {first && <BringLogbook />}
+        </>
+      }
     >
       <FormTextField
         form={form}
@@ -55,20 +75,21 @@ export function GymForm({ layout, onTheWall, systems }: GymFormProps): ReactNode
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <SystemField form={form} choices={choices} />
+      <SystemField form={form} choices={choices} gymId={layout?.gym.id ?? null} />
       <AreaFields form={form} />
+      <HoldsField form={form} levels={chosen?.levels ?? []} />
+      <StayUpField form={form} />
       {layout && <GymActions gym={layout.gym} unsaved={unsaved} release={release} />}
       {layout && changingTo && (
-        <LevelMappingSheet
-          inUse={onTheWall}
+        <ChangeSystemSheet
+          onTheWall={onTheWall}
           oldLevels={layout.levels}
-          newLevels={changingTo.levels}
-          explanation={`The problems on the wall move to ${changingTo.name}. Archived ones keep their level until you unarchive them.`}
-          action="Change system"
+          to={changingTo}
           onClose={() => setChangingTo(null)}
-          onConfirm={(levelMapping) => {
+          onConfirm={({ levelMapping, archiveWall }) => {
             setChangingTo(null);
             form.setValue('levelMapping', levelMapping);
+            form.setValue('archiveWall', archiveWall);
             submit();
           }}
         />

@@ -4,9 +4,7 @@ import type { Gym } from '@logbook/core/entities/entities';
 import { dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { router } from 'expo-router';
-import Mountain from 'lucide-react-native/icons/mountain';
 import Plus from 'lucide-react-native/icons/plus';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
@@ -18,7 +16,10 @@ import { LoadingScreen } from '@/ui/LoadingScreen';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { space } from '@/ui/theme';
+import { BringLogbook } from './BringLogbook';
+import { GymForm } from './GymForm';
 import { GymRow } from './GymRow';
+import { SettingsButton } from './SettingsButton';
 import { SystemStripes } from './SystemStripes';
 
 function GradingSystems({ systems }: { systems: SystemLayout[] }): ReactNode {
@@ -51,6 +52,7 @@ export function GymListScreen(): ReactNode {
   const list = useLogbookQuery(loadGymList);
   if (!list) return <LoadingScreen title="Gyms" />;
   const { gyms, systems, currentGymId } = list;
+  if (gyms.length === 0) return <GymForm first layout={null} onTheWall={[]} systems={systems} />;
   const inUse = gyms.filter(({ archived }) => !archived);
   const archived = gyms.filter(({ archived }) => archived);
   const row = (gym: Gym): ReactNode => (
@@ -65,9 +67,7 @@ export function GymListScreen(): ReactNode {
     <Screen
       title="Gyms"
       back={currentGymId !== null}
-      actions={
-        <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
-      }
+      actions={<SettingsButton />}
       footer={
         <>
           <Button
@@ -76,24 +76,11 @@ export function GymListScreen(): ReactNode {
             label="Add gym"
             onPress={() => router.navigate('/gym/new')}
           />
-          {inUse.length === 0 && (
-            <Button
-              kind="quiet"
-              label="Import a logbook"
-              onPress={() => router.navigate('/import')}
-            />
-          )}
+          {inUse.length === 0 && <BringLogbook />}
         </>
       }
     >
-      {gyms.length === 0 && (
-        <EmptyState
-          icon={Mountain}
-          title="Add your first gym"
-          detail="Its name is all you need. Problems are added as you climb them."
-        />
-      )}
-      {gyms.length > 0 && inUse.length === 0 && (
+      {inUse.length === 0 && (
         <EmptyState
           title="No gym to climb in"
           detail="Unarchive an archived gym, or add another."

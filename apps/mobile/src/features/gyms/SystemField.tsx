@@ -1,3 +1,4 @@
+import type { PresetName } from '@logbook/core/grades/presets';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactNode } from 'react';
@@ -12,15 +13,44 @@ import { Field } from '@/ui/Field';
 import { Panel } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { ColorPalette } from './ColorPalette';
+import { editLevels } from './editLevels';
 import type { GymValues } from './gymValues';
 import { findChoice, type SystemChoice } from './systemChoices';
 
 interface SystemFieldProps {
   form: UseFormReturn<GymValues>;
   choices: SystemChoice[];
+  /** Null for a new gym. */
+  gymId: string | null;
 }
 
-export function SystemField({ form, choices }: SystemFieldProps): ReactNode {
+function ColorsField({ form }: { form: UseFormReturn<GymValues> }): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'colors' });
+  return (
+    <View style={styles.colors}>
+      <Field label="Tap your gym’s colours, easiest first" error={error?.message}>
+        <ColorPalette
+          value={value}
+          onChange={(colors) => {
+            onChange(colors);
+            form.clearErrors('colors');
+          }}
+        />
+      </Field>
+      <Text variant="caption" tone="muted">
+        {value.length === 0
+          ? 'Or start with these, and change them later:'
+          : 'Tap a colour again to take it out.'}
+      </Text>
+    </View>
+  );
+}
+
+export function SystemField({ form, choices, gymId }: SystemFieldProps): ReactNode {
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -44,6 +74,7 @@ export function SystemField({ form, choices }: SystemFieldProps): ReactNode {
           onPress={() => router.navigate('/grading/new')}
         />
       </ChipGrid>
+      {value === ('Colours' satisfies PresetName) && <ColorsField form={form} />}
       {chosen && (
         <Panel style={styles.panel}>
           <View style={styles.levels}>
@@ -59,7 +90,7 @@ export function SystemField({ form, choices }: SystemFieldProps): ReactNode {
           <Button
             kind="quiet"
             label="Edit levels"
-            onPress={() => router.navigate(chosen.editor)}
+            onPress={() => void editLevels(chosen, gymId, form.getValues())}
             style={styles.edit}
           />
         </Panel>
@@ -69,6 +100,7 @@ export function SystemField({ form, choices }: SystemFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  colors: { marginTop: space.sm, gap: space.md },
   panel: { paddingBottom: space.xs, gap: space.xs },
   levels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
   level: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },

@@ -1,20 +1,16 @@
 import type { LevelInUse } from '@logbook/client/grading/systems';
 import type { GradeLevel } from '@logbook/core/entities/entities';
-import { closestLevel } from '@logbook/core/grades/closestLevel';
+import { closestLevel, targetLevels } from '@logbook/core/grades/closestLevel';
 import type { LevelInput } from '@logbook/core/grades/systemInput';
+import { dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
-import { ChipGrid } from '@/ui/ChipRow';
-import { Dot } from '@/ui/Dot';
-import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 import { LevelChips } from './LevelChips';
+import { LevelChoiceRow } from './LevelChoiceRow';
 
 interface LevelMappingSheetProps {
   inUse: LevelInUse[];
@@ -26,6 +22,8 @@ interface LevelMappingSheetProps {
   action: string;
   onConfirm: (labelByOldLevel: Record<string, string>) => void;
   onClose: () => void;
+  /** Shown below the levels. */
+  children?: ReactNode;
 }
 
 /** Asks which level of a new system each old level becomes, offering the closest. */
@@ -37,13 +35,18 @@ export function LevelMappingSheet({
   action,
   onConfirm,
   onClose,
+  children,
 }: LevelMappingSheetProps): ReactNode {
   const [picked, setPicked] = useState<Record<string, string>>({});
   const [openId, setOpenId] = useState(inUse.length === 1 ? inUse[0]?.level.id : undefined);
+  const targets = targetLevels(
+    inUse.map(({ level }) => level),
+    newLevels,
+  );
   const rows = inUse.flatMap(({ level, problemCount }) => {
     const target =
-      newLevels.find(({ label }) => label === picked[level.id]) ??
-      closestLevel(level, oldLevels, newLevels);
+      targets.find(({ label }) => label === picked[level.id]) ??
+      closestLevel(level, oldLevels, targets);
     return target ? [{ level, problemCount, target }] : [];
   });
   const confirm = (): void =>
@@ -55,42 +58,33 @@ export function LevelMappingSheet({
       footer={<Button large kind="primary" label={action} onPress={confirm} />}
     >
       <Text tone="muted">{explanation}</Text>
+      <Text>Past sessions and charts will show these problems with their new grades too.</Text>
       <View>
         {rows.map(({ level, problemCount, target }) => (
-          <View key={level.id}>
-            <ListRow
-              title={level.label}
-              detail={plural(problemCount, 'problem')}
-              leading={<Dot color={level.colorHex} size={24} />}
-              action={
-                <ChipGrid>
-                  <Chip
-                    icon={ArrowRight}
-                    label={target.label}
-                    aria-label={`${level.label} becomes ${target.label}`}
-                    aria-expanded={openId === level.id}
-                    onPress={() => setOpenId(openId === level.id ? undefined : level.id)}
-                  />
-                </ChipGrid>
-              }
-            />
-            {openId === level.id && (
-              <View style={styles.options}>
-                <LevelChips
-                  levels={newLevels}
-                  isSelected={(option) => option === target}
-                  onPress={({ label }) => {
-                    setPicked({ ...picked, [level.id]: label });
-                    if (rows.length > 1) setOpenId(undefined);
-                  }}
-                />
-              </View>
+          <LevelChoiceRow
+            key={level.id}
+            level={level}
+            detail={dotted(
+              plural(problemCount, 'problem'),
+              !newLevels.includes(target) && 'Joins the new system, unranked',
             )}
-          </View>
+            choice={target.label}
+            spoken={`${level.label} becomes ${target.label}`}
+            open={openId === level.id}
+            onToggle={() => setOpenId(openId === level.id ? undefined : level.id)}
+          >
+            <LevelChips
+              levels={targets}
+              isSelected={(option) => option === target}
+              onPress={({ label }) => {
+                setPicked({ ...picked, [level.id]: label });
+                if (rows.length > 1) setOpenId(undefined);
+              }}
+            />
+          </LevelChoiceRow>
         ))}
       </View>
+      {children}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ options: { paddingVertical: space.sm } });
