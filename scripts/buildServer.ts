@@ -2,6 +2,7 @@ import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { cachedEmptyDatabase } from '../apps/server/src/database/emptyDatabase';
 
 const root = path.resolve(import.meta.dirname, '..');
 
@@ -32,6 +33,7 @@ const pglite = createRequire(path.join(root, 'apps/server/')).resolve('@electric
 for (const file of ['pglite.wasm', 'pglite.data', 'initdb.wasm']) {
   copyFileSync(path.join(pglite, '..', file), path.join(root, 'dist/server', file));
 }
+copyFileSync(await cachedEmptyDatabase(), path.join(root, 'dist/server/empty-database.tar.gz'));
 
 // The bundled libraries ask that their licences travel with their code.
 const libraries = new Set(

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
 import { Client } from 'pg';
 import type { Connection } from '../src/database/Database';
-import { connectToPglite } from '../src/database/embedded';
+import { cachedEmptyDatabase } from '../src/database/emptyDatabase';
+import { startPglite } from '../src/database/pglite';
 import { connectToPostgres } from '../src/database/postgres';
 
 /** A superuser's address. With it, tests run on PostgreSQL, each server in a database of its own. */
@@ -37,7 +37,7 @@ export async function createPostgresDatabase(rights = '') {
 
 /** An empty database that is gone once it is closed. */
 export async function connectForTest(rights?: string): Promise<Connection & { url?: string }> {
-  if (!TEST_DATABASE_URL) return connectToPglite(await PGlite.create());
+  if (!TEST_DATABASE_URL) return startPglite({ tarball: await cachedEmptyDatabase() });
   const { url, drop } = await createPostgresDatabase(rights);
   const connection = connectToPostgres(url, 10);
   return { ...connection, url, close: () => connection.close().then(drop) };

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 import { lockDirectory } from './directoryLock';
 import { openEmbedded } from './embedded';
+import { cachedEmptyDatabase } from './emptyDatabase';
 
 const root = fs.mkdtempSync(path.join(tmpdir(), 'embedded-'));
 afterAll(() => fs.rmSync(root, { recursive: true }));
@@ -13,7 +14,7 @@ test('every commit is flushed to disk, even after a first start that died half-w
   const directory = path.join(root, 'durable');
   fs.mkdirSync(path.join(directory, 'postgres.new'), { recursive: true });
   fs.writeFileSync(path.join(directory, 'postgres.new/PG_VERSION'), '18');
-  const { admin, close } = await openEmbedded(directory);
+  const { admin, close } = await openEmbedded(directory, await cachedEmptyDatabase());
   await sql`create table marks (n integer)`.execute(admin);
 
   const wal = path.join(directory, 'postgres/pg_wal');

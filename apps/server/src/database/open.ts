@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
 import { OperatorError } from '../OperatorError';
 import type { Settings } from '../settings';
@@ -6,6 +7,9 @@ import { openEmbedded } from './embedded';
 import { migrate } from './migrate';
 import { connectToPostgres } from './postgres';
 import { restrictedRole } from './restrictedRole';
+
+// Relative to the bundle, dist/server/cli.js.
+const EMPTY_DATABASE = fileURLToPath(new URL('empty-database.tar.gz', import.meta.url));
 
 async function checkPostgres({ admin }: Connection): Promise<void> {
   const { rows } = await sql<{ usable: boolean }>`
@@ -24,7 +28,7 @@ async function connect(settings: Settings, options: { create: boolean }): Promis
   if (settings.DATABASE_URL) {
     return connectToPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   }
-  return openEmbedded(settings.DATA_DIR, options);
+  return openEmbedded(settings.DATA_DIR, options.create ? EMPTY_DATABASE : undefined);
 }
 
 /** Migrates, and puts row-level security in force. */
