@@ -132,6 +132,8 @@ export const entities = {
     at: instant,
     /** False if `at` was made up, to put the attempt on its day and in its order. */
     timeKnown: since(2, z.boolean().default(true)),
+    /** A fingerprint of the row that it was imported from, by which a later import knows it. */
+    importKey: since(2, optionalText(80).default(null)),
   }),
 
   savedViews: row.extend({
