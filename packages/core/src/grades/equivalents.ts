@@ -56,8 +56,15 @@ function vDifficulty(label: string): number | undefined {
   return (low + Number(match[2] ?? low)) / 2 + (match[3] ? Number(`${match[3]}0.25`) : 0);
 }
 
+/** Kyu and dan grades may be counted in kanji: 初段 is 1段, and 三級 is 3級. */
+export function withDigits(label: string): string {
+  return label.replace(/[初一二三四五六七八九十](?=[級段])/, (kanji) =>
+    String(Math.max(1, '初一二三四五六七八九十'.indexOf(kanji))),
+  );
+}
+
 function kyuDifficulty(key: string): number | undefined {
-  const [, number, kyu] = /^(\d\d?)(?:(KYU|Q|級)|DAN|D|段)$/.exec(key.replace('初', '1')) ?? [];
+  const [, number, kyu] = /^(\d\d?)(?:(KYU|Q|級)|DAN|D|段)$/.exec(withDigits(key)) ?? [];
   return (kyu ? KYU : DAN)[Number(number) - 1];
 }
 
