@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { columnsOf } from '@logbook/core/entities/columns';
@@ -53,4 +53,15 @@ it('leaves the file as it was when a migration fails half-way', async () => {
   const failing = [...migrations, ['DELETE FROM gyms', 'DROP TABLE missing']];
   await expect(migrateFile(failing)).rejects.toThrow('Nothing has been changed');
   expect(readFileSync(file).equals(before)).toBe(true);
+});
+
+it('shrinks the write-ahead log at the first commit after a large one', async () => {
+  const sql = nodeSql(file);
+  await migrate(sql);
+  const logMegabytes = () => statSync(`${file}-wal`).size / 2 ** 20;
+  await sql.execute('CREATE TABLE large AS SELECT zeroblob(12 * 1024 * 1024) AS bytes');
+  expect(logMegabytes()).toBeGreaterThan(12);
+  await sql.execute(`UPDATE gyms SET name = 'Quay'`);
+  expect(logMegabytes()).toBeLessThanOrEqual(4);
+  await sql.close();
 });

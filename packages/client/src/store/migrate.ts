@@ -6,6 +6,9 @@ export class UnreadableLogbook extends Error {
   override readonly name = 'UnreadableLogbook';
 }
 
+/** About what the log reaches between two of SQLite's automatic checkpoints. */
+const WAL_LIMIT_BYTES = 4 * 1024 * 1024;
+
 async function upgrade(sql: Sql, steps: string[][]): Promise<void> {
   // The web build of SQLite allows WAL only under an exclusive lock, taken before the first read.
   await sql.execute('PRAGMA locking_mode = EXCLUSIVE');
@@ -17,6 +20,8 @@ async function upgrade(sql: Sql, steps: string[][]): Promise<void> {
     );
   }
   await sql.execute('PRAGMA journal_mode = WAL');
+  // Or the log would stay as large as the largest transaction, such as a restore, has made it.
+  await sql.execute(`PRAGMA journal_size_limit = ${WAL_LIMIT_BYTES}`);
   await sql.execute('PRAGMA synchronous = FULL');
   // A deleted photo or note leaves the file too, not only its table.
   await sql.execute('PRAGMA secure_delete = ON');
