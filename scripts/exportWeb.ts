@@ -9,12 +9,18 @@ export function copyFromPackage(file: string, target: string): void {
 }
 
 /** Bundles an Expo project that uses op-sqlite into a folder of static files. */
-export function exportWeb(project: string, out: string): void {
+export function exportWeb(project: string, out: string, env: Record<string, string> = {}): void {
   const args = [resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', out];
   execFileSync(process.execPath, args, {
     cwd: project,
     stdio: ['ignore', 2, 2],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      ...process.env,
+      ...env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
   });
   // SQLite looks for its WebAssembly beside the worker's script.
   copyFromPackage(

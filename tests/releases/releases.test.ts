@@ -24,7 +24,7 @@ const loadSchema = ({ sql }: Reader) =>
     SELECT t.name, c.name FROM sqlite_schema t, pragma_table_info(t.name) c ORDER BY 1, 2`);
 
 test('this version has fixtures: `npm run fixtures` writes them', async () => {
-  if (process.env.WRITE_FIXTURES) await writeFixtures(join(FIXTURES, version));
+  if (import.meta.env.MODE === 'write-fixtures') await writeFixtures(join(FIXTURES, version));
   expect(readdirSync(FIXTURES)).toContain(version);
 });
 

@@ -2,7 +2,7 @@
   font-family: Inter;
   font-weight: 100 900;
   font-display: swap;
-  src: url('/inter.woff2') format('woff2');
+  src: url('inter.woff2') format('woff2');
 }
 
 html,
@@ -17,7 +17,13 @@ body {
   /* A swipe on the card must never become the browser's swipe back. */
   overscroll-behavior: none;
   color-scheme: light dark;
-  background: light-dark(#f7f5f0, #141416);
+  background: #f7f5f0;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #141416;
+  }
 }
 
 #root {
@@ -26,7 +32,7 @@ body {
 
 /* A first visit on a slow connection shows the icon until the script has come. */
 #root:empty {
-  background: url('/icon.svg') center / 72px no-repeat;
+  background: url('icon.svg') center / 72px no-repeat;
   animation: appear 0.3s 0.5s backwards;
 }
 
