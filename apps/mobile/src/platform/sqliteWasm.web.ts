@@ -2,12 +2,40 @@ import init from '@sqlite.org/sqlite-wasm';
 
 /** Each logbook takes one, and another for its journal while it is open. */
 const SPARE_FILES = 10;
+/** Every file of the pool begins with a header of this size. */
+const HEADER_BYTES = 4096;
+const PROBE_PREFIX = '.opfs-sahpool-sync-check-';
 
 let filesLocked: Promise<void> | undefined;
 
+/** SQLite tries out the file API on a new file. This answers in that file's place. */
+function skipProbe(): void {
+  const probe = { createSyncAccessHandle: () => ({ close() {} }) };
+  const { prototype } = FileSystemDirectoryHandle;
+  for (const method of ['getFileHandle', 'removeEntry'] as const) {
+    const skipping = new Proxy(prototype[method], {
+      apply: (original, directory, args: [name: string]): unknown =>
+        args[0].startsWith(PROBE_PREFIX) ? probe : Reflect.apply(original, directory, args),
+    });
+    Reflect.set(prototype, method, skipping);
+  }
+}
+
+/** A spare file that had no room for its header holds nothing, and SQLite would try to finish it. */
+async function removeUnfinishedFiles(poolName = ''): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const pool = await (await root.getDirectoryHandle(`.${poolName}`)).getDirectoryHandle('.opaque');
+  for await (const [name, handle] of pool) {
+    if (handle.kind === 'file' && (await handle.getFile()).size < HEADER_BYTES) {
+      await pool.removeEntry(name);
+    }
+  }
+}
+
 /**
  * What op-sqlite's worker gets when it imports SQLite (see metro.config.js). It would leave the
- * browser's file pool at six for good, too few once some accounts have kept a copy here.
+ * browser's file pool at six for good, too few once some accounts have kept a copy here. And it
+ * wouldn't start on full storage, when a climber most needs to take a backup.
  */
 export default async function initWithRoom(
   ...options: Parameters<typeof init>
@@ -18,11 +46,16 @@ export default async function initWithRoom(
   }));
   const sqlite = await init(...options);
   const install = sqlite.installOpfsSAHPoolVfs.bind(sqlite);
-  sqlite.installOpfsSAHPoolVfs = async (settings) => {
+  sqlite.installOpfsSAHPoolVfs = async (given) => {
     // By default a failed start tries to delete the storage directory.
-    const keepingFiles = { ...settings, preserveOnInitFailure: true };
-    const pool = await install(keepingFiles);
-    await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
+    const settings = { ...given, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+    const pool = await install(settings).catch(async (error: unknown) => {
+      if (!(error instanceof DOMException)) throw error;
+      skipProbe();
+      await removeUnfinishedFiles(settings.name);
+      return install(settings);
+    });
+    await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES).catch(console.warn);
     return pool;
   };
   return sqlite;

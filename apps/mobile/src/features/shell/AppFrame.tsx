@@ -2,6 +2,7 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/ui/confirm';
 import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/ToastHost';
@@ -14,9 +15,12 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
         <StatusBar style="auto" />
-        <ConfirmHost />
-        <StorageGate>{children}</StorageGate>
-        <ToastHost />
+        {/* In a browser, the router's own provider always gives zero insets. */}
+        <SafeAreaProvider>
+          <ConfirmHost />
+          <StorageGate>{children}</StorageGate>
+          <ToastHost />
+        </SafeAreaProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -2,10 +2,12 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CurrentGymProvider } from '@/shared/gyms/currentGym';
 import { useAutoEnd, useUnseenSummary } from './useAutoEnd';
+import { usePersistentStorage } from './usePersistentStorage';
 
 function Screens(): ReactNode {
   useAutoEnd();
   useUnseenSummary();
+  usePersistentStorage();
   // On iOS a swipe from anywhere would go back, and so compete with drags and charts.
   return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }

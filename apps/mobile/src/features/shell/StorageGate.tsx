@@ -1,7 +1,10 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useStorageClaim } from '@/platform/storageClaim';
+import { retryStorageClaim, useStorageClaim } from '@/platform/storageClaim';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 
@@ -16,6 +19,19 @@ const obstacles = {
     title: 'This browser can’t store a logbook here',
     detail:
       'Storage needs an up-to-date browser and an address that starts with https:// or is localhost.',
+  },
+  blocked: {
+    icon: EyeOff,
+    title: 'A private tab can’t keep a logbook',
+    detail:
+      'Open this address in an ordinary tab. If this is one, let the site store data in the browser’s settings.',
+  },
+  failed: {
+    icon: CircleAlert,
+    title: 'Your logbook can’t be opened',
+    detail:
+      'Nothing has been changed. Check that this device has free storage and a connection, and try again.',
+    children: <Button kind="primary" label="Try again" onPress={retryStorageClaim} />,
   },
 };
 
