@@ -10,9 +10,19 @@ interface CheckRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'leading
   onChange: (checked: boolean) => void;
 }
 
-export function CheckRow({ checked, onChange, ...props }: CheckRowProps): ReactNode {
+/** Only the mark. What it lies in has the role and takes the tap. */
+export function CheckBox({ checked, size = 24 }: { checked: boolean; size?: number }): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const { onInk } = useColors();
+  const shape = { width: size, height: size, borderRadius: 0.3 * size };
+  return (
+    <View style={[styles.box, shape, checked && styles.checked]}>
+      {checked && <Check aria-hidden size={(2 * size) / 3} strokeWidth={3} color={onInk} />}
+    </View>
+  );
+}
+
+export function CheckRow({ checked, onChange, ...props }: CheckRowProps): ReactNode {
   const toggle = (): void => onChange(!checked);
   return (
     <ListRow
@@ -21,22 +31,15 @@ export function CheckRow({ checked, onChange, ...props }: CheckRowProps): ReactN
       role="checkbox"
       aria-checked={checked}
       onPress={toggle}
-      trailing={
-        <View style={[styles.box, checked && styles.checked]}>
-          {checked && <Check aria-hidden size={16} strokeWidth={3} color={colors.onInk} />}
-        </View>
-      }
+      trailing={<CheckBox checked={checked} />}
     />
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   box: {
-    width: 24,
-    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 7,
     borderWidth: 1.5,
     borderColor: colors.outline,
   },

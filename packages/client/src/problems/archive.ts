@@ -1,6 +1,7 @@
 import { groupBy } from '@logbook/core/collections';
 import { closestLevel } from '@logbook/core/grades/closestLevel';
 import { ValidationError } from '@logbook/core/validation';
+import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
 import { formerLevelsOf, type FormerLevels } from './formerLevels';
 import { loadProblems, updateProblems } from './mergedProblems';
@@ -11,6 +12,16 @@ export async function archiveProblems(tx: Writer, ids: string[]): Promise<string
   const activeIds = active.map(({ id }) => id);
   await updateProblems(tx, activeIds, () => ({ status: 'archived' }));
   return activeIds;
+}
+
+/** Notes that problems are still up, so that none of them counts as probably gone. */
+export function confirmProblems(tx: Writer, ids: string[]): Promise<void> {
+  return updateProblems(tx, ids, () => ({ confirmedAt: tx.now }));
+}
+
+export async function hasArchivedProblems(db: Reader, gymId: string): Promise<boolean> {
+  const first = `gymId = ? AND status = 'archived' AND mergedInto IS NULL LIMIT 1`;
+  return (await db.fields('problems', ['id'], first, [gymId])).length > 0;
 }
 
 function newLevelIds(
@@ -48,4 +59,15 @@ export async function unarchiveProblems(
     }));
   }
   return archived.map(({ id }) => id);
+}
+
+/** Unarchives problems that the climber says are on the wall, as opposed to undoing their archiving. */
+export async function putBackOnWall(
+  tx: Writer,
+  ids: string[],
+  labelByOldLevel?: Record<string, string>,
+): Promise<string[]> {
+  const backIds = await unarchiveProblems(tx, ids, labelByOldLevel);
+  await confirmProblems(tx, backIds);
+  return backIds;
 }

@@ -1,6 +1,7 @@
 import type { Fields, Problem } from '@logbook/core/entities/entities';
 import { newProblem, type ProblemDraft } from '@logbook/core/problems/newProblem';
 import { distinctTags } from '@logbook/core/problems/tags';
+import { localDay } from '@logbook/core/time';
 import { ValidationError } from '@logbook/core/validation';
 import { NO_PIN, pinOn } from '@logbook/core/wall/pins';
 import type { Reader } from '../store/Reader';
@@ -24,6 +25,11 @@ async function checkArea(db: Reader, gymId: string, areaId: string | null): Prom
   }
 }
 
+function checkSetDate(setDate: string, now: number): void {
+  if (setDate > localDay(now))
+    throw ValidationError.of('setDate', 'Choose today or an earlier day');
+}
+
 /** A pin is dropped when its problem is in another area, or its photo has been replaced. */
 async function hasStrayPin(db: Reader, fields: Fields<'problems'>): Promise<boolean> {
   const { wallPhotoId } = fields;
@@ -37,6 +43,7 @@ export async function addProblem(tx: Writer, draft: ProblemDraft, id?: string): 
     checkLevel(tx, fields.gymId, fields.gradeLevelId),
     checkArea(tx, fields.gymId, fields.areaId),
   ]);
+  checkSetDate(fields.setDate, tx.now);
   const tags = distinctTags(fields.tags);
   return tx.insert('problems', { ...fields, ...(strayPin && NO_PIN), tags }, id);
 }
@@ -45,9 +52,10 @@ export async function addProblem(tx: Writer, draft: ProblemDraft, id?: string): 
 export async function editProblem(tx: Writer, id: string, patch: ProblemPatch): Promise<void> {
   const problem = await getProblem(tx, id);
   const edited = { ...problem, ...patch };
-  const { gymId, gradeLevelId, areaId } = edited;
+  const { gymId, gradeLevelId, areaId, setDate } = edited;
   if (gradeLevelId !== problem.gradeLevelId) await checkLevel(tx, gymId, gradeLevelId);
   if (areaId !== problem.areaId) await checkArea(tx, gymId, areaId);
+  if (setDate !== problem.setDate) checkSetDate(setDate, tx.now);
   const tidied = {
     ...patch,
     ...(patch.tags && { tags: distinctTags(patch.tags) }),

@@ -4,15 +4,20 @@ import { findNamed } from '@logbook/core/text/uniqueNames';
 import {
   MAX_VIEWS,
   UP_NEXT_NAME,
+  attemptRangeError,
+  filterKey,
   filterSchema,
   namesGymParts,
   sortSchema,
+  type Filter,
+  type ViewChanges,
   type ViewDefinition,
 } from '@logbook/core/views/definition';
-import { isOfferedIn, type View } from '@logbook/core/views/view';
+import type { StartingPoint } from '@logbook/core/views/startingPoints';
+import { isOfferedIn, resolveView, type View } from '@logbook/core/views/view';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { loadGymParts, loadSelectedView, selectView } from './currentView';
+import { loadGymParts, loadListChanges, loadSelectedView, selectView } from './currentView';
 
 /** Every saved view of every gym, in the climber's order. */
 export function loadViews(db: Reader): Promise<SavedView[]> {
@@ -22,13 +27,29 @@ export function loadViews(db: Reader): Promise<SavedView[]> {
 export interface ViewChoices {
   /** The saved views that this gym's picker offers. */
   offered: SavedView[];
+  /** The deck's view. */
   selected: View;
+  /** The list's view, and the changes that it is made of. */
+  listed: View;
+  listChanges: ViewChanges | null;
+}
+
+async function loadOfferedViews(db: Reader, gymId: string): Promise<SavedView[]> {
+  return (await loadViews(db)).filter((view) => isOfferedIn(gymId, view));
 }
 
 export async function loadViewChoices(db: Reader, gymId: string): Promise<ViewChoices> {
+  const [offered, parts] = await Promise.all([
+    loadOfferedViews(db, gymId),
+    loadGymParts(db, gymId),
+  ]);
+  const selected = await loadSelectedView(db, gymId, parts);
+  const listChanges = await loadListChanges(db, gymId, selected);
   return {
-    offered: (await loadViews(db)).filter((view) => isOfferedIn(gymId, view)),
-    selected: await loadSelectedView(db, gymId, await loadGymParts(db, gymId)),
+    offered,
+    selected,
+    listed: resolveView(selected.saved, listChanges, parts),
+    listChanges,
   };
 }
 
@@ -36,6 +57,11 @@ function storedForm(
   gymId: string,
   { filter, sort }: ViewDefinition,
 ): Pick<Fields<'savedViews'>, 'gymId' | 'filter' | 'sort'> {
+  if (attemptRangeError(filter)) {
+    throw new ValidationError(
+      'The filter asks for more attempts than it allows. Change either number.',
+    );
+  }
   return {
     gymId: namesGymParts(filter) ? gymId : null,
     filter: JSON.stringify(validate(filterSchema, filter)),
@@ -77,7 +103,29 @@ export async function saveView(
   return view;
 }
 
-/** Gives a view another filter and sort that were made in this gym, and selects it there. */
+/** Adds a starting point as a view. A second tap finds it there, and only selects it. */
+export async function addStartingPoint(
+  tx: Writer,
+  gymId: string,
+  start: StartingPoint,
+): Promise<void> {
+  const added = findNamed(await loadOfferedViews(tx, gymId), start.name);
+  await (added ? selectView(tx, gymId, added.id) : saveView(tx, gymId, start.name, start));
+}
+
+/** Whether this filter would take a view from other gyms, because it names one gym's parts. */
+export async function takesFromOtherGyms(
+  db: Reader,
+  view: SavedView,
+  filter: Filter,
+): Promise<boolean> {
+  return view.gymId === null && namesGymParts(filter) && (await db.count('gyms')) > 1;
+}
+
+/**
+ * Gives a view a filter and sort that were made in this gym, and selects it there. Only the one
+ * that differs is written, so that another device's edit of the other survives.
+ */
 export async function updateView(
   tx: Writer,
   gymId: string,
@@ -85,9 +133,11 @@ export async function updateView(
   definition: ViewDefinition,
 ): Promise<void> {
   const view = await tx.get('savedViews', viewId);
+  const before = resolveView(view, null, await loadGymParts(tx, gymId));
+  const refiltered = before.unreadable || filterKey(before.filter) !== filterKey(definition.filter);
   const fields = storedForm(gymId, definition);
   if (fields.gymId !== view.gymId) checkName(view.name, fields.gymId, await otherViews(tx, viewId));
-  await tx.update('savedViews', [view], fields);
+  await tx.update('savedViews', [view], refiltered ? fields : { sort: fields.sort });
   await selectView(tx, gymId, viewId);
 }
 

@@ -16,11 +16,12 @@ export async function setWallPhoto(
   tx: Writer,
   areaId: string,
   files: PhotoFiles | null,
+  createdAt = tx.now,
 ): Promise<WallPhoto | null> {
   await tx.get('areas', areaId);
   await deleteRows(tx, 'wallPhotos', await tx.liveWith('wallPhotos', 'areaId', [areaId]));
   if (!files) return null;
-  const fields = { areaId, ...jpegSize(files.full), createdAt: tx.now };
+  const fields = { areaId, ...jpegSize(files.full), createdAt };
   const photo = await tx.insert('wallPhotos', fields);
   await storePhotoFiles(tx, photo.id, files);
   return photo;

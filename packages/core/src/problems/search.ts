@@ -1,6 +1,7 @@
 import { nameKey } from '../text/names';
 import type { PlacedProblem } from './history';
-import { dotted } from './naming';
+import { dotted, fullName } from './naming';
+import { hashTag } from './tags';
 
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 
@@ -12,10 +13,8 @@ function folded(text: string): string {
 const texts = new WeakMap<PlacedProblem, string>();
 
 function searchable(placed: PlacedProblem): string {
-  const { problem, level, area } = placed;
-  const { label, holdColor, note, tags } = problem;
-  const text =
-    texts.get(placed) ?? folded(dotted(level.label, area?.name, label, holdColor, note, ...tags));
+  const { note, tags } = placed.problem;
+  const text = texts.get(placed) ?? folded(dotted(fullName(placed), note, ...tags.map(hashTag)));
   texts.set(placed, text);
   return text;
 }

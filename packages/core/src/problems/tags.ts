@@ -5,6 +5,13 @@ import { name } from '../entities/fields';
 import { validate } from '../validation';
 import { nameKey } from '../text/names';
 
+const withoutHash = (tag: string): string => tag.replace(/^[#\s]+/, '');
+
+/** "#dyno". An older or imported tag may have a hash of its own. */
+export function hashTag(tag: string): string {
+  return `#${withoutHash(tag)}`;
+}
+
 /** Each tag once, as it was first spelled. */
 export function distinctTags(tags: string[]): string[] {
   return Array.from(groupBy(tags, nameKey).values()).flatMap((spellings) => spellings.slice(0, 1));
@@ -25,7 +32,7 @@ export function tagsByUse(problems: Pick<Problem, 'tags'>[]): string[] {
 /** The used tags that contain what has been typed and aren't chosen already. */
 export function completeTag(typed: string, used: string[], chosen: string[]): string[] {
   const taken = new Set(chosen.map(nameKey));
-  const part = nameKey(typed);
+  const part = nameKey(withoutHash(typed));
   return used.filter((tag) => !taken.has(nameKey(tag)) && nameKey(tag).includes(part));
 }
 
@@ -33,7 +40,8 @@ export function completeTag(typed: string, used: string[], chosen: string[]): st
 export function parseTags(typed: string): string[] {
   return typed
     .split(',')
-    .filter((part) => part.trim() !== '')
+    .map(withoutHash)
+    .filter((part) => part !== '')
     .map((newTag) => validate(z.object({ newTag: name }), { newTag }).newTag);
 }
 

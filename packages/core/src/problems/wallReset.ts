@@ -1,6 +1,9 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 import { groupBy } from '../collections';
 import type { GymParts } from '../views/gymParts';
-import { sortProblems } from '../views/order';
+import { sortByField } from '../views/order';
+import { setAt } from '../wall/presence';
 import type { ProblemHistory } from './history';
 
 /** What a gym takes down at once: a wall, or the circuit of one grade. */
@@ -16,7 +19,7 @@ export interface ResetTarget {
 /** Every area and grade of a gym with its active problems. An empty one can still get a new set. */
 export function resetTargets(active: ProblemHistory[], gym: GymParts): ResetTarget[] {
   const inOrder = (field: 'area' | 'grade'): ProblemHistory[] =>
-    sortProblems(active, { field, dir: 'asc' }, gym, 0);
+    sortByField(active, field, 'asc', gym);
   const byArea = groupBy(inOrder('grade'), ({ area }) => area?.id ?? null);
   const byLevel = groupBy(inOrder('area'), ({ level }) => level.id);
   const noArea = { id: null, name: gym.areas.length > 0 ? 'No area' : 'Whole gym' };
@@ -36,6 +39,27 @@ export function resetTargets(active: ProblemHistory[], gym: GymParts): ResetTarg
       problems: byLevel.get(id) ?? [],
     })),
   ];
+}
+
+export type ResetTimeName =
+  'Just now' | 'Today' | 'A few days ago' | 'A week ago' | '2 weeks ago' | 'A month ago';
+
+/** The rough answers to when a wall was reset. Nothing has been climbed since "Just now". */
+export function resetTimes(now: number): Record<ResetTimeName, number> {
+  const ago = (days: number): number => startOfDay(subDays(now, days)).getTime();
+  return {
+    'Just now': Infinity,
+    Today: ago(0),
+    'A few days ago': ago(3),
+    'A week ago': ago(7),
+    '2 weeks ago': ago(14),
+    'A month ago': ago(30),
+  };
+}
+
+/** A problem that was set or climbed after a reset can't have come down in it. */
+export function isFromBefore({ problem, stats }: ProblemHistory, resetAt: number): boolean {
+  return Math.max(setAt(problem), stats.lastClimbedAt ?? 0) < resetAt;
 }
 
 export interface NewSetChoice {

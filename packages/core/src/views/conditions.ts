@@ -1,4 +1,5 @@
 import { dotted } from '../problems/naming';
+import { hashTag } from '../problems/tags';
 import { plural } from '../text/plural';
 import type { Filter, Sort, Status, ViewDefinition } from './definition';
 import type { GymParts } from './gymParts';
@@ -68,7 +69,7 @@ export function conditionsOf(filter: Filter, gym: GymParts): Condition[] {
       { qualityMin: null, qualityMax: null },
     ],
     [days === null ? null : `Not climbed for ${plural(days, 'day')}`, { lastClimbedDays: null }],
-    [filter.tags.map((tag) => `#${tag}`).join(' '), { tags: [] }],
+    [filter.tags.map(hashTag).join(' '), { tags: [] }],
   ];
   return parts.flatMap(([text, removal]) => (text ? [{ text, removal }] : []));
 }

@@ -49,6 +49,28 @@ export interface ViewDefinition {
   sort: Sort;
 }
 
+/** What has been changed of a view. The rest follows the saved view, which may change meanwhile. */
+export interface ViewChanges {
+  filter?: Partial<Filter>;
+  sort?: Sort;
+}
+
+export const changesSchema: z.ZodType<ViewChanges> = z.object({
+  // Parsing a filter would fill in the conditions that were left alone.
+  filter: z.custom<Partial<Filter>>((filter) => filterSchema.safeParse(filter).success).optional(),
+  sort: sortSchema.optional(),
+});
+
+export function addChanges(earlier: ViewChanges | null, later: ViewChanges): ViewChanges {
+  return { filter: { ...earlier?.filter, ...later.filter }, sort: later.sort ?? earlier?.sort };
+}
+
+/** Not part of the schema, because a view that was saved with such a range must stay readable. */
+export function attemptRangeError({ attemptsMin, attemptsMax }: Filter): string | undefined {
+  const crossed = (attemptsMin ?? 0) > (attemptsMax ?? Infinity);
+  return crossed ? `Enter ${attemptsMin} or more` : undefined;
+}
+
 export const MAX_VIEWS = 30;
 export const UP_NEXT_NAME = 'Up next';
 export const NO_FILTER: Filter = filterSchema.parse({});

@@ -22,11 +22,18 @@ export function levelsInRange(
     .filter(({ id, unranked }) => !unranked || id === gradeMinId || id === gradeMaxId);
 }
 
+/** "Archived" alone is the whole archive. Beside other statuses, it extends them to the archive. */
 function hasStatus({ problem, stats }: ProblemHistory, wanted: Status[]): boolean {
-  if (problem.status === 'archived') return wanted.includes('archived');
-  if (wanted.length === 0) return true;
+  const archived = problem.status === 'archived';
+  if (archived && !wanted.includes('archived')) return false;
+  if (wanted.every((status) => status === 'archived')) return archived || wanted.length === 0;
   if (!stats.sent) return wanted.includes('unsent');
   return wanted.includes('sent') || (stats.flashed && wanted.includes('flashed'));
+}
+
+/** The statuses that hold the same problems as these do, and their like from the archive. */
+export function includingArchived(wanted: Status[]): Status[] {
+  return wanted.length === 0 ? ['unsent', 'sent', 'archived'] : [...wanted, 'archived'];
 }
 
 export function within(value: number | null, min: number | null, max: number | null): boolean {

@@ -2,15 +2,16 @@ import { compareIds } from '../collections';
 import type { ProblemHistory } from '../problems/history';
 import type { Sort } from './definition';
 import type { GymParts } from './gymParts';
-import { upNextKeys } from './upNext';
+import { compareRanks, upNextRank } from './upNext';
 
+type PlainField = Exclude<Sort['field'], 'upNext'>;
 type SortValue = (history: ProblemHistory) => number | null;
 
 function positions(rows: { id: string }[]): Map<string | undefined, number> {
   return new Map(rows.map(({ id }, index) => [id, index]));
 }
 
-function sortValue(field: Exclude<Sort['field'], 'upNext'>, gym: GymParts): SortValue {
+function sortValue(field: PlainField, gym: GymParts): SortValue {
   // Neither an unranked level nor one of the gym's former system compares with today's grades.
   const levels = positions(gym.levels.filter(({ unranked }) => !unranked));
   const areas = positions(gym.areas);
@@ -32,29 +33,34 @@ export function compareAdded(
   return a.createdAt - b.createdAt || compareIds(a, b);
 }
 
+const signs = { asc: 1, desc: -1 };
+
 /** In either direction, blank values come last and ties stay in the order they were added. */
+export function sortByField(
+  histories: ProblemHistory[],
+  field: PlainField,
+  dir: Sort['dir'],
+  parts: GymParts,
+): ProblemHistory[] {
+  const valueOf = sortValue(field, parts);
+  return histories
+    .map((history) => {
+      const value = valueOf(history);
+      return { history, key: value === null ? Number.MAX_SAFE_INTEGER : signs[dir] * value };
+    })
+    .sort((a, b) => a.key - b.key || compareAdded(a.history, b.history))
+    .map(({ history }) => history);
+}
+
 export function sortProblems(
   histories: ProblemHistory[],
   { field, dir }: Sort,
   parts: GymParts,
   now: number,
 ): ProblemHistory[] {
-  const sign = dir === 'asc' ? 1 : -1;
-  if (field === 'upNext') {
-    return histories
-      .map((history) => ({ history, keys: upNextKeys(history, parts.gym, now) }))
-      .sort(
-        ({ keys: a, history: first }, { keys: b, history: second }) =>
-          sign * (a[0] - b[0] || a[1] - b[1] || a[2] - b[2]) || compareAdded(first, second),
-      )
-      .map(({ history }) => history);
-  }
-  const valueOf = sortValue(field, parts);
+  if (field !== 'upNext') return sortByField(histories, field, dir, parts);
   return histories
-    .map((history) => {
-      const value = valueOf(history);
-      return { history, key: value === null ? Number.MAX_SAFE_INTEGER : sign * value };
-    })
-    .sort((a, b) => a.key - b.key || compareAdded(a.history, b.history))
+    .map((history) => ({ history, rank: upNextRank(history, parts.gym, now) }))
+    .sort((a, b) => signs[dir] * compareRanks(a.rank, b.rank) || compareAdded(a.history, b.history))
     .map(({ history }) => history);
 }

@@ -10,15 +10,17 @@ const UNRATED = 6;
 /** A send rated this or lower is worth another go. */
 export const ROUGH_QUALITY = 3;
 
+type Rank = [tier: number, withinTier: number, neglectedSince: number];
+
+export function compareRanks(a: Rank, b: Rank): number {
+  return a[0] - b[0] || a[1] - b[1] || a[2] - b[2];
+}
+
 /**
- * Up next sorts by these numbers in turn. First come the unsent problems tried in the last two
- * weeks, latest first; then the other unsent, likely to go soonest first; then sent, roughest first.
+ * First come the unsent problems tried in the last two weeks, latest first; then the other unsent,
+ * those likely to go soonest first; then the sent, roughest first.
  */
-export function upNextKeys(
-  { problem, stats }: ProblemHistory,
-  gym: Turnover,
-  now: number,
-): [tier: number, rank: number, neglectedSince: number] {
+export function upNextRank({ problem, stats }: ProblemHistory, gym: Turnover, now: number): Rank {
   const { sent, bestQuality, lastClimbedAt } = stats;
   const neglectedSince = lastClimbedAt ?? problem.createdAt;
   if (sent) return [2, bestQuality ?? UNRATED, neglectedSince];

@@ -11,6 +11,7 @@ import {
   filterSchema,
   sortSchema,
   type Filter,
+  type ViewChanges,
   type ViewDefinition,
 } from './definition';
 import type { GymParts } from './gymParts';
@@ -67,7 +68,7 @@ function deletedPartFault(filter: Filter, gym: GymParts): string | null {
 
 export function resolveView(
   saved: SavedView | null,
-  changes: ViewDefinition | null,
+  changes: ViewChanges | null,
   gym: GymParts,
 ): View {
   const storedFilter = saved ? parseStored(filterSchema, saved.filter) : UP_NEXT.filter;
@@ -76,21 +77,26 @@ export function resolveView(
     filter: followingRevived(storedFilter ?? NO_FILTER, gym),
     sort: storedSort ?? UP_NEXT.sort,
   };
-  const filter = changes ? followingRevived(changes.filter, gym) : stored.filter;
-  const { sort } = changes ?? stored;
+  const filter = followingRevived({ ...stored.filter, ...changes?.filter }, gym);
+  const sort = changes?.sort ?? stored.sort;
 
   const readable = storedFilter !== undefined && storedSort !== undefined;
   const refiltered =
     changes !== null && (!readable || filterKey(filter) !== filterKey(stored.filter));
   const changed = definitionKey({ filter, sort }) !== definitionKey(stored);
   const unreadable = !readable && changes === null;
-  const editedName = saved ? `${saved.name} (edited)` : 'Filtered';
+  const unsaved = refiltered ? 'filter' : changed ? 'sort' : null;
+  const name = saved?.name ?? UP_NEXT_NAME;
+  const unsavedNames = {
+    filter: saved ? `${name} (edited)` : 'Filtered',
+    sort: `${name} (sorted)`,
+  };
   return {
     filter,
     sort,
     saved,
-    name: refiltered ? editedName : (saved?.name ?? UP_NEXT_NAME),
-    unsaved: refiltered ? 'filter' : changed ? 'sort' : null,
+    name: unsaved ? unsavedNames[unsaved] : name,
+    unsaved,
     isUpNext: saved === null && !refiltered,
     unreadable,
     fault: unreadable

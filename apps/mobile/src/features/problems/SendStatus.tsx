@@ -12,7 +12,7 @@ import { space, useColors } from '@/ui/theme';
 
 const icons = { unsent: null, sent: Check, flashed: Zap };
 
-/** "✓ Sent ★ 3", at the end of a row. */
+/** "✓ Sent ★ 3", at the end of a row. Stars beside "Unsent" alone would seem to rate the problem. */
 export function SendStatus({ stats }: { stats: ProblemStats }): ReactNode {
   const { muted } = useColors();
   const iconSize = useIconSize(15);
@@ -27,7 +27,16 @@ export function SendStatus({ stats }: { stats: ProblemStats }): ReactNode {
           {statusNames[status]}
         </Text>
       </View>
-      {stats.bestQuality !== null && <Rating stars={stats.bestQuality} />}
+      {stats.bestQuality !== null && (
+        <View style={styles.status}>
+          {!stats.sent && (
+            <Text variant="caption" tone="muted">
+              Best go
+            </Text>
+          )}
+          <Rating stars={stats.bestQuality} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,8 @@
-import { archiveProblems, unarchiveProblems } from '@logbook/client/problems/archive';
+import {
+  archiveProblems,
+  putBackOnWall,
+  unarchiveProblems,
+} from '@logbook/client/problems/archive';
 import { mergeProblems } from '@logbook/client/problems/mergeProblems';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
 import type { ProblemHistory } from '@logbook/core/problems/history';
@@ -11,8 +15,8 @@ import { useCommand } from '@/shared/logbook/useCommand';
 import { ask, confirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
 
-/** Toasts sit above the tab bar or footer here: at the top they would cover the list's tools. */
-const TOAST_RISE = 144;
+/** Toasts sit above the selection bar's place here: at the top they would cover the list's tools. */
+const TOAST_RISE = 228;
 
 /** Each asks what it has to, says what it did, and resolves to whether it was done. */
 interface ProblemActions {
@@ -27,7 +31,7 @@ export function useProblemActions(): ProblemActions {
   const top = useWindowDimensions().height - useSafeAreaInsets().bottom - TOAST_RISE;
 
   const unarchive: ProblemActions['unarchive'] = async (ids, labelByOldLevel) => {
-    const done = await run(unarchiveProblems, ids, labelByOldLevel);
+    const done = await run(putBackOnWall, ids, labelByOldLevel);
     if (!done) return false;
     toast({ top, message: `${plural(done.result.length, 'problem')} back on the wall` });
     return true;
@@ -39,7 +43,7 @@ export function useProblemActions(): ProblemActions {
     toast({
       top,
       message: `${plural(archived.length, 'problem')} archived`,
-      action: { label: 'Undo', onPress: () => void unarchive(archived) },
+      action: { label: 'Undo', onPress: () => void run(unarchiveProblems, archived) },
     });
     return true;
   };

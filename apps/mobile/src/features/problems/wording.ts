@@ -1,8 +1,9 @@
 import { swatchHex } from '@logbook/core/grades/swatches';
 import type { ProblemHistory } from '@logbook/core/problems/history';
-import { dotted, holdsName } from '@logbook/core/problems/naming';
+import { appearance, dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { daysAgo } from '@logbook/core/text/times';
+import { hasPicture } from '@/shared/wall/ProblemPicture';
 
 /** "4 attempts · 19 days ago". */
 function effortLine({ problem, stats }: ProblemHistory, now: number): string {
@@ -14,22 +15,24 @@ function effortLine({ problem, stats }: ProblemHistory, now: number): string {
 
 /** The line under a problem's name where it has to be told from its neighbours. */
 export function fullDetail(history: ProblemHistory, now: number): string {
-  const { holdColor, status } = history.problem;
+  const { problem } = history;
   return dotted(
-    status === 'archived' && 'Archived',
-    holdsName(holdColor),
+    problem.status === 'archived' && 'Archived',
+    appearance(problem),
     effortLine(history, now),
   );
 }
 
-/** The hold colour in words, if a problem's chip draws it. A photo covers it. */
-export function drawnHolds({ problem: { holdColor }, photoId }: ProblemHistory): string | null {
-  return photoId || swatchHex(holdColor) === undefined ? null : holdsName(holdColor);
+/** The hold colours in words, if a problem's chip draws them. A picture covers them. */
+export function drawnHolds(history: ProblemHistory): string | null {
+  const { holdColor, secondHoldColor } = history.problem;
+  const drawn = !hasPicture(history) && swatchHex(holdColor) !== undefined;
+  return drawn ? appearance({ holdColor, secondHoldColor }) : null;
 }
 
-/** Like `fullDetail`, for the list, which leaves a hold colour to the chip if it can. */
+/** Like `fullDetail`, for the list, which leaves hold colours to the chip if it can. */
 export function shortDetail(history: ProblemHistory, now: number): string {
-  const { holdColor, status } = history.problem;
-  const undrawn = drawnHolds(history) === null && holdsName(holdColor);
-  return dotted(status === 'archived' && 'Archived', undrawn, effortLine(history, now));
+  if (drawnHolds(history) === null) return fullDetail(history, now);
+  const problem = { ...history.problem, holdColor: null, secondHoldColor: null };
+  return fullDetail({ ...history, problem }, now);
 }

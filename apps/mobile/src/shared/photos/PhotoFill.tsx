@@ -1,5 +1,5 @@
 import type { PhotoFiles, PhotoVariant } from '@logbook/core/photos/photoFiles';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { jpegUri, usePhotoUri } from './usePhotoUri';
@@ -7,7 +7,11 @@ import { jpegUri, usePhotoUri } from './usePhotoUri';
 /** A stored photo's id, or the files of one that isn't saved yet. */
 export type AnyPhoto = string | PhotoFiles;
 
-function Picture({ uri, variant }: { uri: string; variant: PhotoVariant }): ReactNode {
+interface PictureProps extends Pick<ImageProps, 'onLoad'> {
+  variant: PhotoVariant;
+}
+
+function Picture({ uri, variant, onLoad }: PictureProps & { uri: string }): ReactNode {
   return (
     <View aria-hidden testID={`photo-${variant}`} style={styles.layer}>
       {/* The disk cache would keep a copy that outlives the photo. */}
@@ -16,27 +20,22 @@ function Picture({ uri, variant }: { uri: string; variant: PhotoVariant }): Reac
         cachePolicy="memory"
         contentFit="cover"
         accessibilityLabel=""
+        onLoad={onLoad}
         style={styles.image}
       />
     </View>
   );
 }
 
-function StoredPicture({ id, variant }: { id: string; variant: PhotoVariant }): ReactNode {
-  const { uri } = usePhotoUri(id, variant);
-  return uri !== undefined && <Picture key={id} uri={uri} variant={variant} />;
+function StoredPicture({ id, ...props }: PictureProps & { id: string }): ReactNode {
+  const { uri } = usePhotoUri(id, props.variant);
+  return uri !== undefined && <Picture key={id} {...props} uri={uri} />;
 }
 
 /** Covers its parent with a photo. Until the file is there, what lies under it shows. */
-export function PhotoFill({
-  photo,
-  variant,
-}: {
-  photo: AnyPhoto;
-  variant: PhotoVariant;
-}): ReactNode {
-  if (typeof photo === 'string') return <StoredPicture id={photo} variant={variant} />;
-  return <Picture uri={jpegUri(photo[variant])} variant={variant} />;
+export function PhotoFill({ photo, ...props }: PictureProps & { photo: AnyPhoto }): ReactNode {
+  if (typeof photo === 'string') return <StoredPicture {...props} id={photo} />;
+  return <Picture {...props} uri={jpegUri(photo[props.variant])} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,23 +16,26 @@ const LEAD_IN = 120;
 
 interface ViewPickerProps {
   gymId: string;
+  /** Whose unsaved changes it shows. The list's reach the deck only through "Climb these". */
+  of?: 'deck' | 'list';
   /** Chips that follow the views. */
   children?: ReactNode;
 }
 
 /** Up next and the gym's saved views. What it selects drives both the list and the deck. */
-export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
+export function ViewPicker({ gymId, of = 'deck', children }: ViewPickerProps): ReactNode {
   const run = useCommand();
   const choices = useLogbookQuery(loadViewChoices, gymId);
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const selectedChip = useRef<ComponentRef<typeof View>>(null);
-  const selectedName = choices?.selected.name;
+  const selected = of === 'deck' ? choices?.selected : choices?.listed;
+  const selectedName = selected?.name;
   useEffect(() => {
     selectedChip.current?.measure((x) => row.current?.scrollTo({ x: Math.max(0, x - LEAD_IN) }));
   }, [selectedName]);
-  if (!choices) return <View style={styles.placeholder} />;
+  if (!choices || !selected) return <View style={styles.placeholder} />;
 
-  const { offered, selected } = choices;
+  const { offered } = choices;
   const chip = (key: string, label: string, chosen: boolean, onPress: () => void): ReactNode => (
     <View key={key} ref={chosen ? selectedChip : null} collapsable={false}>
       <Chip label={label} selected={chosen} onPress={onPress} />
@@ -40,8 +43,8 @@ export function ViewPicker({ gymId, children }: ViewPickerProps): ReactNode {
   );
   const chips = [{ id: null, name: UP_NEXT_NAME }, ...offered].flatMap(({ id, name }) => {
     const current = id === (selected.saved?.id ?? null);
-    // An unsaved filter gets a chip of its own, so that the view it came from is one tap away.
-    const edited = current && selected.unsaved === 'filter';
+    // Unsaved changes get a chip of their own, so that the view they came from is one tap away.
+    const edited = current && selected.unsaved !== null;
     return [
       chip(id ?? name, name, current && !edited, () => void run(selectView, gymId, id)),
       edited && chip('edited', selected.name, true, () => router.navigate('/problems?filter=open')),

@@ -19,7 +19,7 @@ export function WallPhotoSheet({ areaId, replacing, onClose }: WallPhotoSheetPro
   const run = useCommand();
   const reset = (files: PhotoFiles | null): void => {
     onClose();
-    newWallPhoto.setState({ areaId, files }, true);
+    newWallPhoto.setState(files && { areaId, files }, true);
     router.navigate(`/wall-reset?area=${areaId}`);
   };
   return (

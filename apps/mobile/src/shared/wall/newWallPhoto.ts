@@ -1,5 +1,10 @@
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
 import { create } from 'zustand';
 
-/** A photo on its way to Wall reset, which saves it. Null files take the area's photo away. */
-export const newWallPhoto = create<{ areaId: string; files: PhotoFiles | null } | null>(() => null);
+export interface NewWallPhoto {
+  areaId: string;
+  files: PhotoFiles;
+}
+
+/** A photo on its way to Wall reset, which saves it. An address can't carry its bytes. */
+export const newWallPhoto = create<NewWallPhoto | null>(() => null);

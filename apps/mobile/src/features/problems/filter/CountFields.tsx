@@ -1,3 +1,4 @@
+import { attemptRangeError } from '@logbook/core/views/definition';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/ui/TextField';
@@ -29,7 +30,6 @@ function CountField({ value, onChange, ...props }: CountFieldProps): ReactNode {
 }
 
 export function AttemptsField({ filter, onChange }: FilterFieldProps): ReactNode {
-  const crossed = (filter.attemptsMin ?? 0) > (filter.attemptsMax ?? Infinity);
   return (
     <View style={styles.pair}>
       <View style={styles.half}>
@@ -43,7 +43,7 @@ export function AttemptsField({ filter, onChange }: FilterFieldProps): ReactNode
         <CountField
           label="Attempts, at most"
           value={filter.attemptsMax}
-          error={crossed ? `Enter ${filter.attemptsMin} or more` : undefined}
+          error={attemptRangeError(filter)}
           onChange={(attemptsMax) => onChange({ attemptsMax })}
         />
       </View>

@@ -4,6 +4,7 @@ import { NO_FILTER } from '@logbook/core/views/definition';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useClimbThese } from '@/shared/views/useClimbThese';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipGrid } from '@/ui/ChipRow';
@@ -18,11 +19,11 @@ interface FilterBarProps {
   onOpenFilter: () => void;
 }
 
-/** What the filter holds, and the ways to keep it. */
+/** What the filter holds, and the ways to climb it and to keep it. */
 export function FilterBar({ listed, layout, onOpenFilter }: FilterBarProps): ReactNode {
-  const { view, apply } = listed;
-  const { filter, sort } = view;
-  const conditions = conditionsOf(filter, layout);
+  const { view, undealt, apply } = listed;
+  const climbThese = useClimbThese();
+  const conditions = conditionsOf(view.filter, layout);
   return (
     <View style={styles.bar}>
       {view.fault !== null && (
@@ -37,11 +38,20 @@ export function FilterBar({ listed, layout, onOpenFilter }: FilterBarProps): Rea
             icon={X}
             label={text}
             aria-label={`Remove condition: ${text}`}
-            onPress={() => apply({ filter: { ...filter, ...removal }, sort })}
+            onPress={() => apply({ filter: removal })}
           />
         ))}
         {conditions.length > 1 && (
-          <Button kind="quiet" label="Clear" onPress={() => apply({ filter: NO_FILTER, sort })} />
+          <Button kind="quiet" label="Clear" onPress={() => apply({ filter: NO_FILTER })} />
+        )}
+      </ChipGrid>
+      <ChipGrid>
+        {undealt && listed.matching.length > 0 && (
+          <Button
+            kind="primary"
+            label="Climb these"
+            onPress={() => void climbThese(layout.gym.id, undealt, view.saved?.id)}
+          />
         )}
         {view.unsaved !== null && <SaveViewButtons view={view} layout={layout} />}
       </ChipGrid>

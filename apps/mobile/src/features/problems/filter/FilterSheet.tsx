@@ -2,7 +2,13 @@ import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { tagsByUse } from '@logbook/core/problems/tags';
 import { plural } from '@logbook/core/text/plural';
 import { statusNames } from '@logbook/core/views/conditions';
-import { NO_FILTER, isFiltering, statuses, type Filter } from '@logbook/core/views/definition';
+import {
+  NO_FILTER,
+  attemptRangeError,
+  isFiltering,
+  statuses,
+  type Filter,
+} from '@logbook/core/views/definition';
 import { withoutDeleted } from '@logbook/core/views/view';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,15 +29,19 @@ interface FilterSheetProps {
 
 export function FilterSheet({ listed, layout, onClose }: FilterSheetProps): ReactNode {
   const { view, all, matching, loading, preview } = listed;
-  const { filter, sort } = view;
-  const change = (changes: Partial<Filter>): void =>
-    preview({ filter: { ...filter, ...changes }, sort });
+  const { filter } = view;
+  const change = (changes: Partial<Filter>): void => preview({ filter: changes });
+  const crossed = attemptRangeError(filter) !== undefined;
+  const close = (): void => {
+    listed.apply(crossed ? { filter: { attemptsMax: null } } : undefined);
+    onClose();
+  };
   const usedTags = tagsByUse(all.map(({ problem }) => problem));
   const otherTags = filter.tags.filter((tag) => !usedTags.includes(tag));
   return (
     <Sheet
       title="Filter problems"
-      onClose={onClose}
+      onClose={close}
       footer={
         <View style={styles.buttons}>
           <Button
@@ -45,7 +55,8 @@ export function FilterSheet({ listed, layout, onClose }: FilterSheetProps): Reac
             kind="primary"
             aria-live="polite"
             label={loading ? 'Show problems' : `Show ${plural(matching.length, 'problem')}`}
-            onPress={onClose}
+            disabled={crossed}
+            onPress={close}
             style={styles.show}
           />
         </View>

@@ -1,22 +1,15 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { addArea } from '@logbook/client/gyms/areas';
 import type { GradeLevel } from '@logbook/core/entities/entities';
-import { swatchHex } from '@logbook/core/grades/swatches';
-import { dotted } from '@logbook/core/problems/naming';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { LevelChips } from '@/shared/grading/LevelChips';
-import { HoldColorSwatches } from '@/shared/problems/HoldColorSwatches';
 import { Chip } from '@/ui/Chip';
 import { ChipGrid } from '@/ui/ChipRow';
 import { Field } from '@/ui/Field';
 import { NameSheet } from '../NameSheet';
-import type { ProblemValues } from './problemValues';
-
-interface InForm {
-  form: UseFormReturn<ProblemValues>;
-}
+import type { InForm } from './problemValues';
 
 export function GradeField({ form, levels }: InForm & { levels: GradeLevel[] }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'gradeLevelId' });
@@ -61,20 +54,6 @@ export function AreaField({ form, layout }: InForm & { layout: GymLayout }): Rea
           onClose={() => setAdding(false)}
         />
       )}
-    </Field>
-  );
-}
-
-export function HoldColorField({ form }: InForm): ReactNode {
-  const { value, onChange } = useController({ control: form.control, name: 'holdColor' }).field;
-  return (
-    <Field label={dotted('Hold colour', value)}>
-      <ChipGrid>
-        <HoldColorSwatches value={value} onChange={onChange} />
-        {value !== null && swatchHex(value) === undefined && (
-          <Chip selected label={value} onPress={() => onChange(null)} />
-        )}
-      </ChipGrid>
     </Field>
   );
 }

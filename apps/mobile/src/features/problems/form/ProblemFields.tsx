@@ -1,13 +1,15 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { NAME_MAX, NOTE_MAX } from '@logbook/core/entities/fields';
-import { localDay } from '@logbook/core/time';
+import { MINUTE, localDay } from '@logbook/core/time';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { PhotoField } from '@/shared/photos/PhotoField';
 import { DateField } from '@/ui/DateField';
-import { AreaField, ClimbedBeforeField, GradeField, HoldColorField } from './ChoiceFields';
+import { useNow } from '@/ui/useNow';
+import { HoldColorFields, PinField, PositionField } from './AppearanceFields';
+import { AreaField, ClimbedBeforeField, GradeField } from './ChoiceFields';
 import { FormTagsField } from './FormTagsField';
 import type { ProblemValues } from './problemValues';
 
@@ -17,13 +19,16 @@ interface ProblemFieldsProps {
 }
 
 export function ProblemFields({ form, layout }: ProblemFieldsProps): ReactNode {
+  const now = useNow(MINUTE);
   const setDate = useController({ control: form.control, name: 'setDate' });
   const photo = useController({ control: form.control, name: 'photo' }).field;
   return (
     <>
       <GradeField form={form} levels={layout.levels} />
       <AreaField form={form} layout={layout} />
-      <HoldColorField form={form} />
+      <PinField form={form} levels={layout.levels} />
+      <PositionField form={form} />
+      <HoldColorFields form={form} />
       <FormTextField
         form={form}
         name="label"
@@ -45,6 +50,7 @@ export function ProblemFields({ form, layout }: ProblemFieldsProps): ReactNode {
         label="Set date"
         mode="date"
         value={parseISO(setDate.field.value).getTime()}
+        latest={now}
         error={setDate.fieldState.error?.message}
         onChange={(instant) => setDate.field.onChange(localDay(instant))}
       />

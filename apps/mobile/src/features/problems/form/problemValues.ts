@@ -1,33 +1,52 @@
 import type { Fields } from '@logbook/core/entities/entities';
 import { parseTags } from '@logbook/core/problems/tags';
+import type { PinFields } from '@logbook/core/wall/pins';
+import type { UseFormReturn } from 'react-hook-form';
 import type { AnyPhoto } from '@/shared/photos/PhotoFill';
 
-type Edited = Pick<
-  Fields<'problems'>,
-  'gradeLevelId' | 'areaId' | 'holdColor' | 'label' | 'tags' | 'note' | 'setDate' | 'climbedBefore'
->;
+const EDITED = [
+  'gradeLevelId',
+  'areaId',
+  'holdColor',
+  'secondHoldColor',
+  'position',
+  'label',
+  'tags',
+  'note',
+  'setDate',
+  'climbedBefore',
+] as const;
+
+type Edited = Pick<Fields<'problems'>, (typeof EDITED)[number]>;
 
 export interface ProblemValues extends Edited {
   /** Typed and not yet added. Saving adds it. */
   newTag: string;
   photo: AnyPhoto | null;
+  pin: PinFields;
+}
+
+export interface InForm {
+  form: UseFormReturn<ProblemValues>;
 }
 
 function editedPart(source: Edited): Edited {
-  const { gradeLevelId, areaId, holdColor, label, tags, note, setDate, climbedBefore } = source;
-  return { gradeLevelId, areaId, holdColor, label, tags, note, setDate, climbedBefore };
+  return Object.fromEntries(EDITED.map((name) => [name, source[name]])) as Edited;
 }
 
-export function valuesOf(problem: Edited, photo: string | null = null): ProblemValues {
+export function valuesOf(problem: Edited & PinFields, photo: string | null = null): ProblemValues {
+  const { label, note, wallPhotoId, pinX, pinY } = problem;
   return {
     ...editedPart(problem),
-    label: problem.label ?? '',
-    note: problem.note ?? '',
+    label: label ?? '',
+    note: note ?? '',
     newTag: '',
     photo,
+    pin: { wallPhotoId, pinX, pinY },
   };
 }
 
-export function fieldsOf(values: ProblemValues): Edited {
-  return { ...editedPart(values), tags: [...values.tags, ...parseTags(values.newTag)] };
+export function fieldsOf(values: ProblemValues): Edited & PinFields {
+  const tags = [...values.tags, ...parseTags(values.newTag)];
+  return { ...editedPart(values), ...values.pin, tags };
 }

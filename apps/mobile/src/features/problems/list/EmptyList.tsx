@@ -15,7 +15,7 @@ interface EmptyListProps {
 }
 
 export function EmptyList({ listed, query, onOpenFilter }: EmptyListProps): ReactNode {
-  const { view, all, apply } = listed;
+  const { view, all, hidesArchived, apply } = listed;
   const narrowed = isFiltering(view.filter) || view.unreadable;
   if (listed.loading) return <Loading />;
   if (query.trim() !== '') {
@@ -26,10 +26,7 @@ export function EmptyList({ listed, query, onOpenFilter }: EmptyListProps): Reac
         detail={narrowed ? `Search looks in ${view.name} only.` : 'Try another word.'}
       >
         {narrowed && (
-          <Button
-            label="Search the whole wall"
-            onPress={() => apply({ filter: NO_FILTER, sort: view.sort })}
-          />
+          <Button label="Search the whole wall" onPress={() => apply({ filter: NO_FILTER })} />
         )}
       </EmptyState>
     );
@@ -38,14 +35,20 @@ export function EmptyList({ listed, query, onOpenFilter }: EmptyListProps): Reac
     return (
       <EmptyState
         icon={Mountain}
-        title="No problems yet — add one"
-        detail="Or tap a grade on Climb to add one as you log it."
+        title={hidesArchived ? 'All your problems here are archived' : 'No problems yet — add one'}
+        detail="You can also tap a grade on Climb to add one as you log it."
       >
         <Button
           kind="primary"
           label="Add a problem"
           onPress={() => router.navigate('/problem/new')}
         />
+        {hidesArchived && (
+          <Button
+            label="Show the archive"
+            onPress={() => apply({ filter: { ...NO_FILTER, status: ['archived'] } })}
+          />
+        )}
       </EmptyState>
     );
   }

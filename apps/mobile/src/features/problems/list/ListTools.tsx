@@ -26,7 +26,7 @@ interface ListToolsProps {
 
 /** How the list is shown, and then what can be done with it. */
 export function ListTools({ listed, onOpenFilter, onSelect }: ListToolsProps): ReactNode {
-  const { filter, sort, unreadable } = listed.view;
+  const { sort, unreadable } = listed.view;
   const [sorting, setSorting] = useState(false);
   const sortName = sortNames[sort.field];
   const narrow = useWindowDimensions().width / useTextScale() < ROOM_FOR_SORT_NAME;
@@ -53,7 +53,7 @@ export function ListTools({ listed, onOpenFilter, onSelect }: ListToolsProps): R
       {sorting && (
         <SortSheet
           sort={sort}
-          onPick={(picked) => listed.apply({ filter, sort: picked })}
+          onPick={(picked) => listed.apply({ sort: picked })}
           onClose={() => setSorting(false)}
         />
       )}

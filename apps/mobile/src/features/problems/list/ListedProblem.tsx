@@ -5,36 +5,46 @@ import { plural } from '@logbook/core/text/plural';
 import { statusNames } from '@logbook/core/views/conditions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { spaceKey } from '@/platform/spaceKey';
 import { ProblemRow } from '@/shared/problems/ProblemRow';
-import { Section } from '@/ui/Section';
+import { CheckBox } from '@/ui/CheckRow';
 import { useLargeText } from '@/ui/textScale';
-import { space } from '@/ui/theme';
 import { SendStatus } from '../SendStatus';
-import { drawnHolds, shortDetail } from '../wording';
+import { drawnHolds, fullDetail, shortDetail } from '../wording';
 
 interface ListedProblemProps {
   history: ProblemHistory;
   now: number;
-  /** The first of the problems marked "Not for me" carries their heading. */
-  startsSetAside: boolean;
-  onSelect: (id: string) => void;
+  /** Undefined unless problems are being selected. */
+  checked?: boolean;
+  onToggle: () => void;
 }
 
-export function ListedProblem({
-  history,
-  now,
-  startsSetAside,
-  onSelect,
-}: ListedProblemProps): ReactNode {
+/** One row serves in both modes: a new one would take the end of a long press for a tap. */
+export function ListedProblem({ history, now, checked, onToggle }: ListedProblemProps): ReactNode {
   const { problem, stats } = history;
   const large = useLargeText();
+  if (checked !== undefined) {
+    return (
+      <ProblemRow
+        {...spaceKey(onToggle)}
+        of={history}
+        role="checkbox"
+        aria-checked={checked}
+        detail={fullDetail(history, now)}
+        trailing={<CheckBox checked={checked} />}
+        onPress={onToggle}
+        onLongPress={onToggle}
+      />
+    );
+  }
   const detail = shortDetail(history, now);
+  const stars = stats.bestQuality !== null && plural(stats.bestQuality, 'star');
   const result = dotted(
     statusNames[sendStatus(stats)],
-    stats.bestQuality !== null && plural(stats.bestQuality, 'star'),
+    stars && (stats.sent ? stars : `Best go ${stars}`),
   );
-  const row = (
+  return (
     <ProblemRow
       of={history}
       testID="problem-row"
@@ -42,15 +52,7 @@ export function ListedProblem({
       trailing={!large && <SendStatus stats={stats} />}
       aria-label={dotted(problemName(history), detail, result, drawnHolds(history))}
       onPress={() => router.navigate(`/problem/${problem.id}`)}
-      onLongPress={() => onSelect(problem.id)}
+      onLongPress={onToggle}
     />
   );
-  if (!startsSetAside) return row;
-  return (
-    <View style={styles.setAside}>
-      <Section title="Not for me">{row}</Section>
-    </View>
-  );
 }
-
-const styles = StyleSheet.create({ setAside: { paddingTop: space.xl } });

@@ -1,7 +1,10 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import type { ProblemHistory } from '@logbook/core/problems/history';
+import { dotted } from '@logbook/core/problems/naming';
 import { searchProblems } from '@logbook/core/problems/search';
 import { MINUTE } from '@logbook/core/time';
 import { definitionKey, isFiltering } from '@logbook/core/views/definition';
+import { listGroups, type ListGroup } from '@logbook/core/views/listGroups';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -17,16 +20,27 @@ import { TabScreen } from '@/ui/Screen';
 import { useNow } from '@/ui/useNow';
 import { FilterBar } from '../filter/FilterBar';
 import { FilterSheet } from '../filter/FilterSheet';
-import { ProblemCheckRow } from '../ProblemCheckRow';
 import { ProblemList } from '../ProblemList';
 import { SearchField } from '../SearchField';
-import { toggled } from '../toggle';
 import { PickerExtras } from '../views/PickerExtras';
+import { ArchiveHint } from './ArchiveHint';
 import { EmptyList } from './EmptyList';
+import { GroupHeading } from './GroupHeading';
 import { ListedProblem } from './ListedProblem';
 import { ListTools } from './ListTools';
 import { SelectionBar } from './SelectionBar';
 import { useListedView } from './useListedView';
+
+function toggled(ticked: ProblemHistory[], history: ProblemHistory): ProblemHistory[] {
+  const others = ticked.filter(({ problem }) => problem.id !== history.problem.id);
+  return others.length < ticked.length ? others : [...ticked, history];
+}
+
+/** Ticked problems as they are now. An archived one stays as it was once the archive is closed. */
+function upToDate(ticked: ProblemHistory[], all: ProblemHistory[]): ProblemHistory[] {
+  const current = new Map(all.map((history) => [history.problem.id, history]));
+  return ticked.map((history) => current.get(history.problem.id) ?? history);
+}
 
 function Problems({ layout }: { layout: GymLayout }): ReactNode {
   const now = useNow(MINUTE);
@@ -35,7 +49,7 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
   const focused = useIsFocused();
   const [typed, setTyped] = useState<string | null>(null);
   const query = useDeferredValue(typed ?? '');
-  const [ticked, setTicked] = useState<string[] | null>(null);
+  const [ticked, setTicked] = useState<ProblemHistory[] | null>(null);
   const stepBack = ticked ? () => setTicked(null) : typed === null ? null : () => setTyped(null);
   useBackButton(focused ? stepBack : null);
   if (!listed)
@@ -45,15 +59,26 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
       </TabScreen>
     );
 
-  const { view, all, matching } = listed;
-  const onWall = all.filter(({ problem }) => problem.status === 'active');
-  // The deck leaves these out. The list ends with them, so that they can be brought back.
-  const setAside = view.isUpNext ? onWall.filter(({ problem }) => problem.dismissed) : [];
-  const rows = searchProblems([...matching, ...setAside], query);
-  const firstSetAside = view.isUpNext && rows.find(({ problem }) => problem.dismissed);
-  const narrowed = isFiltering(view.filter) || query.trim() !== '';
-  const count = narrowed ? `${rows.length} matching` : `${onWall.length} on the wall`;
-  const toggle = (id: string): void => setTicked((ids) => toggled(ids ?? [], id));
+  const { view, all } = listed;
+  const groups = listGroups(listed, layout.gym, now);
+  const dismissed = searchProblems(groups.dismissed, query);
+  const gone = searchProblems(groups.gone, query);
+  const rows = [...searchProblems(groups.up, query), ...dismissed, ...gone];
+  const groupStarts = new Map<unknown, ListGroup>([
+    [dismissed[0], 'dismissed'],
+    [gone[0], 'gone'],
+  ]);
+  const searching = query.trim() !== '';
+  const count =
+    isFiltering(view.filter) || searching
+      ? `${rows.length} matching`
+      : dotted(
+          `${rows.length - gone.length} on the wall`,
+          gone.length > 0 && `${gone.length} older`,
+        );
+  const tickedIds = ticked && new Set(ticked.map(({ problem }) => problem.id));
+  const toggle = (history: ProblemHistory): void =>
+    setTicked((before) => toggled(before ?? [], history));
   const openFilter = (): void => router.setParams({ filter: 'open' });
 
   return (
@@ -71,29 +96,23 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
         />
       </GymHeader>
       {typed !== null && <SearchField autoFocus value={typed} onChangeText={setTyped} />}
-      <ViewPicker gymId={layout.gym.id}>
+      <ViewPicker gymId={layout.gym.id} of="list">
         <PickerExtras gymId={layout.gym.id} offered={listed.offered} />
       </ViewPicker>
       <ProblemList
         problems={rows}
         orderKey={`${definitionKey(view)} ${query}`}
-        renderRow={(history) =>
-          ticked ? (
-            <ProblemCheckRow
-              history={history}
-              now={now}
-              checked={ticked.includes(history.problem.id)}
-              onToggle={toggle}
-            />
-          ) : (
+        renderRow={(history) => (
+          <>
+            <GroupHeading group={groupStarts.get(history)} />
             <ListedProblem
               history={history}
               now={now}
-              startsSetAside={history === firstSetAside}
-              onSelect={toggle}
+              checked={tickedIds?.has(history.problem.id)}
+              onToggle={() => toggle(history)}
             />
-          )
-        }
+          </>
+        )}
         ListHeaderComponent={
           <>
             <ListTools
@@ -104,17 +123,15 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
             <FilterBar listed={listed} layout={layout} onOpenFilter={openFilter} />
           </>
         }
+        ListFooterComponent={searching ? <ArchiveHint listed={listed} /> : null}
         ListEmptyComponent={<EmptyList listed={listed} query={query} onOpenFilter={openFilter} />}
       />
-      {ticked && <SelectionBar rows={rows} ticked={ticked} onChange={setTicked} />}
+      {ticked && <SelectionBar rows={rows} chosen={upToDate(ticked, all)} onChange={setTicked} />}
       {filterOpen && focused && (
         <FilterSheet
           listed={listed}
           layout={layout}
-          onClose={() => {
-            listed.apply();
-            router.setParams({ filter: undefined });
-          }}
+          onClose={() => router.setParams({ filter: undefined })}
         />
       )}
     </TabScreen>

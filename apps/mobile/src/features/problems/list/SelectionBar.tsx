@@ -19,23 +19,23 @@ import { TagSheet } from './TagSheet';
 
 interface SelectionBarProps {
   rows: ProblemHistory[];
-  ticked: string[];
+  /** All that is ticked, also under an earlier search or filter. */
+  chosen: ProblemHistory[];
   /** Null ends the selection. */
-  onChange: (ticked: string[] | null) => void;
+  onChange: (chosen: ProblemHistory[] | null) => void;
 }
 
 const idsOf = (histories: ProblemHistory[]): string[] => histories.map(({ problem }) => problem.id);
 
-export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): ReactNode {
+export function SelectionBar({ rows, chosen, onChange }: SelectionBarProps): ReactNode {
   const styles = useStyles();
   const actions = useProblemActions();
   const { unarchive, question } = useUnarchive(() => onChange(null));
   const [tagging, setTagging] = useState(false);
-  // Only what is listed counts: a ticked problem that a filter has since hidden is left alone.
-  const tickedIds = new Set(ticked);
-  const chosen = rows.filter(({ problem }) => tickedIds.has(problem.id));
+  const chosenIds = new Set(idsOf(chosen));
+  const unticked = rows.filter(({ problem }) => !chosenIds.has(problem.id));
   const active = chosen.filter(({ problem }) => problem.status === 'active');
-  const everything = chosen.length === rows.length;
+  const everything = unticked.length === 0;
   const [older, newer] = chosen.length === 2 ? sorted(chosen, compareAdded) : [];
   const finish = (action: Promise<boolean>): void =>
     void action.then((done) => done && onChange(null));
@@ -50,7 +50,7 @@ export function SelectionBar({ rows, ticked, onChange }: SelectionBarProps): Rea
           <Button
             kind="quiet"
             label={everything ? 'Select none' : 'Select all'}
-            onPress={() => onChange(everything ? [] : idsOf(rows))}
+            onPress={() => onChange(everything ? [] : [...chosen, ...unticked])}
           />
           <Button kind="quiet" label="Done" onPress={() => onChange(null)} />
         </View>

@@ -1,6 +1,6 @@
 import { tagProblems, untagProblems } from '@logbook/client/problems/tags';
 import type { Problem } from '@logbook/core/entities/entities';
-import { parseTags, tagsOnAll } from '@logbook/core/problems/tags';
+import { distinctTags, parseTags, tagsOnAll, withoutTag } from '@logbook/core/problems/tags';
 import { plural } from '@logbook/core/text/plural';
 import { useState, type ReactNode } from 'react';
 import { confirmDiscard } from '@/shared/forms/useDiscardGuard';
@@ -10,7 +10,7 @@ import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { TagsField } from '../TagsField';
 
-/** Adds tags to several problems, or removes those that they share, as each is tapped. */
+/** Adds tags to several problems, and removes those that they share. Only Save writes. */
 export function TagSheet({
   problems,
   onClose,
@@ -19,42 +19,49 @@ export function TagSheet({
   onClose: () => void;
 }): ReactNode {
   const write = useWrite();
+  const [opened] = useState(() => tagsOnAll(problems));
+  const [tags, setTags] = useState(opened);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const ids = problems.map(({ id }) => id);
+  const added = tags.filter((tag) => !opened.includes(tag));
+  const removed = opened.filter((tag) => !tags.includes(tag));
+
   const showFailure = (failure: unknown): void => setError(failureMessage(failure));
   const type = (text: string): void => {
     setTyped(text);
     setError(undefined);
   };
-  const add = async (text: string): Promise<void> => {
-    const tags = parseTags(text);
-    if (tags.length > 0) await write(tagProblems, ids, ...tags);
-    setTyped((latest) => (latest === typed ? '' : latest));
+  const add = (text: string): void => {
+    try {
+      setTags(distinctTags([...tags, ...parseTags(text)]));
+      type('');
+    } catch (failure) {
+      showFailure(failure);
+    }
   };
+  const save = (): void =>
+    void write(async (tx) => {
+      for (const tag of removed) await untagProblems(tx, ids, tag);
+      await tagProblems(tx, ids, ...added, ...parseTags(typed));
+    }).then(onClose, showFailure);
   const close = async (): Promise<void> => {
-    if (typed.trim() === '' || (await confirmDiscard())) onClose();
+    const unsaved = added.length + removed.length > 0 || typed.trim() !== '';
+    if (!unsaved || (await confirmDiscard())) onClose();
   };
   return (
     <Sheet
       title={`Tag ${plural(problems.length, 'problem')}`}
       onClose={() => void close()}
-      footer={
-        <Button
-          large
-          kind="primary"
-          label="Save"
-          onPress={() => void add(typed).then(onClose, showFailure)}
-        />
-      }
+      footer={<Button large kind="primary" label="Save" onPress={save} />}
     >
       <TagsField
-        tags={tagsOnAll(problems)}
+        tags={tags}
         typed={typed}
         error={error}
         onType={type}
-        onAdd={(text) => void add(text).catch(showFailure)}
-        onRemove={(tag) => void write(untagProblems, ids, tag).catch(showFailure)}
+        onAdd={add}
+        onRemove={(tag) => setTags(withoutTag(tags, tag))}
       />
     </Sheet>
   );

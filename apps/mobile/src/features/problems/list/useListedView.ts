@@ -1,64 +1,74 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
+import { hasArchivedProblems } from '@logbook/client/problems/archive';
 import type { Reader } from '@logbook/client/store/Reader';
-import { loadViewProblems, selectView } from '@logbook/client/views/currentView';
+import { changeList, loadViewProblems } from '@logbook/client/views/currentView';
 import { loadViewChoices } from '@logbook/client/views/savedViews';
 import type { SavedView } from '@logbook/core/entities/entities';
 import type { ProblemHistory } from '@logbook/core/problems/history';
-import type { ViewDefinition } from '@logbook/core/views/definition';
+import { addChanges, definitionKey, type ViewChanges } from '@logbook/core/views/definition';
 import { applyView, resolveView, type View } from '@logbook/core/views/view';
 import { useState } from 'react';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 
-export interface ListedView {
+interface Loaded {
+  all: ProblemHistory[];
+  /** The result says what it holds, because the previous one stays until it arrives. */
+  withArchived: boolean;
+  /** The gym has archived problems that weren't read. */
+  hidesArchived: boolean;
+}
+
+export interface ListedView extends Pick<Loaded, 'all' | 'hidesArchived'> {
   view: View;
   offered: SavedView[];
-  all: ProblemHistory[];
   matching: ProblemHistory[];
   /** The view asks for archived problems, and they are still being read. */
   loading: boolean;
-  /** Shows a filter and sort at once, from the problems in memory, and stores nothing. */
-  preview: (changes: ViewDefinition) => void;
-  /** Also makes it the selection, which the deck follows. By default, what was previewed. */
-  apply: (changes?: ViewDefinition) => void;
+  /** The list's changes, while the deck doesn't follow them. */
+  undealt: ViewChanges | null;
+  /** Shows a change at once, from the problems in memory, and stores nothing. */
+  preview: (changes: ViewChanges) => void;
+  /** Also stores it, with all that was previewed. */
+  apply: (changes?: ViewChanges) => void;
 }
 
-/** The result says what it holds, because the previous one stays until it arrives. */
-async function loadProblems(
-  db: Reader,
-  gymId: string,
-  withArchived: boolean,
-): Promise<{ all: ProblemHistory[]; withArchived: boolean }> {
-  return { all: await loadViewProblems(db, gymId, withArchived), withArchived };
+async function loadProblems(db: Reader, gymId: string, withArchived: boolean): Promise<Loaded> {
+  const [all, hasArchived] = await Promise.all([
+    loadViewProblems(db, gymId, withArchived),
+    hasArchivedProblems(db, gymId),
+  ]);
+  return { all, withArchived, hidesArchived: hasArchived && !withArchived };
 }
 
 export function useListedView(layout: GymLayout, now: number): ListedView | null {
   const run = useCommand();
   const gymId = layout.gym.id;
-  const [draft, setDraft] = useState<ViewDefinition | null>(null);
+  const [draft, setDraft] = useState<ViewChanges | null>(null);
   const choices = useLogbookQuery(loadViewChoices, gymId);
-  const view =
-    choices && (draft ? resolveView(choices.selected.saved, draft, layout) : choices.selected);
+  const changes = draft ?? choices?.listChanges ?? null;
+  const view = choices && resolveView(choices.selected.saved, changes, layout);
   const withArchived = view?.filter.status.includes('archived') ?? false;
   const loaded = useLogbookQuery(loadProblems, gymId, withArchived);
   if (!choices || !view || !loaded) return null;
-  const { all } = loaded;
 
-  const apply = async (changes: ViewDefinition): Promise<void> => {
-    setDraft(changes);
-    await run(selectView, gymId, view.saved?.id ?? null, changes);
-    setDraft((latest) => (latest === changes ? null : latest));
+  const store = async (next: ViewChanges): Promise<void> => {
+    setDraft(next);
+    await run(changeList, gymId, next);
+    setDraft((latest) => (latest === next ? null : latest));
   };
   return {
     view,
     offered: choices.offered,
-    all,
-    matching: applyView(view, all, layout, now),
+    all: loaded.all,
+    hidesArchived: loaded.hidesArchived,
+    matching: applyView(view, loaded.all, layout, now),
     loading: withArchived && !loaded.withArchived,
-    preview: setDraft,
-    apply(changes) {
-      const chosen = changes ?? draft;
-      if (chosen) void apply(chosen);
+    undealt: definitionKey(view) === definitionKey(choices.selected) ? null : changes,
+    preview: (more) => setDraft(addChanges(changes, more)),
+    apply(more) {
+      const next = more ? addChanges(changes, more) : draft;
+      if (next) void store(next);
     },
   };
 }

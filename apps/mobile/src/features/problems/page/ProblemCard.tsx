@@ -1,14 +1,16 @@
 import type { ProblemHistory } from '@logbook/core/problems/history';
-import { dotted, holdsName } from '@logbook/core/problems/naming';
+import { appearance, dotted } from '@logbook/core/problems/naming';
+import { hashTag } from '@logbook/core/problems/tags';
 import { plural } from '@logbook/core/text/plural';
-import { parseISO } from 'date-fns/parseISO';
+import { setAt } from '@logbook/core/wall/presence';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { PhotoFill } from '@/shared/photos/PhotoFill';
 import { ProblemPhotoSheet } from '@/shared/photos/ProblemPhotoSheet';
+import { WholePhoto } from '@/shared/photos/WholePhoto';
 import { Hold } from '@/shared/problems/Hold';
+import { ProblemPicture } from '@/shared/wall/ProblemPicture';
 import { edgeOf, textOn } from '@/ui/contrast';
 import { formatDay } from '@/ui/dates';
 import { IconButton } from '@/ui/IconButton';
@@ -31,7 +33,7 @@ export function ProblemCard({
   const [addingPhoto, setAddingPhoto] = useState(false);
   const borderColor = edgeOf(level.colorHex, useColors());
   const onColor = { color: textOn(level.colorHex) };
-  const subtitle = dotted(holdsName(problem.holdColor), problem.label);
+  const subtitle = dotted(appearance(problem), problem.label);
   const state =
     problem.status === 'archived' ? 'Archived' : problem.dismissed && 'Left out of Up next';
   return (
@@ -48,17 +50,27 @@ export function ProblemCard({
             onPress={() => router.navigate(`/photo/${problem.id}`)}
             style={styles.photo}
           >
-            <PhotoFill photo={history.photoId} variant="full" />
+            <WholePhoto photo={history.photoId} maxHeight={420} />
           </Touchable>
         ) : (
-          <View style={styles.hold}>
-            <Hold holdColor={problem.holdColor} ground={level.colorHex} width={96} />
+          <View style={[styles.hold, history.pin && styles.wallPart]}>
+            <Hold
+              holdColor={problem.holdColor}
+              secondColor={problem.secondHoldColor}
+              ground={level.colorHex}
+              width={96}
+            />
+            <ProblemPicture of={history} variant="full" />
             <IconButton
               icon={Camera}
               label="Add photo"
               color={onColor.color}
               onPress={() => setAddingPhoto(true)}
-              style={styles.camera}
+              style={[
+                styles.camera,
+                history.pin && styles.overPicture,
+                { backgroundColor: level.colorHex },
+              ]}
             />
           </View>
         )}
@@ -87,15 +99,11 @@ export function ProblemCard({
         )}
         {problem.tags.length > 0 && (
           <Text variant="label" tone="muted">
-            {problem.tags.map((tag) => `#${tag}`).join('  ')}
+            {problem.tags.map(hashTag).join('  ')}
           </Text>
         )}
         <Text variant="caption" tone="muted">
-          {dotted(
-            gymName,
-            `Set ${formatDay(parseISO(problem.setDate).getTime())}`,
-            before[problem.climbedBefore],
-          )}
+          {dotted(gymName, `Set ${formatDay(setAt(problem))}`, before[problem.climbedBefore])}
         </Text>
       </View>
       {addingPhoto && <ProblemPhotoSheet of={history} onClose={() => setAddingPhoto(false)} />}
@@ -111,14 +119,16 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  photo: {
+  photo: { marginBottom: space.md, borderRadius: radius.md },
+  wallPart: {
     aspectRatio: 4 / 3,
     marginBottom: space.md,
     borderRadius: radius.md,
     overflow: 'hidden',
   },
-  hold: { alignItems: 'center', paddingVertical: space.lg },
+  hold: { alignItems: 'center', justifyContent: 'center', paddingVertical: space.lg },
   camera: { position: 'absolute', top: -space.sm, right: -space.sm },
+  overPicture: { top: space.xs, right: space.xs },
   facts: { padding: space.lg, gap: space.sm },
   effort: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   count: { flexGrow: 1, flexShrink: 1 },

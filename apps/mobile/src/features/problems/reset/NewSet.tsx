@@ -1,11 +1,14 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { addProblem } from '@logbook/client/problems/editProblem';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
+import { undoWallReset, type DoneReset } from '@logbook/client/wall/resetWall';
+import type { Problem } from '@logbook/core/entities/entities';
 import type { ProblemHistory } from '@logbook/core/problems/history';
-import { dotted, holdsName, problemName } from '@logbook/core/problems/naming';
+import { appearance, dotted, problemName } from '@logbook/core/problems/naming';
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import { newSetChoices, type ResetTarget } from '@logbook/core/problems/wallReset';
 import { plural } from '@logbook/core/text/plural';
+import { localDay } from '@logbook/core/time';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +16,7 @@ import { StyleSheet } from 'react-native';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { HoldColorSwatches } from '@/shared/problems/HoldColorSwatches';
 import { ProblemRow } from '@/shared/problems/ProblemRow';
+import { PositionChoice } from '@/shared/wall/PositionChoice';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipGrid } from '@/ui/ChipRow';
@@ -28,28 +32,45 @@ import { useProblemActions } from '../useProblemActions';
 interface NewSetProps {
   layout: GymLayout;
   target: ResetTarget;
-  archived: string[];
+  done: DoneReset;
+  resetAt: number;
   active: ProblemHistory[];
   onUndone: () => void;
 }
 
 /** After a reset: Undo, for as long as the screen is open, and one tap for each new problem. */
-export function NewSet({ layout, target, archived, active, onUndone }: NewSetProps): ReactNode {
+export function NewSet({
+  layout,
+  target,
+  done,
+  resetAt,
+  active,
+  onUndone,
+}: NewSetProps): ReactNode {
   const run = useCommand();
-  const { unarchive, remove } = useProblemActions();
+  const { remove } = useProblemActions();
   const [holdColor, setHoldColor] = useState<string | null>(null);
+  const [position, setPosition] = useState<Problem['position']>(null);
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const added = addedIds.flatMap((id) => active.filter(({ problem }) => problem.id === id));
 
   const add = async (place: Omit<ProblemDraft, 'gymId'>): Promise<void> => {
     setHoldColor(null);
-    const done = await run(addProblem, { ...place, gymId: layout.gym.id, holdColor });
-    if (done) setAddedIds((ids) => [done.result.id, ...ids]);
+    setPosition(null);
+    const setDate = localDay(resetAt);
+    const saved = await run(addProblem, {
+      ...place,
+      gymId: layout.gym.id,
+      holdColor,
+      position,
+      setDate,
+    });
+    if (saved) setAddedIds((ids) => [saved.result.id, ...ids]);
   };
   const takeBack = (history: ProblemHistory): Promise<unknown> =>
     history.stats.attemptCount > 0 ? remove(history) : run(removeProblems, [history.problem.id]);
   const undo = async (): Promise<void> => {
-    if (await unarchive(archived)) onUndone();
+    if (await run(undoWallReset, done, addedIds)) onUndone();
   };
 
   return (
@@ -64,19 +85,25 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
         )
       }
     >
-      {archived.length > 0 && (
+      {done.archivedIds.length > 0 && (
         <Panel style={styles.archived}>
           <Text role="alert" style={styles.message}>
-            {plural(archived.length, 'problem')} archived
+            {plural(done.archivedIds.length, 'problem')} archived
           </Text>
           <Button label="Undo" onPress={() => void undo()} />
         </Panel>
       )}
-      <Field label="Hold colour of the next one, if you like">
-        <ChipGrid>
-          <HoldColorSwatches value={holdColor} onChange={setHoldColor} />
-        </ChipGrid>
-      </Field>
+      {layout.gym.holdsShowGrade ? (
+        <Field label="Position of the next one, if you like">
+          <PositionChoice value={position} onChange={setPosition} />
+        </Field>
+      ) : (
+        <Field label="Hold colour of the next one, if you like">
+          <ChipGrid>
+            <HoldColorSwatches value={holdColor} onChange={setHoldColor} />
+          </ChipGrid>
+        </Field>
+      )}
       <Field
         label={dotted(
           target.name,
@@ -101,7 +128,7 @@ export function NewSet({ layout, target, archived, active, onUndone }: NewSetPro
             <ProblemRow
               key={history.problem.id}
               of={history}
-              detail={holdsName(history.problem.holdColor)}
+              detail={appearance(history.problem)}
               onPress={() => router.navigate(`/problem/${history.problem.id}`)}
               action={
                 <IconButton

@@ -1,107 +1,118 @@
-import { archiveProblems } from '@logbook/client/problems/archive';
-import type { ResetTarget } from '@logbook/core/problems/wallReset';
+import type { DoneReset, WallReset } from '@logbook/client/wall/resetWall';
+import { loadWallPhoto } from '@logbook/client/wall/wallPhoto';
+import {
+  isFromBefore,
+  resetTimes,
+  type ResetTarget,
+  type ResetTimeName,
+} from '@logbook/core/problems/wallReset';
 import { plural } from '@logbook/core/text/plural';
 import { MINUTE } from '@logbook/core/time';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useCommand } from '@/shared/logbook/useCommand';
+import { useDiscardGuard } from '@/shared/forms/useDiscardGuard';
+import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { WholePhoto } from '@/shared/photos/WholePhoto';
+import type { NewWallPhoto } from '@/shared/wall/newWallPhoto';
 import { Button } from '@/ui/Button';
+import { CheckRow } from '@/ui/CheckRow';
+import { Chip } from '@/ui/Chip';
+import { ChipGrid } from '@/ui/ChipRow';
+import { Field } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 import { useNow } from '@/ui/useNow';
-import { ProblemCheckRow } from '../ProblemCheckRow';
-import { ProblemList } from '../ProblemList';
-import { toggled } from '../toggle';
-import { TargetChoice } from './TargetChoice';
+import { GoneTiles } from './GoneTiles';
+import { useResetWall } from './useResetWall';
+import { useTicks } from './useTicks';
 
 interface TakeDownProps {
-  targets: ResetTarget[];
-  onArchived: (target: ResetTarget, ids: string[]) => void;
+  target: ResetTarget;
+  newPhoto: NewWallPhoto | null;
+  /** The button's label while nothing is ticked. */
+  nextStep: string;
+  onDone: (done: DoneReset, resetAt: number) => void;
+  /** The way to choose another target. */
+  children: ReactNode;
 }
 
-function hintFor(target: ResetTarget | undefined): string {
-  if (!target) return 'What has come down is archived, and stays in your history and charts.';
-  return target.problems.length > 0 ? 'Untick what is still on the wall.' : 'Nothing to archive.';
-}
-
-/** Pick an area or a grade, untick what stays, archive the rest. */
-export function TakeDown({ targets, onArchived }: TakeDownProps): ReactNode {
-  const run = useCommand();
+/** Say about when it was reset, untick what stays, and archive the rest. */
+export function TakeDown({
+  target,
+  newPhoto,
+  nextStep,
+  onDone,
+  children,
+}: TakeDownProps): ReactNode {
   const now = useNow(MINUTE);
-  const [pickedId, setPickedId] = useState<ResetTarget['id']>();
-  const [staying, setStaying] = useState<string[]>([]);
-  const target = targets.find(({ id }) => id === pickedId);
-  const problems = target?.problems ?? [];
-  const ids = problems.map(({ problem }) => problem.id);
-  const stays = new Set(staying);
-  const going = ids.filter((id) => !stays.has(id));
-
-  const archive = async (from: ResetTarget): Promise<void> => {
-    const done = await run(archiveProblems, going);
-    if (done) onArchived(from, done.result);
-  };
-
-  const choices = (
-    <View style={styles.choices}>
-      <TargetChoice
-        targets={targets}
-        picked={target}
-        onPick={(picked) => {
-          setPickedId(picked?.id);
-          setStaying([]);
-        }}
-      />
-      <View style={styles.hint}>
-        <Text variant="caption" tone="muted" style={styles.hintText}>
-          {hintFor(target)}
-        </Text>
-        {problems.length > 1 && (
-          <Button
-            kind="quiet"
-            label={going.length > 0 ? 'Untick all' : 'Tick all'}
-            onPress={() => setStaying(going.length > 0 ? ids : [])}
-          />
-        )}
-      </View>
-    </View>
+  const { problems } = target;
+  const times = resetTimes(now);
+  // If "Today" would leave everything, only a new photo explains why the climber is here.
+  const [when, setWhen] = useState<ResetTimeName>(
+    newPhoto || problems.some((each) => isFromBefore(each, times.Today)) ? 'Today' : 'Just now',
   );
+  const { goneIds, stillUpIds, change } = useTicks(problems, (history) =>
+    isFromBefore(history, times[when]),
+  );
+  const gone = new Set(goneIds);
+
+  const oldPhoto = useLogbookQuery(loadWallPhoto, target.kind === 'area' ? target.id : null);
+  const [saidToRemove, setSaidToRemove] = useState<boolean>();
+  const pinsStay = problems.some(({ problem, pin }) => pin && !gone.has(problem.id));
+  const removesPhoto = saidToRemove ?? (gone.size > 0 && !pinsStay);
+  const photo: WallReset['photo'] =
+    newPhoto ?? (oldPhoto && removesPhoto ? { areaId: oldPhoto.areaId, files: null } : undefined);
+
+  const release = useDiscardGuard(newPhoto !== null);
+  const save = useResetWall((done) => {
+    release();
+    onDone(done, Math.min(now, times[when]));
+  });
   return (
     <Screen
-      title="Wall reset"
+      title={newPhoto ? 'What is still up?' : 'Wall reset'}
       scroll={false}
       footer={
-        target && (
-          <Button
-            large
-            kind="primary"
-            label={
-              going.length > 0 ? `Archive ${plural(going.length, 'problem')}` : 'Add the new set'
-            }
-            onPress={() => void archive(target)}
-          />
-        )
+        <Button
+          large
+          kind="primary"
+          label={gone.size > 0 ? `Archive ${plural(gone.size, 'problem')}` : nextStep}
+          onPress={() => save({ goneIds, stillUpIds, photo })}
+        />
       }
     >
-      <ProblemList
+      <GoneTiles
         problems={problems}
-        orderKey={String(pickedId)}
-        ListHeaderComponent={choices}
-        renderRow={(history) => (
-          <ProblemCheckRow
-            history={history}
-            now={now}
-            checked={!stays.has(history.problem.id)}
-            onToggle={(id) => setStaying(toggled(staying, id))}
+        now={now}
+        withAreas={target.kind === 'grade'}
+        goneIds={gone}
+        onChange={change}
+      >
+        {newPhoto ? <WholePhoto photo={newPhoto.files} maxHeight={240} /> : children}
+        <Field label="About when was it reset?" hint="What you have climbed since then stays.">
+          <ChipGrid>
+            {(Object.keys(times) as ResetTimeName[]).map((name) => (
+              <Chip
+                key={name}
+                label={name}
+                selected={name === when}
+                onPress={() => setWhen(name)}
+              />
+            ))}
+          </ChipGrid>
+        </Field>
+        {oldPhoto && !newPhoto && (
+          <CheckRow
+            title="Remove the old photo"
+            checked={removesPhoto}
+            onChange={setSaidToRemove}
           />
         )}
-      />
+        {problems.length === 0 && (
+          <Text variant="caption" tone="muted">
+            Nothing to archive.
+          </Text>
+        )}
+      </GoneTiles>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { paddingHorizontal: space.lg, gap: space.md },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  hintText: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import { saveView } from '@logbook/client/views/savedViews';
+import { addStartingPoint } from '@logbook/client/views/savedViews';
 import type { SavedView } from '@logbook/core/entities/entities';
 import { unusedStartingPoints } from '@logbook/core/views/startingPoints';
 import { router } from 'expo-router';
@@ -29,7 +29,7 @@ export function PickerExtras({
           icon={Plus}
           label={start.name}
           aria-label={`Add view ${start.name}`}
-          onPress={() => void run(saveView, gymId, start.name, start)}
+          onPress={() => void run(addStartingPoint, gymId, start)}
         />
       ))}
       <Chip icon={Pencil} label="Edit views" onPress={() => router.navigate('/views')} />

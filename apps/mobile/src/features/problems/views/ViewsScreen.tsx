@@ -1,5 +1,10 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
-import { loadViews, renameView, reorderViews, saveView } from '@logbook/client/views/savedViews';
+import {
+  addStartingPoint,
+  loadViews,
+  renameView,
+  reorderViews,
+} from '@logbook/client/views/savedViews';
 import type { SavedView } from '@logbook/core/entities/entities';
 import { MAX_VIEWS } from '@logbook/core/views/definition';
 import { unusedStartingPoints } from '@logbook/core/views/startingPoints';
@@ -70,7 +75,7 @@ function Views({ layout }: { layout: GymLayout }): ReactNode {
                 detail={start.about}
                 aria-label={`Add view ${start.name}: ${start.about}`}
                 trailing={<Plus aria-hidden size={20} color={ink} />}
-                onPress={() => void run(saveView, gymId, start.name, start)}
+                onPress={() => void run(addStartingPoint, gymId, start)}
               />
             ))}
           </Section>

@@ -1,0 +1,1 @@
+export { StillUpScreen as default } from '@/features/problems/reset/StillUpScreen';

@@ -1,0 +1,1 @@
+export { WallPhotoScreen as default } from '@/features/photos/WallPhotoScreen';
