@@ -3,10 +3,15 @@ import { removeGym } from '@logbook/client/gyms/removeGym';
 import { loadHeldPhotoIds, loadPhotoFiles } from '@logbook/client/photos/files';
 import { setPhoto } from '@logbook/client/photos/problemPhoto';
 import { archiveProblems } from '@logbook/client/problems/archive';
+import { editProblem } from '@logbook/client/problems/editProblem';
 import { loadHistory } from '@logbook/client/problems/histories';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
+import { deleteRows } from '@logbook/client/store/deleteRows';
 import { loadBadgeCount, loadSyncDetails } from '@logbook/client/sync/waiting';
+import { photoFiles } from '@logbook/client/testing/photoFiles';
+import { setWallPhoto } from '@logbook/client/wall/wallPhoto';
 import { KB } from '@logbook/core/protocol/limits';
+import { pinFields } from '@logbook/core/wall/pins';
 import { startTestServer } from '@logbook/server/testing/server';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Phone } from '../account/phone';
@@ -167,4 +172,28 @@ describe('the bytes go from the server and from both devices', () => {
     }
     expect(await onServer(phone, photo)).toBeNull();
   });
+});
+
+test('a wall photo syncs with its pins, and goes from everywhere with its area', async () => {
+  const email = newAddress();
+  const phone = await signedIn(email);
+  const { problemId } = (await phone.log()).attempt;
+  const [area] = await read(phone, (db) => db.live('areas'));
+  const files = photoFiles('The cave in January');
+  const photo = await write(phone, setWallPhoto, area.id, files);
+  const pin = { photo, x: 0.25, y: 0.5 };
+  await write(phone, editProblem, problemId, { areaId: area.id, ...pinFields(pin) });
+  await phone.sync();
+  const tablet = await signedIn(email);
+  expect((await read(tablet, loadHistory, problemId)).pin).toEqual(pin);
+  expect(await read(tablet, loadPhotoFiles, photo.id)).toEqual(files);
+
+  await write(tablet, deleteRows, 'areas', [area]);
+  for (const device of [tablet, phone]) {
+    await device.sync();
+    await device.launch();
+    expect(device.holds('The cave in January')).toBe(false);
+    expect(await read(device, loadHistory, problemId)).toMatchObject({ area: null, pin: null });
+  }
+  expect(await onServer(phone, photo)).toBeNull();
 });

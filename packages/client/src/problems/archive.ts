@@ -1,9 +1,8 @@
 import { groupBy } from '@logbook/core/collections';
-import { closestLevel } from '@logbook/core/grades/closestLevel';
-import { ValidationError } from '@logbook/core/validation';
 import type { Reader } from '../store/Reader';
+import { mapLevels } from '../grading/mapLevels';
 import type { Writer } from '../store/Writer';
-import { formerLevelsOf, type FormerLevels } from './formerLevels';
+import { formerLevelsOf } from './formerLevels';
 import { loadProblems, updateProblems } from './mergedProblems';
 
 /** Takes problems off the wall. Returns the ids of those that were on it, for Undo. */
@@ -24,21 +23,6 @@ export async function hasArchivedProblems(db: Reader, gymId: string): Promise<bo
   return (await db.fields('problems', ['id'], first, [gymId])).length > 0;
 }
 
-function newLevelIds(
-  { inUse, oldLevels, newLevels }: FormerLevels,
-  labelByOldLevel: Record<string, string>,
-): Map<string, string> {
-  return new Map(
-    inUse.map(({ level }) => {
-      const target =
-        newLevels.find(({ label }) => label === labelByOldLevel[level.id]) ??
-        closestLevel(level, oldLevels, newLevels);
-      if (!target) throw new ValidationError('Give this gym a grading system first.');
-      return [level.id, target.id];
-    }),
-  );
-}
-
 /**
  * Puts archived problems back on the wall, and returns their ids. A level of the gym's former
  * system becomes the one chosen for it, or else the closest.
@@ -51,7 +35,7 @@ export async function unarchiveProblems(
   const archived = (await loadProblems(tx, ids)).filter(({ status }) => status === 'archived');
   for (const problems of groupBy(archived, ({ gymId }) => gymId).values()) {
     const former = await formerLevelsOf(tx, problems);
-    const replacements = former && newLevelIds(former, labelByOldLevel);
+    const replacements = former && (await mapLevels(tx, former, labelByOldLevel));
     const problemIds = problems.map(({ id }) => id);
     await updateProblems(tx, problemIds, ({ gradeLevelId }) => ({
       status: 'active',

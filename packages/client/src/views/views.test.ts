@@ -8,13 +8,16 @@ import { nodeSql } from '../../testing/nodeSql';
 import { logAttempt, rateAttempt } from '../attempts/logAttempt';
 import { loadGymLayout } from '../gyms/currentGym';
 import { addProblem } from '../problems/editProblem';
-import { selectView } from './currentView';
+import { changeList, dealView, selectView } from './currentView';
 import {
+  addStartingPoint,
   deleteView,
+  loadViewChoices,
   loadViews,
   renameView,
   reorderViews,
   saveView,
+  takesFromOtherGyms,
   updateView,
 } from './savedViews';
 
@@ -109,6 +112,39 @@ describe('the selected view', () => {
   });
 });
 
+describe('the list’s unsaved changes', () => {
+  const byGrade = { field: 'grade', dir: 'desc' };
+
+  it('reach the deck only when they are dealt, and then under another name', async () => {
+    const { logbook, gymId } = await setUp();
+    const choices = () => logbook.read(loadViewChoices, gymId);
+    await logbook.write(changeList, gymId, { sort: byGrade });
+    expect(await choices()).toMatchObject({ listed: { sort: byGrade }, selected: UP_NEXT });
+    await logbook.write(dealView, gymId, null, (await choices()).listChanges);
+    const dealt = { name: 'Up next (sorted)', sort: byGrade };
+    expect(await choices()).toMatchObject({ listed: dealt, selected: dealt });
+    await logbook.write(selectView, gymId, null);
+    expect(await choices()).toMatchObject({ listed: UP_NEXT, selected: UP_NEXT });
+  });
+
+  it('update a view without undoing what another device changed meanwhile', async () => {
+    const { logbook, gymId, save, current } = await setUp();
+    const view = await save('Mine');
+    await logbook.write(changeList, gymId, { sort: byGrade, filter: { attemptsMin: 2 } });
+    await logbook.write((tx) => tx.update('savedViews', [view], { filter: '{"tags":["dyno"]}' }));
+    const { listed } = await logbook.read(loadViewChoices, gymId);
+    await logbook.write(updateView, gymId, view.id, listed);
+    expect(await current()).toMatchObject(where({ tags: ['dyno'], attemptsMin: 2 }, byGrade));
+  });
+
+  it('can’t be saved with a range of attempts that ends before it starts', async () => {
+    const { save } = await setUp();
+    await expect(save('None', where({ attemptsMin: 5, attemptsMax: 2 }))).rejects.toThrow(
+      'more attempts',
+    );
+  });
+});
+
 describe('saved views', () => {
   it('belong to their gym only while they name its grades or areas', async () => {
     const { logbook, gymId, cave, save } = await setUp();
@@ -116,7 +152,10 @@ describe('saved views', () => {
     const view = await save('Mine', where({ tags: ['dyno'] }));
     await logbook.write(selectView, quarry.id, view.id);
     expect((await logbook.read(loadListedView, quarry.id)).name).toBe('Mine');
-    await logbook.write(updateView, gymId, view.id, where({ areaIds: [cave.id] }));
+    const inCave = where({ areaIds: [cave.id] });
+    expect(await logbook.read(takesFromOtherGyms, view, NO_FILTER)).toBe(false);
+    expect(await logbook.read(takesFromOtherGyms, view, inCave.filter)).toBe(true);
+    await logbook.write(updateView, gymId, view.id, inCave);
     expect((await logbook.read(loadListedView, quarry.id)).name).toBe('Up next');
   });
 
@@ -153,7 +192,7 @@ describe('saved views', () => {
   });
 
   it('start from Projects, Warm-ups and Smooth it out, each offered until it is used', async () => {
-    const { logbook, a, b, c, save, shown } = await setUp();
+    const { logbook, gymId, a, b, c, shown } = await setUp();
     const send = async ({ id }, stars) =>
       logbook.write(rateAttempt, (await logbook.write(logAttempt, id, 'send')).attempt.id, stars);
     await send(a, 5);
@@ -161,7 +200,8 @@ describe('saved views', () => {
     await logbook.write(logAttempt, c.id, 'fail');
     const held = {};
     for (const start of unusedStartingPoints([])) {
-      await save(start.name, start);
+      const tap = () => logbook.write(addStartingPoint, gymId, start);
+      await Promise.all([tap(), tap()]);
       held[start.name] = await shown();
     }
     expect(held).toEqual({ Projects: 'c', 'Warm-ups': 'ab', 'Smooth it out': 'b' });

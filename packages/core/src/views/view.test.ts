@@ -93,12 +93,13 @@ function inGradeRange(level, { gradeMinId, gradeMaxId }) {
 function naiveMatch(item, filter) {
   const { sent, flashed, quality, last } = facts(item);
   const archived = item.problem.status === 'archived';
-  const has = archived ? ['archived'] : [sent ? 'sent' : 'unsent', flashed && 'flashed'];
+  const has = [sent ? 'sent' : 'unsent', flashed && 'flashed'];
   const wanted = filter.status.length > 0 ? filter.status : ['unsent', 'sent'];
   const lower = (list) => list.map((tag) => tag.toLowerCase());
   const daysSince = last === null ? Infinity : Math.floor(NOW / DAY) - Math.floor(last / DAY);
   return [
-    wanted.some((status) => has.includes(status)),
+    wanted.join() === 'archived' ? archived : wanted.some((status) => has.includes(status)),
+    !archived || wanted.includes('archived'),
     inGradeRange(item.level, filter),
     filter.areaIds.length === 0 || filter.areaIds.includes(item.area?.id),
     item.attempts.length >= (filter.attemptsMin ?? 0),
@@ -247,6 +248,8 @@ describe('search', () => {
     ['hook  heel', ['b']],
     ['スラブ', ['b']],
     ['mint v0', ['b']],
+    ['mint holds', ['b']],
+    ['#スラブ', ['b']],
     ['heel cave', []],
     ['.*', []],
     ['  ', ['a', 'b']],

@@ -1,10 +1,18 @@
 import { setPhoto } from '@logbook/client/photos/problemPhoto';
-import { archiveProblems, unarchiveProblems } from '@logbook/client/problems/archive';
+import {
+  archiveProblems,
+  putBackOnWall,
+  unarchiveProblems,
+} from '@logbook/client/problems/archive';
 import { addProblem, editProblem, setDismissed } from '@logbook/client/problems/editProblem';
 import { mergeProblems, separateProblems } from '@logbook/client/problems/mergeProblems';
 import { removeProblems } from '@logbook/client/problems/removeProblems';
 import { tagProblems } from '@logbook/client/problems/tags';
 import * as views from '@logbook/client/views/savedViews';
+import { resetWall, undoWallReset } from '@logbook/client/wall/resetWall';
+import { setWallPhoto } from '@logbook/client/wall/wallPhoto';
+import { photoFiles } from '@logbook/client/testing/photoFiles';
+import { pinFields } from '@logbook/core/wall/pins';
 import { command, deletion } from './command';
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
@@ -35,10 +43,28 @@ export const problems = [
   command('tag', 1, async (tx, choose) =>
     tagProblems(tx, await choose.someIds('problems'), choose.name()),
   ),
-  command('reset wall', 1, async (tx, choose, memory) => {
+  command('archive', 1, async (tx, choose, memory) => {
     memory.archived = await archiveProblems(tx, await choose.someIds('problems'));
   }),
-  command('undo wall reset', 1, (tx, _, { archived = [] }) => unarchiveProblems(tx, archived)),
+  command('undo archive', 1, (tx, _, { archived = [] }) => unarchiveProblems(tx, archived)),
+  command('put back on the wall', 1, async (tx, choose) =>
+    putBackOnWall(tx, await choose.someIds('problems')),
+  ),
+  command('set wall photo', 2, async (tx, choose) =>
+    setWallPhoto(tx, await choose.anyId('areas'), choose.chance(0.8) ? photoFiles() : null),
+  ),
+  command('pin', 2, async (tx, choose) => {
+    const photo = await choose.any('wallPhotos');
+    const id = await choose.anyId('problems', 'areaId = ?', photo.areaId);
+    await editProblem(tx, id, pinFields({ photo, x: choose.below(10) / 10, y: 0.5 }));
+  }),
+  command('reset wall', 1, async (tx, choose, memory) => {
+    const areaId = await choose.anyId('areas');
+    const some = () => choose.someIds('problems', 'areaId = ?', areaId);
+    const photo = choose.chance(0.5) ? { areaId, files: photoFiles() } : undefined;
+    memory.reset = await resetWall(tx, { goneIds: await some(), stillUpIds: await some(), photo });
+  }),
+  command('undo wall reset', 1, async (tx, _, { reset }) => reset && undoWallReset(tx, reset)),
   command('merge', 4, async (tx, choose) => {
     // Among the first few, so that devices often merge the same pair in opposite directions.
     const first = (await choose.all('problems', 'gymId = ?', await choose.anyId('gyms'))).slice(
