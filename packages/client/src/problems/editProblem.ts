@@ -43,9 +43,15 @@ export async function addProblem(tx: Writer, draft: ProblemDraft, id?: string): 
     checkLevel(tx, fields.gymId, fields.gradeLevelId),
     checkArea(tx, fields.gymId, fields.areaId),
   ]);
-  checkSetDate(fields.setDate, tx.now);
   const tags = distinctTags(fields.tags);
   return tx.insert('problems', { ...fields, ...(strayPin && NO_PIN), tags }, id);
+}
+
+/** Adds a problem whose set date was typed. One that comes from a log is taken as it is. */
+export async function enterProblem(tx: Writer, draft: ProblemDraft): Promise<Problem> {
+  const problem = await addProblem(tx, draft);
+  checkSetDate(problem.setDate, tx.now);
+  return problem;
 }
 
 /** A level or an area that the patch leaves alone may be one that the gym no longer has. */

@@ -8,7 +8,7 @@ import { logAttempt } from '../attempts/logAttempt';
 import { loadGymLayout } from '../gyms/currentGym';
 import { selectView } from '../views/currentView';
 import { archiveProblems, unarchiveProblems } from './archive';
-import { editProblem, setDismissed } from './editProblem';
+import { editProblem, enterProblem, setDismissed } from './editProblem';
 import { loadFormerLevels } from './formerLevels';
 import { loadGymHistories } from './histories';
 import { loadUsedTags, tagProblems, untagProblems } from './tags';
@@ -26,7 +26,7 @@ describe('adding and editing', () => {
   });
 
   it('refuses bad input beside its field', async () => {
-    const { logbook, add } = await openProblems();
+    const { logbook, draft, add } = await openProblems();
     const quarry = await logbook.write(seedGym, 'Quarry');
     const id = await add();
     const bad = {
@@ -39,7 +39,9 @@ describe('adding and editing', () => {
     };
     for (const [field, value] of Object.entries(bad)) {
       const error = { fields: { [field]: expect.any(String) } };
-      await expect(add({ [field]: value })).rejects.toMatchObject(error);
+      await expect(logbook.write(enterProblem, { ...draft, [field]: value })).rejects.toMatchObject(
+        error,
+      );
       await expect(logbook.write(editProblem, id, { [field]: value })).rejects.toMatchObject(error);
     }
   });

@@ -1,6 +1,6 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { setPhoto } from '@logbook/client/photos/problemPhoto';
-import { addProblem } from '@logbook/client/problems/editProblem';
+import { enterProblem } from '@logbook/client/problems/editProblem';
 import { newProblem } from '@logbook/core/problems/newProblem';
 import { useState, type ReactNode } from 'react';
 import { useCommandForm } from '@/shared/forms/useCommandForm';
@@ -18,7 +18,7 @@ function NewProblem({ layout }: { layout: GymLayout }): ReactNode {
     values,
     save: async (write, entered: ProblemValues) =>
       write(async (tx) => {
-        const { id } = await addProblem(tx, { gymId, ...fieldsOf(entered) });
+        const { id } = await enterProblem(tx, { gymId, ...fieldsOf(entered) });
         const { photo } = entered;
         if (photo !== null && typeof photo !== 'string') await setPhoto(tx, id, photo);
       }),
