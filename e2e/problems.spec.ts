@@ -28,6 +28,8 @@ test('wall reset: 12 problems archived in 4 gestures, then undone', async ({ pag
   await tap(page, 'Wall reset', 'Cave, 12 problems', 'Archive 12 problems');
   await expect(shown(page, '12 problems archived')).toBeVisible();
 
+  await tap(page, 'Add Green');
+  await expect(shown(page, '1 added')).toBeVisible();
   await tap(page, 'Undo');
   await button(page, 'Cave, 12 problems').waitFor();
   await tap(page, 'Blue, 11 problems');
@@ -106,12 +108,39 @@ test('the form keeps what was typed, and the list searches, tags, archives and s
   await tap(page, 'Archive');
   await expectRows(page, ['Blue · Jump']);
 
+  await tap(page, 'Search');
+  await field(page, 'Search problems').fill('#dyno');
+  await tap(page, 'Search archived problems too');
+  await expectRows(page, ['Blue · Jump', 'Red · Roof']);
+  await tap(page, 'Close search', 'Up next');
+  await expectRows(page, ['Blue · Jump']);
+
   await tap(page, 'Filter');
   await tapInSheet(page, 'Archived', 'dyno', 'Show 1 problem');
   await tap(page, 'Select', 'Select all', 'Unarchive');
   await expect(shown(page, 'Nothing matches this view')).toBeVisible();
   await tap(page, 'Clear');
   await expectRows(page, ['Red · Roof', 'Blue · Jump']);
+});
+
+test('holding a row ticks it, and a tick outlasts the search that it was made under', async ({
+  page,
+}) => {
+  await addProblem(page, 'Green', 'Slab');
+  await addProblem(page, 'Red', 'Cave');
+  const { x, y } = await row(page, 'Green').boundingBox();
+  const touch = await page.context().newCDPSession(page);
+  const touchPoints = [{ x: x + 100, y: y + 20 }];
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(shown(page, '1 selected')).toBeVisible();
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await tap(page, 'Search');
+  await field(page, 'Search problems').fill('cave');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await page.getByRole('checkbox').check();
+  await tap(page, 'Archive', 'Close search', 'Show the archive');
+  await expectRows(page, ['Green · Slab', 'Red · Cave']);
 });
 
 test('a problem is put on top of the deck from its page, even over a draft', async ({ page }) => {

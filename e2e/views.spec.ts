@@ -29,6 +29,13 @@ test('check 7: a saved view is in the picker, and the deck shows its area in its
   await tapInSheet(page, 'Cave', 'Show 2 problems');
   await row(page, 'Sort').click();
   await tapInSheet(page, 'Most attempts first');
+  await openTab(page, 'Climb');
+  await expect(selectedChip(page, 'Up next')).toBeVisible();
+  await openTab(page, 'Problems');
+  await tap(page, 'Climb these');
+  await expect(page.getByRole('tab', { name: 'Climb', selected: true })).toBeVisible();
+  await expect(selectedChip(page, 'Filtered')).toBeVisible();
+  await openTab(page, 'Problems');
   await saveAsView(page, 'Projects');
   await expect(selectedChip(page, 'Projects')).toBeVisible();
   await expectRows(page, ['Blue · Cave', 'Green · Cave']);

@@ -39,3 +39,13 @@ export function describeJpeg(bytes: Uint8Array) {
   };
   return { width, height, topRight: colorAt(width - 9, 9), bottomLeft: colorAt(9, height - 9) };
 }
+
+/** One transparent pixel. */
+export const clearPng = {
+  name: 'topo.png',
+  mimeType: 'image/png',
+  buffer: Buffer.from(
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAQAAAC1HAwCAAAAC0lEQVR42mNkYAAAAAYAAjCB0C8AAAAASUVORK5CYII=',
+    'base64',
+  ),
+};

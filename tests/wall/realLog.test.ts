@@ -5,6 +5,7 @@ import { deleteRows } from '@logbook/client/store/deleteRows';
 import { openDevice } from '@logbook/client/testing/device';
 import { loadWall } from '@logbook/client/wall/loadWall';
 import { countProbablyGone, loadProblemsUp } from '@logbook/client/wall/problemsUp';
+import { DAY } from '@logbook/core/time';
 import { expect, test } from 'vitest';
 import { readLog } from '../../scripts/replay/readLog';
 import { replayLog } from '../../scripts/replay/replayLog';
@@ -17,7 +18,7 @@ test.skipIf(!existsSync(LOG))('a real climber never returns to what is probably 
   const live = (...query) => logbook.read((db) => db.live(...query));
   const [harbour] = await live('gyms', `name = 'Harbour'`);
   const sessions = await live('sessions', 'true ORDER BY startedAt DESC');
-  clock.now = sessions.find(({ gymId }) => gymId === harbour.id).endedAt;
+  clock.now = sessions[0].endedAt + 10 * DAY;
   const upCount = (await logbook.read(loadProblemsUp, harbour)).length;
   expect(upCount).toBeLessThan(60);
   expect(await logbook.read(countProbablyGone, harbour.id)).toBe(264 - upCount);
