@@ -1,17 +1,19 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { test } from './support/account';
-import { button, card, swipe, tap } from './support/climb';
+import { auditor } from './support/audit';
+import { button, card, cardTitle, running, swipe, tap } from './support/climb';
 import { startInGym } from './support/firstRun';
 import { enlargeText } from './support/largeText';
+import { field } from './support/screen';
+import { failStatementsWith, holdStatements, watchSqlite, written } from './support/sqlite';
 
-const question = (page) => page.getByText('How well did you climb it?');
-const running = (page, attempts) =>
-  expect(button(page, new RegExp(` · ${attempts} attempts?$`)).first()).toBeVisible();
+const question = (page) => page.getByText('How close was it?');
 
 async function withOneProblem(page) {
+  await watchSqlite(page);
   await startInGym(page, ['Cave']);
-  await tap(page, 'New Blue', 'Keep for later');
+  await tap(page, 'New Blue', 'More', 'Keep for later');
   await expect(card(page)).toContainText('Not tried yet');
 }
 
@@ -30,7 +32,7 @@ test('check 3: a swipe left and Skip is one unrated attempt on an unsent problem
   await withOneProblem(page);
   await swipe(page, -0.45);
   await tap(page, 'Skip');
-  await expect(card(page)).toContainText('1 attempt over 1 session');
+  await expect(card(page)).toContainText('1 go in 1 session');
   await page.getByRole('tab', { name: 'Problems' }).click();
   const row = button(page, /^Blue · Cave/);
   await expect(row).toContainText('1 attempt');
@@ -52,6 +54,7 @@ test('check 4: 20%, 34% and a fast flick log nothing, and 36% logs', async ({ pa
   }
   await swipe(page, -0.36);
   await tap(page, 'Skip');
+  await written(page);
   await page.reload();
   await running(page, 1);
   await expect(card(page)).toContainText('Not sent yet');
@@ -65,10 +68,10 @@ test('check 5: Undo removes the attempt and its session, and puts a draft back',
   await withOneProblem(page);
   await swipe(page, 0.5);
   await tap(page, 'Undo');
-  await expect(card(page)).toContainText('No attempts yet');
+  await expect(card(page)).toContainText('Not tried yet');
   await expect(button(page, 'End session')).toHaveCount(0);
   await tap(page, 'New Red', 'Pink holds', 'Fail', 'Undo');
-  await expect(card(page)).toContainText(/New problem.*Red · Cave.*Pink holds/);
+  await expect(card(page)).toContainText(/New Red · Cave.*Pink holds/);
   await tap(page, 'Cancel');
   await expect(page.getByText('1 of 1')).toBeVisible();
 });
@@ -107,18 +110,97 @@ test('closing the page with the sheet open keeps the attempt, and a second tab w
   await page.bringToFront();
   await swipe(page, -0.45);
   await expect(question(page)).toBeVisible();
+  await written(page);
   await page.close();
   await running(second, 1);
-  await expect(card(second)).toContainText('1 attempt over 1 session');
+  await expect(card(second)).toContainText('1 go in 1 session');
 });
 
 test('logging at another gym asks to end the open session first', async ({ page }) => {
   await withOneProblem(page);
   await tap(page, 'Fail', 'Skip', 'Harbour, change gym', 'Add gym');
   await page.getByRole('textbox', { name: 'Gym name' }).fill('Quarry');
-  await tap(page, 'Save', 'New Red', 'Send', 'End it and log', 'Skip', 'End session');
+  await tap(page, 'Save', 'New Red', 'Send', 'End it and log', 'Undo');
+  await expect(page.getByTestId('count-fails')).toHaveText('1');
+  await tap(page, 'Done', 'Send', 'Skip', 'End session');
   await expect(page.getByTestId('flashes')).toContainText('Red');
   await expect(page.getByTestId('count-attempts')).toHaveText('1');
+});
+
+test('quick taps: each shows before it is written, and a failed write takes its own back', async ({
+  page,
+}) => {
+  await withOneProblem(page);
+  await tap(page, 'New Red', 'More', 'Keep for later');
+  await expect(page.getByText('1 of 2')).toBeVisible();
+  const devtools = await page.context().newCDPSession(page);
+  // The touches carry their own times, so the gaps are exact however slow the machine is.
+  async function quickTaps(name, count) {
+    await button(page, name).click({ trial: true });
+    const { x, y } = await button(page, name).boundingBox();
+    const start = Date.now() / 1000;
+    for (let index = 0; index < count; index++) {
+      for (const type of ['mousePressed', 'mouseReleased']) {
+        const press = { type, x: x + 40, y: y + 30, button: 'left', clickCount: 1 };
+        await devtools.send('Input.dispatchMouseEvent', { ...press, timestamp: start + index / 5 });
+      }
+    }
+  }
+
+  const release = await holdStatements(page);
+  await quickTaps('Fail', 10);
+  await expect(page.getByText('Tenth go today')).toBeVisible();
+  await expect(card(page)).toContainText(/10 goes in 1 session.*How close was it/);
+  await failStatementsWith(page, 'INSERT INTO attempts', 1);
+  await release();
+  await expect(page.getByRole('alert')).toContainText('That wasn’t saved');
+  await running(page, 9);
+
+  // The second press comes as soon as the next card is up.
+  await page.evaluate(async () => {
+    for (const key of ['ArrowRight', 'ArrowLeft']) {
+      dispatchEvent(new KeyboardEvent('keydown', { key }));
+      await new Promise((next) => setTimeout(next));
+    }
+  });
+  await written(page);
+  await page.reload();
+  await running(page, 10);
+  await expect(card(page)).toContainText(/Not tried yet.*Red · Cave/);
+});
+
+test('the wall comes back after a send, and offers "Same one" for a problem that it has', async ({
+  page,
+}) => {
+  await startInGym(page, ['Cave', 'Slab'], { holdsShowGrade: true });
+  const { audit } = auditor(page);
+  const tile = button(page, /^Blue · Slab · Left/);
+  await expect(cardTitle(page)).toHaveText('New problem · Cave');
+  await tap(page, 'New Blue', 'Cave');
+  await expect(cardTitle(page)).toHaveText('New Blue');
+  await tap(page, 'Slab', 'Left', 'Fail', 'Add a note');
+  await field(page, 'Note').fill('Left heel');
+  await tap(page, 'Save', 'More', 'dyno');
+  await expect(button(page, 'dyno')).toHaveAttribute('aria-pressed', 'true');
+  await tap(page, 'Close', 'New Blue', 'Left', 'Send', 'Same one');
+  await expect(page.getByText('First send, after 2 attempts')).toBeVisible();
+
+  await button(page, 'Skip').focus();
+  await expect(cardTitle(page)).toHaveText('New Blue · Slab');
+  await expect(tile).toHaveCount(1);
+  await audit(button(page, 'Skip'));
+  await swipe(page, -0.5);
+  await running(page, 2);
+
+  // A swipe that starts on a tile logs the new problem, and doesn't pick the tile.
+  await tap(page, 'New Red');
+  await tile.hover();
+  await page.mouse.down();
+  await page.mouse.move(330, (await tile.boundingBox()).y + 20, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByTestId('wall-tile')).toHaveCount(2);
+  await tile.click();
+  await expect(card(page)).toContainText(/Blue · Slab.*Left heel.*2 goes in 1 session/);
 });
 
 test('gesture budget: 25 attempts with 13 new problems', async ({ page }) => {

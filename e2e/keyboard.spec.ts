@@ -25,11 +25,11 @@ test('accessibility: a whole session is logged by keyboard alone', async ({ page
   }
 
   await page.goto('/');
-  await press('Start without an account', 'Add gym');
+  await press('Start without an account');
   await tabTo(page.getByRole('textbox', { name: 'Gym name' }));
   await keyboard.type('Harbour');
   await press('Save', 'New Blue', 'Pink holds', 'Fail');
-  await expect(card(page)).toContainText('1 attempt over 1 session');
+  await expect(card(page)).toContainText('1 go in 1 session');
 
   await keyboard.press('ArrowRight');
   await expect(page.getByText('First send, after 2 attempts')).toBeVisible();
@@ -38,9 +38,9 @@ test('accessibility: a whole session is logged by keyboard alone', async ({ page
   await press('New Red', 'Send');
   await expect(page.getByText('Flashed')).toBeVisible();
   await press('Undo');
-  await expect(card(page)).toContainText(/New problem.*Red/);
+  await expect(card(page)).toContainText('New Red');
   await press('Fail');
-  await expect(card(page)).toContainText('1 attempt over 1 session');
+  await expect(card(page)).toContainText('1 go in 1 session');
 
   await press('End session');
   await expect(page.getByTestId('count-attempts')).toHaveText('3');

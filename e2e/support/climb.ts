@@ -1,10 +1,16 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { touchDrag } from './touchDrag';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 export const card = (page: Page) => page.getByTestId('deck-card');
+
+export const cardTitle = (page: Page) => card(page).getByRole('heading');
+
+/** Waits for the header to count this many attempts. */
+export const running = (page: Page, attempts: number) =>
+  expect(page.getByText(new RegExp(` · ${attempts} attempts? · resting`))).toBeVisible();
 
 export async function tap(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await button(page, name).click();

@@ -18,14 +18,17 @@ interface MenuProps {
   /** `false` leaves an item out. */
   items: (MenuItem | false)[];
   onClose: () => void;
+  /** Choices above the actions, which leave the menu open. */
+  children?: ReactNode;
 }
 
 /** A sheet of actions. It closes as one is picked. */
-export function Menu({ title, items, onClose }: MenuProps): ReactNode {
+export function Menu({ title, items, onClose, children }: MenuProps): ReactNode {
   const colors = useColors();
   const iconSize = useIconSize(20);
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <View>
         {items
           .filter((item) => item !== false)

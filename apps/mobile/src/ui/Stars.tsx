@@ -11,10 +11,11 @@ const starsName = (count: number): string => (count === 1 ? '1 star' : `${count}
 interface StarPickerProps {
   value: number | null;
   onPick: (stars: number) => void;
+  size?: number;
 }
 
 /** Five stars across the full width, named "1 star" to "5 stars". */
-export function StarPicker({ value, onPick }: StarPickerProps): ReactNode {
+export function StarPicker({ value, onPick, size = 36 }: StarPickerProps): ReactNode {
   const { ink } = useColors();
   return (
     <View style={styles.picker}>
@@ -28,7 +29,7 @@ export function StarPicker({ value, onPick }: StarPickerProps): ReactNode {
         >
           <Star
             aria-hidden
-            size={36}
+            size={size}
             strokeWidth={1.4}
             color={ink}
             fill={stars <= (value ?? 0) ? ink : 'none'}
@@ -55,6 +56,6 @@ export function Rating({ stars }: { stars: number }): ReactNode {
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row' },
-  star: { flex: 1, minHeight: TARGET + 4, alignItems: 'center', justifyContent: 'center' },
+  star: { flex: 1, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
   rating: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

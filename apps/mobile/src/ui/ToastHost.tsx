@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useScreenReader } from '@/platform/screenReader';
@@ -10,11 +10,11 @@ import { useShortWindow } from './shortWindow';
 import { Text } from './Text';
 import { BAR_TEXT_SCALE, TextScaleLimit, useTextScale } from './textScale';
 import { TARGET, column, radius, shadow, space, themedStyles, useColors } from './theme';
-import { dismissToast, forgetToasts, type ShownToast } from './toast';
+import { dismissToast, forgetToasts, useToastsRaised, type ShownToast } from './toast';
 import { Touchable } from './Touchable';
 import { useAutoDismiss } from './useAutoDismiss';
 
-function Message({ message, icon, error, action, serial }: ShownToast): ReactNode {
+function Message({ message, icon, error, action, otherAction, serial }: ShownToast): ReactNode {
   const styles = useStyles();
   const { onInk } = useColors();
   const dismiss = (): void => dismissToast(serial);
@@ -27,29 +27,46 @@ function Message({ message, icon, error, action, serial }: ShownToast): ReactNod
       <Text variant="label" tone="onInk" style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            dismiss();
-            action.onPress();
-          }}
-        >
-          <Text variant="heading" tone="onInk">
-            {action.label}
-          </Text>
-        </Touchable>
+      {[otherAction, action].map(
+        (each) =>
+          each && (
+            <Touchable
+              key={each.label}
+              style={styles.action}
+              onPress={() => {
+                dismiss();
+                each.onPress();
+              }}
+            >
+              <Text variant="heading" tone="onInk">
+                {each.label}
+              </Text>
+            </Touchable>
+          ),
       )}
       {staysOpen && <IconButton icon={X} label="Dismiss" color={onInk} onPress={dismiss} />}
     </View>
   );
 }
 
+/** Below a tab's header and chips, so that it covers no button that is needed between goes. */
+function useUsualTop(): number {
+  const { top } = useSafeAreaInsets();
+  const header = 62 + 18 * Math.min(BAR_TEXT_SCALE, useTextScale());
+  const chips = useToastsRaised() ? 0 : TARGET;
+  return top + (useShortWindow() ? space.md : header + chips);
+}
+
 function Slot({ isVisible, props }: ToastConfigParams<ShownToast>): ReactNode {
   const styles = useStyles();
   const short = useShortWindow();
+  const usualTop = useUsualTop();
   return (
-    <View role="status" pointerEvents="box-none" style={[styles.slot, short && styles.leftHalf]}>
+    <View
+      role="status"
+      pointerEvents="box-none"
+      style={[styles.slot, short && styles.leftHalf, { paddingTop: props.top ?? usualTop }]}
+    >
       <TextScaleLimit value={BAR_TEXT_SCALE}>
         {isVisible && <Message key={props.serial} {...props} />}
       </TextScaleLimit>
@@ -64,22 +81,14 @@ const config: ToastConfig = {
 // No slide: it would sweep a live Undo button across the header and the views.
 const atOnce = { type: 'timing', duration: 0 } as const;
 
-/** Below a tab's header and chips, so that it covers no button that is needed between goes. */
-const belowHeader = (textScale: number): number => 106 + 22 * textScale;
-
 export function ToastHost(): ReactNode {
   // A crash unmounts the host, and an Undo that was on show would hold back all later news.
   useEffect(() => forgetToasts, []);
-  const insets = useSafeAreaInsets();
-  const textScale = useTextScale();
-  // On a small phone, a toast that moved down with a taller header would cover the stars.
-  const small = useWindowDimensions().height < 700;
-  const top = useShortWindow() ? space.md : belowHeader(small ? 1 : textScale);
   return (
     <Toast
       config={config}
       type="message"
-      topOffset={insets.top + top}
+      topOffset={0}
       autoHide={false}
       swipeable={false}
       animationConfig={atOnce}

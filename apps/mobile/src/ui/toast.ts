@@ -3,11 +3,18 @@ import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { announce } from '@/platform/screenReader';
 
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface ToastContent {
   message: string;
   icon?: LucideIcon;
   error?: boolean;
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
+  /** Shown before `action`, which keeps its place. */
+  otherAction?: ToastAction;
   /** Distance from the top of the window, where the default would cover something. */
   top?: number;
 }
@@ -17,13 +24,23 @@ export interface ShownToast extends ToastContent {
 }
 
 const useShown = create<ShownToast | null>(() => null);
+
+/** The screen in front has no chips under its header, so toasts take their place. */
+export const useToastsRaised = create(() => false);
+
 let waiting: ToastContent | null = null;
 let serials = 0;
 
+function urgency({ action }: ToastContent): number {
+  if (!action) return 0;
+  return action.label === 'Undo' ? 2 : 1;
+}
+
 /** Shows a message for five seconds. Returns a function that takes it down early. */
 export function toast(content: ToastContent): () => void {
-  // News about sync must not take away the chance to undo.
-  if (useShown.getState()?.action && !content.action && !content.error) {
+  // Lesser news must not take away the chance to undo, and so waits its turn.
+  const shown = useShown.getState();
+  if (shown && !content.error && urgency(content) < urgency(shown)) {
     waiting = content;
     return () => {
       if (waiting === content) waiting = null;
@@ -31,11 +48,7 @@ export function toast(content: ToastContent): () => void {
   }
   const next = { ...content, serial: ++serials };
   useShown.setState(next, true);
-  Toast.show({
-    type: 'message',
-    props: next,
-    ...(content.top !== undefined && { topOffset: content.top }),
-  });
+  Toast.show({ type: 'message', props: next });
   announce(content.message);
   return () => dismissToast(next.serial);
 }

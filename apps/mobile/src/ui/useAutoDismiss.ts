@@ -4,7 +4,6 @@ import { useScreenReader } from '@/platform/screenReader';
 export const DISMISS_AFTER_MS = 5000;
 
 interface AutoDismiss {
-  running: boolean;
   /** Spread these on the panel, so that it stays while the keyboard's focus is inside it. */
   focusProps: { onFocus: () => void; onBlur: () => void };
 }
@@ -20,7 +19,6 @@ export function useAutoDismiss(dismiss: () => void): AutoDismiss {
     return () => clearTimeout(timer);
   }, [running]);
   return {
-    running,
     focusProps: { onFocus: () => setFocused(true), onBlur: () => setFocused(false) },
   };
 }

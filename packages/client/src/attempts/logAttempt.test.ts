@@ -66,11 +66,14 @@ describe('logging an attempt', () => {
     const { logbook, clock, draft, live } = await setUp();
     const first = await logbook.write(logAttempt, draft, 'fail');
     clock.now += 180 * MINUTE;
-    await logbook.write(logAttempt, draft, 'fail');
+    const second = await logbook.write(logAttempt, draft, 'fail');
     expect(await live('sessions')).toMatchObject([
       { state: 'ended', endedAt: first.attempt.at + MINUTE },
       { state: 'open' },
     ]);
+    // Its summary doesn't cover the new session.
+    expect(await logbook.read(loadUnseenSummary)).toBeNull();
+    await logbook.write(undoAttempt, second);
     expect(await logbook.read(loadUnseenSummary)).toBe(first.attempt.sessionId);
   });
 

@@ -39,36 +39,44 @@ async function sessionAt(
   throw new SessionOpenElsewhere(gym?.name ?? 'another gym');
 }
 
-/** Stores an attempt on a known problem (its id) or a draft, opening a session if none is open. */
+/**
+ * Stores an attempt on a known problem (its id) or a draft, opening a session if none is open.
+ * A screen that shows the attempt before it is stored passes the ids that it gave the new rows.
+ */
 export async function logAttempt(
   tx: Writer,
   target: string | ProblemDraft,
   outcome: Outcome,
+  ids?: Pick<Attempt, 'id' | 'problemId'>,
 ): Promise<LoggedAttempt> {
   const createdProblem = typeof target !== 'string';
   const [problem, at, stored] = await Promise.all([
-    createdProblem ? await addProblem(tx, target) : tx.get('problems', target),
+    createdProblem ? await addProblem(tx, target, ids?.problemId) : tx.get('problems', target),
     loadAttemptTime(tx),
     loadStoredOpenSessions(tx),
   ]);
   const session = await sessionAt(tx, stored, problem.gymId, at);
   await claimSession(tx, session.id, at);
-  const attempt = await tx.insert('attempts', {
-    sessionId: session.id,
-    problemId: problem.id,
-    outcome,
-    quality: null,
-    at,
-  });
+  const fields = { sessionId: session.id, problemId: problem.id, outcome, quality: null, at };
+  const attempt = await tx.insert('attempts', fields, ids?.id);
   return { attempt, createdProblem };
 }
 
+/** Does nothing if the attempt is gone: its own write, just ahead in the queue, may have failed. */
 export async function rateAttempt(
   tx: Writer,
   attemptId: string,
   quality: number | null,
 ): Promise<void> {
-  await tx.update('attempts', [await tx.get('attempts', attemptId)], { quality });
+  await tx.update('attempts', await tx.liveWith('attempts', 'id', [attemptId]), { quality });
+}
+
+/** Deletes a problem, with its photo, unless it has been climbed or merged. Returns whether it did. */
+export async function removeIfUnused(tx: Writer, problemId: string): Promise<boolean> {
+  const isUnused = `id = ? AND NOT ${isReferenced('problems', 'photos')}`;
+  const unused = await tx.live('problems', isUnused, [problemId]);
+  await deleteRows(tx, 'problems', unused);
+  return unused.length > 0;
 }
 
 /** Takes an attempt back, with the session and the problem that exist only because of it. */
@@ -77,9 +85,5 @@ export async function undoAttempt(
   { attempt, createdProblem }: LoggedAttempt,
 ): Promise<{ removedProblem: boolean }> {
   await deleteRows(tx, 'attempts', await tx.liveWith('attempts', 'id', [attempt.id]));
-  if (!createdProblem) return { removedProblem: false };
-  const isUnused = `id = ? AND NOT ${isReferenced('problems', 'photos')}`;
-  const unused = await tx.live('problems', isUnused, [attempt.problemId]);
-  await deleteRows(tx, 'problems', unused);
-  return { removedProblem: unused.length > 0 };
+  return { removedProblem: createdProblem && (await removeIfUnused(tx, attempt.problemId)) };
 }

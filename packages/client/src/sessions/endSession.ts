@@ -25,7 +25,15 @@ export async function endSession(tx: Writer): Promise<string | null> {
   if (!open) return null;
   const endedAt = manualEnd(open.lastAttemptAt, tx.now);
   await tx.update('sessions', [open.session], { state: 'ended', endedAt });
+  await markSummarySeen(tx);
   return open.session.id;
+}
+
+/** Ends the open session to make way for one at another gym. Its summary is still to be shown. */
+export async function endSessionElsewhere(tx: Writer): Promise<string | null> {
+  const sessionId = await endSession(tx);
+  await tx.remember(unseenSummarySlot, sessionId);
+  return sessionId;
 }
 
 /** Writes the end of this device's sessions that are past their deadline. */
@@ -50,10 +58,11 @@ export async function endSupersededSessions(tx: Writer): Promise<boolean> {
   return own.length > 0;
 }
 
-/** The session that ended by itself and whose summary hasn't been shown yet. */
+/** The session that ended with no summary shown. It waits while another one is running. */
 export async function loadUnseenSummary(db: Reader): Promise<string | null> {
   const sessionId = await db.recall(unseenSummarySlot);
-  return sessionId !== null && (await db.find('sessions', sessionId)) ? sessionId : null;
+  if (sessionId === null || (await loadOpenSession(db))) return null;
+  return (await db.find('sessions', sessionId))?.id ?? null;
 }
 
 export function markSummarySeen(tx: Writer): Promise<void> {

@@ -7,21 +7,27 @@ export interface OpenSession {
   session: Session;
   attemptCount: number;
   lastAttemptAt: number;
+  /** False if the last attempt was entered afterwards, with no time. */
+  lastTimeKnown: boolean;
   /** When it ends by itself, unless another attempt comes first. */
   deadline: number;
 }
 
 const OPEN_TOTALS = `SELECT sessionId, count(*) AS count, max(at) AS last,
-    max(at) FILTER (WHERE at <= ?) AS lastPlausible
+    max(at) FILTER (WHERE at <= ?) AS lastPlausible, max(at) FILTER (WHERE NOT timeKnown) AS lastMadeUp
   FROM attempts WHERE deleted = 0 AND sessionId IN (SELECT id FROM sessions WHERE state = 'open')
   GROUP BY sessionId`;
+
+function loadOpenRows(db: Reader): Promise<Session[]> {
+  return db.live('sessions', `state = 'open' ORDER BY startedAt DESC, id DESC`);
+}
 
 /** Sessions stored as open, newest first. Only the device that logs into one ends it unasked. */
 export async function loadStoredOpenSessions(db: Reader): Promise<OpenSession[]> {
   const [sessions, totals, autoEndMinutes] = await Promise.all([
-    db.live('sessions', `state = 'open' ORDER BY startedAt DESC, id DESC`),
+    db.cached('open sessions', loadOpenRows),
     db.sql.execute(OPEN_TOTALS, [db.now + CLOCK_STEP_MAX]),
-    loadAutoEndMinutes(db),
+    db.cached('auto-end minutes', loadAutoEndMinutes),
   ]);
   return sessions.map((session) => {
     const total = totals.find(({ sessionId }) => sessionId === session.id);
@@ -29,7 +35,9 @@ export async function loadStoredOpenSessions(db: Reader): Promise<OpenSession[]>
     // An attempt from a wrong clock, far in the future, keeps no session open.
     const deadline =
       total?.lastPlausible === null ? 0 : autoEndDeadline(lastAttemptAt, autoEndMinutes);
-    return { session, attemptCount: Number(total?.count ?? 0), lastAttemptAt, deadline };
+    const attemptCount = Number(total?.count ?? 0);
+    const lastTimeKnown = total?.lastMadeUp !== lastAttemptAt;
+    return { session, attemptCount, lastAttemptAt, lastTimeKnown, deadline };
   });
 }
 

@@ -1,6 +1,6 @@
 import { migrate } from './migrate';
 import type { LogbookPorts } from './ports';
-import { Reader } from './Reader';
+import { Reader, type ReadCache } from './Reader';
 import { inTransaction } from './sql';
 import { readWriteLock } from './readWriteLock';
 import { Writer } from './Writer';
@@ -23,6 +23,7 @@ interface Change {
 export class Logbook {
   readonly ports: LogbookPorts;
   private readonly listeners = new Set<(change: Change) => void>();
+  private readonly cache: ReadCache = new Map();
   // Queries wait for a command: on the one connection they would see its uncommitted rows.
   private readonly withLock = readWriteLock();
 
@@ -42,7 +43,9 @@ export class Logbook {
 
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result> {
     const { sql, clock } = this.ports;
-    return this.withLock(() => query(new Reader(sql, clock()), ...args), { shared: true });
+    return this.withLock(() => query(new Reader(sql, clock(), this.cache), ...args), {
+      shared: true,
+    });
   }
 
   /** Runs a command as one durable transaction. */
@@ -58,6 +61,9 @@ export class Logbook {
         return returned;
       });
       const change = { writes: tx.touched.writes, pending: tx.hasPending };
+      for (const [key, { reads }] of this.cache) {
+        if (Array.from(reads).some((name) => change.writes.has(name))) this.cache.delete(key);
+      }
       if (change.writes.size > 0) for (const listen of this.listeners) listen(change);
       return result;
     });

@@ -11,16 +11,41 @@ export function deletedElsewhere(): ValidationError {
   return new ValidationError('This has been deleted, perhaps on another device.');
 }
 
+/** Results that queries share, by key, each with what was read for it. */
+export type ReadCache = Map<string, { result: Promise<unknown>; reads: ReadonlySet<string> }>;
+
 /** What a query is handed. Conditions are SQL written in the source; values go in `params`. */
 export class Reader {
   readonly touched: Touched = { reads: new Set(), writes: new Set() };
   readonly sql: Sql;
   /** The time when this query or command began. */
   readonly now: number;
+  private readonly cache?: ReadCache;
 
-  constructor(sql: Sql, now: number) {
+  constructor(sql: Sql, now: number, cache?: ReadCache) {
     this.sql = recording(sql, this.touched);
     this.now = now;
+    this.cache = cache;
+  }
+
+  /**
+   * Runs a part of a query only if a commit has written what that part last read. The result is
+   * shared, so it must be small, never changed, and independent of the time. A command always reads.
+   */
+  async cached<T>(key: string, part: (db: Reader) => Promise<T>): Promise<T> {
+    const { cache } = this;
+    if (!cache) return part(this);
+    const db = new Reader(this.sql, this.now);
+    const entry = cache.get(key) ?? { result: part(db), reads: db.touched.reads };
+    cache.set(key, entry);
+    try {
+      return (await entry.result) as T;
+    } catch (error) {
+      cache.delete(key);
+      throw error;
+    } finally {
+      for (const name of entry.reads) this.touched.reads.add(name);
+    }
   }
 
   /** Rows that meet a condition, tombstones included. It may end in ORDER BY or LIMIT. */

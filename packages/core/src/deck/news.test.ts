@@ -3,6 +3,7 @@ import { newsOf } from './news';
 
 it.each([
   ['no', 'fail', 'Attempt logged'],
+  ['no', 'fail fail fail', 'Third go today'],
   ['no', 'send', 'Flashed'],
   ['no', 'fail fail send', 'First send, after 3 attempts'],
   ['no', 'send send', 'Sent again'],

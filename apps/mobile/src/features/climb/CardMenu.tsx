@@ -1,8 +1,10 @@
-import type { Deck } from '@logbook/client/deck/deck';
-import { dismissCard } from '@logbook/client/deck/play';
-import { archiveProblems, unarchiveProblems } from '@logbook/client/problems/archive';
-import type { ProblemHistory } from '@logbook/core/problems/history';
+import type { Card, Deck } from '@logbook/client/deck/deck';
+import { archiveCard, dismissCard, type UndoableMove } from '@logbook/client/deck/moves';
+import { tagProblems, untagProblems } from '@logbook/client/problems/tags';
+import type { Problem } from '@logbook/core/entities/entities';
 import { problemName } from '@logbook/core/problems/naming';
+import { styleTags } from '@logbook/core/problems/styleTags';
+import { nameKey } from '@logbook/core/text/names';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Camera from 'lucide-react-native/icons/camera';
@@ -11,47 +13,74 @@ import List from 'lucide-react-native/icons/list';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useCommand } from '@/shared/logbook/useCommand';
+import { reportFailure, useCommand } from '@/shared/logbook/useCommand';
+import type { OptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
+import { Chip } from '@/ui/Chip';
+import { ChipGrid } from '@/ui/ChipRow';
+import { Field } from '@/ui/Field';
 import { Menu } from '@/ui/Menu';
 import { toast } from '@/ui/toast';
 
+function StyleTags({ of: { id, tags } }: { of: Problem }): ReactNode {
+  const run = useCommand();
+  const chosen = tags.map(nameKey);
+  return (
+    <Field label="Style">
+      <ChipGrid>
+        {styleTags.map((tag) => (
+          <Chip
+            key={tag}
+            label={tag}
+            selected={chosen.includes(tag)}
+            onPress={() => void run(chosen.includes(tag) ? untagProblems : tagProblems, [id], tag)}
+          />
+        ))}
+      </ChipGrid>
+    </Field>
+  );
+}
+
 interface CardMenuProps {
   deck: Deck;
-  of: ProblemHistory;
+  card: Card;
+  play: OptimisticWrite<Deck>;
   onPhoto: () => void;
   onClose: () => void;
 }
 
-export function CardMenu({ deck, of, onPhoto, onClose }: CardMenuProps): ReactNode {
-  const run = useCommand();
-  const { id } = of.problem;
-  const archive = async (): Promise<void> => {
-    if (!(await run(archiveProblems, [id]))) return;
-    toast({
-      message: 'Archived',
-      action: { label: 'Undo', onPress: () => void run(unarchiveProblems, [id]) },
-    });
+export function CardMenu({ deck, card, play, onPhoto, onClose }: CardMenuProps): ReactNode {
+  const { id, status } = card.problem;
+  const remove = (move: UndoableMove, message: string): void => {
+    play(move).catch(reportFailure);
+    const undo = (): void => void play(move.undo).catch(reportFailure);
+    toast({ message, action: { label: 'Undo', onPress: undo } });
   };
   return (
     <Menu
-      title={problemName(of)}
+      title={problemName(card)}
       onClose={onClose}
       items={[
         { label: 'Open problem', icon: List, onPress: () => router.navigate(`/problem/${id}`) },
         { label: 'Edit', icon: Pencil, onPress: () => router.navigate(`/problem/${id}/edit`) },
-        Boolean(of.photoId) && {
+        Boolean(card.photoId) && {
           label: 'Open photo',
           icon: Maximize,
           onPress: () => router.navigate(`/photo/${id}`),
         },
-        { label: of.photoId ? 'Change photo' : 'Add a photo', icon: Camera, onPress: onPhoto },
+        { label: card.photoId ? 'Change photo' : 'Add a photo', icon: Camera, onPress: onPhoto },
         deck.view.isUpNext && {
           label: 'Not for me',
           icon: EyeOff,
-          onPress: () => void run(dismissCard, deck.place, id),
+          onPress: () => remove(dismissCard(deck, card), 'Left out of Up next'),
         },
-        { label: 'Archive', icon: Archive, onPress: () => void archive() },
+        status === 'active' && {
+          label: 'Archive',
+          icon: Archive,
+          onPress: () => remove(archiveCard(deck, card), 'Archived'),
+        },
       ]}
-    />
+    >
+      <StyleTags of={card.problem} />
+    </Menu>
   );
 }

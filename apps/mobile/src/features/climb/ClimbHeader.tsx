@@ -1,36 +1,49 @@
 import { endSession } from '@logbook/client/sessions/endSession';
-import { loadOpenSession } from '@logbook/client/sessions/openSession';
+import type { RunningSession } from '@logbook/client/sessions/runningSession';
 import type { Gym } from '@logbook/core/entities/entities';
 import { dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
-import { duration } from '@logbook/core/text/times';
-import { SECOND } from '@logbook/core/time';
+import { duration, restTime } from '@logbook/core/text/times';
+import { MINUTE, SECOND } from '@logbook/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GymHeader } from '@/shared/gyms/GymHeader';
 import { useCommand } from '@/shared/logbook/useCommand';
-import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Chip } from '@/ui/Chip';
 import { useNow } from '@/ui/useNow';
 
-export function ClimbHeader({ gym }: { gym: Gym }): ReactNode {
+function progress(session: RunningSession | null, gym: Gym, now: number): string {
+  if (!session) return 'Your first attempt starts a session';
+  const { gymId, startedAt, attemptCount, lastAttemptAt } = session;
+  const attempts = plural(attemptCount, 'attempt');
+  if (gymId !== gym.id) return dotted('At another gym', attempts);
+  return dotted(
+    startedAt !== null && duration(now - startedAt),
+    attempts,
+    lastAttemptAt !== null && `resting ${restTime(now - lastAttemptAt)}`,
+  );
+}
+
+function EndSessionButton(): ReactNode {
   const run = useCommand();
-  const open = useLogbookQuery(loadOpenSession);
-  const now = useNow(15 * SECOND);
-  if (!open) return <GymHeader title={gym.name} detail="Your first attempt starts a session" />;
-  const { session, attemptCount } = open;
   const end = async (): Promise<void> => {
     const ended = await run(endSession);
     if (ended?.result) router.navigate(`/summary/${ended.result}`);
   };
-  const where = session.gymId === gym.id ? duration(now - session.startedAt) : 'At another gym';
+  return <Chip label="End session" onPress={() => void end()} />;
+}
+
+interface ClimbHeaderProps {
+  gym: Gym;
+  session: RunningSession | null;
+}
+
+export function ClimbHeader({ gym, session }: ClimbHeaderProps): ReactNode {
+  const now = useNow(session ? SECOND : MINUTE);
+  const running = session !== null;
   return (
-    <GymHeader
-      title={gym.name}
-      detail={dotted(where, plural(attemptCount, 'attempt'))}
-      onPressDetail={() => router.navigate(`/session/${session.id}`)}
-    >
-      <Chip label="End session" onPress={() => void end()} />
+    <GymHeader title={gym.name} detail={progress(session, gym, now)}>
+      {running && <EndSessionButton />}
     </GymHeader>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TabScreen } from '@/ui/Screen';
 import { useShortWindow } from '@/ui/shortWindow';
@@ -9,16 +9,21 @@ interface ClimbLayoutProps {
   /** The header and the row of chips. */
   top: ReactNode;
   card: ReactNode;
-  /** Lies over the foot of the card. */
-  overlay: ReactNode;
-  /** The grade strip and the two buttons, which never move. */
+  /** Where the card has to scroll, its foot comes into sight. */
+  showEnd: boolean;
+  /** The areas, the grade strip and the two buttons, which never scroll away. */
   controls: ReactNode;
 }
 
 /** One column, or the card beside the rest on a phone that is held sideways. */
-export function ClimbLayout({ top, card, overlay, controls }: ClimbLayoutProps): ReactNode {
+export function ClimbLayout({ top, card, showEnd, controls }: ClimbLayoutProps): ReactNode {
   const sideways = useShortWindow();
   const cramped = useCramped();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    if (showEnd) scroller.current?.scrollToEnd({ animated: false });
+    else scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [showEnd]);
   const content = (
     <>
       {!sideways && top}
@@ -30,13 +35,16 @@ export function ClimbLayout({ top, card, overlay, controls }: ClimbLayoutProps):
       <View style={[styles.fill, sideways && styles.columns]}>
         <View style={styles.fill}>
           {cramped ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+            <ScrollView
+              ref={scroller}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.grow}
+            >
               {content}
             </ScrollView>
           ) : (
             content
           )}
-          {overlay}
         </View>
         <View style={sideways && styles.fill}>
           {sideways && <View style={styles.fill}>{top}</View>}

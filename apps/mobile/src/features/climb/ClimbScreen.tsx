@@ -1,116 +1,125 @@
-import { freezeDeck, loadDeck } from '@logbook/client/deck/deck';
-import type { DraftCard } from '@logbook/client/deck/play';
-import { putOnTop } from '@logbook/client/deck/putOnTop';
+import { loadDeck, type Card, type Deck } from '@logbook/client/deck/deck';
+import { browseTo, pickFromWall } from '@logbook/client/deck/moves';
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
-import type { GradeLevel, Outcome } from '@logbook/core/entities/entities';
-import type { ProblemHistory } from '@logbook/core/problems/history';
-import { newProblem } from '@logbook/core/problems/newProblem';
+import { problemName } from '@logbook/core/problems/naming';
+import type { WallDraft } from '@logbook/core/wall/wall';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useKeys } from '@/platform/keys';
 import { GradeStrip } from '@/shared/grading/GradeStrip';
-import { useCommand } from '@/shared/logbook/useCommand';
+import { reportFailure } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
-import { timesPutOnTop } from '@/shared/problems/usePutOnTop';
+import { useOptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
 import { ViewPicker } from '@/shared/views/ViewPicker';
 import { TabScreen } from '@/ui/Screen';
+import { useStableCallback } from '@/ui/useStableCallback';
+import { AreaGrid } from './AreaGrid';
 import { ClimbHeader } from './ClimbHeader';
 import { ClimbLayout } from './ClimbLayout';
 import { DeckCard } from './DeckCard';
-import { KnownProblems } from './KnownProblems';
-import { NewCard } from './NewCard';
+import { EmptyDeck } from './EmptyDeck';
 import { OutcomeButtons } from './OutcomeButtons';
-import { QualitySheet } from './QualitySheet';
-import { useLogging, type Card } from './useLogging';
+import { Pager } from './Pager';
+import { QualityPrompt } from './QualityPrompt';
+import { SwipeCard } from './SwipeCard';
+import { useLogging } from './useLogging';
+import { useWall } from './useWall';
+import { WallCard } from './WallCard';
 
-/** A draft as a card, unless its level has been deleted meanwhile. */
-function draftCard(draft: DraftCard | null, { levels, areas }: GymLayout): Card | null {
-  const level = levels.find(({ id }) => id === draft?.fields.gradeLevelId);
-  if (!draft || !level) return null;
-  const problem = {
-    ...newProblem(draft.fields, 0),
-    id: '',
-    updatedAt: 0,
-    deleted: false,
-    stamps: null,
-  };
-  const area = areas.find(({ id }) => id === problem.areaId) ?? null;
-  return { shown: { problem, level, area, attempts: [] }, draft };
-}
+function Climb({ layout, stored }: { layout: GymLayout; stored: Deck }): ReactNode {
+  const { gym, levels } = layout;
+  const [deck, play] = useOptimisticWrite(stored);
+  const { wall, setWall, ...wallActions } = useWall(layout, deck);
+  const { toRate, settling, moveOn, ...logging } = useLogging(deck, play, wall, setWall);
 
-export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
-  const gymId = layout.gym.id;
-  const run = useCommand();
-  const stored = useLogbookQuery(loadDeck, gymId);
-  // A picked problem is on top at once, so that a quick Send can't land on the card before it.
-  const [picked, setPicked] = useState<ProblemHistory | null>(null);
-  const deck = stored && picked ? { ...stored, top: picked } : stored;
-  const [draft, setDraft] = useState<DraftCard | null>(null);
-  useEffect(() => timesPutOnTop.subscribe(() => setDraft(null)), []);
-  const { log, toRate, rate } = useLogging(setDraft);
-  const focused = useIsFocused();
+  const log = useStableCallback(logging.log);
+  const rate = useStableCallback(logging.rate);
+  const choose = useStableCallback((patch: Partial<WallDraft>) => {
+    moveOn();
+    wallActions.choose(patch);
+  });
+  const toggleArea = useStableCallback((areaId: string) => {
+    moveOn();
+    wallActions.toggleArea(areaId);
+  });
+  const pick = useStableCallback((card: Card) => {
+    moveOn();
+    setWall(null);
+    play(pickFromWall(deck, card)).catch(reportFailure);
+  });
+  const step = useStableCallback((by: number) => {
+    play(browseTo(deck, deck.place.index + by)).catch(reportFailure);
+  });
+  useKeys(useIsFocused() ? { ArrowLeft: () => log('fail'), ArrowRight: () => log('send') } : null);
 
-  const freeze = useEffectEvent(() => void run(freezeDeck, gymId));
-  useEffect(() => {
-    if (stored && !stored.frozen && focused) freeze();
-  }, [stored, focused]);
-
-  const card = draftCard(draft, layout) ?? (deck?.top ? { shown: deck.top, draft: null } : null);
-  const logCard = async (outcome: Outcome): Promise<boolean> =>
-    deck && card ? log(deck.place, card, outcome) : false;
-  const keys = { ArrowLeft: () => void logCard('fail'), ArrowRight: () => void logCard('send') };
-  useKeys(focused ? keys : null);
-  if (!deck) return <TabScreen>{null}</TabScreen>;
-
-  const startDraft = ({ id: gradeLevelId }: GradeLevel): void => {
-    // The quality sheet would lie over the draft's areas and hold colours.
-    rate(null);
-    const fields = draft?.fields ?? { gymId, areaId: deck.draftAreaId };
-    setDraft({ fields: { ...fields, gradeLevelId }, photo: draft?.photo ?? null });
-  };
-  const pickKnown = async (history: ProblemHistory): Promise<void> => {
-    setPicked(history);
-    setDraft(null);
-    await run(putOnTop, history.problem.id);
-    setPicked(null);
-  };
-
+  const top = wall ? null : deck.top;
+  const stars = toRate && (
+    <QualityPrompt
+      key={toRate.attempt.id}
+      outcome={toRate.attempt.outcome}
+      about={toRate.attempt.problemId === top?.problem.id ? undefined : problemName(toRate.card)}
+      overButtons={!top}
+      settling={settling && !top}
+      onRate={rate}
+    />
+  );
   return (
     <ClimbLayout
       top={
         <>
-          <ClimbHeader gym={layout.gym} />
-          {card?.draft ? (
-            <KnownProblems draft={card.shown} onPick={(history) => void pickKnown(history)} />
-          ) : (
-            <ViewPicker gymId={gymId} />
-          )}
+          <ClimbHeader gym={gym} session={deck.session} />
+          {/* Only hidden, so that its chips are there the moment the wall closes. */}
+          <View style={{ display: wall ? 'none' : 'flex' }}>
+            <ViewPicker gymId={gym.id} />
+          </View>
         </>
       }
       card={
-        card?.draft ? (
-          <NewCard
-            layout={layout}
-            draft={card.draft}
-            shown={card.shown}
-            onChange={setDraft}
-            onSwipe={logCard}
-          />
+        wall || top ? (
+          <>
+            <SwipeCard onSwipe={log}>
+              {wall && (
+                <WallCard
+                  layout={layout}
+                  wall={wall}
+                  closable={deck.problemCount > 0}
+                  onSet={setWall}
+                  onChoose={choose}
+                  onPick={pick}
+                />
+              )}
+              {top && <DeckCard gym={gym} deck={deck} card={top} play={play} />}
+              {top && stars}
+            </SwipeCard>
+            {top && <Pager gymId={gym.id} deck={deck} onStep={step} />}
+          </>
         ) : (
-          <DeckCard deck={deck} onSwipe={logCard} />
+          <EmptyDeck gymId={gym.id} deck={deck} onRestart={() => step(0)} />
         )
       }
-      overlay={toRate && <QualitySheet key={toRate.attemptId} of={toRate.of} onRate={rate} />}
+      showEnd={top !== null && toRate !== null}
       controls={
         <>
+          {wall && (
+            <AreaGrid layout={layout} selectedId={wall.area?.id ?? null} onSelect={toggleArea} />
+          )}
           <GradeStrip
-            levels={layout.levels}
-            selectedId={draft?.fields.gradeLevelId}
-            onPick={startDraft}
+            levels={levels}
+            selectedId={wall?.level?.id}
+            onPick={({ id }) => choose({ gradeLevelId: id })}
           />
-          <OutcomeButtons disabled={!card} onLog={logCard} />
+          <View>
+            <OutcomeButtons disabled={!top && !wall?.draft} settling={settling} onLog={log} />
+            {!top && stars}
+          </View>
         </>
       }
     />
   );
+}
+
+export function ClimbScreen({ layout }: { layout: GymLayout }): ReactNode {
+  const stored = useLogbookQuery(loadDeck, layout.gym.id);
+  return stored ? <Climb layout={layout} stored={stored} /> : <TabScreen>{null}</TabScreen>;
 }

@@ -1,77 +1,77 @@
-import { moveDeck, type Deck } from '@logbook/client/deck/deck';
-import type { Outcome } from '@logbook/core/entities/entities';
+import type { Card, Deck } from '@logbook/client/deck/deck';
+import type { Gym } from '@logbook/core/entities/entities';
+import { appearance, dotted } from '@logbook/core/problems/naming';
 import { MINUTE } from '@logbook/core/time';
 import { upNextReason } from '@logbook/core/views/upNext';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { isProbablyGone } from '@logbook/core/wall/presence';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
-import { useCommand } from '@/shared/logbook/useCommand';
+import type { OptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
 import { ProblemPhotoSheet } from '@/shared/photos/ProblemPhotoSheet';
-import { Button } from '@/ui/Button';
+import { textOn } from '@/ui/contrast';
 import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/useNow';
-import { CardFace } from './CardFace';
+import { CardBand } from './CardBand';
 import { CardFoot } from './CardFoot';
 import { CardMenu } from './CardMenu';
-import { EmptyDeck, editFilter } from './EmptyDeck';
-import { SwipeCard } from './SwipeCard';
-import { UnderCard } from './UnderCard';
+import { CardPicture } from './CardPicture';
+import { NoteSheet } from './NoteSheet';
 
-interface DeckCardProps {
-  deck: Deck;
-  onSwipe: (outcome: Outcome) => Promise<boolean>;
+type SheetName = 'menu' | 'note' | 'photo';
+
+function reasonFor(card: Card, gym: Gym, now: number): string {
+  if (card.problem.status === 'archived') return 'Archived';
+  return isProbablyGone(card, gym, now) ? 'Probably gone' : upNextReason(card, now, gym);
 }
 
-/** The deck's top card, with previous and next under it. */
-export function DeckCard({ deck, onSwipe }: DeckCardProps): ReactNode {
-  const run = useCommand();
+interface DeckCardProps {
+  gym: Gym;
+  deck: Deck;
+  card: Card;
+  play: OptimisticWrite<Deck>;
+}
+
+/** The face of a known problem's card. */
+export function DeckCard({ gym, deck, card, play }: DeckCardProps): ReactNode {
   const now = useNow(MINUTE);
-  const [sheet, setSheet] = useState<'menu' | 'photo' | null>(null);
-  const { top, place, view } = deck;
-  if (!top) return <EmptyDeck deck={deck} />;
-  const count = place.order.length;
-  const browse = (step: number): void =>
-    void run(moveDeck, { ...place, index: (place.index + step + count) % count });
+  const { problem, level, area } = card;
+  const { id, note } = problem;
+  // A sheet closes if its card leaves, and never carries on with the next one.
+  const [opened, setOpened] = useState<{ id: string; name: SheetName } | null>(null);
+  if (opened && opened.id !== id) setOpened(null);
+  const open = (name: SheetName): void => setOpened({ id, name });
+  const close = (): void => setOpened(null);
+  const ink = textOn(level.colorHex);
   return (
     <>
-      <SwipeCard onSwipe={onSwipe}>
-        <CardFace
-          of={top}
-          photo={top.photoId}
-          reason={upNextReason(top, now)}
-          onMenu={() => setSheet('menu')}
-        />
-        <CardFoot of={top} />
-      </SwipeCard>
-      <UnderCard>
+      <CardPicture card={card} reason={reasonFor(card, gym, now)} />
+      <CardBand
+        color={level.colorHex}
+        title={dotted(level.label, area?.name)}
+        detail={dotted(appearance(problem), problem.label)}
+        note={note}
+      >
         <IconButton
-          icon={ChevronLeft}
-          label="Previous"
-          disabled={count < 2}
-          onPress={() => browse(-1)}
+          icon={PenLine}
+          label={note === null ? 'Add a note' : 'Change the note'}
+          color={ink}
+          onPress={() => open('note')}
         />
-        {view.fault === null ? (
-          <Text variant="label" tone="muted">{`${place.index + 1} of ${count}`}</Text>
-        ) : (
-          <Button kind="quiet" label="This view needs repair" onPress={editFilter} />
-        )}
-        <IconButton
-          icon={ChevronRight}
-          label="Next"
-          disabled={count < 2}
-          onPress={() => browse(1)}
-        />
-      </UnderCard>
-      {sheet === 'menu' && (
+        <IconButton icon={Ellipsis} label="More" color={ink} onPress={() => open('menu')} />
+      </CardBand>
+      <CardFoot of={card} sessionId={deck.session?.id} now={now} />
+      {opened?.name === 'menu' && (
         <CardMenu
           deck={deck}
-          of={top}
-          onPhoto={() => setSheet('photo')}
-          onClose={() => setSheet(null)}
+          card={card}
+          play={play}
+          onPhoto={() => open('photo')}
+          onClose={close}
         />
       )}
-      {sheet === 'photo' && <ProblemPhotoSheet of={top} onClose={() => setSheet(null)} />}
+      {opened?.name === 'note' && <NoteSheet of={card} onClose={close} />}
+      {opened?.name === 'photo' && <ProblemPhotoSheet of={card} onClose={close} />}
     </>
   );
 }

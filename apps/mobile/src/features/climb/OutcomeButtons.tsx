@@ -1,38 +1,43 @@
 import type { Outcome } from '@logbook/core/entities/entities';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { tick } from '@/platform/haptics';
 import { Button } from '@/ui/Button';
 import { space } from '@/ui/theme';
+import { useCooldown } from './useCooldown';
 
-const DOUBLE_TAP_MS = 400;
+/** Two taps closer together than this are one tap of a shaking finger. */
+const BOUNCE_MS = 150;
 
 interface OutcomeButtonsProps {
   disabled: boolean;
-  onLog: (outcome: Outcome) => Promise<boolean>;
+  /** The card takes no attempt for a moment. */
+  settling: boolean;
+  /** Returns whether the attempt was taken. */
+  onLog: (outcome: Outcome) => boolean;
 }
 
-/** Fail and Send. The second tap of a double tap does nothing. */
-export function OutcomeButtons({ disabled, onLog }: OutcomeButtonsProps): ReactNode {
-  const [resting, setResting] = useState(false);
-  const press = (outcome: Outcome): void => {
-    if (resting) return;
-    setResting(true);
+export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProps): ReactNode {
+  const { active: bouncing, start } = useCooldown(BOUNCE_MS);
+  const lastTapAt = useRef(-Infinity);
+  // By the time of the touch, because a busy phone handles taps in bursts.
+  const press = (outcome: Outcome, { timeStamp }: GestureResponderEvent): void => {
+    if (Math.abs(timeStamp - lastTapAt.current) < BOUNCE_MS || !onLog(outcome)) return;
+    lastTapAt.current = timeStamp;
+    start();
     tick();
-    const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-    void Promise.all([onLog(outcome), pause]).then(() => setResting(false));
   };
   // The group is marked and not the buttons: a disabled button would lose the keyboard's focus.
   return (
-    <View role="group" aria-disabled={resting} style={styles.row}>
+    <View role="group" aria-disabled={settling || bouncing} style={styles.row}>
       <Button
         large
         label="Fail"
         icon={X}
         disabled={disabled}
-        onPress={() => press('fail')}
+        onPress={(event) => press('fail', event)}
         style={styles.button}
       />
       <Button
@@ -42,7 +47,7 @@ export function OutcomeButtons({ disabled, onLog }: OutcomeButtonsProps): ReactN
         icon={Check}
         iconAfter
         disabled={disabled}
-        onPress={() => press('send')}
+        onPress={(event) => press('send', event)}
         style={styles.button}
       />
     </View>

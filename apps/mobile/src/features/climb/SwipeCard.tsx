@@ -11,6 +11,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { cancelPress } from '@/platform/cancelPress';
 import { tick } from '@/platform/haptics';
 import { ownLayer } from '@/platform/ownLayer';
 import { Text } from '@/ui/Text';
@@ -47,15 +48,13 @@ function Stamp({ outcome, offset, width }: StampProps): ReactNode {
 }
 
 interface SwipeCardProps {
-  /** Resolves to whether the attempt was stored. */
-  onSwipe: (outcome: Outcome) => Promise<boolean>;
+  /** Returns whether the attempt was taken. */
+  onSwipe: (outcome: Outcome) => boolean;
   children: ReactNode;
-  /** A foot whose own rows scroll sideways, and so can't start a swipe. */
-  scrollingFoot?: ReactNode;
 }
 
 /** The card's movement. A drag runs on the UI thread and renders nothing. */
-export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps): ReactNode {
+export function SwipeCard({ onSwipe, children }: SwipeCardProps): ReactNode {
   const styles = useStyles();
   const cramped = useCramped();
   const width = useSharedValue(Infinity);
@@ -64,12 +63,9 @@ export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps):
   const scale = useSharedValue(1);
 
   const swiped = (outcome: Outcome): void => {
-    void onSwipe(outcome).then((stored) => {
-      const nextCard = stored && outcome === 'send';
-      offset.set(nextCard ? 0 : withSpring(0, SPRING));
-      if (nextCard)
-        scale.set(withSequence(withTiming(0.94, { duration: 0 }), withSpring(1, SPRING)));
-    });
+    const nextCard = onSwipe(outcome) && outcome === 'send';
+    offset.set(nextCard ? 0 : withSpring(0, SPRING));
+    if (nextCard) scale.set(withSequence(withTiming(0.94, { duration: 0 }), withSpring(1, SPRING)));
   };
 
   const pan = usePanGesture({
@@ -91,11 +87,11 @@ export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps):
     onDeactivate: (event) => {
       'worklet';
       const distance = event.absoluteX - downAt.get();
+      scheduleOnRN(cancelPress);
       if (event.canceled || Math.abs(distance) <= THRESHOLD * width.get()) {
         offset.set(withSpring(0, SPRING));
         return;
       }
-      offset.set(withTiming(Math.sign(distance) * 1.3 * width.get(), { duration: 160 }));
       scheduleOnRN(swiped, distance > 0 ? 'send' : 'fail');
     },
   });
@@ -120,7 +116,6 @@ export function SwipeCard({ onSwipe, children, scrollingFoot }: SwipeCardProps):
           {children}
         </View>
       </GestureDetector>
-      {scrollingFoot}
       <Stamp outcome="fail" offset={offset} width={width} />
       <Stamp outcome="send" offset={offset} width={width} />
     </Animated.View>

@@ -1,42 +1,59 @@
-import {
-  SessionOpenElsewhere,
-  rateAttempt,
-  type LoggedAttempt,
-} from '@logbook/client/attempts/logAttempt';
-import type { DeckPlace } from '@logbook/client/deck/deck';
-import { logCard, undoCard, type DraftCard } from '@logbook/client/deck/play';
-import { endSession } from '@logbook/client/sessions/endSession';
+import { rateAttempt } from '@logbook/client/attempts/logAttempt';
+import type { Card, Deck } from '@logbook/client/deck/deck';
+import { draftCard } from '@logbook/client/deck/draftCard';
+import { logCard, moveToKnown, type AttemptMove } from '@logbook/client/deck/logCard';
+import type { LogbookPorts } from '@logbook/client/store/ports';
 import { newsOf } from '@logbook/core/deck/news';
-import type { Attempt, Outcome } from '@logbook/core/entities/entities';
-import type { PlacedProblem } from '@logbook/core/problems/history';
+import type { Outcome } from '@logbook/core/entities/entities';
+import { pinOn } from '@logbook/core/wall/pins';
+import { matchingProblem } from '@logbook/core/wall/wall';
 import { useFocusEffect } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useRef, useState, type Dispatch, type SetStateAction } from 'react';
-import { reportFailure, useCommand, useWrite } from '@/shared/logbook/useCommand';
-import { confirm } from '@/ui/confirm';
+import { useCallback, useRef, useState } from 'react';
+import { useLogbook } from '@/shared/logbook/LogbookProvider';
+import { reportFailure, useCommand } from '@/shared/logbook/useCommand';
+import type { OptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
 import { toast } from '@/ui/toast';
+import { DISMISS_AFTER_MS } from '@/ui/useAutoDismiss';
+import { askToEndSession, endingSessionFirst } from './sessionElsewhere';
+import { useCooldown } from './useCooldown';
+import { idleWall, type OpenWall, type WallChoices } from './useWall';
 
-/** The card on top: a stored problem, or a draft as it would look. */
-export interface Card {
-  shown: PlacedProblem & { attempts: Attempt[] };
-  draft: DraftCard | null;
-}
+/** After a send, a second tap or swipe is still meant for the card that has gone. */
+const NEXT_CARD_MS = 500;
 
-export interface Logging {
-  /** Resolves to whether the attempt was stored. */
-  log: (place: DeckPlace, card: Card, outcome: Outcome) => Promise<boolean>;
-  /** The attempt that the quality sheet asks about. */
-  toRate: { attemptId: string; of: PlacedProblem } | null;
+interface Logging {
+  /** Logs on the card that is showing. Returns whether the attempt was taken. */
+  log: (outcome: Outcome) => boolean;
+  /** The card came up by itself a moment ago, and takes no attempt yet. */
+  settling: boolean;
+  /** The attempt that the stars ask about. */
+  toRate: AttemptMove | null;
   rate: (stars: number | null) => void;
+  /** The climber has turned to another problem: the stars go, and it can be logged at once. */
+  moveOn: () => void;
 }
 
-/** An attempt from swipe to rating: it is stored first, and then undo and stars are offered. */
-export function useLogging(setDraft: Dispatch<SetStateAction<DraftCard | null>>): Logging {
-  const write = useWrite();
+function cardOfWall({ draft, level, area, contents }: OpenWall, ports: LogbookPorts): Card | null {
+  if (!draft || !level) return null;
+  return draftCard(draft, { level, area, pin: pinOn(contents?.photo, draft.fields) }, ports);
+}
+
+/** An attempt from swipe to rating. The card, the toast and the stars don't wait for its write. */
+export function useLogging(
+  deck: Deck,
+  play: OptimisticWrite<Deck>,
+  wall: OpenWall | null,
+  setWall: (choices: WallChoices | null) => void,
+): Logging {
+  const logbook = useLogbook();
   const run = useCommand();
-  const [toRate, setToRate] = useState<Logging['toRate']>(null);
-  const storing = useRef(false);
+  const [toRate, setToRate] = useState<AttemptMove | null>(null);
+  const nextCard = useCooldown(NEXT_CARD_MS);
+  /** The last attempt, until the climber does something else. */
+  const latest = useRef<AttemptMove>(null);
+  const failedAt = useRef(-Infinity);
   const hideUndo = useRef<() => void>(undefined);
   useFocusEffect(
     useCallback(
@@ -48,53 +65,70 @@ export function useLogging(setDraft: Dispatch<SetStateAction<DraftCard | null>>)
     ),
   );
 
-  const store = (
-    place: DeckPlace,
-    { shown, draft }: Card,
-    outcome: Outcome,
-  ): Promise<LoggedAttempt | null> => {
-    const card = draft ?? shown.problem.id;
-    return write(logCard, place, card, outcome).catch(async (error: unknown) => {
-      if (!(error instanceof SessionOpenElsewhere)) throw error;
-      const agreed = await confirm({
-        title: `End your session at ${error.gymName}?`,
-        message: 'One session is open at a time. This attempt starts a new one here.',
-        action: 'End it and log',
-      });
-      if (!agreed) return null;
-      return write(async (tx) => {
-        await endSession(tx);
-        return logCard(tx, place, card, outcome);
-      });
+  const moveOn = (): void => {
+    latest.current = null;
+    setToRate(null);
+    nextCard.stop();
+  };
+  const takeBack = (): void => {
+    moveOn();
+    setWall(wall);
+  };
+
+  const announce = (move: AttemptMove, onSameOne?: () => void): void => {
+    const { card, attempt } = move;
+    const news = newsOf(card.problem, card.attempts, attempt);
+    // This toast takes the place of the one about the failure.
+    const followsFailure = Math.abs(attempt.at - failedAt.current) < DISMISS_AFTER_MS;
+    const undo = (): void => {
+      takeBack();
+      play(move.undo).catch(reportFailure);
+    };
+    hideUndo.current = toast({
+      message: followsFailure ? `${news}. An earlier attempt wasn’t saved.` : news,
+      icon: attempt.outcome === 'send' ? Check : X,
+      action: { label: 'Undo', onPress: undo },
+      otherAction: onSameOne && { label: 'Same one', onPress: onSameOne },
     });
   };
 
-  const log: Logging['log'] = async (place, card, outcome) => {
-    if (storing.current) return false;
-    storing.current = true;
-    const logged = await store(place, card, outcome).catch(reportFailure);
-    storing.current = false;
-    if (!logged) return false;
-    const undo = async (): Promise<void> => {
-      setToRate(null);
-      const undone = await run(undoCard, place, logged);
-      if (undone) setDraft(undone.result ? card.draft : null);
-    };
-    // A draft that was begun while this attempt was being stored stays.
-    setDraft((current) => (current === card.draft ? null : current));
-    setToRate({ attemptId: logged.attempt.id, of: card.shown });
-    hideUndo.current = toast({
-      message: newsOf(card.shown.problem, card.shown.attempts, logged.attempt),
-      icon: outcome === 'send' ? Check : X,
-      action: { label: 'Undo', onPress: () => void undo() },
+  const show = (move: AttemptMove, onSameOne?: () => void): void => {
+    const { problem } = move.card;
+    const sent = move.attempt.outcome === 'send';
+    const fromWall = wall !== null || deck.place.fromWall === problem.id;
+    latest.current = move;
+    play(move).catch((error: unknown) => {
+      failedAt.current = logbook.ports.clock();
+      if (latest.current === move) takeBack();
+      reportFailure(error);
     });
+    setWall(sent && fromWall ? idleWall(problem) : null);
+    setToRate(move);
+    if (sent) nextCard.start();
+    announce(move, onSameOne);
+  };
+
+  const begin = (move: AttemptMove): void => {
+    const match = wall?.contents && matchingProblem(wall.contents, wall.fields);
+    show(move, match ? () => show(moveToKnown(deck, move, match)) : undefined);
+  };
+
+  const log = (outcome: Outcome): boolean => {
+    const card = wall ? cardOfWall(wall, logbook.ports) : deck.top;
+    if (!card || nextCard.active) return false;
+    const move = (): AttemptMove => logCard(deck, card, outcome, logbook.ports);
+    if (deck.session && deck.session.gymId !== card.problem.gymId) {
+      void askToEndSession(logbook, deck.session, () => begin(endingSessionFirst(move())));
+      return false;
+    }
+    begin(move());
     return true;
   };
 
   const rate = (stars: number | null): void => {
-    if (toRate && stars !== null) void run(rateAttempt, toRate.attemptId, stars);
+    if (toRate && stars !== null) void run(rateAttempt, toRate.attempt.id, stars);
     setToRate(null);
   };
 
-  return { log, toRate, rate };
+  return { log, settling: nextCard.active, toRate, rate, moveOn };
 }

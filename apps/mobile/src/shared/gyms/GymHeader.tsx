@@ -14,45 +14,42 @@ interface GymHeaderProps {
   /** Usually the current gym's name. Tapping it opens the gyms. */
   title: string;
   detail: string;
-  /** Makes the line under the title a button of its own. */
-  onPressDetail?: () => void;
+  /** For a tab that chooses among the gyms in its own way. */
+  onPressTitle?: () => void;
   /** The tab's own buttons. */
   children?: ReactNode;
 }
 
 /** The top of every tab. */
-export function GymHeader({ title, detail, onPressDetail, children }: GymHeaderProps): ReactNode {
+export function GymHeader({ title, detail, onPressTitle, children }: GymHeaderProps): ReactNode {
   const colors = useColors();
-  const detailText = (
-    <Text variant="caption" tone="muted" numberOfLines={1}>
-      {detail}
-    </Text>
-  );
   return (
     <TextScaleLimit value={BAR_TEXT_SCALE}>
       <View style={styles.header}>
-        <View role="heading" aria-level={1} style={styles.titles}>
-          <Touchable
-            aria-label={`${title}, change gym`}
-            onPress={() => router.navigate('/gyms')}
-            style={styles.gym}
-          >
-            <Text variant="title" numberOfLines={1} style={styles.name}>
-              {title}
-            </Text>
-            <ChevronDown aria-hidden size={18} color={colors.ink} style={styles.chevron} />
-          </Touchable>
-          {onPressDetail ? (
-            <Touchable onPress={onPressDetail} style={styles.detail}>
-              {detailText}
+        <View style={styles.row}>
+          <View role="heading" aria-level={1} style={styles.title}>
+            <Touchable
+              aria-label={`${title}, change gym`}
+              onPress={onPressTitle ?? (() => router.navigate('/gyms'))}
+              style={styles.gym}
+            >
+              <Text variant="title" numberOfLines={1} style={styles.name}>
+                {title}
+              </Text>
+              <ChevronDown aria-hidden size={18} color={colors.ink} style={styles.chevron} />
             </Touchable>
-          ) : (
-            <View style={styles.detail}>{detailText}</View>
-          )}
+          </View>
+          <SyncBadge />
+          {children}
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => router.navigate('/settings')}
+          />
         </View>
-        <SyncBadge />
-        {children}
-        <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
+        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.detail}>
+          {detail}
+        </Text>
       </View>
     </TextScaleLimit>
   );
@@ -60,22 +57,22 @@ export function GymHeader({ title, detail, onPressDetail, children }: GymHeaderP
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    paddingBottom: 2,
+    paddingTop: space.xs + 2,
+    paddingBottom: 1,
     paddingLeft: space.lg,
     paddingRight: space.xs + 1,
   },
-  titles: { flex: 1, alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, alignItems: 'flex-start' },
   gym: {
     maxWidth: '100%',
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: space.lg,
     gap: space.xs,
   },
   chevron: { flexShrink: 0 },
   name: { flexShrink: 1 },
-  detail: { maxWidth: '100%', minHeight: space.xl },
+  // It tucks under the buttons, and must not take their taps.
+  detail: { marginTop: -3, pointerEvents: 'none' },
 });

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { goHome } from '@/ui/navigation';
 import { useCommand } from '../logbook/useCommand';
 
-/** Counts the problems that other screens put on top, which a draft on Climb must not hide. */
+/** Counts the times that another screen has chosen the top card, which the wall must not hide. */
 export const timesPutOnTop = create(() => 0);
 
 /** Shows Climb with a problem on top of the deck. */
