@@ -54,6 +54,7 @@ export function PinBoard({
   };
   return (
     <View
+      testID="pin-board"
       style={styles.board}
       // A screen that is out of sight measures zero.
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
