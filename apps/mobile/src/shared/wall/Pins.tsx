@@ -9,16 +9,9 @@ import { TARGET, radius } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { PinMark } from './PinMark';
 import type { ProblemChoice } from './ProblemTiles';
-import { spokenName } from './tileWords';
+import { MATCHING, pinName } from './tileWords';
 
 const CENTRE = { x: TARGET / 2, y: TARGET / 2 };
-
-/** "Pinned top left", which is all that tells two pins of one grade apart without the photo. */
-function whereabouts({ x, y }: Point): string {
-  const down = y < 1 / 3 ? 'top' : y < 2 / 3 ? 'centre' : 'bottom';
-  const across = x < 1 / 3 ? 'left' : x < 2 / 3 ? 'middle' : 'right';
-  return `Pinned ${down} ${across}`;
-}
 
 interface PinsProps extends ProblemChoice {
   /** The size of the photo on screen. */
@@ -44,7 +37,7 @@ export function Pins({
   // Oldest first, so that neither a new pin nor another order moves those that are there.
   const pinned = sorted(problems, (a, b) => compareIds(a.problem, b.problem)).flatMap((history) => {
     const { pin } = history;
-    return pin ? { history, pin, spot: { x: pin.x * size.width, y: pin.y * size.height } } : [];
+    return pin ? { history, spot: { x: pin.x * size.width, y: pin.y * size.height } } : [];
   });
   const spots = pinned.map(({ spot }) => spot);
   const places = spreadOut(spots, size, TARGET);
@@ -61,13 +54,13 @@ export function Pins({
           ))}
         </Svg>
       </View>
-      {pins.map(({ history, pin, at }) => {
+      {pins.map(({ history, at }) => {
         const { problem, level, stats } = history;
         const [matching, selected] = [problem.id === matchingId, problem.id === selectedId];
         const button = (
           <Touchable
             testID="wall-pin"
-            aria-label={dotted(spokenName(history, now, matching), whereabouts(pin))}
+            aria-label={dotted(pinName(history, now), matching && MATCHING)}
             selected={selected || undefined}
             onPress={() => onPick(history)}
             onLongPress={onHold && (() => onHold(history))}

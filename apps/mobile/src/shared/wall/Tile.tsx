@@ -1,4 +1,5 @@
 import type { ProblemHistory } from '@logbook/core/problems/history';
+import { dotted } from '@logbook/core/problems/naming';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
@@ -7,7 +8,7 @@ import { useIconSize, useTextScale } from '@/ui/textScale';
 import { TARGET, radius, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
 import { ProblemChip } from '../problems/ProblemChip';
-import { spokenName, tileDetail, tileTitle } from './tileWords';
+import { MATCHING, tileDetail, tileName, tileTitle } from './tileWords';
 
 /** The window's width, at normal text size, in which two tiles fit side by side. */
 const ROOM_FOR_TWO = 300;
@@ -38,11 +39,12 @@ export function Tile({
   const iconSize = useIconSize(11);
   const width = `${100 / useTileColumns()}%` as const;
   const { sent } = history.stats;
+  const [title, detail] = [tileTitle(history, withArea), tileDetail(history, now)];
   const standsOut = matching || props.selected;
   return (
     <Touchable
       testID="wall-tile"
-      aria-label={spokenName(history, now, matching)}
+      aria-label={dotted(tileName(history, title, detail), matching && MATCHING)}
       {...props}
       style={[styles.tile, { width }, standsOut && styles.standsOut]}
     >
@@ -57,12 +59,12 @@ export function Tile({
           numberOfLines={2}
           style={styles.title}
         >
-          {tileTitle(history, withArea)}
+          {title}
         </Text>
         <View style={styles.result}>
           {sent && <Check aria-hidden size={iconSize} strokeWidth={3} color={muted} />}
           <Text variant="tiny" tone="muted" style={styles.detail}>
-            {tileDetail(history, now)}
+            {detail}
           </Text>
         </View>
       </View>

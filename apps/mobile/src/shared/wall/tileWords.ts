@@ -3,6 +3,7 @@ import type { ProblemHistory } from '@logbook/core/problems/history';
 import { dotted, fullName, positionNames } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import { daysAgo } from '@logbook/core/text/times';
+import type { Point } from '@logbook/core/wall/pins';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatWeekday } from '@/ui/dates';
 
@@ -36,13 +37,28 @@ export function tileDetail(history: ProblemHistory, now: number): string {
   return dotted(result(history), lastClimbedAt !== null && shortAge(lastClimbedAt, now));
 }
 
-/** What a screen reader calls a tile or a pin. */
-export function spokenName(history: ProblemHistory, now: number, matching = false): string {
-  const { lastClimbedAt } = history.stats;
+/** A tile's accessible name: the problem's full name, and then its printed words for voice control. */
+export function tileName(history: ProblemHistory, title: string, detail: string): string {
+  const name = fullName(history);
+  return dotted(name !== title && name, title, detail);
+}
+
+/** "Pinned top left", which is all that tells two pins of one grade apart without the photo. */
+function whereabouts({ x, y }: Point): string {
+  const down = y < 1 / 3 ? 'top' : y < 2 / 3 ? 'centre' : 'bottom';
+  const across = x < 1 / 3 ? 'left' : x < 2 / 3 ? 'middle' : 'right';
+  return `Pinned ${down} ${across}`;
+}
+
+export function pinName(history: ProblemHistory, now: number): string {
+  const { pin, stats } = history;
   return dotted(
     fullName(history),
     result(history),
-    lastClimbedAt !== null && daysAgo(lastClimbedAt, now),
-    matching && 'Looks like yours',
+    stats.lastClimbedAt !== null && daysAgo(stats.lastClimbedAt, now),
+    pin && whereabouts(pin),
   );
 }
+
+/** Ends the name of the tile or pin that stands out. */
+export const MATCHING = 'Looks like yours';
