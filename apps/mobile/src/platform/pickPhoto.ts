@@ -6,9 +6,11 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  type ImagePickerAsset,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { discardTemporary } from './discardTemporary';
+import { addWhiteGround } from './whiteGround';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -22,11 +24,16 @@ export class CameraRefused extends ValidationError {
 const PICKER_EXIT_MS = Platform.OS === 'ios' ? 700 : 0;
 
 /** The result is drawn from pixels alone, so it is upright and has none of the file's metadata. */
-async function redraw(uri: string, { longestSide, quality }: Encoding): Promise<Uint8Array> {
+async function redraw(
+  { uri, width, height }: ImagePickerAsset,
+  { longestSide, quality }: Encoding,
+): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri, {
     maxWidth: longestSide,
     maxHeight: longestSide,
   });
+  const scale = Math.min(1, longestSide / Math.max(width, height));
+  addWhiteGround(context, { width: Math.round(scale * width), height: Math.round(scale * height) });
   const image = await context.renderAsync().finally(() => context.release());
   const saved = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true })
@@ -41,13 +48,13 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoFiles | null>
     throw new CameraRefused();
   }
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const uri = (await launch({ mediaTypes: 'images' })).assets?.[0]?.uri;
-  if (uri === undefined) return null;
+  const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
+  if (!asset) return null;
   const pickerGone = new Promise((resolve) => setTimeout(resolve, PICKER_EXIT_MS));
   try {
-    return await encodePhoto((encoding) => redraw(uri, encoding));
+    return await encodePhoto((encoding) => redraw(asset, encoding));
   } finally {
     await pickerGone;
-    discardTemporary(uri);
+    discardTemporary(asset.uri);
   }
 }

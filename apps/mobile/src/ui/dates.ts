@@ -23,6 +23,9 @@ export const formatWeekday = formatter({ weekday: 'short' });
 /** "Jan". */
 export const formatShortMonth = formatter({ month: 'short' });
 
+/** "January". */
+export const formatMonthName = formatter({ month: 'long' });
+
 /** "January 2027". */
 export const formatMonth = formatter({ month: 'long', year: 'numeric' });
 
