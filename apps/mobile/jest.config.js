@@ -31,7 +31,7 @@ function project(platform) {
       '@shopify/flash-list/jestSetup',
       '<rootDir>/testing/nativeModules.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/testing/patience.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/patience.js', '<rootDir>/testing/cleanUp.js'],
     transform: {
       '/apps/mobile/src/.+(?<!\\.test)\\.tsx?$': [babelJest, compiled],
       ...preset.transform,

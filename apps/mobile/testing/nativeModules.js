@@ -1,8 +1,8 @@
 import { NativeModules } from 'react-native';
-import { opSqliteProxy } from './opSqliteProxy';
+import { opSqliteConstants, opSqliteProxy } from './opSqliteProxy';
 
 globalThis.__OPSQLiteProxy = opSqliteProxy;
-NativeModules.OPSQLite = {};
+NativeModules.OPSQLite = opSqliteConstants;
 
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),

@@ -1,3 +1,4 @@
+import { emptyPhotoStore } from '../store/photoStore';
 import { inTransaction, type Sql } from '../store/sql';
 
 /**
@@ -18,4 +19,5 @@ export async function emptyFile(sql: Sql): Promise<void> {
   // Dropping only marks pages as free. This cuts them off, and empties the log that has copies.
   await sql.execute('VACUUM');
   await sql.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  await emptyPhotoStore(sql);
 }

@@ -7,6 +7,8 @@ export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export interface Sql {
   execute(statement: string, params?: SqlValue[]): Promise<Record<string, unknown>[]>;
   close(): Promise<void>;
+  /** Gives the path of a second file for photos' bytes, on a platform that keeps them apart. */
+  photoStorePath?: () => Promise<string>;
 }
 
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
