@@ -1,0 +1,3 @@
+import { eraseStorage } from './opSqliteProxy';
+
+afterAll(() => eraseStorage());
