@@ -24,6 +24,8 @@ function project(platform) {
     ...preset,
     rootDir: __dirname,
     testMatch: ['<rootDir>/{src,testing}/**/*.test.{ts,tsx}'],
+    // The app holds on to this function, and each launch in a test installs a new fake clock.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: [
       ...preset.setupFiles,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { inIosBrowser } from '@/platform/install';
 import { accounts } from '@/shared/account/accounts';
+import { HomeScreenNotice } from '@/shared/install/HomeScreenNotice';
 import { Hold } from '@/shared/problems/Hold';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -25,7 +27,7 @@ interface WelcomeScreenProps {
 
 export function WelcomeScreen({ notice, onSignIn }: WelcomeScreenProps): ReactNode {
   const { background } = useColors();
-  const roomy = useWindowDimensions().height >= ROOM_FOR_HOLDS;
+  const roomy = useWindowDimensions().height >= ROOM_FOR_HOLDS && !inIosBrowser;
   return (
     <Screen
       footer={
@@ -63,6 +65,7 @@ export function WelcomeScreen({ notice, onSignIn }: WelcomeScreenProps): ReactNo
           <Text>{notice}</Text>
         </Panel>
       )}
+      <HomeScreenNotice />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { recordBackup } from '@logbook/client/backup/lastBackup';
 import { openBackup } from '@logbook/client/backup/openBackup';
 import { previewRestore } from '@logbook/client/backup/restore';
 import { writeBackup } from '@logbook/client/backup/writeBackup';
@@ -48,6 +49,7 @@ export function DataScreen(): ReactNode {
       const { missingPhotos } = await saveFile(fileName('backup'), 'zip', (write) =>
         writeBackup(logbook, fetchPhoto, write, onProgress),
       );
+      await recordBackup(logbook);
       setOutcome(
         missingPhotos === 0
           ? 'Your backup is ready. Keep it somewhere other than this device.'
