@@ -5,6 +5,7 @@ import { startProcess } from '@logbook/server/testing/process';
 import { expect, test as base } from '@playwright/test';
 import { button, card, tap } from './support/climb';
 import { startInGym } from './support/firstRun';
+import { watchSqlite, written } from './support/sqlite';
 
 const test = base.extend<{ installed: string }>({
   /** A copy of the built package, which the test may upgrade. */
@@ -44,6 +45,7 @@ test('the web app can be installed, and a new version interrupts and loses nothi
   context,
   installed,
 }) => {
+  await watchSqlite(page);
   await startInGym(page);
   const browser = await context.newCDPSession(page);
   const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
@@ -68,9 +70,10 @@ test('the web app can be installed, and a new version interrupts and loses nothi
   await tap(page, 'Fail', 'Skip');
   expect(await page.evaluate('window.version')).toBe(1);
 
+  await written(page);
   await context.setOffline(true);
   await page.reload({ waitUntil: 'commit' });
   await page.waitForFunction(() => (window as { version?: number }).version === 2);
-  await expect(card(page)).toContainText('3 attempts');
+  await expect(card(page)).toContainText('3 goes');
   await expect(button(page, 'End session')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { chooseFile, download } from './support/files';
 import { startInGym } from './support/firstRun';
 import { test } from './support/noServer';
 import { sheet, shown } from './support/screen';
+import { watchSqlite, written } from './support/sqlite';
 
 const RISK = 'This browser may erase your logbook';
 
@@ -96,6 +97,7 @@ test('storage: when it is full the logbook opens and exports, and recovers once 
   // On disk, as a climber's is: a private context keeps its files in memory, by other rules.
   const context = await playwright.chromium.launchPersistentContext('', launchOptions);
   const page = await context.newPage();
+  await watchSqlite(page);
   const browser = await context.newCDPSession(page);
   const { origin } = new URL(site.url);
   const setQuota = (quotaSize?: number) =>
@@ -110,6 +112,7 @@ test('storage: when it is full the logbook opens and exports, and recovers once 
 
   await startInGym(page);
   await tap(page, 'New Blue', 'Fail', 'Skip');
+  await written(page);
   // What SQLite leaves when storage runs out while it adds a spare file.
   await page.evaluate(async () => {
     let folder = await navigator.storage.getDirectory();
@@ -128,7 +131,8 @@ test('storage: when it is full the logbook opens and exports, and recovers once 
 
   await setQuota();
   await tap(page, 'Back', 'Back', 'Fail', 'Skip');
+  await written(page);
   await page.reload();
-  await expect(card(page)).toContainText('2 attempts');
+  await expect(card(page)).toContainText('2 goes');
   await context.close();
 });
