@@ -1,4 +1,5 @@
 import { migrate } from './migrate';
+import { openPhotoStore } from './photoStore';
 import type { LogbookPorts } from './ports';
 import { Reader, type ReadCache } from './Reader';
 import { inTransaction } from './sql';
@@ -34,6 +35,7 @@ export class Logbook {
   static async open(ports: LogbookPorts): Promise<Logbook> {
     try {
       await migrate(ports.sql);
+      await openPhotoStore(ports.sql);
     } catch (error) {
       await ports.sql.close();
       throw error;
