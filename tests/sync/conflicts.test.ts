@@ -5,7 +5,8 @@ import { loadCurrentGym } from '@logbook/client/gyms/currentGym';
 import { removeGym } from '@logbook/client/gyms/removeGym';
 import { saveGym } from '@logbook/client/gyms/saveGym';
 import { deleteAttempt, editAttempt } from '@logbook/client/history/editAttempts';
-import { deleteSession } from '@logbook/client/history/editSessions';
+import { deleteSession, setSessionNote } from '@logbook/client/history/editSessions';
+import { joinSessions } from '@logbook/client/history/joinSessions';
 import { loadSummary } from '@logbook/client/history/summaries';
 import { addProblem, editProblem } from '@logbook/client/problems/editProblem';
 import { loadGymHistories, loadHistory } from '@logbook/client/problems/histories';
@@ -283,4 +284,25 @@ describe('repair', () => {
     await tablet.sync();
     expect(await tablet.read(loadVisibleAttempts)).toContain(late.id);
   });
+});
+
+it('sessions that both devices join become one, with both notes and a late attempt', async () => {
+  const first = await logNew(phone);
+  await phone.write(setSessionNote, await phone.write(endSession), 'Cold');
+  wait(MINUTE);
+  const second = await logNew(tablet);
+  await syncBoth();
+  wait(MINUTE);
+  await phone.write(joinSessions, first.sessionId, second.sessionId);
+  await logNew(tablet);
+  await tablet.write(setSessionNote, second.sessionId, 'Warm');
+  await tablet.write(joinSessions, second.sessionId, first.sessionId);
+  await syncBoth();
+  for (const device of [phone, tablet]) {
+    expect(await device.read(loadSummary, second.sessionId)).toMatchObject({
+      open: true,
+      tally: { attempts: 3 },
+      session: { id: first.sessionId, note: 'Cold\nWarm' },
+    });
+  }
 });

@@ -1,5 +1,5 @@
 import { deleteAttempt } from '@logbook/client/history/editAttempts';
-import { moveSession } from '@logbook/client/history/editSessions';
+import { retimeSession } from '@logbook/client/history/editSessions';
 import { loadEntry } from '@logbook/client/history/summaries';
 import { autoEndSessions } from '@logbook/client/sessions/endSession';
 import { loadOpenSession } from '@logbook/client/sessions/openSession';
@@ -104,7 +104,7 @@ it('a session that its device never ended can be moved to another day', async ()
   const { sessionId } = await logIn(2030);
   phone.clock.now = Date.UTC(2030, 0);
   await converge(account, phone, tablet);
-  const startedAt = tablet.clock.now - DAY;
-  await tablet.write(moveSession, sessionId, startedAt);
+  const startedAt = new Date('2026-12-01T18:00').getTime();
+  await tablet.write(retimeSession, sessionId, { day: '2026-12-01', start: 18 * 60 });
   expect(await tablet.find('sessions', sessionId)).toMatchObject({ state: 'ended', startedAt });
 });

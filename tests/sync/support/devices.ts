@@ -1,5 +1,5 @@
 import { logAttempt } from '@logbook/client/attempts/logAttempt';
-import { loadHistoryPage } from '@logbook/client/history/historyPage';
+import { loadWholeHistory } from '@logbook/client/history/historyList';
 import { PhotoSync } from '@logbook/client/photos/PhotoSync';
 import { loadGymHistories } from '@logbook/client/problems/histories';
 import { loadNotices } from '@logbook/client/reconcile/notices';
@@ -90,12 +90,7 @@ export async function loadVisibleAttempts(db) {
       }
     }
   }
-  const inHistory = [];
-  let after = null;
-  do {
-    const page = await loadHistoryPage(db, after);
-    inHistory.push(...page.entries.flatMap(({ goes }) => goes.map(({ attempt }) => attempt.id)));
-    after = page.next;
-  } while (after);
+  const entries = await loadWholeHistory(db);
+  const inHistory = entries.flatMap(({ goes }) => goes.map(({ attempt }) => attempt.id));
   return inHistory.filter((id) => onProblems.has(id)).sort();
 }

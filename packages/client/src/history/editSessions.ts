@@ -1,64 +1,101 @@
-import type { Attempt } from '@logbook/core/entities/entities';
-import { ValidationError } from '@logbook/core/validation';
-import type { Span } from '@logbook/core/sessions/amending';
-import { endAfterLastAttempt } from '@logbook/core/sessions/lifecycle';
-import { DAY } from '@logbook/core/time';
-import { autoEndSessions } from '../sessions/endSession';
+import { byId } from '@logbook/core/collections';
+import { hasRealTime, withTimeFlags } from '@logbook/core/sessions/knownTimes';
+import type { Span } from '@logbook/core/sessions/lifecycle';
+import {
+  instantOn,
+  minuteOfDay,
+  sessionTimes,
+  timesOf,
+  type SessionTimes,
+} from '@logbook/core/sessions/sessionTimes';
+import { lastAttemptTime } from '@logbook/core/sessions/summary';
+import { duration } from '@logbook/core/text/times';
+import { MINUTE } from '@logbook/core/time';
+import { ValidationError, validate } from '@logbook/core/validation';
 import { deleteRows } from '../store/deleteRows';
-import type { Reader } from '../store/Reader';
+import { loadParts } from '../store/merges';
+import { deletedElsewhere, type Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-import { addAttempt, type AttemptInput } from './editAttempts';
-import { loadEntries, loadEntry } from './summaries';
+import { backdateProblems, removeMistakenProblems, sessionToAmend } from './amendments';
+import { checkNoOverlap, checkPast, endFor, loadStart } from './placing';
+import { partIdsOf, type SessionEntry } from './summaries';
 
-/** A session entered by hand lies in the past, and clear of the others. */
-async function checkFree(db: Reader, span: Span, ownId = ''): Promise<void> {
-  if (span.endedAt > db.now) throw ValidationError.of('at', 'That time hasn’t come yet');
-  if (span.startedAt < 0) throw ValidationError.of('at', 'Choose a later date');
-  const nearby = await db.live('sessions', 'startedAt BETWEEN ? AND ? AND id <> ?', [
-    span.startedAt - DAY,
-    span.endedAt,
-    ownId,
-  ]);
-  const clash = (await loadEntries(db, nearby)).find(
-    ({ open, endedAt }) => open || endedAt >= span.startedAt,
-  );
-  if (clash)
-    throw ValidationError.of('at', `You already have a session at ${clash.gymName} at that time`);
+async function retimedSpan(
+  db: Reader,
+  entry: SessionEntry,
+  changes: Partial<SessionTimes>,
+): Promise<Span> {
+  const times = { ...timesOf(entry), ...changes };
+  const room = lastAttemptTime(entry) - entry.startedAt;
+  let { startedAt } = entry;
+  if (changes.day !== undefined || changes.start !== undefined) {
+    const keepsClockTimes =
+      changes.start === undefined && entry.goes.some(({ attempt }) => attempt.timeKnown);
+    startedAt = keepsClockTimes
+      ? instantOn(times.day, minuteOfDay(startedAt)) + (startedAt % MINUTE)
+      : await loadStart(db, times, room, entry);
+    checkPast(db, startedAt, room);
+  }
+  const endedAt =
+    changes.length === undefined
+      ? startedAt + entry.endedAt - entry.startedAt
+      : endFor(startedAt, room, changes.length);
+  if (endedAt < startedAt + room) {
+    const least = duration(Math.ceil(room / MINUTE) * MINUTE);
+    throw ValidationError.of('length', `Its attempts take ${least}, so it can’t be shorter`);
+  }
+  if (times.start !== null) await checkNoOverlap(db, 'start', { startedAt, endedAt }, entry);
+  return { startedAt, endedAt };
 }
 
-/** Enters a forgotten session, already ended. It begins with an attempt, as every session does. */
-export async function addPastSession(
+/** Changes an ended session's day, start or length. Its attempts move with it. */
+export async function retimeSession(
   tx: Writer,
-  gymId: string,
-  first: AttemptInput,
-): Promise<Attempt> {
-  await tx.get('gyms', gymId);
-  await checkFree(tx, { startedAt: first.at, endedAt: first.at });
-  const session = await tx.insert('sessions', {
-    gymId,
-    startedAt: first.at,
-    endedAt: endAfterLastAttempt(first.at),
-    state: 'ended',
+  sessionId: string,
+  input: Partial<SessionTimes>,
+): Promise<void> {
+  const changes = validate(sessionTimes.partial(), input);
+  const entry = await sessionToAmend(tx, sessionId);
+  if (entry.open) throw new ValidationError('End this session first.');
+  const span = await retimedSpan(tx, entry, changes);
+  const shift = span.startedAt - entry.startedAt;
+
+  const parts = byId(entry.parts);
+  const attempts = await tx.liveWith('attempts', 'sessionId', partIdsOf(entry));
+  const moved = attempts.map((attempt) => ({
+    problemId: attempt.problemId,
+    at: attempt.at + shift,
+    timeKnown: changes.start !== null && hasRealTime(attempt, parts.get(attempt.sessionId)),
+  }));
+  await tx.update('attempts', attempts, (_, index) => moved[index] ?? {});
+  await backdateProblems(tx, moved);
+
+  const ends = entry.parts.map(({ endedAt }) => (endedAt ?? entry.endedAt) + shift);
+  await tx.update('sessions', entry.parts, (part, index) => {
+    const { startKnown, lengthKnown } = withTimeFlags(part);
+    const end = ends[index] ?? span.endedAt;
+    return {
+      startedAt: part.startedAt + shift,
+      endedAt: end === Math.max(...ends) ? span.endedAt : Math.min(end, span.endedAt),
+      state: 'ended' as const,
+      startKnown: changes.start === undefined ? startKnown : changes.start !== null,
+      lengthKnown: changes.length === undefined ? lengthKnown : changes.length !== null,
+    };
   });
-  return addAttempt(tx, session.id, first);
 }
 
-/** Gives an ended session another start. Its attempts keep their spacing. */
-export async function moveSession(tx: Writer, sessionId: string, startedAt: number): Promise<void> {
-  await autoEndSessions(tx);
-  const session = await tx.get('sessions', sessionId);
-  const entry = await loadEntry(tx, sessionId);
-  if (!entry || entry.open) throw new ValidationError('End this session first.');
-  const shift = startedAt - entry.startedAt;
-  if (shift === 0) return;
-  const endedAt = entry.endedAt + shift;
-  await checkFree(tx, { startedAt, endedAt }, sessionId);
-  const attempts = await tx.liveWith('attempts', 'sessionId', [sessionId]);
-  await tx.update('attempts', attempts, ({ at }) => ({ at: at + shift }));
-  await tx.update('sessions', [session], { startedAt, endedAt, state: 'ended' });
+/** Sets the note as it is shown, so it replaces those of all the parts of a joined session. */
+export async function setSessionNote(tx: Writer, sessionId: string, note: string): Promise<void> {
+  const [parts] = await loadParts(tx, 'sessions', [sessionId]);
+  if (!parts) throw deletedElsewhere();
+  await tx.update('sessions', parts, (_, index) => ({ note: index === 0 ? note : null }));
 }
 
-/** Deletes a session with its attempts. Its problems stay. */
+/** Deletes a session with its attempts, and the problems that were there only because of them. */
 export async function deleteSession(tx: Writer, sessionId: string): Promise<void> {
-  await deleteRows(tx, 'sessions', await tx.liveWith('sessions', 'id', [sessionId]));
+  const parts = (await loadParts(tx, 'sessions', [sessionId])).flat();
+  const partIds = parts.map(({ id }) => id);
+  const attempts = await tx.liveWith('attempts', 'sessionId', partIds);
+  await deleteRows(tx, 'sessions', parts);
+  await removeMistakenProblems(tx, attempts);
 }

@@ -61,7 +61,10 @@ export async function loadHistoryPage(
 ): Promise<HistoryPage> {
   const { open, ended } = await loadSessions(db, after, PAGE_SIZE);
   return {
-    entries: await loadEntries(db, open && !after ? [open, ...ended] : ended),
+    entries: await loadEntries(
+      db,
+      (open && !after ? [open, ...ended] : ended).map(({ id }) => id),
+    ),
     next: cursorOf(ended[PAGE_SIZE - 1]),
   };
 }

@@ -1,13 +1,19 @@
-import { distinct } from '@logbook/core/collections';
+import { byId, distinct } from '@logbook/core/collections';
 import type { Session } from '@logbook/core/entities/entities';
-import { bestHighlight, headline } from '@logbook/core/sessions/headline';
-import { summarise, type SessionSummary } from '@logbook/core/sessions/summary';
+import type { Parts } from '@logbook/core/entities/merges';
+import { headline } from '@logbook/core/sessions/headline';
+import { combinedOver } from '@logbook/core/sessions/mergedSession';
+import { goesBySession, summarise, type SessionSummary } from '@logbook/core/sessions/summary';
 import { loadHistories } from '../problems/histories';
 import { loadOpenSession } from '../sessions/openSession';
+import { loadParts } from '../store/merges';
 import type { Reader } from '../store/Reader';
-import { loadIsNewGrade } from './newGrade';
+import { IN_LIST } from '../store/sql';
+import { loadMilestones } from './milestones';
 
 export interface SessionEntry extends SessionSummary {
+  /** The stored rows that `session` stands for: more than one if sessions were joined. */
+  parts: Parts<Session>;
   gymName: string;
   /** The next attempt would join it. */
   open: boolean;
@@ -17,23 +23,42 @@ export interface SessionReview extends SessionEntry {
   headline: string;
 }
 
-/** Reads these sessions' attempts and the histories of their problems, and nothing else. */
-export async function loadEntries(db: Reader, sessions: Session[]): Promise<SessionEntry[]> {
-  const sessionIds = sessions.map(({ id }) => id);
-  const attempts = await db.liveWith('attempts', 'sessionId', sessionIds);
-  const histories = await loadHistories(db, distinct(attempts.map(({ problemId }) => problemId)));
-  const gyms = await db.liveWith('gyms', 'id', distinct(sessions.map(({ gymId }) => gymId)));
-  const open = await loadOpenSession(db);
-  return sessions.flatMap((session) => {
-    const summary = summarise(session, histories);
-    if (!summary) return [];
-    const gymName = gyms.find(({ id }) => id === session.gymId)?.name ?? 'Deleted gym';
-    return [{ ...summary, gymName, open: session.id === open?.session.id }];
-  });
+export const partIdsOf = ({ parts }: SessionEntry): string[] => parts.map(({ id }) => id);
+
+/**
+ * Sums sessions up, each given by the id of any of its parts. It reads their attempts and the
+ * histories of their problems, and nothing else.
+ */
+export async function loadEntries(db: Reader, ids: string[]): Promise<SessionEntry[]> {
+  if (ids.length === 0) return [];
+  const sessions = await loadParts(db, 'sessions', ids);
+  const partIds = JSON.stringify(sessions.flat().map(({ id }) => id));
+  const [attempts, gyms, open] = await Promise.all([
+    db.fields('attempts', ['sessionId', 'problemId'], `sessionId ${IN_LIST}`, [partIds]),
+    db.liveWith('gyms', 'id', distinct(sessions.map(([{ gymId }]) => gymId))).then(byId),
+    loadOpenSession(db),
+  ]);
+  const climbedIds = new Set(attempts.map(({ sessionId }) => sessionId));
+  const problemIds = distinct(attempts.map(({ problemId }) => problemId));
+  const goes = goesBySession(await loadHistories(db, problemIds));
+  const byPartId = new Map<string, SessionEntry>();
+  for (const parts of sessions) {
+    const climbed = parts.filter(({ id }) => climbedIds.has(id));
+    const summary = summarise(combinedOver(parts, climbed), goes.get(parts[0].id) ?? []);
+    if (!summary) continue;
+    const entry = {
+      ...summary,
+      parts,
+      gymName: gyms.get(summary.session.gymId)?.name ?? 'Deleted gym',
+      open: parts.some(({ id }) => id === open?.session.id),
+    };
+    for (const { id } of parts) byPartId.set(id, entry);
+  }
+  return distinct(ids.flatMap((id) => byPartId.get(id) ?? []));
 }
 
 export async function loadEntry(db: Reader, sessionId: string): Promise<SessionEntry | null> {
-  const [entry] = await loadEntries(db, await db.liveWith('sessions', 'id', [sessionId]));
+  const [entry] = await loadEntries(db, [sessionId]);
   return entry ?? null;
 }
 
@@ -41,7 +66,6 @@ export async function loadEntry(db: Reader, sessionId: string): Promise<SessionE
 export async function loadSummary(db: Reader, sessionId: string): Promise<SessionReview | null> {
   const entry = await loadEntry(db, sessionId);
   if (!entry) return null;
-  const best = bestHighlight(entry.highlights);
-  const newGrade = best !== undefined && (await loadIsNewGrade(db, best.history.level, entry));
-  return { ...entry, headline: headline(entry, newGrade) };
+  const milestones = await loadMilestones(db, [entry]);
+  return { ...entry, headline: headline(entry, milestones.size > 0) };
 }

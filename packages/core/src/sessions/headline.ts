@@ -3,11 +3,7 @@ import type { GradeLevel } from '../entities/entities';
 import type { PlacedProblem } from '../problems/history';
 import { plural } from '../text/plural';
 import type { Highlight } from './highlights';
-import { problemsSent, type Go, type SessionSummary } from './summary';
-
-function hardness({ unranked, rank }: GradeLevel): number {
-  return unranked ? -1 : rank;
-}
+import { hardness, problemsSent, type Go, type SessionSummary } from './summary';
 
 /** Among problems of one grade: a long project, a flash, any other first send, a smoother one. */
 function merit(highlight: Highlight): number {
@@ -31,6 +27,11 @@ function gradeName({ label }: GradeLevel): string {
   return /^\d+$/.test(label) ? `grade ${label}` : label;
 }
 
+/** "First Level 5". */
+export function milestoneName(level: GradeLevel): string {
+  return `First ${gradeName(level)}`;
+}
+
 /** "4 problems, up to Blue", with a grade only where the grades can be compared. */
 function problemsUpTo(problems: PlacedProblem[]): string {
   const levels = problems.map(({ level }) => level).filter(({ unranked }) => !unranked);
@@ -40,14 +41,14 @@ function problemsUpTo(problems: PlacedProblem[]): string {
   return comparable ? `${count}, up to ${gradeName(top)}` : count;
 }
 
-/** "15 attempts over 3 sessions". Null if some of them came before this logbook. */
+/** "15 goes in 3 sessions". Null if some of them came before this logbook. */
 export function effort(highlight: Highlight): string | null {
   if (highlight.kind !== 'firstSend' || highlight.history.problem.climbedBefore !== 'no') {
     return null;
   }
-  const attempts = plural(highlight.attemptsTaken, 'attempt');
+  const goes = plural(highlight.attemptsTaken, 'go', 'goes');
   const { sessionsTaken } = highlight;
-  return sessionsTaken > 1 ? `${attempts} over ${sessionsTaken} sessions` : attempts;
+  return sessionsTaken > 1 ? `${goes} in ${sessionsTaken} sessions` : goes;
 }
 
 function aboutHighlight(best: Highlight, all: Highlight[], newGrade: boolean): string {
@@ -71,7 +72,7 @@ function aboutEffort(goes: Go[]): string {
   if (!most) return 'You showed up.';
   const [{ level }, tries] = most;
   if (tries.length > 1) {
-    return `You stuck with one ${gradeName(level)} for ${tries.length} attempts.`;
+    return `You stuck with one ${gradeName(level)} for ${tries.length} goes.`;
   }
   return byProblem.size > 1
     ? `You showed up and took on ${byProblem.size} problems.`

@@ -7,6 +7,11 @@ const IDLE_LIMIT = 30 * MINUTE;
 /** A time up to this far ahead comes of a small step of a clock. A later one comes of a wrong clock. */
 export const CLOCK_STEP_MAX = 2 * HOUR + MINUTE;
 
+export interface Span {
+  startedAt: number;
+  endedAt: number;
+}
+
 export function autoEndDeadline(lastAttemptAt: number, autoEndMinutes: number): number {
   return lastAttemptAt + autoEndMinutes * MINUTE;
 }
@@ -27,11 +32,7 @@ export function manualEnd(lastAttemptAt: number, now: number): number {
  * A session's start and end, stretched over attempts that were added or synced later. One that is
  * stored as open has the end that it would get by timing out.
  */
-export function sessionSpan(
-  session: Session,
-  firstAttemptAt: number,
-  lastAttemptAt: number,
-): { startedAt: number; endedAt: number } {
+export function sessionSpan(session: Session, firstAttemptAt: number, lastAttemptAt: number): Span {
   return {
     startedAt: Math.min(session.startedAt, firstAttemptAt),
     endedAt: Math.max(session.endedAt ?? endAfterLastAttempt(lastAttemptAt), lastAttemptAt),

@@ -1,1 +1,1 @@
-export { NewSessionScreen as default } from '@/features/history/NewSessionScreen';
+export { EnterSessionScreen as default } from '@/features/history/enter/EnterSessionScreen';

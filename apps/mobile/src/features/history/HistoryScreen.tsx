@@ -1,85 +1,105 @@
-import { loadHistoryList, type ListedSession } from '@logbook/client/history/historyPage';
+import { loadSessionDraft } from '@logbook/client/history/enterSession';
+import { WHOLE_HISTORY, loadVisitedGyms } from '@logbook/client/history/historyList';
+import { dotted } from '@logbook/core/problems/naming';
+import { SEARCH_MAX } from '@logbook/core/sessions/searchTerms';
+import { countGoes } from '@logbook/core/sessions/sessionDraft';
+import { noonOf } from '@logbook/core/sessions/sessionTimes';
+import { plural } from '@logbook/core/text/plural';
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useCurrentGym } from '@/shared/gyms/currentGym';
+import { StyleSheet, View } from 'react-native';
 import { GymHeader } from '@/shared/gyms/GymHeader';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
-import { Button } from '@/ui/Button';
-import { formatMonth } from '@/ui/dates';
-import { Loading } from '@/ui/EmptyState';
-import { EmptyTab } from '@/ui/EmptyTab';
+import { formatDay } from '@/ui/dates';
 import { IconButton } from '@/ui/IconButton';
-import { LongList } from '@/ui/LongList';
+import { ListRow } from '@/ui/ListRow';
 import { TabScreen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
+import { SearchField } from '@/ui/SearchField';
 import { space } from '@/ui/theme';
-import { SessionRow } from './SessionRow';
+import { useDebounced } from '@/ui/useDebounced';
+import { GymSheet } from './GymSheet';
+import { SessionList } from './SessionList';
 
-/** The list doubles each time its end comes near. */
-const FIRST_LIMIT = 60;
+/** A search may read every problem, so it waits for a pause in the typing. */
+const TYPING_PAUSE = 200;
 
 const enterSession = (): void => router.navigate('/session/new');
-const headingOf = ({ open, startedAt }: ListedSession): string =>
-  open ? 'Now' : formatMonth(startedAt);
 
-/** The sessions, with a heading before each month's first. */
-function withHeadings(sessions: ListedSession[]): (ListedSession | string)[] {
-  const headings = sessions.map(headingOf);
-  return sessions.flatMap((session, index) =>
-    headings[index] === headings[index - 1] ? [session] : [headingOf(session), session],
-  );
-}
-
-function Sessions(): ReactNode {
-  const [limit, setLimit] = useState(FIRST_LIMIT);
-  const sessions = useLogbookQuery(loadHistoryList, limit);
-  if (!sessions) return <Loading />;
-  if (sessions.length === 0) {
-    return (
-      <EmptyTab
-        icon={CalendarClock}
-        title="No sessions yet"
-        detail="Your first attempt on Climb starts one."
-      >
-        <Button label="Enter a past session" onPress={enterSession} />
-      </EmptyTab>
-    );
-  }
+function UnsavedSession(): ReactNode {
+  const draft = useLogbookQuery(loadSessionDraft, null);
+  if (!draft) return null;
   return (
-    <LongList
-      data={withHeadings(sessions)}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-      getItemType={(item) => typeof item}
-      onEndReached={() => setLimit(Math.max(limit, 2 * sessions.length))}
-      onEndReachedThreshold={1}
-      renderRow={(item) =>
-        typeof item === 'string' ? (
-          <Text variant="caption" tone="muted" role="heading" aria-level={2} style={styles.month}>
-            {item}
-          </Text>
-        ) : (
-          <SessionRow listed={item} />
-        )
-      }
-    />
+    <View style={styles.margins}>
+      <ListRow
+        chevron
+        title="Finish entering a session"
+        detail={dotted(
+          formatDay(noonOf(draft.times.day)),
+          `${plural(countGoes(draft.rows), 'attempt')} not saved yet`,
+        )}
+        onPress={enterSession}
+      />
+    </View>
   );
 }
 
 export function HistoryScreen(): ReactNode {
-  const layout = useCurrentGym();
+  const gyms = useLogbookQuery(loadVisitedGyms) ?? [];
+  const [filter, setFilter] = useState(WHOLE_HISTORY);
+  const [searching, setSearching] = useState(false);
+  const [narrowing, setNarrowing] = useState(false);
+  const query = useDebounced(filter.query, TYPING_PAUSE);
+  const sessionCount = gyms.reduce((sum, gym) => sum + gym.sessionCount, 0);
+  const all = { id: null, name: 'All gyms', sessionCount };
+  const scope = gyms.find(({ id }) => id === filter.gymId) ?? all;
+  const toggleSearch = (): void => {
+    setSearching(!searching);
+    setFilter({ ...filter, query: '' });
+  };
   return (
     <TabScreen>
-      <GymHeader title={layout?.gym.name ?? 'Gyms'} detail="Sessions at all your gyms">
-        <IconButton icon={Plus} label="Add a forgotten session" onPress={enterSession} />
+      <GymHeader
+        title="History"
+        detail={dotted(scope.name, sessionCount > 0 && plural(scope.sessionCount, 'session'))}
+        onPressTitle={() => setNarrowing(true)}
+      >
+        <IconButton
+          icon={searching ? X : Search}
+          label={searching ? 'Close search' : 'Search'}
+          onPress={toggleSearch}
+        />
+        <IconButton icon={Plus} label="Add a session" onPress={enterSession} />
       </GymHeader>
-      <Sessions />
+      {searching && (
+        <SearchField
+          autoFocus
+          label="Search sessions"
+          placeholder="Search problem, grade, tag or note"
+          maxLength={SEARCH_MAX}
+          value={filter.query}
+          onChangeText={(typed) => setFilter({ ...filter, query: typed })}
+        />
+      )}
+      <UnsavedSession />
+      <SessionList
+        filter={{ gymId: scope.id, query }}
+        onFilter={setFilter}
+        onEnter={enterSession}
+      />
+      {narrowing && (
+        <GymSheet<string | null>
+          title="Sessions at"
+          choices={[all, ...gyms]}
+          chosenId={scope.id}
+          onPick={(gymId) => setFilter({ ...filter, gymId })}
+          onClose={() => setNarrowing(false)}
+        />
+      )}
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  month: { paddingTop: space.lg, fontWeight: '600' },
-});
+const styles = StyleSheet.create({ margins: { paddingHorizontal: space.lg } });

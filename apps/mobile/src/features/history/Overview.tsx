@@ -6,7 +6,7 @@ import { formatDay } from '@/ui/dates';
 import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
-import { sessionLength } from './sessionLength';
+import { clockTimes, restWords, sessionLength } from './sessionWords';
 import { Timeline } from './Timeline';
 
 /** The top of a summary: when and where, the leading sentence, the counts and the timeline. */
@@ -20,8 +20,9 @@ export function Overview({ review }: { review: SessionReview }): ReactNode {
     { id: 'send-rate', label: 'Send rate', value: `${tally.sendRate}%` },
   ];
   const spoken = goes.map(({ attempt, history }) => `${history.level.label} ${attempt.outcome}`);
+  const times = dotted(clockTimes(review), restWords(review));
   return (
-    <View style={styles.overview}>
+    <View testID="overview" style={styles.overview}>
       <Text variant="caption" tone="muted">
         {dotted(formatDay(review.startedAt), review.gymName, sessionLength(review))}
       </Text>
@@ -40,8 +41,15 @@ export function Overview({ review }: { review: SessionReview }): ReactNode {
           </View>
         ))}
       </View>
-      <View accessible role="img" aria-label={`Timeline: ${spoken.join(', ')}`}>
-        <Timeline goes={goes} />
+      <View style={styles.timeline}>
+        <View accessible role="img" aria-label={`Timeline: ${spoken.join(', ')}`}>
+          <Timeline goes={goes} />
+        </View>
+        {times !== '' && (
+          <Text variant="caption" tone="muted">
+            {times}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -56,5 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.md,
   },
+  timeline: { gap: space.sm },
   half: { width: '47%' },
 });

@@ -15,7 +15,7 @@ export function Timeline({ goes, small }: { goes: Go[]; small?: boolean }): Reac
   const bars = timeline(goes);
   const perLine = Math.min(bars.length, BARS_PER_LINE);
   const slim = small || perLine > 30;
-  const [shortest, tallest, widest] = small ? [6, SMALL_TIMELINE_HEIGHT, 9] : [14, 74, 22];
+  const [shortest, tallest, widest] = small ? [6, SMALL_TIMELINE_HEIGHT, 9] : [12, 48, 22];
   // Several lines together are hardly taller than one.
   const rise = (tallest - shortest) / Math.ceil(bars.length / BARS_PER_LINE);
   const percent = (share: number): `${number}%` =>

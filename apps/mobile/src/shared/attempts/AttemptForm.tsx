@@ -1,14 +1,12 @@
+import { problemsClimbed } from '@logbook/client/history/attemptChoices';
 import type { AttemptInput } from '@logbook/client/history/editAttempts';
+import type { SessionEntry } from '@logbook/client/history/summaries';
 import { changedFields } from '@logbook/core/changes';
-import type { ProblemHistory } from '@logbook/core/problems/history';
-import { holdsName } from '@logbook/core/problems/naming';
+import { appearance } from '@logbook/core/problems/naming';
 import { ValidationError } from '@logbook/core/validation';
-import { timeNear, type Span } from '@logbook/core/sessions/amending';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/Button';
-import { DateField } from '@/ui/DateField';
-import { formatDay } from '@/ui/dates';
 import { IconButton } from '@/ui/IconButton';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -17,6 +15,7 @@ import { confirmDiscard } from '../forms/useDiscardGuard';
 import { failureMessage } from '../logbook/failureMessage';
 import { useWrite, type Write } from '../logbook/useCommand';
 import { ProblemRow } from '../problems/ProblemRow';
+import { AttemptTimeField } from './AttemptTimeField';
 import { ProblemPicker, type ProblemChoice } from './ProblemPicker';
 import { ResultFields } from './ResultFields';
 
@@ -26,11 +25,8 @@ interface Values extends Omit<AttemptInput, 'problem'> {
 
 interface AttemptFormProps {
   title: string;
-  gymId: string;
-  /** The session, so that a time of day lands on the right side of midnight. */
-  span: Span;
-  /** The session's problems, which are offered first. */
-  climbed: ProblemHistory[];
+  /** The attempt's session. */
+  entry: SessionEntry;
   initial: Values;
   /** `changes` is the part of the input that the climber touched. */
   save: (write: Write, input: AttemptInput, changes: Partial<AttemptInput>) => Promise<unknown>;
@@ -41,9 +37,7 @@ interface AttemptFormProps {
 /** A sheet with an attempt's problem, outcome, rating and time. */
 export function AttemptForm({
   title,
-  gymId,
-  span,
-  climbed,
+  entry,
   initial,
   save,
   onDelete,
@@ -69,9 +63,9 @@ export function AttemptForm({
     return (
       <Sheet title="Which problem?" onClose={() => (choice ? setPicking(false) : onClose())}>
         <ProblemPicker
-          gymId={gymId}
-          at={fields.at}
-          climbed={climbed}
+          gymId={entry.session.gymId}
+          at={entry.startedAt}
+          climbed={problemsClimbed(entry.goes)}
           onPick={(picked) => {
             change({ choice: picked });
             setPicking(false);
@@ -111,7 +105,7 @@ export function AttemptForm({
     >
       <ProblemRow
         of={choice.placed}
-        detail={holdsName(choice.placed.problem.holdColor)}
+        detail={appearance(choice.placed.problem)}
         action={
           largeText ? (
             <IconButton icon={Pencil} label="Change problem" onPress={() => setPicking(true)} />
@@ -121,16 +115,11 @@ export function AttemptForm({
         }
       />
       <ResultFields {...fields} onChange={change} />
-      <DateField
-        label="Time"
-        mode="time"
+      <AttemptTimeField
+        summary={entry}
         value={fields.at}
-        hint={formatDay(fields.at)}
         error={failure.time}
-        onChange={(picked) => {
-          const time = new Date(picked);
-          change({ at: timeNear(span, time.getHours(), time.getMinutes()) });
-        }}
+        onChange={(at) => change({ at })}
       />
       {onDelete && <Button kind="danger" label="Delete attempt" onPress={onDelete} />}
     </Sheet>

@@ -1,4 +1,4 @@
-import { loadAttempt, problemsClimbed } from '@logbook/client/history/attemptChoices';
+import { loadAttempt } from '@logbook/client/history/attemptChoices';
 import { deleteAttempt, editAttempt } from '@logbook/client/history/editAttempts';
 import { problemName } from '@logbook/core/problems/naming';
 import { useEffect, type ReactNode } from 'react';
@@ -22,13 +22,15 @@ export function AttemptSheet({ attemptId, onClose }: AttemptSheetProps): ReactNo
   }, [found, onClose]);
   if (found?.attempt.id !== attemptId) return null;
   const { attempt, history, entry } = found;
-  const { outcome, quality, at } = attempt;
+  const { outcome, quality } = attempt;
+  const at = attempt.timeKnown ? attempt.at : null;
 
   const remove = async (): Promise<void> => {
     const alone = entry.goes.length === 1 ? ' It is the only one, so its session goes too.' : '';
+    const when = at === null ? '' : ` at ${formatTime(at)}`;
     const agreed = await confirm({
       title: 'Delete this attempt?',
-      message: `Your ${outcome} on ${problemName(history)} at ${formatTime(at)} will be removed.${alone}`,
+      message: `Your ${outcome} on ${problemName(history)}${when} will be removed.${alone}`,
       action: 'Delete',
       danger: true,
     });
@@ -38,9 +40,7 @@ export function AttemptSheet({ attemptId, onClose }: AttemptSheetProps): ReactNo
   return (
     <AttemptForm
       title="Edit attempt"
-      gymId={entry.session.gymId}
-      span={entry}
-      climbed={problemsClimbed(entry.goes)}
+      entry={entry}
       initial={{ outcome, quality, at, choice: { target: history.problem.id, placed: history } }}
       save={(write, _, changes) => write(editAttempt, attemptId, changes)}
       onDelete={() => void remove()}

@@ -3,7 +3,7 @@ import { loadProblemsAround } from '@logbook/client/history/attemptChoices';
 import type { AttemptInput } from '@logbook/client/history/editAttempts';
 import type { GradeLevel } from '@logbook/core/entities/entities';
 import type { PlacedProblem, ProblemHistory } from '@logbook/core/problems/history';
-import { dotted, holdsName } from '@logbook/core/problems/naming';
+import { appearance, dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -51,7 +51,7 @@ function Choices({
             key={problem.id}
             of={history}
             detail={dotted(
-              holdsName(problem.holdColor),
+              appearance(problem),
               plural(stats.attemptCount, 'attempt'),
               stats.lastClimbedAt !== null && formatShortDay(stats.lastClimbedAt),
               problem.status === 'archived' && 'Archived',
@@ -114,7 +114,9 @@ export function ProblemPicker({
       {!level && (
         <Choices title="Or one from this session" problems={climbed} onPick={props.onPick} />
       )}
-      {level && drafting && <NewProblemFields {...props} level={level} areas={layout.areas} />}
+      {level && drafting && (
+        <NewProblemFields layout={layout} level={level} onPick={props.onPick} />
+      )}
       {level && !drafting && (
         <>
           <Button
