@@ -27,6 +27,10 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-image-picker', () => require('./camera').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./camera').imageManipulator);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
 // Android's date and time dialogs.
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));

@@ -4,7 +4,6 @@ import { shareAsync } from 'expo-sharing';
 import { discardSavedFiles, pickFile, saveFile } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -1,4 +1,5 @@
 import type { FileSink, FileSource } from '@logbook/core/transfer/files';
+import { lightFormat } from 'date-fns/lightFormat';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -49,16 +50,23 @@ function emptyFolder(): Directory {
   return folder;
 }
 
-/** Streams a file to storage and opens the share sheet. It stays, since an app may read it later. */
+/**
+ * Streams a file into a folder or, given none, to the share sheet, which doesn't tell what became
+ * of it. A shared file stays in the cache, since an app may read it later.
+ */
 export async function saveFile<Result>(
   name: string,
   kind: FileKind,
   produce: (write: FileSink) => Promise<Result>,
+  folder?: Directory,
 ): Promise<Result> {
-  const file = new File(emptyFolder(), `${name}.${kind}`);
+  // The time keeps it from clashing with an earlier file of that day.
+  const time = folder ? lightFormat(Date.now(), '-HHmmss') : '';
+  const file = new File(emptyFolder(), `${name}${time}.${kind}`);
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   const result = await produce((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
-  await shareAsync(file.uri, types[kind]);
+  if (folder) await file.copy(folder).finally(discard);
+  else await shareAsync(file.uri, types[kind]);
   return result;
 }

@@ -1,10 +1,5 @@
-import { recordBackup } from '@logbook/client/backup/lastBackup';
 import { openBackup } from '@logbook/client/backup/openBackup';
 import { previewRestore } from '@logbook/client/backup/restore';
-import { writeBackup } from '@logbook/client/backup/writeBackup';
-import { exportCsv } from '@logbook/client/export/exportCsv';
-import { plural } from '@logbook/core/text/plural';
-import { localDay } from '@logbook/core/time';
 import type { FileSource } from '@logbook/core/transfer/files';
 import { progressBetween } from '@logbook/core/transfer/progress';
 import { router } from 'expo-router';
@@ -14,9 +9,9 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
-import { saveFile } from '@/platform/files';
-import { useConnection } from '@/shared/account/connection';
+import { pickFolder } from '@/platform/pickFolder';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
+import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
@@ -25,37 +20,22 @@ import { useColors } from '@/ui/theme';
 import { chooseFile } from './chooseFile';
 import { RestoreScreen, type OpenedBackup } from './RestoreScreen';
 import { TaskFooter } from './TaskFooter';
+import { useSaving, type Destination, type Saved } from './useSaving';
 import { useTask } from './useTask';
 
 export function DataScreen(): ReactNode {
   const logbook = useLogbook();
-  const photos = useConnection()?.photos;
-  const fetchPhoto = photos ? (id: string) => photos.fetch(id) : null;
   const colors = useColors();
   const task = useTask();
   const [opened, setOpened] = useState<OpenedBackup | null>(null);
   const [outcome, setOutcome] = useState<string | null>(null);
-  const fileName = (what: string): string =>
-    `bouldering-${what}-${localDay(logbook.ports.clock())}`;
-
-  const exportLog = (): void =>
-    task.run('Exporting', async (onProgress) => {
-      await saveFile(fileName('logbook'), 'csv', (write) => exportCsv(logbook, write, onProgress));
-      setOutcome('Your CSV file is ready.');
-    });
-
-  const backUp = (): void =>
-    task.run('Backing up', async (onProgress) => {
-      const { missingPhotos } = await saveFile(fileName('backup'), 'zip', (write) =>
-        writeBackup(logbook, fetchPhoto, write, onProgress),
-      );
-      await recordBackup(logbook);
-      setOutcome(
-        missingPhotos === 0
-          ? 'Your backup is ready. Keep it somewhere other than this device.'
-          : `Your backup is ready, without ${plural(missingPhotos, 'photo')} that this device hasn’t fetched. Back up again when you are online.`,
-      );
-    });
+  const [asking, setAsking] = useState<Saved | null>(null);
+  const save = useSaving(task, setOutcome);
+  const begin = (what: Saved): void => (pickFolder ? setAsking(what) : save(what, 'download'));
+  const answer = (what: Saved, destination: Destination): void => {
+    setAsking(null);
+    save(what, destination);
+  };
 
   const open = (file: FileSource): void =>
     task.run('Reading the backup', async (onProgress) => {
@@ -88,12 +68,35 @@ export function DataScreen(): ReactNode {
       disabled={task.running !== null}
       onPress={() => {
         setOutcome(null);
+        setAsking(null);
         start();
       }}
     />
   );
+  // Not in a sheet, because iOS can't open its own over one that is closing.
+  const question = asking && (
+    <>
+      <Text variant="heading" role="alert">
+        Where should your {asking} go?
+      </Text>
+      <Button
+        large
+        kind="primary"
+        label="Save to a folder"
+        onPress={() => answer(asking, 'folder')}
+      />
+      <Button large label="Share" onPress={() => answer(asking, 'share')} />
+    </>
+  );
   return (
-    <Screen title="Your data" footer={<TaskFooter task={task} outcome={outcome} />}>
+    <Screen
+      title="Your data"
+      footer={
+        <TaskFooter task={task} outcome={outcome}>
+          {question}
+        </TaskFooter>
+      }
+    >
       <Text tone="muted">
         Your logbook belongs to you. All of this works offline, with or without an account.
       </Text>
@@ -102,7 +105,7 @@ export function DataScreen(): ReactNode {
           FileSpreadsheet,
           'Export as CSV',
           'A row for every attempt, for Excel or any other spreadsheet',
-          exportLog,
+          () => begin('CSV file'),
         )}
         {action(
           FileInput,
@@ -116,7 +119,7 @@ export function DataScreen(): ReactNode {
           Archive,
           'Back up',
           'One file with everything: photos, views and settings too',
-          backUp,
+          () => begin('backup'),
         )}
         {action(
           ArchiveRestore,

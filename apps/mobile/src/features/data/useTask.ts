@@ -1,6 +1,7 @@
 import { ValidationError } from '@logbook/core/validation';
 import type { ProgressCallback } from '@logbook/core/transfer/progress';
-import { useEffect, useRef, useState } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId, useRef, useState } from 'react';
 
 /** The longest that work goes on before the screen gets a turn, in milliseconds. */
 const TURN = 40;
@@ -29,12 +30,25 @@ function yieldingProgress(signal: AbortSignal, report: (done: number) => void): 
   };
 }
 
+/** Android stops the app's timers when the screen turns off, and the work along with them. */
+function useScreenOn(needed: boolean): void {
+  const tag = useId();
+  useEffect(() => {
+    if (!needed) return;
+    const ignore = (): void => undefined;
+    // A browser may refuse, and the work goes on all the same.
+    const activation = activateKeepAwakeAsync(tag).catch(ignore);
+    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  }, [needed, tag]);
+}
+
 /** One piece of long work at a time. Cancelling it, or leaving the screen, rolls it back. */
 export function useTask(): Task {
   const [running, setRunning] = useState<Task['running']>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const current = useRef<AbortController | null>(null);
   useEffect(() => () => current.current?.abort(), []);
+  useScreenOn(running !== null);
 
   const run: Task['run'] = (label, work) => {
     if (current.current) return;

@@ -6,47 +6,9 @@ import { nodeSql } from '@logbook/client/testing/nodeSql';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { cachedPictures } from '../../../testing/camera';
 import { LogbookProvider } from '../logbook/LogbookProvider';
 import { ProblemPhotoSheet } from './ProblemPhotoSheet';
-
-/** The files in the app's cache directory. */
-const mockCache = new Set();
-
-jest.mock('expo-image-picker', () => {
-  const pick = async () => {
-    mockCache.add('file:///cache/original.heic');
-    return { canceled: false, assets: [{ uri: 'file:///cache/original.heic' }] };
-  };
-  return {
-    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-    launchCameraAsync: jest.fn(pick),
-    launchImageLibraryAsync: jest.fn(pick),
-  };
-});
-
-// Each JPEG has as many bytes as its longer side has pixels.
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: (_, { maxWidth }) => ({
-      release() {},
-      renderAsync: async () => ({
-        release() {},
-        async saveAsync() {
-          const uri = `file:///cache/${maxWidth}.jpg`;
-          mockCache.add(uri);
-          return { uri, base64: Buffer.alloc(maxWidth, 'ffd8ff', 'hex').toString('base64') };
-        },
-      }),
-    }),
-  },
-}));
-
-jest.mock('expo-file-system', () => ({
-  File: function File(uri) {
-    return { exists: mockCache.has(uri), delete: () => mockCache.delete(uri) };
-  },
-}));
 
 /** On a phone, op-sqlite hands a blob back as an ArrayBuffer. */
 function phoneSql() {
@@ -85,7 +47,7 @@ test('photo: the camera’s picture is stored in two sizes, and leaves no file b
   const { full, thumbnail } = await stored();
   expect([full.length, thumbnail.length]).toEqual([1600, 240]);
   expect(picker.launchCameraAsync).toHaveBeenCalledTimes(1);
-  expect(mockCache.size).toBe(0);
+  expect(cachedPictures()).toEqual([]);
 });
 
 test('photo: a refused camera is explained, and the library still works', async () => {

@@ -1,0 +1,2 @@
+/** A browser decides where a download goes. */
+export const pickFolder = null;
