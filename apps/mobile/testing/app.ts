@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { join } from 'node:path';
 import { AppState } from 'react-native';
@@ -6,7 +6,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { vault } from '@/platform/vault';
 import { accounts } from '@/shared/account/accounts';
-import { eraseStorage } from './opSqliteProxy';
+import { eraseStorage, storedRows } from './opSqliteProxy';
 
 const CARD_WIDTH = 300;
 
@@ -18,6 +18,9 @@ export async function press(...names) {
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const expectStored = (table, rows) =>
+  waitFor(() => expect(storedRows(table)).toMatchObject(rows));
 
 /** The router's test library fakes the clock and the timers. */
 export const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));

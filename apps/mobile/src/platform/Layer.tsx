@@ -29,11 +29,18 @@ function useTurnToPresent(): boolean {
   return mayPresent;
 }
 
+/** Android shows a modal's window before it gives that the focus, and sends no event when it does. */
+const WINDOW_FOCUS_MS = 150;
+
+/** False while a field's request for the keyboard would be ignored. */
+export const KeyboardReady = createContext(true);
+
 /** Tells a window whether another lies over it. */
 const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
 function Window({ label, onClose, children }: LayerProps): ReactNode {
   const [covered, setCovered] = useState(false);
+  const [keyboardReady, setKeyboardReady] = useState(Platform.OS !== 'android');
   const coverParent = use(CoverContext);
   useEffect(() => {
     coverParent?.(true);
@@ -50,10 +57,13 @@ function Window({ label, onClose, children }: LayerProps): ReactNode {
       // In a browser a covered modal loses its role, but would still be read out.
       aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
+      onShow={() => void setTimeout(() => setKeyboardReady(true), WINDOW_FOCUS_MS)}
     >
       {/* On Android a modal is a window of its own, out of reach of the app's gesture root. */}
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.fill}>
-        <CoverContext value={setCovered}>{children}</CoverContext>
+        <CoverContext value={setCovered}>
+          <KeyboardReady value={keyboardReady}>{children}</KeyboardReady>
+        </CoverContext>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -23,9 +23,11 @@ export class CameraRefused extends ValidationError {
 /** iOS answers while its picker is still sliding away, and a sheet closed under that stays stuck. */
 const PICKER_EXIT_MS = Platform.OS === 'ios' ? 700 : 0;
 
+export type Picture = Pick<ImagePickerAsset, 'uri' | 'width' | 'height'>;
+
 /** The result is drawn from pixels alone, so it is upright and has none of the file's metadata. */
 async function redraw(
-  { uri, width, height }: ImagePickerAsset,
+  { uri, width, height }: Picture,
   { longestSide, quality }: Encoding,
 ): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri, {
@@ -42,6 +44,13 @@ async function redraw(
   return toByteArray(saved.base64 ?? '');
 }
 
+/** Makes a photo's files from the picker's copy of a picture, which it then deletes. */
+export function shrinkPicture(picture: Picture): Promise<PhotoFiles> {
+  return encodePhoto((encoding) => redraw(picture, encoding)).finally(() =>
+    discardTemporary(picture.uri),
+  );
+}
+
 /** Null if the climber backs out. The system's picker needs no permission for the library. */
 export async function pickPhoto(source: PhotoSource): Promise<PhotoFiles | null> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
@@ -51,10 +60,5 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoFiles | null>
   const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
   if (!asset) return null;
   const pickerGone = new Promise((resolve) => setTimeout(resolve, PICKER_EXIT_MS));
-  try {
-    return await encodePhoto((encoding) => redraw(asset, encoding));
-  } finally {
-    await pickerGone;
-    discardTemporary(asset.uri);
-  }
+  return shrinkPicture(asset).finally(() => pickerGone);
 }

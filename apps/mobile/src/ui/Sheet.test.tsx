@@ -3,15 +3,18 @@ import { Keyboard, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { confirm } from './confirm';
 import { Sheet } from './Sheet';
+import { TextField } from './TextField';
 import { toast } from './toast';
 
 const onIos = Platform.OS === 'ios';
 const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
 const aMoment = () => act(() => jest.advanceTimersByTimeAsync(200));
 
-const sheet = (title) => (
+const sheet = (title, content) => (
   <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-    <Sheet key={title} title={title} onClose={() => {}} />
+    <Sheet key={title} title={title} onClose={() => {}}>
+      {content}
+    </Sheet>
   </SafeAreaInsetsContext>
 );
 
@@ -46,4 +49,15 @@ test('a sheet shows a failure whose toast it covers, but not one from before it 
   expect(screen.queryByRole('alert')).toBeNull();
   await act(() => void toast({ message: 'That wasn’t saved', error: true }));
   expect(screen.getByRole('alert')).toHaveTextContent('That wasn’t saved');
+});
+
+test('on Android a field in a sheet asks for the keyboard only once its window is up', async () => {
+  await render(sheet('Rename', <TextField label="Name" autoFocus />));
+  await aMoment();
+  const first = screen.getByLabelText('Name');
+  expect(first.props.autoFocus).toBe(onIos);
+  await fireEvent(modals()[0], 'show');
+  await aMoment();
+  expect(screen.getByLabelText('Name').props.autoFocus).toBe(true);
+  expect(screen.getByLabelText('Name') === first).toBe(onIos);
 });

@@ -1,6 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { use, type ComponentProps, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { fontFamily } from '@/platform/font';
+import { KeyboardReady } from '@/platform/Layer';
 import { Field, type FieldProps } from './Field';
 import { MAX_TEXT_SCALE } from './textScale';
 import { radius, space, themedStyles, typeScale, useColors } from './theme';
@@ -10,9 +11,12 @@ export type TextFieldProps = FieldProps & Omit<ComponentProps<typeof TextInput>,
 export function TextField({ label, hideLabel, hint, error, ...props }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  // An input asks for the keyboard only as it appears, so one that came too early is made again.
+  const tooEarly = !use(KeyboardReady) && props.autoFocus === true;
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <TextInput
+        key={String(tooEarly)}
         aria-label={label}
         aria-invalid={error !== undefined}
         placeholderTextColor={colors.muted}
@@ -20,6 +24,7 @@ export function TextField({ label, hideLabel, hint, error, ...props }: TextField
         // react-native-web knows only the older name for `submitBehavior`.
         blurOnSubmit={props.submitBehavior === 'submit' ? false : undefined}
         {...props}
+        autoFocus={props.autoFocus && !tooEarly}
         style={[
           styles.input,
           props.multiline && styles.multiline,

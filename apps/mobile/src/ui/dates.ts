@@ -1,7 +1,14 @@
 // Formatters are slow to make and quick to use.
 function formatter(options: Intl.DateTimeFormatOptions): (instant: number) => string {
   let format: Intl.DateTimeFormat | undefined;
-  return (instant) => (format ??= new Intl.DateTimeFormat(undefined, options)).format(instant);
+  let madeAtOffset = 0;
+  return (instant) => {
+    // A formatter keeps the time zone in which it was made, and the climber may have travelled.
+    const offset = new Date().getTimezoneOffset();
+    if (!format || offset !== madeAtOffset) format = new Intl.DateTimeFormat(undefined, options);
+    madeAtOffset = offset;
+    return format.format(instant);
+  };
 }
 
 const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
