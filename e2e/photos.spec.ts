@@ -24,7 +24,7 @@ const choose = (page, { name, buffer, mimeType }) =>
 async function startDraft(page) {
   await openFirstGymForm(page);
   await field(page, 'Gym name').fill('Harbour');
-  await tap(page, 'Save', 'New Blue', 'Photo');
+  await tap(page, 'Save', 'New Blue', 'More', 'Add a photo');
 }
 
 async function logWithPhoto(page, file) {

@@ -70,14 +70,3 @@ export function loadGymHistories(
 ): Promise<ProblemHistory[]> {
   return loadHistoriesWhere(db, 'gymId = ? AND status = ?', [gymId, status]);
 }
-
-/** The histories of one grade's problems on a gym's walls. */
-export function loadGradeHistories(
-  db: Reader,
-  gymId: string,
-  levelId: string,
-): Promise<ProblemHistory[]> {
-  // The plus keeps SQLite off the level's index, which also holds all that has been taken down.
-  const condition = `gymId = ? AND status = 'active' AND +gradeLevelId = ?`;
-  return loadHistoriesWhere(db, condition, [gymId, levelId]);
-}

@@ -38,11 +38,7 @@ function unsentReason({ problem, stats }: ProblemHistory): string {
 }
 
 /** A few words on why a problem is in Up next. */
-export function upNextReason(
-  history: ProblemHistory,
-  now: number,
-  gym: Turnover = { stayUpWeeks: null },
-): string {
+export function upNextReason(history: ProblemHistory, now: number, gym: Turnover): string {
   const { sent, flashed, bestQuality } = history.stats;
   if (!sent) {
     const soon = isLikelyToGoSoon(history.problem, gym, now);

@@ -1,5 +1,6 @@
 import { loadUsedTags } from '@logbook/client/problems/tags';
-import { completeTag } from '@logbook/core/problems/tags';
+import { styleTags } from '@logbook/core/problems/styleTags';
+import { completeTag, distinctTags } from '@logbook/core/problems/tags';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -32,7 +33,8 @@ export function TagsField({
   onRemove,
 }: TagsFieldProps): ReactNode {
   const used = useLogbookQuery(loadUsedTags) ?? [];
-  const suggestions = completeTag(typed, used, tags).slice(0, SUGGESTIONS);
+  const offered = distinctTags([...used, ...styleTags]);
+  const suggestions = completeTag(typed, offered, tags).slice(0, SUGGESTIONS);
   return (
     <View style={styles.field}>
       <TextField

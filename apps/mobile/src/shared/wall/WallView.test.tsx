@@ -11,6 +11,8 @@ import { LogbookProvider } from '../logbook/LogbookProvider';
 import { WallView } from './WallView';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => false }));
+// A photo stays cached for half a minute, and a real timer would keep Jest waiting.
+jest.useFakeTimers();
 
 const button = (name) => screen.findByRole('button', { name });
 
