@@ -64,13 +64,14 @@ test('wall: a photo’s pins find a project a week later, on two devices, until 
 
   await tap(page, 'Skip', /^Photo from 7 days ago/);
   await audit(button(page, 'Move the chosen pin'));
+  await row(page, 'Purple · Cave').tap();
+  await tapSpot(page, 0.5, 0.85);
+  await expect(row(page, 'Purple · Cave.*Pinned bottom middle')).toBeVisible();
   await touchDrag(page, [
     await pointIn(row(page, 'Blue · Cave')),
     await pointIn(inSight(page, 'wall-photo'), 0.85, 0.15),
   ]);
-  await row(page, 'Purple · Cave').tap();
-  await tapSpot(page, 0.5, 0.85);
-  await expect(row(page, 'Purple · Cave.*Pinned bottom middle')).toBeVisible();
+  await expect(row(page, 'Blue · Cave.*Pinned top right')).toBeVisible();
   await tap(page, 'Done');
   await expect(inSight(page, 'sync-badge')).toHaveCount(0);
 

@@ -75,7 +75,9 @@ function WallContent({
         <ProblemTiles {...choice} problems={tiles} />
         {!photo && shown.length === 0 && (
           <Text variant="caption" tone="muted" style={styles.empty}>
-            What you log here will show as a tile, to find it again next time.
+            {wall.areaId === null && layout.areas.length > 0
+              ? 'Tap an area to see what is up there.'
+              : 'What you log here shows as a tile next time.'}
           </Text>
         )}
         <WallFoot wall={wall} now={now} foldedCount={wall.olderCount - unfolded.length}>
