@@ -93,17 +93,17 @@ async function reviewing(page, audit) {
 
   await openTab(page, 'History');
   await audit(page.getByTestId('session-row'));
-  await tap(page, 'Add a forgotten session');
-  await audit(button(page, 'Harbour'));
+  await tap(page, 'Add a session');
+  await audit(button(page, 'Gym: Harbour'));
   await tap(page, 'Back', /4 Jan/);
   await audit(page.getByTestId('improved-sends'));
-  await tap(page, /^Sent · Yellow/);
+  await tap(page, /^Yellow · Slab/, /^Sent · Go 1/);
   await audit(dialog(page, 'Edit attempt'));
   await tap(page, 'Change problem');
   await audit(page.getByText('Or one from this session'));
   await tap(page, 'Close', 'Delete attempt');
   await audit(dialog(page, 'Delete this attempt?'));
-  await tap(page, 'Cancel', 'Close', 'Back');
+  await tap(page, 'Cancel', 'Close', 'Close', 'Back');
 }
 
 async function settingUp(page, audit) {

@@ -1,27 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TextField, type TextFieldProps } from '@/ui/TextField';
-import { space } from '@/ui/theme';
+import { SearchField as Field } from '@/ui/SearchField';
+import type { TextFieldProps } from '@/ui/TextField';
 
 export function SearchField(
   props: Pick<TextFieldProps, 'value' | 'onChangeText' | 'autoFocus'>,
 ): ReactNode {
-  return (
-    <View style={styles.field}>
-      <TextField
-        {...props}
-        hideLabel
-        label="Search problems"
-        placeholder="Search label, note, tag or area"
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
-      />
-    </View>
-  );
+  return <Field {...props} label="Search problems" placeholder="Search label, note, tag or area" />;
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-});

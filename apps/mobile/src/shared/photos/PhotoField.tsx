@@ -1,3 +1,4 @@
+import type { PhotoPurpose } from '@logbook/client/photos/pendingPhoto';
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
@@ -10,11 +11,12 @@ import { PhotoSheet } from './PhotoSheet';
 
 interface PhotoFieldProps {
   value: AnyPhoto | null;
+  purpose: () => PhotoPurpose;
   onChange: (files: PhotoFiles | null) => void;
 }
 
 /** A form's photo. Nothing is stored until the form is saved. */
-export function PhotoField({ value, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField({ value, purpose, onChange }: PhotoFieldProps): ReactNode {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   return (
@@ -32,7 +34,12 @@ export function PhotoField({ value, onChange }: PhotoFieldProps): ReactNode {
         />
       </View>
       {open && (
-        <PhotoSheet hasPhoto={value !== null} onChange={onChange} onClose={() => setOpen(false)} />
+        <PhotoSheet
+          hasPhoto={value !== null}
+          purpose={purpose}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </Field>
   );

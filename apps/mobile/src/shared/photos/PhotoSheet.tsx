@@ -1,3 +1,4 @@
+import type { PhotoPurpose } from '@logbook/client/photos/pendingPhoto';
 import type { PhotoFiles } from '@logbook/core/photos/photoFiles';
 import { ValidationError } from '@logbook/core/validation';
 import Camera from 'lucide-react-native/icons/camera';
@@ -5,16 +6,19 @@ import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { CameraRefused, pickPhoto, type PhotoSource } from '@/platform/pickPhoto';
+import { CameraRefused, type PhotoSource } from '@/platform/pickPhoto';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { usePickPhoto } from './usePickPhoto';
 
 interface PhotoSheetProps {
   title?: string;
   hasPhoto: boolean;
+  /** Says where the photo goes if Android kills the app behind the camera. */
+  purpose?: () => PhotoPurpose;
   /** Null removes the photo. */
   onChange: (files: PhotoFiles | null) => void;
   onClose: () => void;
@@ -30,11 +34,13 @@ const UNUSABLE: Record<PhotoSource, string> = {
 /** Take, choose or remove a photo. It stays open meanwhile: iOS can't present from a closing modal. */
 export function PhotoSheet({
   hasPhoto,
+  purpose,
   title = hasPhoto ? 'Replace the photo' : 'Add a photo',
   onChange,
   onClose,
   children,
 }: PhotoSheetProps): ReactNode {
+  const pickPhoto = usePickPhoto(purpose);
   const [busyWith, setBusyWith] = useState<PhotoSource | null>(null);
   const [failure, setFailure] = useState<ValidationError | null>(null);
   const closed = useRef(false);

@@ -15,6 +15,7 @@ export function ProblemPhotoSheet({ of, onClose }: ProblemPhotoSheetProps): Reac
   return (
     <PhotoSheet
       hasPhoto={Boolean(of.photoId)}
+      purpose={() => ({ kind: 'problem', problemId: of.problem.id })}
       onChange={(files) => void run(setPhoto, of.problem.id, files)}
       onClose={onClose}
     />

@@ -26,6 +26,7 @@ export function WallPhotoSheet({ areaId, replacing, onClose }: WallPhotoSheetPro
     <PhotoSheet
       title={replacing ? 'Photograph the new wall' : 'Photograph the whole wall'}
       hasPhoto={false}
+      purpose={() => ({ kind: 'wall', areaId })}
       onChange={replacing ? reset : (files) => void run(setWallPhoto, areaId, files)}
       onClose={onClose}
     >

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '@/shared/forms/FormTextField';
 import { PhotoField } from '@/shared/photos/PhotoField';
+import { useRecoveredForm } from '@/shared/photos/recoveredForm';
 import { DateField } from '@/ui/DateField';
 import { useNow } from '@/ui/useNow';
 import { HoldColorFields, PinField, PositionField } from './AppearanceFields';
@@ -22,6 +23,7 @@ export function ProblemFields({ form, layout }: ProblemFieldsProps): ReactNode {
   const now = useNow(MINUTE);
   const setDate = useController({ control: form.control, name: 'setDate' });
   const photo = useController({ control: form.control, name: 'photo' }).field;
+  const purpose = useRecoveredForm(form);
   return (
     <>
       <GradeField form={form} levels={layout.levels} />
@@ -36,7 +38,7 @@ export function ProblemFields({ form, layout }: ProblemFieldsProps): ReactNode {
         placeholder="Such as Big sloper"
         hint={`Optional, up to ${NAME_MAX} characters`}
       />
-      <PhotoField value={photo.value} onChange={photo.onChange} />
+      <PhotoField value={photo.value} purpose={purpose} onChange={photo.onChange} />
       <FormTagsField form={form} />
       <FormTextField
         form={form}
