@@ -1,10 +1,9 @@
 import { blobSource, type FileSink, type FileSource } from '@logbook/core/transfer/files';
 import { getDocumentAsync } from 'expo-document-picker';
+import { blobWriter } from './blobWriter.web';
 
 /** Where version 0.1.0 put a file to download it. One stayed there if the tab was closed soon after. */
 const SAVED = 'saved-files';
-/** The most that the page holds of a file. The rest is in blobs, which a browser can keep on disk. */
-const BUFFER_BYTES = 4 * 1024 * 1024;
 
 /** A page isn't told when a download has read its file, so the last one stays until the next. */
 let downloadUrl = '';
@@ -21,27 +20,6 @@ export async function discardSavedFiles(): Promise<void> {
   await root.removeEntry(SAVED, { recursive: true }).catch((error: DOMException) => {
     if (error.name !== 'NotFoundError') throw error;
   });
-}
-
-function blobWriter(type: string): { write: FileSink; close: () => Promise<Blob> } {
-  const blobs: Blob[] = [];
-  const buffer: Uint8Array<ArrayBuffer>[] = [];
-  let buffered = 0;
-  return {
-    async write(bytes) {
-      buffer.push(bytes.slice());
-      buffered += bytes.length;
-      if (buffered < BUFFER_BYTES) return;
-      blobs.push(new Blob(buffer.splice(0)));
-      buffered = 0;
-    },
-    async close() {
-      const whole = new Blob([...blobs, ...buffer], { type });
-      // A blob that the browser had no room for fails only when it is read.
-      await whole.slice(-1).arrayBuffer();
-      return whole;
-    },
-  };
 }
 
 /**
