@@ -10,7 +10,7 @@ import { radius, space } from '@/ui/theme';
 import { BackUpButton } from './BackUpButton';
 import { useInstall } from './useInstall';
 import { useLogbookAtRisk } from './useLogbookAtRisk';
-import { STORAGE_RISK, describeLastBackup } from './wording';
+import { STORAGE_RISK, WHY_INSTALL, describeLastBackup } from './wording';
 
 /** For a summary's footer. It offers to install the app once, and a backup whenever one is due. */
 export function AfterSessionNotice(): ReactNode {
@@ -27,9 +27,7 @@ export function AfterSessionNotice(): ReactNode {
     <Panel style={styles.notice}>
       <TextScaleLimit value={BAR_TEXT_SCALE}>
         <Text variant="caption" style={styles.words}>
-          {lastBackup?.isOld
-            ? `${STORAGE_RISK} ${describeLastBackup(lastBackup)}`
-            : 'Open your logbook from the Home Screen, like any other app.'}
+          {lastBackup?.isOld ? `${STORAGE_RISK} ${describeLastBackup(lastBackup)}` : WHY_INSTALL}
         </Text>
         <ButtonRow>
           {offersInstall && <Button label="Install the app" onPress={install} />}

@@ -4,7 +4,7 @@ import { Section } from '@/ui/Section';
 import { BackUpButton } from './BackUpButton';
 import { useInstall } from './useInstall';
 import { useLogbookAtRisk } from './useLogbookAtRisk';
-import { STORAGE_RISK, describeLastBackup } from './wording';
+import { STORAGE_RISK, WHY_INSTALL, describeLastBackup } from './wording';
 
 /** For Settings: whether this browser may erase the logbook, and the way to install the app. */
 export function BrowserSection(): ReactNode {
@@ -14,12 +14,7 @@ export function BrowserSection(): ReactNode {
   return (
     <Section title="This browser">
       {install && (
-        <ListRow
-          chevron
-          title="Install the app"
-          detail="Open your logbook from the Home Screen"
-          onPress={install}
-        />
+        <ListRow chevron title="Install the app" detail={WHY_INSTALL} onPress={install} />
       )}
       {atRisk && (
         <ListRow

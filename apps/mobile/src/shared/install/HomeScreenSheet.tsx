@@ -15,8 +15,8 @@ export function HomeScreenSheet({ onClose }: { onClose: () => void }): ReactNode
   return (
     <Sheet title="Move to your Home Screen" onClose={onClose}>
       <Text tone="muted">
-        There your logbook is kept however long you stay away. The app starts empty, so bring the
-        logbook along.
+        The Home Screen app keeps your logbook however long you stay away. It starts empty, so bring
+        the logbook along.
       </Text>
       <Steps>
         {account ? (
