@@ -180,7 +180,7 @@ it('a reset leaves what was set or climbed since', async () => {
   const { up } = await wall();
   const gone = (when) =>
     labels(up.filter((each) => isFromBefore(each, resetTimes(clock.now)[when]))).sort();
-  expect(gone('A week ago')).toEqual(['untouched']);
+  expect(gone('Last week')).toEqual(['untouched']);
   expect(gone('Today')).toEqual(['project', 'untouched']);
   expect(gone('Just now')).toEqual(['new', 'project', 'untouched']);
 });

@@ -42,7 +42,7 @@ export function resetTargets(active: ProblemHistory[], gym: GymParts): ResetTarg
 }
 
 export type ResetTimeName =
-  'Just now' | 'Today' | 'A few days ago' | 'A week ago' | '2 weeks ago' | 'A month ago';
+  'Just now' | 'Today' | '3 days ago' | 'Last week' | '2 weeks ago' | 'Last month';
 
 /** The rough answers to when a wall was reset. Nothing has been climbed since "Just now". */
 export function resetTimes(now: number): Record<ResetTimeName, number> {
@@ -50,10 +50,10 @@ export function resetTimes(now: number): Record<ResetTimeName, number> {
   return {
     'Just now': Infinity,
     Today: ago(0),
-    'A few days ago': ago(3),
-    'A week ago': ago(7),
+    '3 days ago': ago(3),
+    'Last week': ago(7),
     '2 weeks ago': ago(14),
-    'A month ago': ago(30),
+    'Last month': ago(30),
   };
 }
 

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
+import { useConnection } from '@/shared/account/connection';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { ProblemPhotoSheet } from '@/shared/photos/ProblemPhotoSheet';
 import { usePhotoUri } from '@/shared/photos/usePhotoUri';
@@ -15,13 +16,18 @@ import { ZoomablePhoto } from './ZoomablePhoto';
 
 function FullPhoto({ photoId, label }: { photoId: string; label: string }): ReactNode {
   const { uri, absent } = usePhotoUri(photoId, 'full');
+  const syncs = Boolean(useConnection());
   if (uri !== undefined) return <ZoomablePhoto key={photoId} uri={uri} label={label} />;
   if (!absent) return <Loading />;
   return (
     <EmptyState
       icon={CloudOff}
-      title="This photo isn’t here yet"
-      detail="It appears once this device is online, and the one that took it has synced."
+      title={syncs ? 'This photo isn’t here yet' : 'This photo isn’t on this device'}
+      detail={
+        syncs
+          ? 'It appears once this device is online, and the one that took it has synced.'
+          : 'Restore a backup that holds it, or take a new one.'
+      }
     />
   );
 }

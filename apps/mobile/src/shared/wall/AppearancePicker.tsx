@@ -1,9 +1,10 @@
 import type { Gym } from '@logbook/core/entities/entities';
-import { swatchNames } from '@logbook/core/grades/swatches';
+import { swatchNames, swatches } from '@logbook/core/grades/swatches';
 import type { ProblemDraft } from '@logbook/core/problems/newProblem';
 import type { Wall, WallDraft } from '@logbook/core/wall/wall';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { contrast } from '@/ui/contrast';
 import { TARGET, radius, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { Hold } from '../problems/Hold';
@@ -89,7 +90,13 @@ export function AppearancePicker({ gym, wall, draft, onChange }: AppearancePicke
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { paddingVertical: 2, borderTopWidth: 1, borderColor: colors.line },
+  bar: {
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    // On a dark surface a black hold would look empty.
+    backgroundColor: contrast(swatches.Black, colors.surface) < 2 ? colors.sunken : colors.surface,
+  },
   positions: { paddingHorizontal: space.sm },
   color: {
     height: TARGET,

@@ -9,6 +9,8 @@ interface PinMarkProps {
   /** Its centre, within its parent. */
   at: Point;
   color: string;
+  /** The colour of its holds, which is drawn as a ring inside its edge. */
+  holdColor?: string;
   size: number;
   icon?: LucideIcon;
   count?: number;
@@ -21,6 +23,7 @@ interface PinMarkProps {
 export function PinMark({
   at,
   color,
+  holdColor,
   size,
   icon: Icon,
   count = 0,
@@ -40,6 +43,7 @@ export function PinMark({
         ringed && styles.ringed,
       ]}
     >
+      {holdColor !== undefined && <View style={[styles.holds, { borderColor: holdColor }]} />}
       {Icon && <Icon size={size / 2} strokeWidth={3} color={ink} />}
       {!Icon && count > 0 && (
         <Text variant="caption" maxFontSizeMultiplier={1} style={[styles.count, { color: ink }]}>
@@ -61,6 +65,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 1px 4px rgba(0, 0, 0, 0.55)',
     pointerEvents: 'none',
   },
+  holds: { position: 'absolute', inset: 0, borderRadius: '50%', borderWidth: 4 },
   dashed: { borderStyle: 'dashed', opacity: 0.85 },
   ringed: { boxShadow: '0 0 0 3px #000000, 0 0 0 6px #FFFFFF' },
   count: { fontWeight: '700' },

@@ -1,4 +1,5 @@
 import { compareIds, sorted } from '@logbook/core/collections';
+import { swatchHex } from '@logbook/core/grades/swatches';
 import { dotted } from '@logbook/core/problems/naming';
 import { spreadOut, type Point, type Size } from '@logbook/core/wall/pins';
 import Check from 'lucide-react-native/icons/check';
@@ -69,7 +70,8 @@ export function Pins({
             <PinMark
               at={CENTRE}
               color={level.colorHex}
-              size={(levelId ?? level.id) === level.id ? 40 : 30}
+              holdColor={swatchHex(problem.holdColor)}
+              size={(levelId ?? level.id) === level.id ? 40 : 32}
               icon={stats.sent ? Check : undefined}
               count={stats.attemptCount}
               ringed={matching || selected}

@@ -12,6 +12,8 @@ import { MATCHING, tileDetail, tileName, tileTitle } from './tileWords';
 
 /** The window's width, at normal text size, in which two tiles fit side by side. */
 const ROOM_FOR_TWO = 300;
+/** In a narrower window they leave more of their width to the words. */
+const ROOM_FOR_PICTURES = 375;
 
 export function useTileColumns(): number {
   return useWindowDimensions().width / useTextScale() < ROOM_FOR_TWO ? 1 : 2;
@@ -37,7 +39,9 @@ export function Tile({
   const styles = useStyles();
   const { muted } = useColors();
   const iconSize = useIconSize(11);
-  const width = `${100 / useTileColumns()}%` as const;
+  const columns = useTileColumns();
+  const tight = useWindowDimensions().width < ROOM_FOR_PICTURES && columns > 1;
+  const width = `${100 / columns}%` as const;
   const { sent } = history.stats;
   const [title, detail] = [tileTitle(history, withArea), tileDetail(history, now)];
   const standsOut = matching || props.selected;
@@ -49,7 +53,7 @@ export function Tile({
       style={[styles.tile, { width }, standsOut && styles.standsOut]}
     >
       <View>
-        <ProblemChip of={history} size={38} />
+        <ProblemChip of={history} size={tight ? 26 : 38} />
         {children}
       </View>
       <View style={styles.words}>
@@ -62,7 +66,7 @@ export function Tile({
           {title}
         </Text>
         <View style={styles.result}>
-          {sent && <Check aria-hidden size={iconSize} strokeWidth={3} color={muted} />}
+          {sent && !tight && <Check aria-hidden size={iconSize} strokeWidth={3} color={muted} />}
           <Text variant="tiny" tone="muted" style={styles.detail}>
             {detail}
           </Text>

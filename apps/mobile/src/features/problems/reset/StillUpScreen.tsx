@@ -56,9 +56,9 @@ function Review({ layout: { gym }, problems, withAreas }: ReviewProps): ReactNod
         goneIds={new Set(goneIds)}
         onChange={change}
       >
-        <Text tone="muted">
-          Problems at {gym.name} stay up about {plural(gym.stayUpWeeks ?? 0, 'week')}, so these have
-          probably come down. Their attempts stay in your history.
+        <Text variant="label">
+          These are probably gone: problems here stay up about{' '}
+          {plural(gym.stayUpWeeks ?? 0, 'week')}.
         </Text>
       </GoneTiles>
     </Screen>
