@@ -15,7 +15,10 @@ function syncedTable(name: string, columns: string): string[] {
   ];
 }
 
-/** Each entry takes the schema up one version. A released entry is never edited. */
+/**
+ * Each entry takes the schema up one version. A released entry is never edited. After the second,
+ * `photoFiles` and its triggers may have left the file: see `photoStore.ts`.
+ */
 export const migrations: string[][] = [
   [
     'CREATE TABLE deviceState (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) STRICT',
