@@ -18,7 +18,7 @@ function Message({ message, icon, error, action, otherAction, serial }: ShownToa
   const styles = useStyles();
   const { onInk } = useColors();
   const dismiss = (): void => dismissToast(serial);
-  const { focusProps } = useAutoDismiss(dismiss);
+  const focusProps = useAutoDismiss(serial, dismiss);
   const staysOpen = useScreenReader();
   const Icon = error ? CircleAlert : icon;
   return (

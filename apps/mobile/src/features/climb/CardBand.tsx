@@ -4,6 +4,7 @@ import { textOn } from '@/ui/contrast';
 import { Text } from '@/ui/Text';
 import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space, useColors } from '@/ui/theme';
+import { useCramped } from './useCramped';
 
 interface CardBandProps {
   color: string;
@@ -25,6 +26,7 @@ export function CardBand({
   children,
 }: CardBandProps): ReactNode {
   const { line } = useColors();
+  const cramped = useCramped();
   const ink = { color: textOn(color) };
   return (
     <View style={[styles.band, { backgroundColor: color, borderColor: line }]}>
@@ -36,7 +38,7 @@ export function CardBand({
             role="heading"
             aria-level={2}
             numberOfLines={2}
-            style={[styles.title, ink]}
+            style={[cramped ? styles.smallTitle : styles.title, ink]}
           >
             {title}
           </Text>
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, paddingVertical: space.sm },
   title: { fontSize: 20, lineHeight: 25 },
+  smallTitle: { fontSize: 16, lineHeight: 19 },
 });

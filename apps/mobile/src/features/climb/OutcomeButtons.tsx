@@ -24,7 +24,8 @@ export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProp
   const lastTapAt = useRef(-Infinity);
   // By the time of the touch, because a busy phone handles taps in bursts.
   const press = (outcome: Outcome, { timeStamp }: GestureResponderEvent): void => {
-    if (Math.abs(timeStamp - lastTapAt.current) < BOUNCE_MS || !onLog(outcome)) return;
+    const bounced = bouncing && timeStamp - lastTapAt.current < BOUNCE_MS;
+    if (bounced || !onLog(outcome)) return;
     lastTapAt.current = timeStamp;
     start();
     tick();

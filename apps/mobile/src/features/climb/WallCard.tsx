@@ -26,13 +26,13 @@ import type { OpenWall, WallChoices } from './useWall';
 
 function hint({ level, idle, fields, contents }: OpenWall): string {
   if (!level) return 'Tap its grade below';
-  if (idle) return 'Pick one, or tap a grade for a new one';
+  if (idle) return 'Pick one, or tap a grade';
   if (appearance(fields) || fields.wallPhotoId)
     return dotted(appearance(fields), 'Swipe to log it');
   if (contents?.photo) return 'Tap where it is, or pick one';
   return contents?.up.length === 0
     ? 'Swipe left to fail, right to send'
-    : 'Swipe to log it, or pick one below';
+    : 'Swipe to log it, or pick one';
 }
 
 interface WallCardProps {

@@ -23,7 +23,7 @@ import { idleWall, type OpenWall, type WallChoices } from './useWall';
 /** After a send, a second tap or swipe is still meant for the card that has gone. */
 const NEXT_CARD_MS = 500;
 
-interface Logging {
+export interface Logging {
   /** Logs on the card that is showing. Returns whether the attempt was taken. */
   log: (outcome: Outcome) => boolean;
   /** The card came up by itself a moment ago, and takes no attempt yet. */

@@ -27,7 +27,7 @@ export interface OpenWall extends WallChoices {
   draft: Draft | null;
 }
 
-interface WallControl {
+export interface WallControl {
   /** Null while the deck is showing. */
   wall: OpenWall | null;
   setWall: (choices: WallChoices | null) => void;
