@@ -17,7 +17,10 @@ module.exports = {
     forbid(
       'core-is-pure',
       { path: '^packages/core/' },
-      { pathNot: '^packages/core/|node_modules/(chardet|date-fns|papaparse|uuid|zod)/' },
+      {
+        pathNot:
+          '^packages/core/|node_modules/(chardet|date-fns|papaparse|read-excel-file|uuid|zod)/',
+      },
     ),
     forbid(
       'client-runs-anywhere',

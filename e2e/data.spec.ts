@@ -1,5 +1,7 @@
+import { workbookOf } from '@logbook/client/testing/workbook';
 import { expect } from '@playwright/test';
 import { test } from './support/account';
+import { auditor } from './support/audit';
 import { button, tap } from './support/climb';
 import { chooseFile, download } from './support/files';
 import { shown } from './support/screen';
@@ -48,7 +50,7 @@ test('import: a spreadsheet is asked about, corrected, previewed, imported and u
   await expectShown(page, '3 Apr 2025');
   await expectShown(page, 'A rope climb');
 
-  await tap(page, /Pokusy/);
+  await tap(page, /^Columns/, /Pokusy/);
   await page.getByRole('dialog').getByText('Number of tries').click();
   await button(page, 'Import 4 attempts').waitFor();
   await tap(page, 'Make Grün easier');
@@ -60,6 +62,43 @@ test('import: a spreadsheet is asked about, corrected, previewed, imported and u
   await undoImport(page);
   await page.goto('/');
   await expectShown(page, 'Add your first gym');
+});
+
+test('import: a workbook’s places and words are asked about, and a corrected row is applied', async ({
+  page,
+}) => {
+  const { audit } = auditor(page);
+  const day = new Date('2025-03-21');
+  const workbook = (tries) =>
+    workbookOf({
+      // Large enough that the library, left to itself, would start a worker that the page forbids.
+      Notes: [['Rest more. '.repeat(60_000)]],
+      Log: [
+        ['Date', 'Location', 'Grade', 'Tries', 'Result'],
+        [day, 'Anchor', 'V3', tries, 'sent'],
+        [day, 'Anchor', 'V5', 4, 'so close'],
+        [day, 'Elk Canyon', 'V2', 1, 'sent'],
+      ],
+    });
+  async function answer(tries, check) {
+    await chooseFile(page, 'Choose a file', 'log.xlsx', workbook(tries));
+    await page.getByRole('checkbox', { name: /^Anchor/ }).click();
+    await tap(page, 'Continue', 'Not sent');
+    await check?.(shown(page, 'What does each mean?'));
+    await tap(page, 'Continue');
+  }
+
+  await answer(2, audit);
+  await expectShown(page, '21 Mar · Anchor · V3 · sent in 2 goes');
+  await button(page, 'Import 6 attempts').dblclick();
+  await expectShown(page, 'Imported 6 attempts');
+  await answer(3);
+  await audit(shown(page, 'Your logbook has 21 Mar · V3 · sent in 2 goes'));
+  await tap(page, 'Apply 1 change');
+  await expectShown(page, 'Imported 1 change');
+  await expect(button(page, 'Undo log.xlsx')).toBeVisible();
+  await tap(page, 'Done');
+  await expect(button(page, 'New V4')).toBeVisible();
 });
 
 test('export: the file downloads offline, keeps text as text, and imports as nothing new', async ({
@@ -74,7 +113,7 @@ test('export: the file downloads offline, keeps text as text, and imports as not
   expect(name).toMatch(/^bouldering-logbook-\d{4}-\d\d-\d\d\.csv$/);
   const lines = bytes.toString().trimEnd().split('\r\n');
   expect(lines).toHaveLength(7);
-  expect(lines[1]).toMatch(/^2025-03-21T18:00:00.000Z,s1,Café Crux,,p1,V2,1,.*"'=easy"/);
+  expect(lines[1]).toMatch(/^2025-03-21T18:00:00.000Z,s1,Café Crux,,p1,V2,4,.*"'=easy"/);
 
   await tap(page, /^Import a log/);
   await chooseFile(page, 'Choose a file', name, bytes);
@@ -100,7 +139,8 @@ test('backup: a damaged file is refused, and a whole one brings back what is pic
   await tap(page, 'Restore');
   await expectShown(page, '2 problems, 2 sessions, 6 attempts');
 
-  await chooseFile(page, /^Restore a backup/, name, bytes);
+  await tap(page, /^Import a log/);
+  await chooseFile(page, 'Choose a file', name, bytes);
   await expectShown(page, 'Your logbook has everything in this backup.');
   await page.goto('/history');
   await expect(page.getByTestId('session-row')).toHaveCount(2);

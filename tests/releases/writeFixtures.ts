@@ -11,7 +11,7 @@ import { endSession } from '@logbook/client/sessions/endSession';
 import { setAutoEndMinutes } from '@logbook/client/settings/settings';
 import type { Writer } from '@logbook/client/store/Writer';
 import { seedGym } from '@logbook/client/testing/device';
-import { backupOf } from '@logbook/client/testing/transfers';
+import { backupOf, exportOf } from '@logbook/client/testing/transfers';
 import { saveView } from '@logbook/client/views/savedViews';
 import { UP_NEXT } from '@logbook/core/views/definition';
 import { startTestServer } from '@logbook/server/testing/server';
@@ -67,6 +67,7 @@ export async function writeFixtures(folder: string) {
   // Fails if the folder exists: a released version's fixtures are never rewritten.
   mkdirSync(folder);
   writeFileSync(join(folder, 'backup.zip'), await backupOf(logbook));
+  writeFileSync(join(folder, 'export.csv'), await exportOf(logbook));
   writeFileSync(join(folder, 'contents.json'), JSON.stringify(await logbook.read(loadWhole)));
   await phone.accounts.stop();
   for (const name of phone.fileNames()) {

@@ -1,32 +1,30 @@
 import type { Answers } from '@logbook/core/import/answers';
 import type { ClimbLog } from '@logbook/core/import/climbLog';
-import { readLog } from '@logbook/core/import/readLog';
-import { readTable } from '@logbook/core/import/table';
+import { readLog } from '@logbook/core/import/reading/readLog';
 import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { openBackup } from '../src/backup/openBackup';
 import { restoreBackup, type RestoreSummary } from '../src/backup/restore';
 import { writeBackup } from '../src/backup/writeBackup';
 import { exportCsv } from '../src/export/exportCsv';
 import { importLog } from '../src/import/importLog';
-import type { LastImport } from '../src/import/lastImport';
+import type { PastImport } from '../src/import/pastImports';
+import { answeredLog } from '../src/import/reading';
+import { readTable } from '../src/import/readTable';
 import type { Logbook } from '../src/store/Logbook';
 import { fileOf, written } from './files';
 
 type Content = string | Uint8Array;
 
 export async function logOf(content: Content, answers: Answers = {}): Promise<ClimbLog> {
-  return readLog(
-    await readTable(fileOf(content), answers.encoding, ignoreProgress),
-    answers,
-    ignoreProgress,
-  );
+  const table = await readTable(fileOf(content), answers, ignoreProgress);
+  return answeredLog(await readLog(table, answers, Date.UTC(2030, 0), ignoreProgress));
 }
 
 export async function importInto(
   logbook: Logbook,
   content: Content,
   answers: Answers = {},
-): Promise<LastImport> {
+): Promise<PastImport> {
   return logbook.write(
     importLog,
     'log.csv',

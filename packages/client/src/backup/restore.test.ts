@@ -13,6 +13,7 @@ import { deleteRows } from '../store/deleteRows';
 import { removeGradingSystem } from '../grading/removeGrades';
 import { removeGym } from '../gyms/removeGym';
 import { loadPhotoFiles, storePhotoFiles } from '../photos/files';
+import { setPhoto } from '../photos/problemPhoto';
 import { removeProblems } from '../problems/removeProblems';
 import { endSession } from '../sessions/endSession';
 import { writeBackup } from './writeBackup';
@@ -109,6 +110,14 @@ describe('restoring', () => {
     expect(await logbook.read(loadPhotoFiles, derivedId(photo.id))).toEqual(FILES);
   });
 
+  it('neither offers nor counts a photo that a newer one has replaced', async () => {
+    const { logbook, archive, problemId } = await setUp();
+    await logbook.write(setPhoto, problemId, FILES);
+    expect(await restoreInto(logbook, archive)).toMatchObject({ photos: 0, deleted: [] });
+    await logbook.write(setPhoto, problemId, null);
+    expect((await restoreInto(logbook, archive)).deleted).toMatchObject([{ entity: 'photos' }]);
+  });
+
   it('lists a single deleted attempt', async () => {
     const { logbook, archive, attempt } = await setUp();
     await logbook.write(deleteRows, 'attempts', [attempt]);
@@ -175,6 +184,16 @@ describe('a file that can’t be restored', () => {
     ['a file cut short', (zip) => zip.subarray(0, zip.length - 40), /damaged/],
     ['a changed bit in the rows', (zip) => flipped(zip, 80), /damaged/],
     ['a changed bit in a photo', (zip) => flipped(zip, zip.indexOf(JPEG) + 12), /damaged/],
+    [
+      'a small file with a million values',
+      (zip) => edited(zip, 'rows/attempts-1.json', () => `{"id":[${'{},'.repeat(1e6)}{}]}`),
+      /too large/,
+    ],
+    [
+      'a row that is there twice',
+      (zip) => edited(zip, 'rows/gyms-1.json', (json) => json.replace(/\[(.*?)\]/g, '[$1,$1]')),
+      /damaged/,
+    ],
     [
       'an invalid row',
       (zip) => edited(zip, 'rows/attempts-1.json', (json) => json.replace('fail', 'fell')),

@@ -1,21 +1,31 @@
 import type { DeletedItem } from '@logbook/core/backup/deletedItems';
+import { findCopies } from '@logbook/core/backup/findCopies';
+import { joinRows } from '@logbook/core/backup/joinRows';
 import { planRestore, type Place, type RestorePlan } from '@logbook/core/backup/planRestore';
 import { derivedId } from '@logbook/core/entities/derivedId';
 import {
   entityNames,
   photoEntities,
   type EntityName,
+  type Photo,
   type Row,
   type RowSet,
+  type WallPhoto,
 } from '@logbook/core/entities/entities';
-import { withoutEquivalents } from '@logbook/core/reconcile/equivalents';
-import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
+import {
+  forEachInChunks,
+  inChunks,
+  pauseAt,
+  progressBetween,
+  type ProgressCallback,
+} from '@logbook/core/transfer/progress';
 import { loadHeldPhotoIds, storePhotoFiles } from '../photos/files';
 import { loadSetup, mergeIncoming } from '../reconcile/mergeIncoming';
 import { repairAll } from '../reconcile/repair';
 import { loadSuccessors } from '../reconcile/successors';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
+import { loadHeld } from '../transfer/loadHeld';
 import type { Backup } from './openBackup';
 import { hasRevivedRows } from './origins';
 
@@ -72,6 +82,45 @@ async function locate(
   return places;
 }
 
+/** Only a logbook and a backup that each have problems unknown to the other can hold copies. */
+async function loadCopies(
+  db: Reader,
+  rows: RowSet,
+  places: Map<string, Place>,
+  pause: ProgressCallback,
+): Promise<Map<string, Row>> {
+  const shared = rows.problems.filter(({ id }) => places.get(id)?.live).length;
+  if (shared === rows.problems.length || shared === (await db.count('problems'))) return new Map();
+  const sharedIds = new Set<string>();
+  await forEachInChunks(Array.from(places.keys()), pause, (id) => {
+    const place = places.get(id);
+    if (isKnown(place)) sharedIds.add(id).add(place.id);
+  });
+  return findCopies(rows, await loadHeld(db, pause), (id) => sharedIds.has(id), pause);
+}
+
+/** A photo that a newer one has replaced would never be shown, so it isn't offered. */
+async function withoutReplacedPhotos(
+  db: Reader,
+  rows: RowSet,
+  places: Map<string, Place>,
+): Promise<RowSet> {
+  const ownerOf = (photo: Photo | WallPhoto): string =>
+    'areaId' in photo ? photo.areaId : photo.problemId;
+  const newest = new Map<string, number>();
+  for (const entity of photoEntities) {
+    for (const photo of await db.live(entity, 'true ORDER BY createdAt'))
+      newest.set(ownerOf(photo), photo.createdAt);
+  }
+  const isShown = (photo: Photo | WallPhoto): boolean =>
+    photo.createdAt >= (newest.get(places.get(ownerOf(photo))?.id ?? ownerOf(photo)) ?? 0);
+  return {
+    ...rows,
+    photos: rows.photos.filter(isShown),
+    wallPhotos: rows.wallPhotos.filter(isShown),
+  };
+}
+
 interface Work {
   plan: RestorePlan;
   /** For each photo whose files are wanted, its id in the backup and its id in the logbook. */
@@ -85,11 +134,20 @@ async function compare(
   onProgress: ProgressCallback,
 ): Promise<Work> {
   const { origins } = backup.manifest;
-  const places = await locate(db, backup.rows, origins, onProgress);
-  // A gym set up afresh on a new phone is the backup's gym of that name. One that is here is itself.
+  const places = await locate(db, backup.rows, origins, progressBetween(onProgress, 0, 0.7));
+  const pause = pauseAt(onProgress, 0.7);
+  const copies = await loadCopies(db, backup.rows, places, pause);
+  await forEachInChunks(Array.from(copies.values()), pause, (live) =>
+    places.set(live.id, { id: live.id, live, tombstone: null }),
+  );
   const isHeld = (id: string): boolean => isKnown(places.get(id));
-  const { rows } = withoutEquivalents(backup.rows, await loadSetup(db), isHeld);
-  const plan = planRestore(rows, places, picked);
+  const rows = await joinRows(backup.rows, copies, await loadSetup(db), isHeld, pause);
+  const plan = await planRestore(
+    await withoutReplacedPhotos(db, rows, places),
+    places,
+    picked,
+    pause,
+  );
 
   const restored = new Set(
     photoEntities.flatMap((entity) => plan.rows[entity].map(({ id }) => id)),
@@ -147,8 +205,8 @@ export async function restoreBackup(
     );
   }
   for (const [index, [backedUpId, id]] of work.photos.entries()) {
-    await progressBetween(onProgress, rowsEnd, 1)(index / work.photos.length);
-    await storePhotoFiles(tx, id, await backup.readPhoto(backedUpId));
+    const pause = pauseAt(progressBetween(onProgress, rowsEnd, 1), index / work.photos.length);
+    await storePhotoFiles(tx, id, await backup.readPhoto(backedUpId, pause));
   }
   if (total > 0) await repairAll(tx);
   return summarise(work);

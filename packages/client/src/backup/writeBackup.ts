@@ -5,6 +5,7 @@ import {
   photoPath,
   type Manifest,
 } from '@logbook/core/backup/format';
+import { BackupBudget } from '@logbook/core/backup/limits';
 import { SCHEMA_VERSION } from '@logbook/core/entities/columns';
 import { entityNames } from '@logbook/core/entities/entities';
 import { photoVariants } from '@logbook/core/photos/photoFiles';
@@ -17,8 +18,8 @@ import { loadPhotoIds } from '../photos/photoRows';
 import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
 import { eachPage } from '../transfer/bulk';
+import { ZipWriter } from '../transfer/ZipWriter';
 import { loadOrigins } from './origins';
-import { ZipWriter } from './ZipWriter';
 
 /** Gets a photo that isn't on this device from the server. */
 export type PhotoFetcher = (id: string) => Promise<void>;
@@ -28,7 +29,7 @@ const PHOTO_WEIGHT = 500;
 
 async function writeRows(
   db: Reader,
-  zip: ZipWriter,
+  addJson: (path: string, value: unknown, rows: number) => Promise<void>,
   onProgress: ProgressCallback,
 ): Promise<Manifest> {
   const photos = await loadPhotoIds(db);
@@ -45,7 +46,7 @@ async function writeRows(
       () => onProgress(done / work),
       (rows) => {
         done += rows.length;
-        return zip.addJson(pagePath(entity, ++pages[entity]), byField(entity, rows));
+        return addJson(pagePath(entity, ++pages[entity]), byField(entity, rows), rows.length);
       },
     );
   }
@@ -66,17 +67,25 @@ export async function writeBackup(
   write: FileSink,
   onProgress: ProgressCallback,
 ): Promise<{ missingPhotos: number }> {
-  const zip = new ZipWriter(write, logbook.ports.clock());
-  let rowsEnd = 0;
+  let reached = 0;
+  const report: ProgressCallback = (done) => onProgress((reached = done));
+  const zip = new ZipWriter(write, logbook.ports.clock(), () => onProgress(reached));
+  // No backup is written that a restore would refuse.
+  const budget = new BackupBudget();
+  function addJson(path: string, value: unknown, rows: number): Promise<void> {
+    const json = JSON.stringify(value);
+    budget.spendText(json);
+    budget.spendRows(rows);
+    return zip.addDeflated(path, new TextEncoder().encode(json));
+  }
   // One read, so that the rows agree with each other. Photos never change, and can follow.
-  const manifest = await logbook.read(writeRows, zip, (done: number) =>
-    onProgress((rowsEnd = done)),
-  );
+  const manifest = await logbook.read(writeRows, addJson, report);
+  const rowsEnd = reached;
 
   const photos: string[] = [];
   let fetching = fetchPhoto;
   for (const [index, id] of manifest.photos.entries()) {
-    await progressBetween(onProgress, rowsEnd, 1)(index / manifest.photos.length);
+    await progressBetween(report, rowsEnd, 1)(index / manifest.photos.length);
     let files = await logbook.read(loadPhotoFiles, id);
     if (!files && fetching) {
       await fetching(id).catch((error: unknown) => {
@@ -91,7 +100,7 @@ export async function writeBackup(
       await zip.addStored(photoPath({ id, variant }), files[variant]);
     photos.push(id);
   }
-  await zip.addJson(MANIFEST_PATH, { ...manifest, photos });
+  await addJson(MANIFEST_PATH, { ...manifest, photos }, 0);
   await zip.end();
   return { missingPhotos: manifest.photos.length - photos.length };
 }

@@ -1,49 +1,58 @@
-import { byId } from '@logbook/core/collections';
+import { byId, distinct } from '@logbook/core/collections';
 import type { Row } from '@logbook/core/entities/entities';
 import type { Answers } from '@logbook/core/import/answers';
 import type { ClimbLog } from '@logbook/core/import/climbLog';
-import { NewRows, importedEntities } from '@logbook/core/import/NewRows';
-import type { GradeChange } from '@logbook/core/import/planGyms';
-import { planImport } from '@logbook/core/import/planImport';
-import { importTotals, type ImportTotals } from '@logbook/core/import/totals';
+import { NewRows, importedEntities } from '@logbook/core/import/plan/NewRows';
+import { planImport, type ImportPlan } from '@logbook/core/import/plan/planImport';
 import { byField, parseByField } from '@logbook/core/transfer/byField';
-import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
-import type { Reader } from '../store/Reader';
+import {
+  inChunks,
+  pauseAt,
+  progressBetween,
+  type ProgressCallback,
+} from '@logbook/core/transfer/progress';
+import { deleteRows } from '../store/deleteRows';
 import type { Writer } from '../store/Writer';
 import { loadHeld } from '../transfer/loadHeld';
-import { importedIdsSlot, lastImportSlot, type ImportedIds, type LastImport } from './lastImport';
+import {
+  importedIdsSlot,
+  loadPastImports,
+  replacedSlot,
+  storePastImports,
+  type ImportedIds,
+  type PastImport,
+  type Replaced,
+} from './pastImports';
 
-export interface ImportPreview extends Pick<ClimbLog, 'skipped' | 'adjusted'> {
-  totals: ImportTotals;
-  gradeChanges: GradeChange[];
-  knownAttempts: number;
-  archivedProblems: number;
-}
-
-/** What importing would add. */
-export async function previewImport(
-  db: Reader,
-  log: ClimbLog,
-  answers: Answers,
-  onProgress: ProgressCallback,
-): Promise<ImportPreview> {
-  const held = await loadHeld(db, progressBetween(onProgress, 0, 0.4));
-  let count = 0;
-  const rows = new NewRows(db.now, () => `new ${String(count++).padStart(8, '0')}`);
-  const { added, gradeChanges, knownAttempts } = await planImport(
-    log,
-    answers,
-    held,
-    rows,
-    progressBetween(onProgress, 0.4, 1),
+/** Takes out what corrected rows replace. Their new attempts must be stored first, or a session would go. */
+async function applyCorrections(
+  tx: Writer,
+  { replaced, patches }: ImportPlan,
+  pause: ProgressCallback,
+): Promise<Replaced> {
+  const sessions = await tx.liveWith(
+    'sessions',
+    'id',
+    distinct(replaced.map(({ sessionId }) => sessionId)),
+  );
+  await inChunks(replaced, pause, (some) => deleteRows(tx, 'attempts', some));
+  const problems = await tx.liveWith('problems', 'id', Array.from(patches.keys()));
+  await inChunks(
+    problems,
+    pause,
+    (some) => tx.update('problems', some, ({ id }) => patches.get(id) ?? {}),
+    50,
   );
   return {
-    totals: importTotals(added, held),
-    gradeChanges,
-    knownAttempts,
-    archivedProblems: added.problems.filter(({ status }) => status === 'archived').length,
-    skipped: log.skipped,
-    adjusted: log.adjusted,
+    attempts: replaced,
+    sessions,
+    problems: problems.map((problem) => {
+      const after = patches.get(problem.id) ?? {};
+      const before = Object.fromEntries(
+        Object.entries(problem).filter(([field]) => field in after),
+      );
+      return { id: problem.id, before, after };
+    }),
   };
 }
 
@@ -54,26 +63,28 @@ export async function importLog(
   log: ClimbLog,
   answers: Answers,
   onProgress: ProgressCallback,
-): Promise<LastImport> {
+): Promise<PastImport> {
   const held = await loadHeld(tx, progressBetween(onProgress, 0, 0.1));
-  const rows = new NewRows(tx.now, tx.newId);
-  const { added, reranked } = await planImport(
+  const plan = await planImport(
     log,
     answers,
     held,
-    rows,
-    progressBetween(onProgress, 0.1, 0.3),
+    new NewRows(tx.now, tx.newId),
+    progressBetween(onProgress, 0.1, 0.4),
   );
+  const { added } = plan;
   const summary = {
+    id: tx.newId(),
     fileName,
     at: tx.now,
     problems: added.problems.length,
-    attempts: added.attempts.length,
+    attempts: plan.fresh.length,
+    changes: plan.corrections.filter(({ choice }) => choice === 'apply').length,
   };
   const total = importedEntities.reduce((sum, entity) => sum + added[entity].length, 0);
   if (total === 0) return summary;
 
-  const ranks = byId(reranked);
+  const ranks = byId(plan.gradeChanges.flatMap(({ levels }) => levels.map(({ level }) => level)));
   await tx.update('gradeLevels', held.gradeLevels, ({ id, rank }) => ({
     rank: ranks.get(id)?.rank ?? rank,
   }));
@@ -81,15 +92,21 @@ export async function importLog(
   for (const entity of importedEntities) {
     await inChunks<Row>(
       added[entity],
-      () => onProgress(0.3 + (0.7 * written) / total),
+      () => onProgress(0.4 + (0.6 * written) / total),
       (some) => {
         written += some.length;
         return tx.put(entity, parseByField(entity, byField(entity, some)));
       },
     );
   }
+  await tx.remember(
+    replacedSlot(summary.id),
+    await applyCorrections(tx, plan, pauseAt(onProgress, 1)),
+  );
   const ids = importedEntities.map((entity) => [entity, added[entity].map(({ id }) => id)]);
-  await tx.remember(importedIdsSlot, Object.fromEntries(ids) as ImportedIds);
-  await tx.remember(lastImportSlot, summary);
+  await onProgress(1);
+  await tx.remember(importedIdsSlot(summary.id), Object.fromEntries(ids) as ImportedIds);
+  await onProgress(1);
+  await storePastImports(tx, [summary, ...(await loadPastImports(tx))]);
   return summary;
 }

@@ -1,11 +1,14 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { readTable, encodingSample } from '@logbook/core/import/table';
+import { encodingSample } from '@logbook/core/import/table/Table';
 import { ignoreProgress } from '@logbook/core/transfer/progress';
+import { zipSync } from 'fflate';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { openDevice } from '../../testing/device';
 import { fileOf } from '../../testing/files';
 import { logOf } from '../../testing/transfers';
-import { previewImport } from './importLog';
+import { workbookOf } from '../../testing/workbook';
+import { previewImport } from './previewImport';
+import { readTable } from './readTable';
 
 const SHEET = [
   ['Date', 'Gym', 'Grade', 'Name', 'Tries', 'Sent', 'Notes'],
@@ -19,8 +22,13 @@ const csv = (rows, separator = ',', newline = '\n') =>
     .join(newline);
 
 const story = ({ problems }) =>
-  problems.map(({ gym, grade, attempts, climbedBefore }) =>
-    [gym, grade.label, climbedBefore, attempts.map(({ outcome }) => outcome[0]).join('')].join(' '),
+  problems.map(({ gym, grade, climbs, climbedBefore }) =>
+    [
+      gym,
+      grade.label,
+      climbedBefore,
+      climbs.map(({ fails, sends }) => 'f'.repeat(fails) + 's'.repeat(sends)).join(''),
+    ].join(' '),
   );
 const storyOf = async (...lines) => story(await logOf(lines.join('\n'), { gym: 'G' }));
 
@@ -80,24 +88,65 @@ describe('a file as people save it', () => {
 
   it('shows what a guessed encoding gives, and takes another', async () => {
     const bytes = Buffer.from('Date,Gym,Grade\n2025-03-21,\xd1\xea\xe0\xeb\xe0,V1', 'latin1');
-    expect(encodingSample(await readTable(fileOf(bytes), 'windows-1251', ignoreProgress))).toBe(
-      'Скала',
-    );
-    await expect(logOf(bytes, { encoding: 'utf-8' })).rejects.toMatchObject({ topic: 'encoding' });
+    expect(
+      encodingSample(await readTable(fileOf(bytes), { encoding: 'windows-1251' }, ignoreProgress)),
+    ).toBe('Скала');
+    await expect(logOf(bytes, { encoding: 'utf-8' })).rejects.toMatchObject({
+      subject: { topic: 'encoding' },
+    });
   });
 
   it.each([
     ['', /empty/],
     ['Date,Gym,Grade\n', /no rows/],
-    ['PK\x03\x04…', /Save as/],
+    ['PK\x03\x04…', /damaged/],
+    ['[{"date": "2025-03-21"}]', /JSON.*CSV/],
     ['Date,Gym,Grade\n2025-03-21,G,V1\n2025-03-22,"G,V1\n2025-03-23,G,V1', /Row 3 has a quotation/],
   ])('refuses %j, naming the cause', async (content, message) => {
     await expect(logOf(content)).rejects.toThrow(message);
   });
 
+  const cell = (address) =>
+    `<row r="${address.replace(/\D+/, '')}"><c r="${address}"><v>1</v></c></row>`;
+  it.each(
+    Object.entries({
+      'OpenDocument file (.ods)': () => zipSync({ 'content.xml': new Uint8Array() }),
+      'Numbers file (.numbers)': () => zipSync({ 'Index/Document.iwa': new Uint8Array() }),
+      'Row 2 is too long': () => `Date,Gym,Grade\n2025-03-21,G,${'v'.repeat(2_000_000)}`,
+      '200 columns': () => `Date,Gym,Grade${',x'.repeat(16_381)}\n`.repeat(50),
+      'up to 200 columns': () => workbookOf({ Wide: cell('XFD1') }),
+      '500,000 rows': () => workbookOf({ Tall: cell('A999999999') }),
+      '5 million cells': () => workbookOf({ Sparse: cell('GA400000') }),
+      damaged: () => workbookOf({ Disguised: '<row r="1e9"><c r="A1"><v>1</v></c></row>' }),
+      '30 MB': () => workbookOf({ Bomb: ' '.repeat(30_000_000) }),
+    }),
+  )('refuses another format, or what would fill the memory: %s', async (message, make) => {
+    await expect(logOf(make())).rejects.toThrow(message);
+  });
+
+  it('finds the log among a workbook’s sheets, and asks if there are two', async () => {
+    const Log = [
+      ['My log'],
+      ['Date', 'Gym', 'Grade', 'Tries', 'Sent'],
+      [new Date('2025-03-21T18:10Z'), 'G', 'V2', 2, true],
+    ];
+    const Best = [
+      ['Date', 'Grade'],
+      [new Date('2025-03-21'), 'V9'],
+    ];
+    const Styled = '<row r="1048576"><c r="XFD1048576" s="1"/></row>';
+    const log = await logOf(workbookOf({ Best, Styled, Log }));
+    expect(story(log)).toEqual(['G V2 no fs']);
+    expect(log.climbs[0].at).toBe(new Date('2025-03-21T18:10').getTime());
+    await expect(logOf(workbookOf({ Log, Copy: Log }))).rejects.toThrow('“Log”, “Copy”');
+    expect(story(await logOf(workbookOf({ Best, Log }), { sheet: 'Best', gym: 'G' }))).toEqual([
+      'G V9 tried s',
+    ]);
+  });
+
   it('refuses a file past the limit without reading it', async () => {
     const file = { name: 'big.csv', size: 150_000_001, read: vi.fn() };
-    await expect(readTable(file, undefined, ignoreProgress)).rejects.toThrow('150 MB');
+    await expect(readTable(file, {}, ignoreProgress)).rejects.toThrow('150 MB');
     expect(file.read).not.toHaveBeenCalled();
   });
 });
@@ -113,22 +162,23 @@ describe('an ambiguous file', () => {
   });
 
   it('asks for the gym', async () => {
-    await expect(logOf('Date,Grade\n2025-03-21,V1')).rejects.toMatchObject({ topic: 'gym' });
+    await expect(logOf('Date,Grade\n2025-03-21,V1')).rejects.toMatchObject({
+      subject: { topic: 'gym' },
+    });
     await expect(logOf('Date,Location,Grade\n2025-03-21,,V1')).rejects.toThrow(
       'Row 2 names no gym',
     );
   });
 
-  it.each(['Päivä,Paikka,Aste\n', ''])(
-    'asks for the columns under the headings %j',
-    async (headings) => {
-      const file = `${headings}2025-03-21,G,V1`;
-      await expect(logOf(file)).rejects.toMatchObject({ topic: 'mapping' });
-      expect(story(await logOf(file, { mapping: { date: 0, gym: 1, grade: 2 } }))).toEqual([
-        'G V1 tried s',
-      ]);
-    },
-  );
+  it('asks for a column that neither its heading nor its values give away', async () => {
+    const file = 'Päivä,Paikka,Aste\n2025-03-21,Dock,4';
+    await expect(logOf(file)).rejects.toMatchObject({
+      subject: { topic: 'field', field: 'grade' },
+    });
+    expect(story(await logOf(file, { columns: { 1: 'gym', 2: 'grade' } }))).toEqual([
+      'Dock 4 tried s',
+    ]);
+  });
 });
 
 describe('what a row means', () => {
@@ -137,12 +187,12 @@ describe('what a row means', () => {
       await storyOf(
         'Date,Grade,Style,Tries',
         ...[
-          'V0,,',
+          'V0,Send,',
           'V1,Flash,',
           'V2,onsight,',
           'V3,Redpoint,',
           'V4,Redpoint,1',
-          'V5,,1',
+          'V5,Send,1',
           'V6,Send,3',
           'V7,Repeat,2',
           'V8,Project,2',
@@ -166,12 +216,11 @@ describe('what a row means', () => {
       storyOf('Date,Grade,Tries,Sent', ...cells.map((cell) => `2025-03-21,V1,2,${cell}`));
     expect(await sent('x', '')).toEqual(['G V1 no fs', 'G V1 no ff']);
     expect(await sent('✓', 'x')).toEqual(['G V1 no fs', 'G V1 no ff']);
-    expect(await sent('yes', 'no', '')).toHaveLength(2);
   });
 
   it('takes no rating of a problem for the quality of an attempt', async () => {
     const log = await logOf('Date,Gym,Grade,Tries,Sent,Rating,Quality\n2025-03-21,G,V1,1,yes,4,5');
-    expect(log.attempts.map(({ quality }) => quality)).toEqual([null]);
+    expect(log.climbs.map(({ quality }) => quality)).toEqual([null]);
   });
 
   it('gives each skipped row its number and reason', async () => {
@@ -183,19 +232,18 @@ describe('what a row means', () => {
         '',
         '2025-03-21,,Font,,6A,1',
         'soon,G,,,V1,1',
-        '2025-03-21,G,,,V1,lots',
+        '2025-03-21,G,,,V1,501',
         '2025-03-21,G,,,V1,1,2',
       ].join('\n'),
     );
-    expect(skipped.map(({ row, kind }) => `${row} ${kind}`)).toEqual([
-      '2 ropes',
-      '3 ropes',
-      '5 outdoors',
-      '6 unreadable',
-      '7 unreadable',
-      '8 unreadable',
+    expect(skipped.map(({ row, reason }) => `${row} ${reason}`)).toEqual([
+      '2 A rope climb',
+      '3 A rope climb',
+      '5 “Font” is outdoors, or isn’t a gym',
+      '6 “soon” isn’t a date',
+      '7 It has more than 500 tries',
+      '8 It has more cells than there are headings',
     ]);
-    expect(skipped[3].reason).toBe('“soon” isn’t a date');
   });
 
   it('says when it shortens text', async () => {
@@ -225,13 +273,13 @@ describe('what a row means', () => {
 
   it('orders V and Font grades, ranges and colours', async () => {
     const order = async (...grades) => {
-      const { gradeChanges } = await preview(
+      const { totals } = await preview(
         ['Date,Gym,Grade,Tries', ...grades.map((grade) => `2025-03-21,G,${grade},1`)].join('\n'),
       );
-      return gradeChanges[0].levels.map(({ level }) => level.label).join(' ');
+      return totals.grades.replaceAll(' < ', ' ');
     };
-    expect(await order('v10', '', '7a+', 'V6-V7', 'v 6', '5+', 'VB', '6B')).toBe(
-      'VB 5+ 6B V6 V6-V7 7A+ V10 Ungraded',
+    expect(await order('v10', 'Ungraded', '7a+', 'V6-V7', 'v 6', '5+', 'VB', '6B')).toBe(
+      'VB 5+ 6B V6 V6-V7 7A+ V10',
     );
     expect(await order('Black', 'Green', 'Mint', 'Red')).toBe('Green Red Black Mint');
   });

@@ -1,14 +1,28 @@
 import type { Row } from '@logbook/core/entities/entities';
 import { keysTo } from '@logbook/core/entities/foreignKeys';
-import type { ImportedEntity } from '@logbook/core/import/NewRows';
+import type { ImportedEntity } from '@logbook/core/import/plan/NewRows';
 import { ValidationError } from '@logbook/core/validation';
-import { inChunks, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
+import {
+  inChunks,
+  pauseAt,
+  progressBetween,
+  type ProgressCallback,
+} from '@logbook/core/transfer/progress';
+import { hasRevivedRows } from '../backup/origins';
+import { loadSuccessors } from '../reconcile/successors';
 import { deleteRows } from '../store/deleteRows';
 import { loadMerges } from '../store/merges';
 import { isInUse, isReferenced } from '../store/references';
 import { IN_LIST } from '../store/sql';
 import type { Writer } from '../store/Writer';
-import { importedIdsSlot, lastImportSlot, type ImportedIds } from './lastImport';
+import {
+  importedIdsSlot,
+  loadPastImports,
+  replacedSlot,
+  storePastImports,
+  type ImportedIds,
+} from './pastImports';
+import { undoCorrections } from './undoCorrections';
 
 /** Problems that have been climbed on, photographed or merged since the import. */
 async function loadAdopted(tx: Writer, ids: ImportedIds): Promise<Set<string>> {
@@ -41,15 +55,25 @@ async function removeUnusedSetup(tx: Writer, ids: ImportedIds): Promise<void> {
 }
 
 /**
- * Removes what this device's last import added. A problem that has been climbed on since stays
+ * Removes what one of this device's imports added. A problem that has been climbed on since stays
  * with its whole history, or a later send would turn into a flash.
  */
 export async function undoImport(
   tx: Writer,
+  importId: string,
   onProgress: ProgressCallback,
 ): Promise<{ keptProblems: number }> {
-  const ids = await tx.recall(importedIdsSlot);
+  const ids = await tx.recall(importedIdsSlot(importId));
   if (!ids) throw new ValidationError('There is no import to undo.');
+  const replaced = await tx.recall(replacedSlot(importId));
+  if (replaced) await undoCorrections(tx, replaced);
+  // Undoing a later import's corrections has brought some attempts back under other ids.
+  if (await hasRevivedRows(tx, 'attempts')) {
+    await inChunks(ids.attempts.splice(0), pauseAt(onProgress, 0), async (some) => {
+      for (const { id } of (await loadSuccessors(tx, 'attempts', some)).values())
+        ids.attempts.push(id);
+    });
+  }
   const kept = await loadAdopted(tx, ids);
   await inChunks(ids.attempts, progressBetween(onProgress, 0, 0.7), async (some) => {
     const attempts = await tx.liveWith('attempts', 'id', some);
@@ -64,7 +88,9 @@ export async function undoImport(
     await tx.remove('problems', await tx.liveWith('problems', 'id', some));
   });
   await removeUnusedSetup(tx, ids);
-  await tx.remember(importedIdsSlot, null);
-  await tx.remember(lastImportSlot, null);
+  await storePastImports(
+    tx,
+    (await loadPastImports(tx)).filter(({ id }) => id !== importId),
+  );
   return { keptProblems: kept.size };
 }

@@ -2,7 +2,7 @@ import type { EntityName, Row } from '@logbook/core/entities/entities';
 import type { ProgressCallback } from '@logbook/core/transfer/progress';
 import type { Reader } from '../store/Reader';
 
-const ROWS_PER_PAGE = 5000;
+const ROWS_PER_PAGE = 1000;
 
 /** Hands over every live row of an entity, a page at a time, in the order of their ids. */
 export async function eachPage<E extends EntityName>(

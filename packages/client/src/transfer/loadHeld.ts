@@ -1,5 +1,5 @@
-import type { Held } from '@logbook/core/import/NewRows';
-import { progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
+import type { Held } from '@logbook/core/import/plan/NewRows';
+import { pauseAt, progressBetween, type ProgressCallback } from '@logbook/core/transfer/progress';
 import type { Reader } from '../store/Reader';
 import { loadAll } from './bulk';
 
@@ -10,7 +10,7 @@ export async function loadHeld(db: Reader, onProgress: ProgressCallback): Promis
     gradeLevels: await db.live('gradeLevels'),
     gyms: await db.live('gyms', 'true ORDER BY archived, id'),
     areas: await db.live('areas'),
-    sessions: await db.live('sessions'),
+    sessions: await loadAll(db, 'sessions', pauseAt(onProgress, 0)),
     problems: await loadAll(db, 'problems', progressBetween(onProgress, 0, 0.5)),
     attempts: await loadAll(db, 'attempts', progressBetween(onProgress, 0.5, 1)),
   };

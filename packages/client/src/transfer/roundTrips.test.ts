@@ -52,6 +52,9 @@ const logbooks = fc.record({
         label: maybe(text),
         holdColor: maybe(text),
         note: maybe(text),
+        secondHoldColor: maybe(text),
+        position: maybe(fc.constantFrom('left', 'middle', 'right')),
+        confirmedAt: maybe(fc.constant(Date.UTC(2027, 0, 6, 12))),
         tags: fc.array(text, { maxLength: 3 }).map(distinctTags),
         status: fc.constantFrom('active', 'archived'),
         climbedBefore: fc.constantFrom('no', 'tried', 'sent'),
@@ -77,6 +80,7 @@ async function build({ gymName, levelLabel, problems, goes, merge }) {
   const gyms = [await logbook.write(seedGym), await logbook.write(seedGym, gymName)];
   const stored = await logbook.write(async (tx) => {
     await tx.update('gradeLevels', [gyms[1].red], { label: levelLabel, unranked: true });
+    await tx.update('gradeLevels', [gyms[1].blue], { equivalent: '6A+' });
     await setAutoEndMinutes(tx, 1440);
     await tx.insert('savedViews', {
       gymId: null,
@@ -106,6 +110,16 @@ async function build({ gymName, levelLabel, problems, goes, merge }) {
     await logbook.write(rateAttempt, attempt.id, go.quality);
   }
   await logbook.write(endSession);
+  await logbook.write(async (tx) => {
+    await tx.update('sessions', await tx.live('sessions'), (_, index) => ({
+      note: index % 2 ? null : gymName,
+    }));
+    await tx.update('gyms', [gyms[1].gym], {
+      archived: true,
+      holdsShowGrade: true,
+      stayUpWeeks: null,
+    });
+  });
   const [survivor, duplicate] = stored;
   if (merge && duplicate?.gymId === survivor.gymId) {
     await logbook.write((tx) => tx.update('problems', [duplicate], { mergedInto: survivor.id }));
@@ -124,25 +138,28 @@ function content(logbook) {
       const { problem, level, area } = history;
       const attempts = [];
       for (const { at, outcome, quality, sessionId } of history.attempts) {
-        const { startedAt, endedAt } = await db.get('sessions', sessionId);
+        const { startedAt, endedAt, note } = await db.get('sessions', sessionId);
         attempts.push([
           at,
           outcome,
           quality,
           startedAt,
           endedAt,
+          note,
           highlight(history, sessionId)?.kind,
         ]);
       }
+      const gym = await db.get('gyms', problem.gymId);
       described.push(
         JSON.stringify({
-          ...{ ...problem, id: 0, updatedAt: 0, gymId: 0, areaId: 0, gradeLevelId: 0 },
-          place: [(await db.get('gyms', problem.gymId)).name, area?.name],
+          ...{ ...problem, id: 0, updatedAt: 0, stamps: 0, gymId: 0, areaId: 0, gradeLevelId: 0 },
+          place: [gym.name, gym.archived, gym.holdsShowGrade, gym.stayUpWeeks, area?.name],
           grade: [
             (await db.get('gradingSystems', level.systemId)).name,
             level.label,
             level.colorHex,
             level.unranked,
+            level.equivalent,
           ],
           attempts,
         }),
@@ -169,7 +186,24 @@ describe('an export', () => {
       for (const target of [fresh, logbook]) {
         expect(await importInto(target, file)).toMatchObject({ problems: 0, attempts: 0 });
       }
+      await restoreInto(fresh, await backupOf(logbook));
+      expect(await content(fresh)).toEqual(await content(logbook));
     }));
+
+  it('writes joined sessions as one', async () => {
+    const { logbook } = await openDevice();
+    await importInto(
+      logbook,
+      'Date,Gym,Grade,Session,Session note\n2026-12-01,A,V1,a,Early\n2026-12-01,A,V2,b,Late',
+    );
+    await logbook.write(async (tx) => {
+      const [first, second] = await tx.live('sessions', 'true ORDER BY id');
+      await tx.update('sessions', [second], { mergedInto: first.id });
+    });
+    const { logbook: fresh } = await openDevice();
+    await importInto(fresh, await exportOf(logbook));
+    expect(await fresh.read((db) => db.live('sessions'))).toMatchObject([{ note: 'Early\nLate' }]);
+  });
 
   it('starts with a BOM, and holds no cell that a spreadsheet would run', async () => {
     const fields = { label: '=1+1', holdColor: '+x', note: '@a;=b', tags: ['-t'] };

@@ -1,7 +1,8 @@
-import { byId, sorted } from '../collections';
+import { byId } from '../collections';
 import { entityNames, type EntityName, type Row, type RowSet } from '../entities/entities';
 import { ownerKeys, parentId } from '../entities/foreignKeys';
 import { dotted } from '../problems/naming';
+import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 
 /** Something in a backup that has been deleted since, with all that went with it. */
 export interface DeletedItem {
@@ -50,18 +51,26 @@ function titler(rows: RowSet): (entity: EntityName, row: Row) => string {
 }
 
 /** Groups what has been deleted as the climber deleted it: a gym is one item, not its thousand rows. */
-export function deletedItems(rows: RowSet, standing: Standing): DeletedItem[] {
+export async function deletedItems(
+  rows: RowSet,
+  standing: Standing,
+  pause: ProgressCallback,
+): Promise<DeletedItem[]> {
   const items: DeletedItem[] = [];
   const itemOf = new Map<string, DeletedItem>();
   const titleOf = titler(rows);
-  const isDuplicate = (row: Row): number => Number('mergedInto' in row && row.mergedInto !== null);
+  const isDuplicate = (row: Row): boolean => 'mergedInto' in row && row.mergedInto !== null;
   for (const entity of entityNames) {
     const owners = ownerKeys(entity);
-    for (const row of sorted<Row>(rows[entity], (a, b) => isDuplicate(a) - isDuplicate(b))) {
+    const all: Row[] = rows[entity];
+    const duplicates = all.filter(isDuplicate);
+    const keptFirst =
+      duplicates.length === 0 ? all : all.filter((row) => !isDuplicate(row)).concat(duplicates);
+    await forEachInChunks(keptFirst, pause, (row) => {
       const stands = standing(row.id);
-      if (stands === 'live' || (stands === 'unknown' && items.length === 0)) continue;
+      if (stands === 'live' || (stands === 'unknown' && items.length === 0)) return;
       let item = owners.map((key) => itemOf.get(parentId(row, key) ?? '')).find(Boolean);
-      if (!item && stands === 'unknown') continue;
+      if (!item && stands === 'unknown') return;
       if (!item) {
         const at = 'at' in row ? row.at : 'startedAt' in row ? row.startedAt : null;
         item = {
@@ -78,7 +87,7 @@ export function deletedItems(rows: RowSet, standing: Standing): DeletedItem[] {
       itemOf.set(row.id, item);
       item.rowIds.push(row.id);
       if (entity === 'problems' || entity === 'attempts') item[entity]++;
-    }
+    });
   }
   // A session that went only because its problems did comes back with them.
   return items.filter(({ entity, attempts }) => entity !== 'sessions' || attempts > 0);

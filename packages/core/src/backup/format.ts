@@ -3,8 +3,9 @@ import { SCHEMA_VERSION, entitiesAt } from '../entities/columns';
 import { entityNames, type EntityName, type Row } from '../entities/entities';
 import { id, instant } from '../entities/fields';
 import type { PhotoFile } from '../protocol/photos';
-import { ValidationError, validate } from '../validation';
+import { ValidationError } from '../validation';
 import { parseByField } from '../transfer/byField';
+import { inChunks, type ProgressCallback } from '../transfer/progress';
 
 export const BACKUP_FORMAT = 'bouldering-logbook-backup';
 export const MANIFEST_PATH = 'manifest.json';
@@ -29,7 +30,7 @@ export const photoPath = ({ id, variant }: PhotoFile): string => `photos/${id}-$
 
 export function notABackup(): ValidationError {
   return new ValidationError(
-    'This isn’t a logbook backup. Choose the .zip file that “Back up” made, or use Import for a CSV file.',
+    'This isn’t a logbook backup. Choose the .zip file that “Back up” made, or use Import for a spreadsheet.',
   );
 }
 
@@ -56,13 +57,32 @@ export function parseManifest(json: unknown): Manifest {
 
 const page = z.record(z.string(), z.custom<unknown[]>(Array.isArray));
 
-export function parsePage(entity: EntityName, json: unknown): Row[] {
+function parseRows(entity: EntityName, lists: Record<string, unknown[]>): Row[] {
   try {
-    const rows = parseByField(entity, validate(page, json));
+    const rows = parseByField(entity, lists);
     // A tombstone would delete something, which a restore never does.
     if (!rows.some(({ deleted }) => deleted)) return rows;
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
   }
   throw damagedBackup();
+}
+
+export async function parsePage(
+  entity: EntityName,
+  json: unknown,
+  pause: ProgressCallback,
+): Promise<Row[]> {
+  const { data } = page.safeParse(json);
+  const lists = Object.entries(data ?? {});
+  const ids = data?.id;
+  if (!ids || lists.some(([, values]) => values.length !== ids.length)) throw damagedBackup();
+  const rows: Row[] = [];
+  await inChunks(ids, pause, ({ length }) => {
+    const part = lists.map(
+      ([name, values]) => [name, values.slice(rows.length, rows.length + length)] as const,
+    );
+    rows.push(...parseRows(entity, Object.fromEntries(part)));
+  });
+  return rows;
 }

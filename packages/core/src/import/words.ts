@@ -33,17 +33,24 @@ export function bare(text: string): string {
 export function vocabulary<Meaning extends string>(
   words: Record<Meaning, string>,
 ): (cell: string) => Meaning | undefined {
-  const meanings = new Map(
-    Object.entries<string>(words).flatMap(([meaning, list]) =>
-      list.split(',').map((word) => [bare(word), meaning as Meaning] as const),
-    ),
-  );
-  return (cell) => (cell === '' ? undefined : (meanings.get(cell) ?? meanings.get(bare(cell))));
+  // Built at the first look-up, so that it costs a launch nothing.
+  let meanings: Map<string, Meaning> | undefined;
+  return (cell) => {
+    meanings ??= new Map(
+      Object.entries<string>(words).flatMap(([meaning, list]) =>
+        list.split(',').map((word) => [bare(word), meaning as Meaning] as const),
+      ),
+    );
+    return cell === '' ? undefined : (meanings.get(cell) ?? meanings.get(bare(cell)));
+  };
 }
 
 /** What spreadsheets and scripts write where there is no value. */
 export function isPlaceholder(cell: string): boolean {
-  return cell.length < 10 && /^(nan|nat|null|none|undefined|#?n\/?a|[-–—?]+)$/i.test(cell);
+  return (
+    cell.length < 10 &&
+    /^(nan|nat|null|none|undefined|#?n\/?a|#(ref|value|div\/0)!|[-–—?]+)$/i.test(cell)
+  );
 }
 
 /** "3", "3.0", "3,0" or "3e0". */
@@ -53,33 +60,32 @@ export function readNumber(cell: string): number | null {
   return /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i.test(text) ? Number(text) : null;
 }
 
-export const ascentWord = vocabulary({
-  flash: 'flash, flashed, onsight, onsighted, os, fl, a vue, geflasht, ⚡',
-  redpoint: 'redpoint, redpointed, rp, pinkpoint, second go, 2nd go, first send, rotpunkt',
-  repeat: 'repeat, repeated, resend, resent, wiederholung',
-  send: 'send, sent, top, topped, complete, completed, done, success, tick, ticked, clean, finished, geschafft, reussi',
-  yes: 'yes, y, true, t, ja, j, oui, si, wahr, vrai, ✓, ✔, ✅, ☑',
-  cross: 'x',
-  no: 'no, n, false, nein, non, falsch, faux, ✗, ✘, ❌, ☐',
-  fail: 'fail, failed, fall, fell, attempt, attempted, try, tried, project, projecting, proj, working, in progress, unsent, not sent, no send, not yet, incomplete, not completed, dnf, dab, zone, projekt, projet',
-});
+/** The words of a heading or a phrase, each `bare`. */
+export function wordsOf(text: string): string[] {
+  return text
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .split(/[\s_/,()-]+/)
+    .map(bare)
+    .filter(Boolean);
+}
 
-export const disciplineWord = vocabulary({
-  boulder:
-    'boulder, boulders, bouldering, bouldern, bloc, indoor, indoors, inside, gym, indoor bouldering',
-  ropes:
-    'rope, ropes, roped, lead, lead climbing, sport, sport climbing, trad, top rope, top roping, tr, auto belay, route, routes, speed, second, follow, multipitch, vorstieg, voie',
-  outdoors: 'outdoor, outdoors, outside, outdoor boulder, outdoor bouldering, crag, rock',
-});
+export function readWholeNumber(cell: string): number | null {
+  const number = readNumber(cell);
+  return number !== null && Number.isInteger(number) && number >= 0 ? number : null;
+}
 
-export const statusWord = vocabulary({
-  active: 'active, current, on the wall',
-  archived: 'archived, retired, removed, reset, stripped',
-});
+const LONGEST_QUOTE = 40;
 
-export const climbedBeforeWord = vocabulary({ no: 'no, false', tried: 'tried', sent: 'sent' });
+/** A file's text in a message. */
+export function quoted(text: string): string {
+  const start = Array.from(text.slice(0, 2 * LONGEST_QUOTE))
+    .slice(0, LONGEST_QUOTE)
+    .join('');
+  return `“${start}${start === text ? '' : '…'}”`;
+}
 
-export function isYes(cell: string): boolean {
-  const word = ascentWord(cell);
-  return word === 'yes' || word === 'cross' || readNumber(cell) === 1;
+/** “a”, “b”, “c” and 4 more. */
+export function quotedList(texts: string[], most = 3): string {
+  const more = texts.length - most;
+  return texts.slice(0, most).map(quoted).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }

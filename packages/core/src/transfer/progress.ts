@@ -6,7 +6,9 @@ export type ProgressCallback = (done: number) => Promise<void>;
 
 export const ignoreProgress: ProgressCallback = () => Promise.resolve();
 
-const CHUNK_SIZE = 1000;
+const CHUNK_SIZE = 500;
+/** Work on single items has no cost per chunk, so it can pause more often. */
+const ITEMS_PER_PAUSE = 100;
 
 /** The callback for the part of some work that lies between two fractions of it. */
 export function progressBetween(
@@ -17,14 +19,20 @@ export function progressBetween(
   return (done) => onProgress(from + (to - from) * done);
 }
 
+/** The callback for steps that only need to pause, and leave the progress where it is. */
+export function pauseAt(onProgress: ProgressCallback, done: number): () => Promise<void> {
+  return () => onProgress(done);
+}
+
 export async function inChunks<T>(
   items: readonly T[],
   onProgress: ProgressCallback,
   step: (items: T[]) => Promise<void> | void,
+  size = CHUNK_SIZE,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += CHUNK_SIZE) {
+  for (let start = 0; start < items.length; start += size) {
     await onProgress(start / items.length);
-    await step(items.slice(start, start + CHUNK_SIZE));
+    await step(items.slice(start, start + size));
   }
 }
 
@@ -33,5 +41,10 @@ export function forEachInChunks<T>(
   onProgress: ProgressCallback,
   visit: (item: T) => void,
 ): Promise<void> {
-  return inChunks(items, onProgress, (some) => some.forEach((item) => visit(item)));
+  return inChunks(
+    items,
+    onProgress,
+    (some) => some.forEach((item) => visit(item)),
+    ITEMS_PER_PAUSE,
+  );
 }

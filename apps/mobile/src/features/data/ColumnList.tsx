@@ -1,75 +1,67 @@
-import { distinct } from '@logbook/core/collections';
-import { fieldNames, fields, type Field, type Mapping } from '@logbook/core/import/fields';
-import { fieldAt, recogniseColumns, remap } from '@logbook/core/import/mapping';
-import type { Table } from '@logbook/core/import/table';
+import type { Option } from '@logbook/core/import/answers';
+import { columnName, type Column } from '@logbook/core/import/reading/columns';
+import { fieldNames, fields, type Field } from '@logbook/core/import/reading/fields';
+import { fieldOf } from '@logbook/core/import/reading/mapping';
+import type { Interpretation } from '@logbook/core/import/reading/readLog';
 import { dotted } from '@logbook/core/problems/naming';
-import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ListRow } from '@/ui/ListRow';
-import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
-import { useColors } from '@/ui/theme';
+import { Fold } from './Fold';
+import { OptionSheet } from './OptionSheet';
 
 interface ColumnListProps {
-  table: Table;
-  chosen: Mapping | undefined;
-  onChange: (mapping: Mapping) => void;
+  interpretation: Interpretation;
+  onChange: (column: number, field: Field | null) => void;
 }
 
-const titleOf = (field: Field | null): string => (field ? fields[field].title : 'Not imported');
+export const fieldTitle = (field: Field | null): string =>
+  field ? fields[field].title : 'Not imported';
 
-function examples({ rows }: Table, column: number): string {
-  const values = distinct(rows.slice(0, 100).flatMap(({ cells }) => cells[column] || [])).slice(
-    0,
-    2,
+export const isUsed = ({ heading, filled }: Column): boolean => heading !== '' || filled > 0;
+
+export function examplesOf({ commonest }: Column): string {
+  const characters = Array.from(
+    commonest
+      .slice(0, 2)
+      .map(([value]) => value.slice(0, 64))
+      .join(', '),
   );
-  const characters = Array.from(values.join(', '));
   return characters.length > 32 ? `${characters.slice(0, 31).join('')}…` : characters.join('');
 }
 
+const options = [null, ...fieldNames.filter((field) => !fields[field].ours)].map(
+  (field): Option<Field | null> => [field, fieldTitle(field)],
+);
+
 /** What each column is read as. Tapping one changes it. */
-export function ColumnList({ table, chosen, onChange }: ColumnListProps): ReactNode {
-  const colors = useColors();
-  const [editing, setEditing] = useState<number | null>(null);
-  const mapping = chosen ?? recogniseColumns(table);
-  const headingOf = (column: number): string => table.headings[column] || `Column ${column + 1}`;
-  const fieldOf = (column: number): Field | null => fieldAt(mapping, column) ?? null;
-  const columns = table.headings.flatMap((heading, column) =>
-    heading || examples(table, column) ? column : [],
-  );
+export function ColumnList({ interpretation, onChange }: ColumnListProps): ReactNode {
+  const [editing, setEditing] = useState<Column | null>(null);
+  const columns = interpretation.columns.filter(isUsed);
+  const readAs = (column: Column): Field | null => fieldOf(interpretation.mapping, column) ?? null;
   return (
-    <Section title="How the columns are read">
+    <Fold
+      title="Columns"
+      detail={`${columns.filter(readAs).length} of ${columns.length} are imported`}
+    >
       {columns.map((column) => (
         <ListRow
-          key={column}
+          key={column.index}
           chevron
-          title={titleOf(fieldOf(column))}
-          tone={fieldOf(column) ? 'ink' : 'muted'}
-          detail={dotted(`“${headingOf(column)}”`, examples(table, column))}
+          title={fieldTitle(readAs(column))}
+          tone={readAs(column) ? 'ink' : 'muted'}
+          detail={dotted(columnName(column), examplesOf(column))}
           onPress={() => setEditing(column)}
         />
       ))}
-      {editing !== null && (
-        <Sheet title={`Read “${headingOf(editing)}” as`} onClose={() => setEditing(null)}>
-          <View>
-            {[null, ...fieldNames].map((field) => (
-              <ListRow
-                key={field ?? 'none'}
-                title={titleOf(field)}
-                selected={field === fieldOf(editing)}
-                trailing={
-                  field === fieldOf(editing) && <Check aria-hidden size={20} color={colors.ink} />
-                }
-                onPress={() => {
-                  setEditing(null);
-                  onChange(remap(mapping, editing, field));
-                }}
-              />
-            ))}
-          </View>
-        </Sheet>
+      {editing && (
+        <OptionSheet
+          title={`Read ${columnName(editing)} as`}
+          options={options}
+          value={readAs(editing)}
+          onChange={(field) => onChange(editing.index, field)}
+          onClose={() => setEditing(null)}
+        />
       )}
-    </Section>
+    </Fold>
   );
 }

@@ -1,13 +1,14 @@
 import { sorted } from '@logbook/core/collections';
-import { chosenOrder } from '@logbook/core/import/orderGrades';
-import type { GradeChange } from '@logbook/core/import/planGyms';
+import { chosenOrder } from '@logbook/core/import/grades/orderGrades';
+import type { GradeChange } from '@logbook/core/import/plan/planLevels';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Dot } from '@/ui/Dot';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
-import { Section } from '@/ui/Section';
+import { Fold } from './Fold';
 
 interface GradeOrderProps {
   change: GradeChange;
@@ -32,7 +33,15 @@ export function GradeOrder({ change, order, onChange }: GradeOrderProps): ReactN
   const levels = sorted(change.levels, (a, b) => placeOf(a.level.label) - placeOf(b.level.label));
   const isMixed = levels.some(({ isNew }) => !isNew);
   return (
-    <Section title={`Grades at ${change.gymNames.join(', ')}, easiest first`}>
+    <Fold
+      title={`Order of grades at ${change.gymNames.join(', ')}`}
+      detail={
+        change.isGuessed
+          ? 'Easiest first. This is a guess, so check it.'
+          : `From ${labels[0] ?? 'none'} to ${labels.at(-1) ?? 'none'}`
+      }
+      startsOpen={change.isGuessed}
+    >
       {levels.map(({ level: { label, colorHex, unranked }, isNew }, index) => (
         <ListRow
           key={label}
@@ -43,7 +52,7 @@ export function GradeOrder({ change, order, onChange }: GradeOrderProps): ReactN
             isNew &&
             !unranked &&
             labels.length > 1 && (
-              <>
+              <View style={styles.arrows}>
                 <IconButton
                   icon={ArrowUp}
                   label={`Make ${label} easier`}
@@ -56,11 +65,13 @@ export function GradeOrder({ change, order, onChange }: GradeOrderProps): ReactN
                   disabled={index === labels.length - 1}
                   onPress={() => move(label, 1)}
                 />
-              </>
+              </View>
             )
           }
         />
       ))}
-    </Section>
+    </Fold>
   );
 }
+
+const styles = StyleSheet.create({ arrows: { flexDirection: 'row' } });

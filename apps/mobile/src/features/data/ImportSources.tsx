@@ -14,13 +14,13 @@ export function ImportSources(): ReactNode {
       <Section title="What you can import">
         <ListRow
           title="Your own spreadsheet"
-          detail="Saved as CSV or TSV. It needs a date and a grade. Gym, tries, result and notes are read too."
+          detail="An Excel (.xlsx), CSV or TSV file with dates and grades: a row for each climb, or a tally for each day."
         />
         <ListRow
-          title="KAYA"
-          detail="The CSV file of your logbook. Rope and outdoor climbs are left out."
+          title="Another app"
+          detail="The export from KAYA, theCrag, 8a.nu or UKC, or a Kilter or Tension log from BoardLib. Rope and outdoor climbs are left out."
         />
-        <ListRow title="This app" detail="A file from “Export as CSV”." />
+        <ListRow title="This app" detail="A file from “Export as CSV”, or a backup." />
       </Section>
       <Text variant="caption" tone="muted">
         Up to {IMPORT_LIMITS}. The file is read on this device.

@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@logbook/client/import/importLog';
+import type { ImportPreview } from '@logbook/client/import/previewImport';
 import { distinct } from '@logbook/core/collections';
 import { dotted } from '@logbook/core/problems/naming';
 import { plural } from '@logbook/core/text/plural';
@@ -9,7 +9,7 @@ import { formatDay } from '@/ui/dates';
 import { Text } from '@/ui/Text';
 
 export function ImportTotals({ preview }: { preview: ImportPreview }): ReactNode {
-  const { totals, knownAttempts, archivedProblems, skipped } = preview;
+  const { totals, knownAttempts, archivedProblems, skipped, changes } = preview;
   const { problems, attempts, sessions, gymNames } = totals;
   const days = distinct([totals.firstDay ?? [], totals.lastDay ?? []].flat());
   const span = days.map((day) => formatDay(parseISO(day).getTime())).join(' to ');
@@ -30,7 +30,9 @@ export function ImportTotals({ preview }: { preview: ImportPreview }): ReactNode
     <>
       <Text variant="title" aria-live="polite">
         {problems + attempts === 0
-          ? 'Nothing new to import'
+          ? changes.length > 0
+            ? 'No new climbs, only changes'
+            : 'Nothing new to import'
           : `Adds ${plural(attempts, 'attempt')} and ${plural(problems, 'problem')}`}
       </Text>
       {fact(
@@ -49,6 +51,11 @@ export function ImportTotals({ preview }: { preview: ImportPreview }): ReactNode
         knownAttempts,
         `${plural(knownAttempts, 'attempt')} already in your logbook`,
         'Nothing is added twice',
+      )}
+      {fact(
+        changes.length,
+        `${plural(changes.length, 'row')} changed`,
+        'Choose below what happens to each',
       )}
       {fact(
         skipped.length,

@@ -74,6 +74,7 @@ export function RestoreScreen({ backup, preview, onClose }: RestoreScreenProps):
       scroll={false}
       footer={
         <TaskFooter task={task}>
+          <Button kind="quiet" label="Cancel" onPress={() => onClose(null)} />
           <Button
             large
             kind="primary"
@@ -81,7 +82,6 @@ export function RestoreScreen({ backup, preview, onClose }: RestoreScreenProps):
             disabled={!additions && picked.size === 0}
             onPress={restore}
           />
-          <Button kind="quiet" label="Cancel" onPress={() => onClose(null)} />
         </TaskFooter>
       }
     >

@@ -1,30 +1,39 @@
+import { groupBy } from '@logbook/core/collections';
 import type { RowRemark } from '@logbook/core/import/climbLog';
 import { plural } from '@logbook/core/text/plural';
-import { useState, type ReactNode } from 'react';
-import { Button } from '@/ui/Button';
+import type { ReactNode } from 'react';
 import { ListRow } from '@/ui/ListRow';
-import { Section } from '@/ui/Section';
+import { Fold } from './Fold';
+import { ShortList } from './ShortList';
 
-const SHOWN_AT_FIRST = 5;
-const SHOWN_PER_TAP = 100;
+const NUMBERS_SHOWN = 12;
 
-/** Rows of a file, each with what became of it. */
-export function RowRemarks({ title, remarks }: { title: string; remarks: RowRemark[] }): ReactNode {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  if (remarks.length === 0) return null;
-  const more = Math.min(SHOWN_PER_TAP, remarks.length - shown);
+function rowNumbers(remarks: RowRemark[]): string {
+  const numbers = remarks
+    .slice(0, NUMBERS_SHOWN)
+    .map(({ row }) => row)
+    .join(', ');
+  const more = remarks.length - NUMBERS_SHOWN;
+  return `${remarks.length === 1 ? 'Row' : 'Rows'} ${numbers}${more > 0 ? ` and ${more} more` : ''}`;
+}
+
+function Reasons({ remarks }: { remarks: RowRemark[] }): ReactNode {
   return (
-    <Section title={title}>
-      {remarks.slice(0, shown).map(({ row, reason }, index) => (
-        <ListRow key={index} title={`Row ${row}`} detail={reason} />
-      ))}
-      {more > 0 && (
-        <Button
-          kind="quiet"
-          label={`Show ${plural(more, 'more row')}`}
-          onPress={() => setShown(shown + more)}
-        />
+    <ShortList
+      items={Array.from(groupBy(remarks, ({ reason }) => reason))}
+      renderItem={([reason, some]) => (
+        <ListRow key={reason} title={reason} detail={rowNumbers(some)} />
       )}
-    </Section>
+    />
+  );
+}
+
+/** What became of some rows of a file, by reason. A short list starts open. */
+export function RowRemarks({ title, remarks }: { title: string; remarks: RowRemark[] }): ReactNode {
+  if (remarks.length === 0) return null;
+  return (
+    <Fold title={title} detail={plural(remarks.length, 'row')} startsOpen={remarks.length <= 3}>
+      <Reasons remarks={remarks} />
+    </Fold>
   );
 }

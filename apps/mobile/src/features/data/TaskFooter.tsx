@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { announce } from '@/platform/screenReader';
 import { Button } from '@/ui/Button';
@@ -32,6 +32,19 @@ function Notice({ message, failed }: { message: string; failed: boolean }): Reac
   );
 }
 
+/** Long enough for the second half of a double tap to have landed, in milliseconds. */
+const DOUBLE_TAP = 700;
+
+/** It takes the place of the button that started the task, and so waits before it takes a tap. */
+function CancelButton({ onPress }: { onPress: () => void }): ReactNode {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Button kind="quiet" label="Cancel" disabled={!ready} onPress={onPress} />;
+}
+
 interface TaskFooterProps {
   task: Task;
   /** What the last task achieved. */
@@ -47,7 +60,7 @@ export function TaskFooter({ task, outcome, children }: TaskFooterProps): ReactN
       <>
         <Text variant="label">{running.label}…</Text>
         <ProgressBar label={running.label} fraction={running.done} />
-        <Button kind="quiet" label="Cancel" onPress={task.cancel} />
+        <CancelButton onPress={task.cancel} />
       </>
     );
   }

@@ -1,8 +1,9 @@
 import type { Reader } from '@logbook/client/store/Reader';
 import { NAME_MAX } from '@logbook/core/entities/fields';
-import type { DayOrder } from '@logbook/core/import/answers';
+import type { DayOrder, Option } from '@logbook/core/import/answers';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -34,11 +35,11 @@ const DAY_ORDERS: [DayOrder, string][] = [
   ['monthFirst', 'Month first (12/31)'],
 ];
 
-function Choices<Value extends string>({
+export function Choices<Value extends string>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value> & { options: [Value, string][] }): ReactNode {
+}: ChoiceProps<Value> & { options: Option<Value>[] }): ReactNode {
   return (
     <ChipGrid>
       {options.map(([option, label]) => (
@@ -64,6 +65,20 @@ export function EncodingChoice({ value, onChange }: ChoiceProps<string>): ReactN
       value={value === 'ISO-8859-1' ? 'windows-1252' : value}
       onChange={onChange}
       options={ENCODINGS}
+    />
+  );
+}
+
+const YEARS_OFFERED = 15;
+
+export function YearChoice({ value, onChange }: ChoiceProps<number>): ReactNode {
+  const thisYear = new Date(useLogbook().ports.clock()).getFullYear();
+  const years = Array.from({ length: YEARS_OFFERED }, (_, back) => String(thisYear - back));
+  return (
+    <Choices
+      value={value?.toString()}
+      options={years.map((year) => [year, year])}
+      onChange={(year) => onChange(Number(year))}
     />
   );
 }

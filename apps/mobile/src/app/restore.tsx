@@ -1,0 +1,1 @@
+export { RestoreFileScreen as default } from '@/features/data/ImportScreen';

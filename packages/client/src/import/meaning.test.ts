@@ -1,0 +1,292 @@
+import { withAnswers } from '@logbook/core/import/answers';
+import { equivalentsOf } from '@logbook/core/grades/equivalents';
+import { climbSentence } from '@logbook/core/import/sentences';
+import { localDay } from '@logbook/core/time';
+import { ignoreProgress } from '@logbook/core/transfer/progress';
+import { describe, expect, it } from 'vitest';
+import { openDevice } from '../../testing/device';
+import { fileOf } from '../../testing/files';
+import { readForImport } from './reading';
+
+const { logbook } = await openDevice();
+
+const read = (lines, answers = {}) =>
+  readForImport(logbook, { file: fileOf(lines.join('\n')), answers, table: null }, ignoreProgress);
+/** A file whose rows are all on one day, at one gym. */
+const onOneDay = (headings, ...rows) => [
+  `Date,Gym,${headings}`,
+  ...rows.map((row) => `2025-03-21,Dock,${row}`),
+];
+
+async function answered(lines, answers) {
+  const reading = await read(lines, answers);
+  if (reading.obstacle) throw reading.obstacle;
+  return reading;
+}
+const told = async (lines, answers) =>
+  (await answered(lines, answers)).log.climbs.map((climb) =>
+    climbSentence(climb).words.replace('Dock · ', ''),
+  );
+const days = async (lines, answers) =>
+  (await answered(lines, answers)).log.climbs.map(({ at }) => localDay(at));
+const asked = async (lines, answers) => (await read(lines, answers)).obstacle?.message;
+const assumed = async (lines) => (await answered(lines)).interpretation.assumptions.join(' ');
+
+describe('columns', () => {
+  it('are recognised by their values, under any heading or none', async () => {
+    const rows = [
+      '2025-03-21,V1,flash,inside',
+      '2025-03-21,V4,project,inside',
+      '2025-03-22,V2,flash,outside',
+    ];
+    for (const headings of [['Päivä,Aste,Tulos,Missä'], []]) {
+      expect(await told([...headings, ...rows], { gym: 'Dock' })).toEqual([
+        'V1 · flashed',
+        'V4 · not sent, 1 go',
+      ]);
+    }
+  });
+
+  it.each([
+    ['Nailed it', 'yes', 'no'],
+    ['Q', '1', '0'],
+    ['Mark', '✔', ''],
+    ['S/F', 'S', 'F'],
+    ['Story', 'cruised', 'fell off the lip'],
+    ['Notes', 'fun', 'DNF'],
+  ])('asks whether %s is the outcome', async (heading, first, second) => {
+    expect(await asked(onOneDay(`Grade,${heading}`, `V1,${first}`, `V6,${second}`))).toContain(
+      heading,
+    );
+  });
+
+  it('says when every row is a send, and names what it passes over', async () => {
+    expect(await assumed(onOneDay('Grade,Mood', 'V1,calm', 'V2,keen'))).toContain(
+      'every row is read as a send',
+    );
+    expect(await assumed(onOneDay('Grade,Sent,Filmed,Typed up', 'V1,yes,no,2025-04-01'))).toBe(
+      'Not imported: “Filmed” (yes and no). Not imported: “Typed up” (other dates).',
+    );
+  });
+
+  it('reads yes and no by what the heading asks', async () => {
+    const file = onOneDay(
+      'Grade,Failed?,Flashed,Outside',
+      'V1,no,yes,no',
+      'V2,no,no,no',
+      'V3,yes,no,no',
+      'V4,no,no,yes',
+    );
+    expect(await told(file)).toEqual(['V1 · flashed', 'V2 · sent', 'V3 · not sent, 1 go']);
+  });
+
+  it('leaves out a summary beside the log', async () => {
+    const file = onOneDay('Grade,Tries,,Grade,Sends', 'V1,2,,V1,14', 'V2,1,,V2,9', 'V2,3,,,');
+    expect(await told(file)).toEqual([
+      'V1 · sent in 2 goes',
+      'V2 · flashed',
+      'V2 · sent in 3 goes',
+    ]);
+  });
+});
+
+describe('values', () => {
+  it.each([
+    ['UKC', 'Sent O/S', 'Sent x', 'Sent dnf', 'Lead RP'],
+    ['theCrag', 'Onsight', 'Red point', 'Dab', 'Top rope with rest'],
+    ['8a.nu', 'f', 'rp', 'attempt', 'tr'],
+  ])('knows the tick words of %s', async (_, ...ticks) => {
+    const file = onOneDay('Grade,type', ...ticks.map((tick) => `6A,${tick}`));
+    expect(await told(file)).toEqual(['6A · flashed', '6A · sent', '6A · not sent, 1 go']);
+  });
+
+  it('asks once about each unknown word, and takes a change to a known one', async () => {
+    const file = onOneDay('Grade,Result', 'V1,sent', 'V5,So close', 'V6,so close', '5.11a,whipped');
+    const { obstacle } = await read(file);
+    expect(obstacle.message).toBe('“Result” has “So close”. What does each mean?');
+    const [sent, close] = obstacle.subject.list.values;
+    const answers = withAnswers(
+      { values: { [close.id]: 'fail' } },
+      { values: { [sent.id]: 'flash' } },
+    );
+    expect(await told(file, answers)).toEqual([
+      'V1 · flashed',
+      'V5 · not sent, 1 go',
+      'V6 · not sent, 1 go',
+    ]);
+    expect(withAnswers(answers, { columns: { 3: 'grade' } }).values).toEqual({});
+  });
+
+  it('asks about a cross beside a flash, a blank beside yes and no, and codes for kinds of row', async () => {
+    expect(await asked(onOneDay('Grade,Result', 'V1,flash', 'V5,x'))).toContain('“x”');
+    expect(await asked(onOneDay('Grade,Sent', 'V1,yes', 'V2,no', 'V3,'))).toContain('empty cells');
+    expect(await asked(onOneDay('Grade,Sent,Kind', '3,yes,7', '0,yes,8'))).toContain('“Kind”');
+  });
+
+  it('skips exercises, and asks whose climbs to take', async () => {
+    const file = onOneDay('Grade,Name,Done,Climber', 'V1,,yes,A', ',Max hangs,yes,A', 'V7,,yes,B');
+    expect(await asked(file)).toContain('Which of them is you?');
+    expect(await told(file, { values: { '5:a': 'A', '5:b': '' } })).toEqual(['V1 · sent']);
+  });
+});
+
+describe('places', () => {
+  const at = (heading, ...places) => [
+    `Date,Grade,${heading}`,
+    ...places.map((place) => `2025-03-21,V1,${place}`),
+  ];
+
+  it.each([
+    at('Crag', 'Dock', 'Tor'),
+    at('Location', 'Dock', 'Elk Canyon'),
+    at('Where', 'Dock', ...'abcdefgh'.split('').map((letter) => `Spot ${letter}`)),
+  ])('asks which are gyms under %s', async (...file) => {
+    expect(await asked(file)).toContain('Which places are gyms?');
+    expect(await told(file, { gyms: ['dock'] })).toEqual(['V1 · sent']);
+  });
+
+  it('takes a gym column at its word, unless the gyms are named like grades', async () => {
+    expect(await told(at('Gym', 'Elk Canyon'))).toEqual(['Elk Canyon · V1 · sent']);
+    expect(await asked(at('Gym', '6A', '6B'))).toContain('more like grades');
+  });
+});
+
+describe('checking the result against itself', () => {
+  const counting = (heading, ...counts) =>
+    onOneDay(`Grade,Tries,${heading}`, ...counts.map((count) => `V1,2,${count}`));
+
+  it('takes no running total for sends', async () => {
+    expect((await answered(counting('Completed', 1, 2, 3, 4, 5))).preview.totals.sends).toBe(5);
+    expect(await asked(counting('Sends', 1, 1, 2, 4, 5, 7))).toContain('running total');
+    expect(await asked(counting('Sends', 9, 3, 8))).toContain('more sends than tries');
+    expect(await told(counting('Sends', 2, 0))).toEqual([
+      'V1 · flashed',
+      'V1 · flashed',
+      'V1 · not sent, 2 goes',
+    ]);
+  });
+
+  it('asks whether tries that are 0 for a send count only the fails', async () => {
+    const file = onOneDay('Grade,Tries,Sent', 'V1,0,yes', 'V2,0,yes', 'V3,2,yes');
+    expect(await asked(file)).toContain('only the fails');
+    expect(await told(file, { columns: { 3: 'fails' } })).toEqual([
+      'V1 · flashed',
+      'V2 · flashed',
+      'V3 · sent in 3 goes',
+    ]);
+  });
+
+  it('skips a date in the future', async () => {
+    const { preview } = await answered([...onOneDay('Grade', 'V1'), '2035-03-21,Dock,V2']);
+    expect(preview.skipped).toEqual([
+      { row: 3, reason: 'Its date, “2035-03-21”, is in the future' },
+    ]);
+  });
+
+  it.each([
+    ['Colour', 'Red', 'Blue', 2],
+    ['Colour', 'Red', '', 1],
+    ['Result', 'flash', 'flash', 2],
+    ['Result', 'flash', 'send', 1],
+    ['Angle', '40', '45', 2],
+    ['is_mirror', 'False', 'True', 2],
+  ])(
+    'makes of one name with the %s %j and %j %i problems',
+    async (heading, first, second, count) => {
+      const { log } = await answered(
+        onOneDay(`Grade,Name,${heading}`, `V3,Arete,${first}`, `V3,Arete,${second}`),
+      );
+      expect(log.problems).toHaveLength(count);
+    },
+  );
+});
+
+describe('the shapes that climbers keep', () => {
+  it('fills in a date that is written once a day, also on a row of its own', async () => {
+    const file = ['Date,Gym,Grade', '2025-03-21,Dock,V1', ',,V2', '2025-03-24,Pier,', ',,V3'];
+    expect(await days(file)).toEqual(['2025-03-21', '2025-03-21', '2025-03-24']);
+    expect((await told(file)).at(-1)).toBe('Pier · V3 · sent');
+  });
+
+  it('asks for a missing year, and turns it where the months start again', async () => {
+    const on = (...dates) => ['Date,Gym,Grade', ...dates.map((date) => `${date},Dock,V1`)];
+    const expected = ['2024-11-30', '2024-12-28', '2025-01-04'];
+    expect(await asked(on('30 Nov', '12/28', 'Jan 4'))).toContain('no year');
+    expect(await days(on('30 Nov', '12/28', 'Jan 4'), { year: 2024 })).toEqual(expected);
+    expect(await days(on('4.1.', '28.12.', '30.11.'), { year: 2025 })).toEqual(expected);
+    expect(await days(on('30 Nov', '28 Dec', '4 Jan 2025'))).toEqual(expected);
+    expect(await days(['Year,Month,Day,Gym,Grade', '2024,11,30,Dock,V1'])).toEqual([expected[0]]);
+  });
+
+  it('reads a tally with a column for each grade', async () => {
+    expect(await told(onOneDay('v1,v2,v3', 'II,,"1, tried 1 more"'))).toEqual([
+      'V1 · sent',
+      'V1 · sent',
+      'V3 · sent',
+      'V3 · not sent, 1 go',
+    ]);
+  });
+
+  it.each(['"V1, V2, V2"', 'V1 V2 V2', 'V1/V2/V2', 'v1; v2 x2', '"V1?, 2x V2 (soft)"'])(
+    'reads the grades listed as %s',
+    async (cell) => {
+      expect(await told(onOneDay('Grade', cell))).toEqual(['V1 · sent', 'V2 · sent', 'V2 · sent']);
+    },
+  );
+
+  it('reads an outcome in the grade’s cell or the tries’, and numbered tries', async () => {
+    expect(await told(onOneDay('Grade,Tries', 'V1 (flash),', 'V6,project', 'V2,3rd go'))).toEqual([
+      'V1 · flashed',
+      'V6 · not sent, 1 go',
+      'V2 · sent in 3 goes',
+    ]);
+    const { preview } = await answered(
+      onOneDay('Grade,Attempt,Sent', 'V4,1,no', 'V4,2,yes', 'V4,1,yes'),
+    );
+    expect(preview.totals).toMatchObject({ problems: 2, attempts: 3, flashes: 1, firstSends: 1 });
+  });
+
+  it('reads a board’s log, where a send after a day of fails is marked as a repeat', async () => {
+    const { preview } = await answered(
+      [
+        'board,angle,climb_name,date,logged_grade,displayed_grade,tries,tries_total,is_repeat,is_ascent',
+        'kilter,45,Limpet,2025-03-21 18:00:00,,7a/V6,3,3,False,False',
+        'kilter,45,Limpet,2025-03-28 18:00:00,7a+/V7,7a/V6,1,4,True,True',
+      ],
+      { gym: 'Dock' },
+    );
+    expect(preview.totals).toMatchObject({ problems: 1, attempts: 4, flashes: 0, firstSends: 1 });
+    expect(preview.archivedProblems).toBe(0);
+  });
+
+  it('keeps an evening together across midnight, and apart from the next', async () => {
+    const times = ['21 23:40', '22 00:00', '22 00:20', '22 19:00'];
+    const { log } = await answered([
+      'Date,Gym,Grade',
+      ...times.map((time) => `2025-03-${time},Dock,V1`),
+    ]);
+    expect(log.sessions.map(({ climbs }) => climbs.length)).toEqual([3, 1]);
+  });
+});
+
+describe('grades', () => {
+  it.each([
+    [['v5', 'V3?'], 'VB V0 V1 V2 V3 V4 V5 V6 V7 V8 V9 V10 V11 V12'],
+    [['f6b', 'f5'], 'f4+ f5 f5+ f6A f6A+ f6B f6B+'],
+    [['二段', '2級'], '3級 2級 1級 初段 二段 三段'],
+    [['1 kyu'], '2 kyu 1 kyu 1 dan'],
+  ])('brings the whole scale of %j, with its equivalents', async (grades, expected) => {
+    const [{ levels }] = (await answered(onOneDay('Grade', ...grades))).preview.gradeChanges;
+    expect(levels.map(({ level }) => level.label).join(' ')).toContain(expected);
+    expect(equivalentsOf(levels.map(({ level }) => level))).not.toContain(null);
+  });
+
+  it('shares a scale between gyms, and ranks no word above it', async () => {
+    const { preview } = await answered([
+      ...onOneDay('Grade', 'soft V4', 'circuit'),
+      '2025-03-22,Pier,V2',
+    ]);
+    expect(preview.gradeChanges).toMatchObject([{ gymNames: ['Dock', 'Pier'], isGuessed: false }]);
+    expect(preview.totals).toMatchObject({ grades: 'V2 < V4', highest: 'V4' });
+  });
+});

@@ -1,0 +1,109 @@
+import { outcomeWord, type OutcomeWord } from '../reading/outcomeWords';
+import { matchKey, remembering } from '../words';
+import { difficulty, isScaleGrade } from './scales';
+
+const REMARKED_OUTCOMES = [
+  'flash',
+  'redpoint',
+  'repeat',
+  'send',
+  'fail',
+] as const satisfies OutcomeWord[];
+
+/** One of the grades in a cell: "V4 x2 (flash)". */
+export interface GradeItem {
+  label: string;
+  count: number;
+  outcome?: (typeof REMARKED_OUTCOMES)[number];
+}
+
+const LONGEST_CELL = 1000;
+const SCALE_GRADE = new RegExp(
+  [
+    String.raw`\bv ?(?:b\b|\d\d?(?!\d))(?: ?[-–/] ?v?\d\d?\b|[+-])?`,
+    String.raw`\b(?:(?:font ?|fb ?|f)[1-9][abc]?|[3-9][abc])(?![a-wyz\d])\+?(?:[-–/](?:[3-9]?[abc]\b\+?|\+)|-(?!\w))?`,
+    String.raw`(?:\b\d\d? ?|[初一二三四五六七八九十])(?:[級段]|(?:kyu|dan|q|d)\b)`,
+  ].join('|'),
+  'gi',
+);
+const TIMES = /^(\d\d?) ?[x×*] ?(?=\S)|(?: [x×*]|(?<=[\d+abc)])[x×*]) ?(\d\d?)\b/i;
+
+/** Yosemite and British trad grades. French route grades can't be told from Font. */
+export function isRopeGrade(cell: string): boolean {
+  return /^(5\.\d\d?([a-d](\/[a-d])?|[+-])?( .*)?|(e\d\d?|[hm]?v?s|h?vd) [3-7][abc]\b.*)$/i.test(
+    cell,
+  );
+}
+
+/** "v 4" and "f6a+" are written V4 and f6A+. */
+function tidy(grade: string): string {
+  if (/^v/i.test(grade)) return matchKey(grade).toUpperCase();
+  return grade.replace(/[\d/-][abc]/g, (letter) => letter.toUpperCase());
+}
+
+const hideBrackets = (text: string): string =>
+  text.replace(/\([^()]*\)|\[[^[\]]*\]/g, (inside) => '_'.repeat(inside.length));
+
+/** Splits a list at its separators, or at the spaces between grades of one scale. */
+function splitList(cell: string): string[] {
+  const masked = hideBrackets(cell);
+  const grades = masked.match(SCALE_GRADE) ?? [];
+  const isBareList =
+    new Set(grades.map((grade) => difficulty(grade)?.scale)).size === 1 &&
+    /^[\s_?]*$/.test(masked.replace(SCALE_GRADE, '').replace(/\d\d?[x×]|[x×]\d\d?/gi, ''));
+  const isSlashed = /^v\w+(\/v\w+){2,}$/i.test(masked);
+  const separator = isSlashed
+    ? /\//g
+    : isBareList
+      ? /(?<=[\dabc+_?qund級段]-?)\s+(?=[^\s_x×/–-])(?!kyu|dan)/gi
+      : /(?<!^\d),|,(?!\d$)|[;\n、]| (?:and|&|\+) /gi;
+  const items: string[] = [];
+  let start = 0;
+  for (const { index, 0: found } of masked.matchAll(separator)) {
+    items.push(cell.slice(start, index));
+    start = index + found.length;
+  }
+  return [...items, cell.slice(start)].map((item) => item.trim()).filter(Boolean);
+}
+
+/** Null if the text has no grade that is known. Of two ("6a/V3"), the first counts. */
+function readItem(item: string): GradeItem | null {
+  const times = TIMES.exec(item);
+  const text = item.replace(TIMES, '');
+  const grade = [hideBrackets(text).replaceAll('_', ' '), text]
+    .flatMap((part) => part.match(SCALE_GRADE) ?? [])
+    .find(isScaleGrade);
+  const own = grade ?? text.replace(/^~ ?|\s*(\?+|[([].*[)\]])$/g, '');
+  // "4x4" is an exercise, and not four problems of grade 4.
+  if (!difficulty(own) || (!grade && /^\d+x\d+$/i.test(item))) return null;
+  const word = outcomeWord(text.replace(own, '').trim());
+  return {
+    label: grade ? tidy(grade) : own.replace(/^(\d+)[.,]0+$/, '$1'),
+    count: Number(times?.[1] ?? times?.[2] ?? 1),
+    outcome: REMARKED_OUTCOMES.find((outcome) => outcome === word),
+  };
+}
+
+/** The grades that a cell lists, without remarks. Text with no known grade is a grade of its own. */
+export const readGrades = remembering((cell): GradeItem[] => {
+  if (cell === '') return [];
+  const text = cell.normalize('NFKC').replace(/\bv[- ]?(easy|intro|basic)\b/gi, 'VB');
+  const parts = text.length > LONGEST_CELL ? [] : splitList(text);
+  const items = parts.flatMap((part) => readItem(part) ?? []);
+  // In "V4, flash" the second part is a remark on the first.
+  if (items.length === 1 && parts.length > 1) return [readItem(text) ?? items].flat();
+  return items.length > 0 ? items : [{ label: cell, count: 1 }];
+});
+
+/** Text that `readGrades` reads back as the same items. */
+export function gradesText(items: GradeItem[]): string {
+  return items
+    .map(({ label, count, outcome }) =>
+      [label, count === 1 ? [] : `×${count}`, outcome ? `(${outcome})` : []].flat().join(' '),
+    )
+    .join(', ');
+}
+
+export function hasScaleGrade(cell: string): boolean {
+  return readGrades(cell).some(({ label }) => isScaleGrade(label));
+}

@@ -1,0 +1,159 @@
+// Checks a mapping against the values, for columns that may not be what they were taken for.
+import { Question, type Answers } from '../answers';
+import { readGrades } from '../grades/gradeCell';
+import { difficulty } from '../grades/scales';
+import { quotedList, readWholeNumber, wordsOf } from '../words';
+import { columnName, isMonotonic, isRowCounter, share, type Column } from './columns';
+import { holdsDates, holdsGrades, holdsNumbers, holdsYesAndNo } from './evidence';
+import type { Field } from './fields';
+import { fieldOf, sideColumns } from './mapping';
+import { decidesOutcome } from './outcomes';
+import { isNo, isTick, isYes, outcomeWord } from './outcomeWords';
+import type { Sheet } from './Sheet';
+
+type Doubt = [cause: string, likely: Field[]];
+
+const ROWS_CHECKED = 500;
+/** Up to this share of rows may be slips of the pen, which are skipped one by one. */
+const SLIPS = 0.1;
+
+const examples = (column: Column): string => quotedList(column.commonest.map(([value]) => value));
+const isCode = (cell: string): boolean => Array.from(cell).length <= 2;
+
+/** Whether no column tells a send from a fail. */
+function lacksOutcome({ mapping }: Sheet): boolean {
+  return !mapping.tally && !mapping.sends && !mapping.outcome?.some(decidesOutcome);
+}
+
+function mayBeOutcome(column: Column): boolean {
+  const { commonest, hasBlanks } = column;
+  if (holdsYesAndNo(column)) {
+    const isUniform = commonest.length === 1 && !hasBlanks;
+    return !isUniform || (!holdsNumbers(column) && share(column, isYes) === 0);
+  }
+  if (column.filled === 0) return false;
+  if (/status|progress|went|^tick/.test(column.key)) return true;
+  if (column.words.some((word) => outcomeWord(word) === 'send')) return !isRowCounter(column);
+  if (commonest.length > 12 || holdsNumbers(column) || holdsGrades(column)) return false;
+  const hasOutcomeWord = (cell: string): boolean =>
+    wordsOf(cell).some((word) => isTick(word) || (isNo(word) && word !== '0'));
+  const isMarks = commonest.length <= 4 && share(column, isCode) === 1;
+  return (
+    isMarks ||
+    share(column, hasOutcomeWord) > 0 ||
+    share(column, (cell) => cell.endsWith('%')) > 0.5
+  );
+}
+
+function doubtOfUnused(column: Column, sheet: Sheet): Doubt | null {
+  if (lacksOutcome(sheet) && mayBeOutcome(column)) {
+    return [`has ${examples(column)}, which may say whether a climb was sent`, ['outcome']];
+  }
+  const namesKinds = /^(type|typ|kind|category|activity|exercise|(climb|climbing|route)type)$/.test(
+    column.key,
+  );
+  if (namesKinds && column.commonest.length > 1 && share(column, isCode) > 0.5) {
+    return [
+      `has the codes ${examples(column)}, which may mark rows that aren’t boulders`,
+      ['discipline'],
+    ];
+  }
+  return null;
+}
+
+function hasMoreSendsThanTries(sheet: Sheet): boolean {
+  const rows = sheet.rows.slice(0, ROWS_CHECKED);
+  const impossible = rows.filter((row) => {
+    const outcome = sheet.cell(row, 'outcome');
+    const isSend = lacksOutcome(sheet) || isYes(outcome) || outcomeWord(outcome) === 'send';
+    const sends = readWholeNumber(sheet.cell(row, 'sends')) ?? Number(isSend);
+    return sends > (readWholeNumber(sheet.cell(row, 'tries')) ?? Infinity);
+  });
+  return impossible.length > Math.max(1, rows.length * SLIPS);
+}
+
+function doubtOf(column: Column, sheet: Sheet): Doubt | null {
+  const field = fieldOf(sheet.mapping, column);
+  const isCount = field === 'sends' || field === 'tries' || field === 'fails' || field === 'count';
+  // A few tries in rising order are a warm-up. A running total soon outgrows them.
+  if (isCount && isMonotonic(column) && (field !== 'tries' || column.commonest.length > 7)) {
+    return ['only ever rises or falls, so it may be a running total', [field]];
+  }
+  switch (field) {
+    case undefined:
+      return doubtOfUnused(column, sheet);
+    case 'sends':
+      if (hasMoreSendsThanTries(sheet)) return ['would give more sends than tries', ['sends']];
+      return /^(total)?(sends|tops)$/.test(column.key) || /^(#|no|num)/i.test(column.heading)
+        ? null
+        : [`has the numbers ${examples(column)}`, ['sends', 'tries', 'outcome']];
+    case 'tries':
+      return !sheet.has('sends') && hasMoreSendsThanTries(sheet)
+        ? [
+            'is 0 for climbs that would be sends, so it may count only the fails',
+            ['fails', 'tries'],
+          ]
+        : null;
+    case 'gym':
+      return holdsGrades(column) ||
+        holdsNumbers(column) ||
+        (share(column, (cell) => difficulty(cell)?.scale === 'Colours') === 1 &&
+          column.commonest.length > 1)
+        ? [`has ${examples(column)}, which look more like grades than gyms`, ['gym', 'grade']]
+        : null;
+    case 'tally':
+      return readGrades(column.heading)[0]?.outcome === 'fail'
+        ? ['may count problems that weren’t sent, or tries that include the sends', ['tally']]
+        : null;
+    case 'note':
+    case 'tags':
+      return lacksOutcome(sheet) && share(column, (cell) => outcomeWord(cell) === 'fail') > 0
+        ? [`has ${examples(column)}, which may say whether a climb was sent`, ['outcome', field]]
+        : null;
+    default:
+      return null;
+  }
+}
+
+/** A question for each column that could change the result, and that the climber hasn't spoken for. */
+export async function columnQuestions(
+  sheet: Sheet,
+  { columns: chosen = {} }: Answers,
+  pause: () => Promise<void>,
+): Promise<Question[]> {
+  const side = sideColumns(sheet.columns);
+  const questions: Question[] = [];
+  for (const column of sheet.isOurs ? [] : sheet.columns) {
+    await pause();
+    const isOpen =
+      !(column.index in chosen) &&
+      (!side.includes(column) || (holdsYesAndNo(column) && !holdsNumbers(column)));
+    const [cause, likely] = (isOpen && doubtOf(column, sheet)) || [];
+    if (!likely) continue;
+    const message = `${columnName(column)} ${cause}. What does it hold?`;
+    questions.push(new Question({ topic: 'column', column: column.index, likely }, message));
+  }
+  return questions;
+}
+
+/** What was decided about the columns without asking, for the preview to say. */
+export function columnAssumptions(sheet: Sheet, { columns: chosen = {} }: Answers): string[] {
+  const unused = sheet.columns.filter(
+    (one) => !fieldOf(sheet.mapping, one) && !(one.index in chosen),
+  );
+  const side = sideColumns(sheet.columns).filter((column) => unused.includes(column));
+  const leftOut = (what: string, some: Column[]): string[] =>
+    some.length === 0 ? [] : [`Not imported: ${some.map(columnName).join(', ')} (${what}).`];
+  const others = unused.filter((column) => !side.includes(column));
+  return [
+    lacksOutcome(sheet)
+      ? 'No column tells a send from a fail, so every row is read as a send.'
+      : [],
+    sheet.has('tally') ? 'Each number under a grade is read as that many problems sent.' : [],
+    leftOut('a second table beside the log', side),
+    leftOut('yes and no', others.filter(holdsYesAndNo)),
+    leftOut('other dates', others.filter(holdsDates)),
+    leftOut('other grades', others.filter(holdsGrades)),
+    leftOut('a running count', others.filter(isRowCounter)),
+  ].flat();
+}
