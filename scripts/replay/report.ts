@@ -1,5 +1,4 @@
-import { loadHistoryPage } from '@logbook/client/history/historyPage';
-import type { SessionEntry } from '@logbook/client/history/summaries';
+import { loadWholeHistory } from '@logbook/client/history/historyList';
 import type { Reader } from '@logbook/client/store/Reader';
 import type { Highlight } from '@logbook/core/sessions/highlights';
 import { tally, type Tally } from '@logbook/core/sessions/tally';
@@ -10,16 +9,6 @@ type Lists = Record<'flashes' | 'firstSends' | 'improvedSends', string[]>;
 export interface Report {
   totals: Record<string, number>;
   sessions: ({ session: string; gym: string; startedAt: string } & Tally & Lists)[];
-}
-
-async function loadWholeHistory(db: Reader): Promise<SessionEntry[]> {
-  let page = await loadHistoryPage(db, null);
-  const entries = [...page.entries];
-  while (page.next) {
-    page = await loadHistoryPage(db, page.next);
-    entries.push(...page.entries);
-  }
-  return entries.reverse();
 }
 
 function lists(highlights: Highlight[], names: LogNames): Lists {
@@ -36,7 +25,7 @@ function lists(highlights: Highlight[], names: LogNames): Lists {
 
 /** Every summary that History shows, oldest first, in the log's own names, with totals. */
 export async function loadReport(db: Reader, names: LogNames): Promise<Report> {
-  const entries = await loadWholeHistory(db);
+  const entries = (await loadWholeHistory(db)).reverse();
   const goes = entries.flatMap((entry) => entry.goes);
   const { attempts, sends } = tally(goes.map(({ attempt }) => attempt));
   const sent = goes.filter(({ history }) => history.stats.sent);
