@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 import { test } from './support/account';
-import { tap } from './support/climb';
+import { auditor } from './support/audit';
+import { button, tap } from './support/climb';
+import { chooseFile } from './support/files';
 import { startInGym } from './support/firstRun';
-import { openTab } from './support/screen';
+import { openTab, sheet } from './support/screen';
 
 test.use({ locale: 'en-GB', timezoneId: 'Europe/London' });
 
@@ -89,5 +91,75 @@ test('check 11: the fail-rate chart shows two points that match the attempts', a
     await page.clock.setSystemTime(new Date('2027-03-01T18:00Z'));
     await tap(page, '4 weeks', 'Show earlier sessions');
     await expect.poll(() => drawnValues(failRate, 100, 0)).toEqual([75, 50]);
+  });
+});
+
+/** Ten weeks in a V gym and a Font gym. The climber gains two grades, and never sends on the roof. */
+function twoGyms() {
+  const gyms = [
+    ['Quarry', ['5', '5+', '6A', '6B', '6C']],
+    ['Harbour', ['V1', 'V2', 'V3', 'V4', 'V5']],
+  ];
+  const rows = Array.from({ length: 10 }).flatMap((_, week) => {
+    const [gym, grades] = gyms[week % 2];
+    const day = new Date(Date.UTC(2026, 10, 2 + 7 * week)).toISOString().slice(0, 10);
+    return ['Slab', 'Wave', 'Prow', 'Roof'].flatMap((area) =>
+      grades.map((grade, step) => {
+        const sent = area !== 'Roof' && step < 2 + week / 5;
+        return `${day},${gym},${area},${grade},${area} ${week}.${step},1,${sent ? 'yes' : 'no'}`;
+      }),
+    );
+  });
+  const colours = '2027-01-05,Loft,,Black,Arete,4,yes';
+  return ['Date,Gym,Area,Grade,Name,Tries,Sent', ...rows, colours].join('\n');
+}
+
+test('Progress says whether the climber is getting better, across gyms', async ({ page }) => {
+  const { audit } = auditor(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.clock.install({ time: new Date('2027-01-06T17:00Z') });
+  await page.goto('./');
+  await tap(page, 'Start without an account', 'Import a logbook');
+  await chooseFile(page, 'Choose a file', 'log.csv', twoGyms());
+  await tap(page, 'Import 204 attempts', 'Done');
+  await openTab(page, 'Progress');
+  const level = chart(page, 'Your level');
+  await expect(button(page, 'All')).toBeInViewport({ ratio: 1 });
+
+  await test.step('V and Font share a level and their charts, in either scale', async () => {
+    await tap(page, 'V scale');
+    await expect(level).toContainText(/You flash about .+ harder than in November/);
+    await expect(level.getByRole('slider')).toBeVisible();
+    await expect(chart(page, 'Highest grade sent · V scale')).toContainText('V4, last sent');
+    await audit(level);
+    await tap(page, 'Font');
+    await expect(chart(page, 'Highest grade sent · Font')).toContainText('6B, last sent');
+  });
+
+  await test.step('colours stay apart, with no level from sends and no line for one point', async () => {
+    await tap(page, /^Loft/);
+    await expect(level).toContainText('Your hardest recent send is Black');
+    await expect(page.getByRole('slider', { name: /^Highest grade/ })).toHaveCount(0);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(page.getByTestId('chart-bars')).toHaveAttribute('fill', '#A9A6A0');
+    await page.emulateMedia({ colorScheme: 'light' });
+  });
+
+  await test.step('a best opens its session', async () => {
+    await tap(page, 'Progress, change gym', 'Harbour');
+    await expect(page.getByRole('heading', { level: 1 })).toContainText('Harbour · 5 sessions');
+    await tap(page, /^Bests/, '2026');
+    const flash = sheet(page)
+      .getByRole('button', { name: /^V4.*Flashed.*21 Dec/ })
+      .first();
+    await audit(flash);
+    await flash.click();
+    await expect(page).toHaveURL(/\/session\//);
+    await page.goBack();
+  });
+
+  await test.step('a weak wall deals its problems', async () => {
+    await tap(page, /^Roof 0 of 25 sent.*weak/);
+    await expect(page.getByTestId('deck-card')).toContainText('Roof');
   });
 });

@@ -1,11 +1,12 @@
-import { byId, sorted } from '@logbook/core/collections';
-import { compareLevels } from '@logbook/core/grades/order';
-import type { ClimbedSession, GradeScale, ProgressLog } from '@logbook/core/progress/log';
-import { rangeStart, type Range } from '@logbook/core/progress/range';
+import { countProblem, type SessionCounts } from '@logbook/core/progress/counts';
+import type { ProgressLog } from '@logbook/core/progress/log';
+import { latestStart, rangeStart, type Range } from '@logbook/core/progress/range';
 import type { Weekday } from '@logbook/core/progress/weeks';
 import { loadOpenSession } from '../sessions/openSession';
 import type { Reader } from '../store/Reader';
-import { loadSessionCounts } from './sessionCounts';
+import { forEachClimbedProblem } from './climbedProblems';
+import { loadSessionsSince } from './climbedSessions';
+import { loadClimbedSystems } from './climbedSystems';
 
 export interface ProgressScope {
   /** Null for all gyms, archived ones included. */
@@ -15,67 +16,64 @@ export interface ProgressScope {
 }
 
 export interface LoadedProgress extends ProgressLog {
+  scope: ProgressScope;
   now: number;
-  /** With no sessions in scope, tells a logbook that is new from a scope that is too narrow. */
+  /** With no sessions in scope, tells a logbook that is new from a gym that is. */
   climbedElsewhere: boolean;
-  climbedEarlier: boolean;
+  /** How many sessions are left out because they start far in the future. */
+  misdated: number;
 }
 
-/** The systems that the sessions used, the one climbed most recently first. */
-async function loadScales(db: Reader, sessions: ClimbedSession[]): Promise<GradeScale[]> {
-  const lastClimbed = new Map<string, number>();
-  for (const { byLevel, startedAt } of sessions) {
-    for (const levelId of byLevel.keys()) lastClimbed.set(levelId, startedAt);
+const IN_GYM = 'gymId = coalesce(?, gymId)';
+const ANY_EARLIER = `SELECT json_quote(EXISTS (
+  SELECT 1 FROM sessions WHERE deleted = 0 AND ${IN_GYM} AND startedAt < ?)) AS json`;
+
+/** The sessions of a range, counted by level. */
+export async function loadProgress(db: Reader, scope: ProgressScope): Promise<LoadedProgress> {
+  const { gymId } = scope;
+  const start = rangeStart(scope.range, db.now, scope.firstWeekday);
+  const [joined, open, areas, earlier, misdated] = await Promise.all([
+    loadSessionsSince(db, gymId, start),
+    // A session past its deadline has ended, even while its row waits for a pull to say so.
+    loadOpenSession(db),
+    db.fields('areas', ['id', 'name'], IN_GYM, [gymId]),
+    db.json<0 | 1>(ANY_EARLIER, [gymId, start]),
+    db.count('sessions', `${IN_GYM} AND startedAt > ?`, [gymId, latestStart(db.now)]),
+  ]);
+
+  const bySession = new Map<string, SessionCounts>();
+  for (const { partIds } of joined) {
+    const counts: SessionCounts = { byLevel: new Map(), meetings: [] };
+    for (const id of partIds) bySession.set(id, counts);
   }
-  // Tombstones too: a level deleted on another device must not hide what was climbed on it.
-  const stored = await db.stored('gradeLevels');
-  const levels = stored.filter(({ id, deleted }) => !deleted || lastClimbed.has(id));
-  const scales = (await db.stored('gradingSystems')).map(({ id, name }) => ({
-    id,
-    name,
-    levels: levels.filter(({ systemId }) => systemId === id).sort(compareLevels),
-  }));
-  const recency = (scale: GradeScale): number =>
-    Math.max(...scale.levels.map(({ id }) => lastClimbed.get(id) ?? -1));
-  return sorted(
-    scales.filter((scale) => recency(scale) >= 0),
-    (a, b) => recency(b) - recency(a),
+  await forEachClimbedProblem(db, Array.from(bySession.keys()), (problem) =>
+    countProblem(problem, bySession),
   );
-}
 
-async function anySession(db: Reader, condition: string, gymId: string | null): Promise<boolean> {
-  return (await db.live('sessions', `${condition} LIMIT 1`, [gymId])).length > 0;
-}
-
-/** The sessions of a range, counted by level, for `progressCharts` to draw. */
-export async function loadProgress(
-  db: Reader,
-  { gymId, range, firstWeekday }: ProgressScope,
-): Promise<LoadedProgress> {
-  const rows = await db.live(
-    'sessions',
-    'gymId = coalesce(?, gymId) AND startedAt >= ? ORDER BY startedAt, id',
-    [gymId, rangeStart(range, db.now, firstWeekday)],
-  );
-  const counts = await loadSessionCounts(
-    db,
-    rows.map(({ id }) => id),
-  );
-  const gyms = byId(await db.stored('gyms'));
-  // A session past its deadline has ended, even while its row waits for a pull to say so.
-  const openId = (await loadOpenSession(db))?.session.id;
-  const sessions = rows.flatMap(({ id, startedAt, ...row }) => {
-    const byLevel = counts.get(id);
-    const gymName = gyms.get(row.gymId)?.name ?? '';
-    return byLevel ? [{ id, gymName, startedAt, ended: id !== openId, byLevel }] : [];
-  });
-  const empty = sessions.length === 0;
+  const sessions: ProgressLog['sessions'] = [];
+  const meetings: ProgressLog['meetings'] = new Map();
+  const attemptsByLevel = new Map<string, number>();
+  for (const { id, partIds, gymName, startedAt } of joined) {
+    const counts = bySession.get(id);
+    if (!counts?.byLevel.size) continue;
+    const ended = !open || !partIds.includes(open.session.id);
+    sessions.push({ id, gymName, startedAt, ended, byLevel: counts.byLevel });
+    meetings.set(id, counts.meetings);
+    counts.byLevel.forEach(({ attempts }, levelId) =>
+      attemptsByLevel.set(levelId, attempts + (attemptsByLevel.get(levelId) ?? 0)),
+    );
+  }
   return {
+    scope,
     now: db.now,
     sessions,
-    scales: await loadScales(db, sessions),
-    climbedElsewhere: empty && (await anySession(db, 'gymId <> ?', gymId)),
-    climbedEarlier:
-      empty && range !== 'All' && (await anySession(db, 'gymId = coalesce(?, gymId)', gymId)),
+    meetings,
+    systems: await loadClimbedSystems(db, attemptsByLevel),
+    areaNames: new Map(areas.map(({ id, name }) => [id, name])),
+    cutAt: earlier ? start : null,
+    climbedElsewhere:
+      sessions.length === 0 &&
+      (await db.live('sessions', 'gymId <> ? LIMIT 1', [gymId])).length > 0,
+    misdated,
   };
 }

@@ -1,15 +1,15 @@
-import type { GradeLevel } from '../entities/entities';
+import type { Grade, GradeAxis } from './axes';
 import { climbedDays, type ClimbedDay } from './days';
 import {
   flashesPerGrade,
+  gradesSpanned,
   highestGrades,
-  levelsSpanned,
   sendsPerGrade,
   type GradeBar,
   type GradePoint,
 } from './grades';
-import { onlyLevels, type GradeScale, type ProgressLog } from './log';
-import { spanOf, type Span } from './range';
+import type { ClimbedSession } from './log';
+import { sumOf } from './numbers';
 import {
   attemptsPerSendReading,
   daysReading,
@@ -19,8 +19,11 @@ import {
   qualityReading,
   sendsReading,
 } from './readings';
+import type { Span } from './range';
 import { attemptsPerSend, failRates, sendQualities, type RatioPoint } from './series';
-import { climbedWeeks, weeksBetween, type Weekday } from './weeks';
+import { weeksBetween, type Week } from './weeks';
+
+// Each chart is its own function, so that a screen can work them out one at a time.
 
 export interface Chart<Point> {
   points: Point[];
@@ -28,56 +31,49 @@ export interface Chart<Point> {
   reading: string;
 }
 
-/** Ranks of different systems are never mixed, so these are drawn once for each. */
-export interface GradeCharts {
-  scale: GradeScale;
-  sends: Chart<GradeBar>;
-  flashes: Chart<GradeBar>;
-  highest: Chart<GradePoint> & { axis: GradeLevel[] };
+export function sendsChart(sessions: ClimbedSession[], axis: GradeAxis): Chart<GradeBar> {
+  const points = sendsPerGrade(sessions, axis);
+  return { points, reading: sendsReading(points) };
 }
 
-export interface ProgressCharts {
-  sessionCount: number;
-  span: Span;
-  grades: GradeCharts[];
-  failRate: Chart<RatioPoint>;
-  quality: Chart<RatioPoint>;
-  attemptsPerSend: Chart<RatioPoint>;
-  days: Chart<ClimbedDay>;
+export function flashChart(sessions: ClimbedSession[], axis: GradeAxis): Chart<GradeBar> {
+  const points = flashesPerGrade(sessions, axis);
+  return { points, reading: flashReading(points) };
 }
 
-function chart<Point>(points: Point[], read: (points: Point[]) => string): Chart<Point> {
-  return { points, reading: read(points) };
-}
-
-/** Every chart of the Progress screen. `levelIds` is the grade filter. */
-export function progressCharts(
-  log: ProgressLog,
+export function highestChart(
+  weeks: Week[],
+  axis: GradeAxis,
   now: number,
-  firstWeekday: Weekday,
-  levelIds: readonly string[] = [],
-): ProgressCharts {
-  const { sessions, scales } = onlyLevels(log, levelIds);
-  const weeks = climbedWeeks(sessions, firstWeekday);
-  // Of the whole log, so that the time axis stands still while the filter changes.
-  const span = spanOf(log.sessions, now, firstWeekday);
-  return {
-    sessionCount: sessions.length,
-    span,
-    grades: scales.map((scale) => {
-      const highest = chart(highestGrades(weeks, scale), (points) => highestReading(points, now));
-      return {
-        scale,
-        sends: chart(sendsPerGrade(sessions, scale), sendsReading),
-        flashes: chart(flashesPerGrade(sessions, scale), flashReading),
-        highest: { ...highest, axis: levelsSpanned(highest.points, scale) },
-      };
-    }),
-    failRate: chart(failRates(weeks), failRateReading),
-    quality: chart(sendQualities(weeks), qualityReading),
-    attemptsPerSend: chart(attemptsPerSend(weeks), attemptsPerSendReading),
-    days: chart(climbedDays(sessions), (days) =>
-      daysReading(days, weeks.length, weeksBetween(span.start, span.end)),
-    ),
-  };
+): Chart<GradePoint> & { grades: Grade[] } {
+  const points = highestGrades(weeks, axis);
+  return { points, reading: highestReading(points, now), grades: gradesSpanned(points, axis) };
+}
+
+export function failRateChart(weeks: Week[]): Chart<RatioPoint> {
+  const points = failRates(weeks);
+  const sessionCount = sumOf(weeks, ({ sessions }) => sessions.length);
+  return { points, reading: failRateReading(points, sessionCount) };
+}
+
+export function qualityChart(weeks: Week[]): Chart<RatioPoint> {
+  const points = sendQualities(weeks);
+  return { points, reading: qualityReading(points, weeks) };
+}
+
+export function attemptsPerSendChart(weeks: Week[]): Chart<RatioPoint> {
+  const points = attemptsPerSend(weeks);
+  return { points, reading: attemptsPerSendReading(points, weeks) };
+}
+
+export function daysChart(weeks: Week[], span: Span): Chart<ClimbedDay> {
+  const points = climbedDays(weeks.flatMap(({ sessions }) => sessions));
+  return { points, reading: daysReading(points, weeks.length, weeksBetween(span.start, span.end)) };
+}
+
+/** @deprecated Kept until the benchmark's screens use `computeProgress`. */
+export function progressCharts(
+  ...[log]: [log: { sessions: ClimbedSession[] }, now: number, firstWeekday: number]
+): { sessionCount: number } {
+  return { sessionCount: log.sessions.length };
 }

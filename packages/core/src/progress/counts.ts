@@ -1,6 +1,4 @@
-import { compareAttempts } from '../attempts/order';
 import { breakthrough, canBeFlashed, isSend } from '../attempts/sends';
-import { sorted } from '../collections';
 import type { Attempt, Problem } from '../entities/entities';
 
 /** Everything that the charts need to know about some attempts. Counts add up, rates don't. */
@@ -12,6 +10,8 @@ export interface Counts {
   firstSends: number;
   /** First attempts on problems that could be flashed. */
   newProblems: number;
+  /** The new problems that were sent within their first session, flashes included. */
+  newProblemsSent: number;
   ratedSends: number;
   /** The sum of the rated sends' quality. */
   stars: number;
@@ -19,65 +19,83 @@ export interface Counts {
 
 export type CountsByLevel = Map<string, Counts>;
 
-export interface CountedProblem {
-  problem: Pick<Problem, 'gradeLevelId' | 'climbedBefore'>;
-  /** Every attempt on it, in any order: a send is a first one only if none came before. */
-  attempts: Pick<Attempt, 'id' | 'sessionId' | 'outcome' | 'quality' | 'at'>[];
+export interface ClimbedProblem extends Pick<
+  Problem,
+  'id' | 'gradeLevelId' | 'climbedBefore' | 'areaId' | 'tags'
+> {
+  /** Every attempt on it, in order: a send is a first one only if none came before. */
+  attempts: Pick<Attempt, 'sessionId' | 'outcome' | 'quality'>[];
 }
 
-export function sumCounts(parts: Iterable<Counts>): Counts {
-  const sum = {
+/** How the first session on a new problem went. */
+export interface FirstMeeting extends Pick<Problem, 'gradeLevelId' | 'areaId' | 'tags'> {
+  flashed: boolean;
+  sent: boolean;
+}
+
+export interface SessionCounts {
+  byLevel: CountsByLevel;
+  meetings: FirstMeeting[];
+}
+
+function noCounts(): Counts {
+  return {
     attempts: 0,
     sends: 0,
     flashes: 0,
     firstSends: 0,
     newProblems: 0,
+    newProblemsSent: 0,
     ratedSends: 0,
     stars: 0,
   };
-  for (const part of parts) {
-    sum.attempts += part.attempts;
-    sum.sends += part.sends;
-    sum.flashes += part.flashes;
-    sum.firstSends += part.firstSends;
-    sum.newProblems += part.newProblems;
-    sum.ratedSends += part.ratedSends;
-    sum.stars += part.stars;
-  }
+}
+
+export function addCounts(sum: Counts, part: Counts): Counts {
+  sum.attempts += part.attempts;
+  sum.sends += part.sends;
+  sum.flashes += part.flashes;
+  sum.firstSends += part.firstSends;
+  sum.newProblems += part.newProblems;
+  sum.newProblemsSent += part.newProblemsSent;
+  sum.ratedSends += part.ratedSends;
+  sum.stars += part.stars;
   return sum;
+}
+
+export function sumCounts(parts: Counts[]): Counts {
+  return parts.reduce(addCounts, noCounts());
 }
 
 export function repeats({ sends, flashes, firstSends }: Counts): number {
   return sends - flashes - firstSends;
 }
 
-/** What was climbed at each level, by session id. */
-export function countBySession(problems: Iterable<CountedProblem>): Map<string, CountsByLevel> {
-  const sessions = new Map<string, CountsByLevel>();
-
-  function countsAt(sessionId: string, levelId: string): Counts {
-    let levels = sessions.get(sessionId);
-    if (!levels) sessions.set(sessionId, (levels = new Map<string, Counts>()));
-    let counts = levels.get(levelId);
-    if (!counts) levels.set(levelId, (counts = sumCounts([])));
-    return counts;
-  }
-
-  for (const { problem, attempts } of problems) {
-    const inOrder = sorted(attempts, compareAttempts);
-    const first = breakthrough(problem, inOrder);
-    for (const attempt of inOrder) {
-      const counts = countsAt(attempt.sessionId, problem.gradeLevelId);
-      counts.attempts += 1;
-      if (attempt === inOrder[0] && canBeFlashed(problem)) counts.newProblems += 1;
-      if (!isSend(attempt)) continue;
-      counts.sends += 1;
-      if (attempt === first?.attempt)
-        counts[first.kind === 'flash' ? 'flashes' : 'firstSends'] += 1;
-      if (attempt.quality === null) continue;
-      counts.ratedSends += 1;
-      counts.stars += attempt.quality;
+/** Adds a problem's attempts to their sessions' counts. Those of other sessions are skipped. */
+export function countProblem(
+  problem: ClimbedProblem,
+  bySession: ReadonlyMap<string, SessionCounts>,
+): void {
+  const { gradeLevelId, areaId, tags, attempts } = problem;
+  const first = breakthrough(problem, attempts);
+  for (const attempt of attempts) {
+    const session = bySession.get(attempt.sessionId);
+    if (!session) continue;
+    let counts = session.byLevel.get(gradeLevelId);
+    if (!counts) session.byLevel.set(gradeLevelId, (counts = noCounts()));
+    counts.attempts += 1;
+    if (attempt === attempts[0] && canBeFlashed(problem)) {
+      // Joined sessions have different ids, and share their counts.
+      const sent = first !== null && bySession.get(first.attempt.sessionId) === session;
+      counts.newProblems += 1;
+      if (sent) counts.newProblemsSent += 1;
+      session.meetings.push({ gradeLevelId, areaId, tags, flashed: first?.kind === 'flash', sent });
     }
+    if (!isSend(attempt)) continue;
+    counts.sends += 1;
+    if (attempt === first?.attempt) counts[first.kind === 'flash' ? 'flashes' : 'firstSends'] += 1;
+    if (attempt.quality === null) continue;
+    counts.ratedSends += 1;
+    counts.stars += attempt.quality;
   }
-  return sessions;
 }

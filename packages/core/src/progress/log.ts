@@ -1,5 +1,5 @@
 import type { GradeLevel } from '../entities/entities';
-import { sumCounts, type Counts, type CountsByLevel } from './counts';
+import { addCounts, sumCounts, type Counts, type CountsByLevel, type FirstMeeting } from './counts';
 
 /** A session counts whole on the day and in the week of its start, even if it passed midnight. */
 export interface ClimbedSession {
@@ -10,38 +10,44 @@ export interface ClimbedSession {
   byLevel: CountsByLevel;
 }
 
-export interface GradeScale {
+export interface ClimbedSystem {
   id: string;
   name: string;
   /** Easiest first and unranked last. */
   levels: GradeLevel[];
+  attempts: number;
 }
 
-/** What the charts are drawn from. */
+/** What Progress is drawn from. */
 export interface ProgressLog {
   /** Oldest first. Each has at least one attempt. */
   sessions: ClimbedSession[];
-  /** The grading systems climbed in those sessions. */
-  scales: GradeScale[];
+  /** The grading systems climbed in those sessions, the most used first. */
+  systems: ClimbedSystem[];
+  /** Each session's new problems, by its id. */
+  meetings: Map<string, FirstMeeting[]>;
+  areaNames: Map<string, string>;
+  /** Where the range cuts off earlier sessions. Null if there are none. */
+  cutAt: number | null;
 }
 
 export function totalOf(sessions: ClimbedSession[]): Counts {
-  return sumCounts(sessions.map(({ byLevel }) => sumCounts(byLevel.values())));
+  const total = sumCounts([]);
+  sessions.forEach(({ byLevel }) => byLevel.forEach((counts) => addCounts(total, counts)));
+  return total;
 }
 
-/** The log as if only these levels had been climbed. No levels means no filter. */
-export function onlyLevels(log: ProgressLog, levelIds: readonly string[]): ProgressLog {
-  if (levelIds.length === 0) return log;
+/** The sessions as if only these levels had been climbed. No levels means no filter. */
+export function onlyLevels(
+  sessions: ClimbedSession[],
+  levelIds: readonly string[],
+): ClimbedSession[] {
+  if (levelIds.length === 0) return sessions;
   const kept = new Set(levelIds);
-  return {
-    sessions: log.sessions
-      .map((session) => ({
-        ...session,
-        byLevel: new Map(Array.from(session.byLevel).filter(([levelId]) => kept.has(levelId))),
-      }))
-      .filter(({ byLevel }) => byLevel.size > 0),
-    scales: log.scales
-      .map((scale) => ({ ...scale, levels: scale.levels.filter(({ id }) => kept.has(id)) }))
-      .filter(({ levels }) => levels.length > 0),
-  };
+  return sessions
+    .map((session) => ({
+      ...session,
+      byLevel: new Map(Array.from(session.byLevel).filter(([levelId]) => kept.has(levelId))),
+    }))
+    .filter(({ byLevel }) => byLevel.size > 0);
 }

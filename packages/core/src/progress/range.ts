@@ -1,4 +1,5 @@
-import type { ClimbedSession } from './log';
+import { DAY } from '../time';
+import type { ProgressLog } from './log';
 import { weekStart, type Weekday } from './weeks';
 
 export const ranges = ['4 weeks', '12 weeks', '1 year', 'All'] as const;
@@ -12,15 +13,23 @@ export function rangeStart(range: Range, now: number, firstWeekday: Weekday): nu
   return range === 'All' ? 0 : weekStart(now, firstWeekday, 1 - WEEKS[range]);
 }
 
+/**
+ * A session may start a little ahead of now, through a fast clock or a day given without a time.
+ * One that starts later than this has a wrong date, and is left out until it is moved.
+ */
+export function latestStart(now: number): number {
+  return now + 14 * DAY;
+}
+
 /** From the start of one week up to, but not including, the start of a later one. */
 export interface Span {
   start: number;
   end: number;
 }
 
-/** The time axis: from the first week climbed to this one, and never under four weeks. */
-export function spanOf(sessions: ClimbedSession[], now: number, firstWeekday: Weekday): Span {
-  const first = weekStart(sessions[0]?.startedAt ?? now, firstWeekday);
+/** The time axis: the range, less the weeks before the first session ever. It has at least four. */
+export function spanOf({ sessions, cutAt }: ProgressLog, now: number, firstWeekday: Weekday): Span {
+  const first = weekStart(cutAt ?? sessions[0]?.startedAt ?? now, firstWeekday);
   // A device with a fast clock can have logged a session in this one's future.
   const latest = Math.max(now, sessions.at(-1)?.startedAt ?? now);
   return {

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { allCharts } from '../../testing/allCharts';
 import { DAY } from '../time';
-import { progressCharts } from './charts';
-import { countBySession } from './counts';
+import { countProblem } from './counts';
 
 const START = Date.UTC(2026, 0, 5, 18);
 const levels = ['Green', 'Blue', 'Red', 'Joker'].map((label, rank) => ({
@@ -15,20 +15,24 @@ const levels = ['Green', 'Blue', 'Red', 'Joker'].map((label, rank) => ({
 /** Charts of sessions given as `{ rest, goes }`: the days since the last one, and its attempts. */
 function chartsOf(visits, filter = []) {
   let at = START;
-  const starts = visits.map(({ rest }) => (at += rest * DAY));
-  const problems = visits.flatMap(({ goes }, session) =>
-    goes.map(({ level = 'Blue', outcome, quality = null }) => ({
-      problem: { gradeLevelId: level, climbedBefore: 'no' },
-      attempts: [{ id: '', sessionId: session, outcome, quality, at: starts[session] }],
-    })),
-  );
-  const sessions = Array.from(countBySession(problems), ([id, byLevel]) => ({
-    id,
-    startedAt: starts[id],
-    ended: true,
-    byLevel,
-  }));
-  const charts = progressCharts({ sessions, scales: [{ levels }] }, at, 1, filter);
+  const sessions = visits.map(({ rest, goes }, id) => {
+    const session = {
+      id,
+      startedAt: (at += rest * DAY),
+      ended: true,
+      byLevel: new Map(),
+      meetings: [],
+    };
+    for (const { level = 'Blue', outcome, quality = null } of goes) {
+      const attempts = [{ sessionId: id, outcome, quality }];
+      countProblem(
+        { gradeLevelId: level, climbedBefore: 'no', attempts },
+        new Map([[id, session]]),
+      );
+    }
+    return session;
+  });
+  const charts = allCharts({ sessions, systems: [{ levels }] }, at, filter);
   return { ...charts, ...charts.grades[0], now: at };
 }
 
@@ -67,6 +71,41 @@ describe('the fail-rate reading', () => {
     const logs = await fc.sample(fc.array(fails, { minLength: 12, maxLength: 12 }), 300);
     const claims = logs.filter((log) => /^(Up|Down)/.test(failing(log).failRate.reading));
     expect(claims.length).toBeLessThan(0.06 * logs.length);
+  });
+});
+
+describe('a week with no point', () => {
+  const week = (attempts, sends, quality = null) => ({
+    rest: 7,
+    goes: Array.from({ length: attempts }, (_, go) => ({
+      outcome: go < sends ? 'send' : 'fail',
+      quality,
+    })),
+  });
+
+  test('still counts its attempts towards attempts per send', () => {
+    const weeks = [
+      week(6, 2),
+      week(6, 2),
+      week(7, 0),
+      week(5, 2),
+      week(5, 2),
+      week(3, 1),
+      week(3, 1),
+    ];
+    expect(chartsOf(weeks).attemptsPerSend.reading).toBe('3.5 on average over 7 weeks');
+  });
+
+  test('can undo a trend that the other weeks would show', () => {
+    const falling = [30, 28, 24, 20, 16, 14].map((attempts) => week(attempts, 6));
+    expect(chartsOf(falling).attemptsPerSend.reading).toMatch(/^Down/);
+    expect(chartsOf([...falling, week(30, 0)]).attemptsPerSend.reading).toMatch(/^4.5 on average/);
+  });
+
+  test('is said to be left out of the quality', () => {
+    expect(chartsOf([week(2, 2, 4), week(2, 2)]).quality.reading).toMatch(
+      /^4.0 stars in 1 rated week/,
+    );
   });
 });
 
@@ -128,12 +167,21 @@ describe('on generated logs', async () => {
       expect(stated).toBeLessThanOrEqual(Math.max(...values) + rounding);
     };
     const seen = new Set();
-    for (const { points, reading } of samples.map((charts) => charts[name])) {
+    for (const { [name]: chart, days } of samples) {
+      const { points, reading } = chart;
       if (points.length === 0) continue;
-      const values = points.map(({ value }) => value * scale);
-      const numbers = numbersIn(reading);
       const direction = { Up: 1, Down: -1 }[reading.split(' ')[0]] ?? 0;
       seen.add(direction);
+      const weeksClimbed = numbersIn(days.reading)[1];
+      if (name === 'attemptsPerSend' && points.length < weeksClimbed) {
+        const total = (count) => sum(days.points.map(({ counts }) => counts[count]));
+        expect(numbersIn(reading).at(-1)).toBe(weeksClimbed);
+        if (/^\d/.test(reading))
+          expectAmong(numbersIn(reading)[0], [total('attempts') / total('sends')]);
+        continue;
+      }
+      const values = points.map(({ value }) => value * scale);
+      const numbers = numbersIn(reading);
       expect(numbers.at(-1)).toBe(points.length);
       if (direction === 0) {
         expectAmong(numbers[0], values);
@@ -162,13 +210,13 @@ describe('on generated logs', async () => {
       const longest = sends.points.filter(({ counts }) => counts.sends === Math.max(...lengths));
       expect(numbersIn(sends.reading)[0]).toBe(sum(lengths));
       expect(/(?:most often|on) (\w+)$/.exec(sends.reading)?.[1]).toBe(
-        longest.length === 1 ? longest[0].level.label : undefined,
+        longest.length === 1 ? longest[0].grade.label : undefined,
       );
 
-      const top = highest.axis.at(-1);
+      const top = highest.grades.at(-1);
       expect(/up to (\w+)$/.exec(flashes.reading)?.[1]).toBe(top?.label);
       if (!top) continue;
-      expect(top).toBe(sends.points[0].level);
+      expect(top).toBe(sends.points[0].grade);
       const days = (now - sends.points[0].sessions.at(-1).startedAt) / DAY;
       const when = ['today', 'yesterday'][days] ?? (days < 100 ? `${days} days ago` : '');
       expect(highest.reading).toContain(`${top.label}, last sent ${when}`);

@@ -1,3 +1,4 @@
+import { sumOf } from './numbers';
 import type { Ratio, RatioPoint } from './series';
 
 export const MIN_TREND_POINTS = 6;
@@ -6,39 +7,41 @@ const MIN_EVIDENCE = 10;
 /** Pure noise slopes this steeply in about one chart of twenty at six points, and less after. */
 const MIN_SLOPE_IN_STANDARD_ERRORS = 2.75;
 
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 function mean(points: RatioPoint[]): number {
-  return sum(points.map(({ value }) => value)) / points.length;
+  return sumOf(points, ({ value }) => value) / points.length;
 }
 
 export function pooled(ratios: Ratio[]): Ratio {
   return {
-    amount: sum(ratios.map(({ amount }) => amount)),
-    per: sum(ratios.map(({ per }) => per)),
+    amount: sumOf(ratios, ({ amount }) => amount),
+    per: sumOf(ratios, ({ per }) => per),
   };
 }
 
 /** The sign of the least-squares slope over time, or 0 if the scatter could explain it. */
 function slopeDirection(points: RatioPoint[]): number {
-  const middle = sum(points.map(({ at }) => at)) / points.length;
+  const middle = sumOf(points, ({ at }) => at) / points.length;
   const level = mean(points);
-  const covariance = sum(points.map(({ at, value }) => (at - middle) * (value - level)));
-  const timeSpread = sum(points.map(({ at }) => (at - middle) ** 2));
-  const valueSpread = sum(points.map(({ value }) => (value - level) ** 2));
+  const covariance = sumOf(points, ({ at, value }) => (at - middle) * (value - level));
+  const timeSpread = sumOf(points, ({ at }) => (at - middle) ** 2);
+  const valueSpread = sumOf(points, ({ value }) => (value - level) ** 2);
   const explained = covariance ** 2 / (timeSpread * valueSpread);
   const clear =
     explained * (points.length - 2) > MIN_SLOPE_IN_STANDARD_ERRORS ** 2 * (1 - explained);
   return clear ? Math.sign(covariance) : 0;
 }
 
+export interface Trend {
+  from: Ratio;
+  to: Ratio;
+  rising: boolean;
+}
+
 /**
  * The first third of the points against the last third. There is a trend only if every way of
  * reading the chart agrees: its slope, its two ends weighted or not, and its outermost points.
  */
-export function trend(points: RatioPoint[]): { from: Ratio; to: Ratio; rising: boolean } | null {
+export function trend(points: RatioPoint[]): Trend | null {
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last || points.length < MIN_TREND_POINTS) return null;
   const third = Math.floor(points.length / 3);

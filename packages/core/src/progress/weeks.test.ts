@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { allCharts } from '../../testing/allCharts';
 import { localDay } from '../time';
-import { progressCharts } from './charts';
 import { sumCounts } from './counts';
 import { rangeStart } from './range';
 import { climbedWeeks, weeksBetween } from './weeks';
@@ -25,7 +25,7 @@ function weeksOf(firstWeekday, ...times) {
 
 function chartsOf(...times) {
   const sessions = sessionsAt(...times);
-  return progressCharts({ sessions, scales: [] }, sessions.at(-1).startedAt, MONDAY);
+  return allCharts({ sessions, systems: [] }, sessions.at(-1).startedAt);
 }
 
 afterEach(() => vi.unstubAllEnvs());
@@ -100,7 +100,7 @@ describe('ranges', () => {
 
   test('the time axis holds a session that a fast clock logged in the future', () => {
     const sessions = sessionsAt('2027-01-20T18:00Z');
-    const { span } = progressCharts({ sessions, scales: [] }, Date.UTC(2027, 0, 6), MONDAY);
+    const { span } = allCharts({ sessions, systems: [] }, Date.UTC(2027, 0, 6));
     expect([localDay(span.start), weeksBetween(span.start, span.end)]).toEqual(['2026-12-14', 6]);
   });
 });

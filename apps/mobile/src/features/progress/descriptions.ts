@@ -14,13 +14,19 @@ export function effort({ attempts, sends }: Counts): string {
   return dotted(plural(attempts, 'attempt'), plural(sends, 'send'));
 }
 
-export function flashRate({ flashes, newProblems }: Counts): string {
+export function misdatedNote(count: number): string {
+  const sessions =
+    count === 1 ? '1 session dated in the future is' : `${count} sessions dated in the future are`;
+  return `${sessions} left out. You can correct the day in History.`;
+}
+
+function flashRate({ flashes, newProblems }: Counts): string {
   return percent({ amount: flashes, per: newProblems });
 }
 
-export function describeSends({ level, counts }: GradeBar): Description {
+export function describeSends({ grade, counts }: GradeBar): Description {
   return {
-    name: level.label,
+    name: grade.label,
     value: plural(counts.sends, 'send'),
     detail: dotted(
       plural(counts.flashes, 'flash', 'flashes'),
@@ -30,18 +36,18 @@ export function describeSends({ level, counts }: GradeBar): Description {
   };
 }
 
-export function describeFlashes({ level, counts }: GradeBar): Description {
+export function describeFlashes({ grade, counts }: GradeBar): Description {
   return {
-    name: level.label,
+    name: grade.label,
     value: `${flashRate(counts)} flashed`,
     detail: `${counts.flashes} of ${plural(counts.newProblems, 'new problem')}`,
   };
 }
 
-export function describeHighest({ at, level, sessions }: GradePoint): Description {
+export function describeHighest({ at, grade, sessions }: GradePoint): Description {
   return {
     name: weekOf(at),
-    value: level.label,
+    value: grade.label,
     detail: `Sent in ${plural(sessions.length, 'session')}`,
   };
 }

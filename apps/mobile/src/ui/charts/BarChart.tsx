@@ -28,13 +28,12 @@ interface BarChartProps {
 
 const SHADES = [1, 0.55, 0.25];
 const CORNER = 5;
-const SHORTEST = 3;
+const SHORTEST = 8;
 
 const total = (parts: number[]): number => parts.reduce((sum, part) => sum + part, 0);
 
-/** One path for each colour and shade, cut to the bars' rounded ends. */
+/** One path for each colour and shade, cut to the bars' rounded ends, and an edge round each bar. */
 function Fills({ bars }: { bars: (Bar & Box)[] }): ReactNode {
-  const colors = useColors();
   const clipId = useId().replace(/\W/g, '');
   const segments = bars.flatMap(({ parts, color, x, y, width, height }) => {
     const share = (amount: number): number => (width * amount) / total(parts);
@@ -47,26 +46,29 @@ function Fills({ bars }: { bars: (Bar & Box)[] }): ReactNode {
     segments.filter(({ width }) => width > 0),
     ({ color, shade }) => color + shade,
   );
-  const edged = outlines(
-    bars.filter(({ color }) => edgeOf(color, colors) !== color),
-    CORNER,
-  );
+  const byColor = groupBy(bars, ({ color }) => color);
   return (
     <>
       <ClipPath id={clipId}>
         <Path d={outlines(bars, CORNER)} />
       </ClipPath>
-      {/* Shades of white on white would all look alike, so they lie on the edge's grey. */}
-      {edged !== '' && (
-        <Path d={edged} fill={colors.outline} stroke={colors.outline} strokeWidth={2} />
-      )}
       <G clipPath={`url(#${clipId})`}>
         {Array.from(alike, ([key, boxes]) => (
           <Path
             key={key}
+            testID="chart-bars"
             d={outlines(boxes, 0)}
             fill={boxes[0]?.color}
             fillOpacity={SHADES[boxes[0]?.shade ?? 0]}
+          />
+        ))}
+        {Array.from(byColor, ([color, boxes]) => (
+          <Path
+            key={color}
+            d={outlines(boxes, CORNER)}
+            fill="none"
+            stroke={color}
+            strokeWidth={3}
           />
         ))}
       </G>
@@ -75,12 +77,12 @@ function Fills({ bars }: { bars: (Bar & Box)[] }): ReactNode {
 }
 
 function Legend({ names }: { names: string[] }): ReactNode {
-  const { ink } = useColors();
+  const { muted } = useColors();
   return (
     <View aria-hidden style={styles.legend}>
       {names.map((name, shade) => (
         <View key={name} style={styles.entry}>
-          <View style={[styles.key, { backgroundColor: ink, opacity: SHADES[shade] }]} />
+          <View style={[styles.key, { backgroundColor: muted, opacity: SHADES[shade] }]} />
           <Text variant="tiny" tone="muted">
             {name}
           </Text>
@@ -104,7 +106,9 @@ export function BarChart({ frame, bars, whole, legend }: BarChartProps): ReactNo
   const rows = bars.map((bar, index) => {
     const value = total(bar.parts);
     const width = value === 0 ? 0 : Math.max(SHORTEST, length(value));
-    return { ...bar, x: left, y: index * pitch + 3, width, height: pitch - 6 };
+    // A colour that is lost in its ground would make the solid part look like the empty one.
+    const color = edgeOf(bar.color, colors) === bar.color ? bar.color : colors.muted;
+    return { ...bar, color, x: left, y: index * pitch + 3, width, height: pitch - 6 };
   });
   const tracks = whole ? rows.map((row) => ({ ...row, width: room })) : rows;
   const chosen = tracks[frame.selected ?? -1];

@@ -1,5 +1,5 @@
 import TableIcon from 'lucide-react-native/icons/table-2';
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Panel } from '../Section';
@@ -10,6 +10,7 @@ import { BoardContext } from './ChartBoard';
 import { ChartTable, type Description } from './ChartTable';
 import type { Frame } from './Plot';
 import type { PointAction, PointView } from './PointDetail';
+import { SinglePoint } from './SinglePoint';
 
 export interface ChartCardProps<Point> {
   title: string;
@@ -18,6 +19,10 @@ export interface ChartCardProps<Point> {
   points: Point[];
   /** The points are in time order, so the table and the keyboard start from the last. */
   overTime?: boolean;
+  /** It takes two points to draw a line, so one alone is put in words. */
+  line?: boolean;
+  /** Stands in the title's place, and moves the reading under the chart. */
+  lead?: ReactElement;
   describe: (point: Point) => Description;
   actionOf: (point: Point) => PointAction | null;
   children: (frame: Frame) => ReactNode;
@@ -31,6 +36,8 @@ export function ChartCard<Point>({
   reading,
   points,
   overTime,
+  line,
+  lead,
   describe,
   actionOf,
   children,
@@ -52,28 +59,37 @@ export function ChartCard<Point>({
   const selected = selection?.points === points ? selection.index : null;
   const entry = overTime ? points.length - 1 : 0;
   const shown = viewOf(selected ?? entry);
+  const single = line && points.length === 1;
+  const tableButton = shown && !single && (
+    <IconButton
+      icon={TableIcon}
+      label={`${title} as a table`}
+      color={colors.outline}
+      onPress={() => setTableOpen(true)}
+      style={styles.table}
+    />
+  );
+  const caption = (
+    <Text variant="caption" tone="muted" style={styles.reading}>
+      {reading}
+    </Text>
+  );
   return (
     <Panel role="group" aria-label={title} style={styles.card}>
-      <View>
-        <View style={styles.header}>
-          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-            {title}
-          </Text>
-          {shown && (
-            <IconButton
-              icon={TableIcon}
-              label={`${title} as a table`}
-              color={colors.outline}
-              onPress={() => setTableOpen(true)}
-              style={styles.table}
-            />
-          )}
+      {lead ?? (
+        <View>
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.fill}>
+              {title}
+            </Text>
+            {tableButton}
+          </View>
+          {caption}
         </View>
-        <Text variant="caption" tone="muted" style={styles.reading}>
-          {reading}
-        </Text>
-      </View>
+      )}
+      {shown && single && <SinglePoint point={shown} />}
       {shown &&
+        !single &&
         children({
           label: title,
           width: cardWidth - 2 * PADDING,
@@ -84,6 +100,12 @@ export function ChartCard<Point>({
           open: () => shown.action?.onPress(),
           reveal,
         })}
+      {lead && (
+        <View style={styles.header}>
+          <View style={styles.fill}>{caption}</View>
+          {tableButton}
+        </View>
+      )}
       {tableOpen && (
         <Sheet title={title} onClose={() => setTableOpen(false)}>
           <ChartTable
@@ -100,7 +122,7 @@ export function ChartCard<Point>({
 const styles = StyleSheet.create({
   card: { padding: PADDING },
   header: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: 2, zIndex: 1 },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   table: { margin: -space.md, marginLeft: 0 },
   // The sentence is English, even if it starts with a grade in a right-to-left script.
   reading: { writingDirection: 'ltr' },

@@ -13,7 +13,7 @@ const ticks = [1, 0].map((value) => ({ value, label: String(value) }));
 
 const opened = jest.fn();
 
-async function show(points, draw, overTime = true) {
+async function show(points, draw, overTime = true, line = false) {
   const describe = (point) => ({ name: `No. ${point}`, value: 'value', detail: 'detail' });
   await render(
     <ChartBoard>
@@ -22,6 +22,7 @@ async function show(points, draw, overTime = true) {
         reading="Reading"
         points={points}
         overTime={overTime}
+        line={line}
         describe={describe}
         actionOf={(point) => ({ label: 'Open', onPress: () => opened(point) })}
       >
@@ -97,6 +98,14 @@ test('a chart with no points shows its reading alone', async () => {
   });
   expect(screen.getByText('Reading')).toBeOnTheScreen();
   expect(screen.queryByRole('button')).toBeNull();
+});
+
+test('one point is put in words, and draws no line chart', async () => {
+  const draw = jest.fn();
+  await show([7], draw, true, true);
+  expect(draw).not.toHaveBeenCalled();
+  await fireEvent.press(screen.getByRole('button', { name: /No\. 7/ }));
+  expect(opened).toHaveBeenLastCalledWith(7);
 });
 
 test('the time axis names week starts when it is short, and years when it is long', () => {

@@ -9,7 +9,7 @@ import type { Spot } from './geometry';
 export interface Label extends Spot {
   text: string;
   width: number;
-  centred?: boolean;
+  align?: 'center' | 'right';
   strong?: boolean;
 }
 
@@ -40,7 +40,7 @@ export function useLabelMetrics(): LabelMetrics {
 /** Ordinary text over a plot, so that it follows the text size. */
 export function Labels({ labels }: { labels: Label[] }): ReactNode {
   const { lineHeight } = useLabelMetrics();
-  return labels.map(({ text, x, y, width, centred, strong }, index) => (
+  return labels.map(({ text, x, y, width, align, strong }, index) => (
     <Text
       key={index}
       variant="tiny"
@@ -48,7 +48,7 @@ export function Labels({ labels }: { labels: Label[] }): ReactNode {
       numberOfLines={1}
       style={[
         styles.label,
-        centred && styles.centred,
+        align && { textAlign: align },
         { left: x, top: y - lineHeight / 2, width, fontWeight: strong ? '700' : '400' },
       ]}
     >
@@ -59,5 +59,4 @@ export function Labels({ labels }: { labels: Label[] }): ReactNode {
 
 const styles = StyleSheet.create({
   label: { position: 'absolute' },
-  centred: { textAlign: 'center' },
 });
