@@ -125,6 +125,7 @@ export function WallCard({
       {sheet === 'photo' && draft && (
         <PhotoSheet
           hasPhoto={photo !== null}
+          purpose={() => ({ kind: 'draft', fields: draft.fields })}
           onChange={(files) => onSet({ ...wall, photo: files })}
           onClose={() => setSheet(null)}
         />
