@@ -23,18 +23,18 @@ async function main(): Promise<void> {
   if (values.help) return console.log(help());
   if (values.version) return console.log(VERSION);
 
-  const [name = 'serve', ...files] = positionals;
+  const [name = 'serve', ...given] = positionals;
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
   if (!command) throw misuse(`There is no command “${name}”`);
-  if (files.length !== (command.takesFile ? 1 : 0)) {
-    throw misuse(`${name} takes ${command.takesFile ? 'one file' : 'no file'}`);
+  if (given.length !== (command.takes ? 1 : 0)) {
+    throw misuse(`${name} takes ${command.takes ? `one ${command.takes}` : 'no file'}`);
   }
   const stray = Object.keys(values).find((flag) => !command.flags?.includes(flag as keyof Flags));
   if (stray) throw misuse(`${name} has no option --${stray}`);
 
   const settings = readSettings(process.env);
   await withConnection(settings, { create: !command.needsData }, (connection) =>
-    command.run(connection, { settings, file: files[0] ?? '', flags: values }),
+    command.run(connection, { settings, argument: given[0] ?? '', flags: values }),
   );
 }
 

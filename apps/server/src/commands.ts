@@ -6,6 +6,7 @@ import type { Connection } from './database/Database';
 import { prepare } from './database/open';
 import { afterRestore, deletedAccountIds, type RestoreReport } from './operations/afterRestore';
 import { backup } from './operations/backup';
+import { deleteAccount } from './operations/deleteAccount';
 import { distribute } from './operations/distribute';
 import { restore } from './operations/restore';
 import { serve } from './operations/serve';
@@ -23,13 +24,14 @@ export interface Flags {
 
 export interface Command {
   summary: string;
-  takesFile?: true;
+  /** What its one argument is, if it has one. */
+  takes?: 'file' | 'address';
   flags?: (keyof Flags)[];
   /** Refuses to make an embedded database: with a mistyped DATA_DIR it would seem to succeed. */
   needsData?: true;
   run(
     connection: Connection,
-    given: { settings: Settings; file: string; flags: Flags },
+    given: { settings: Settings; argument: string; flags: Flags },
   ): Promise<void>;
 }
 
@@ -58,9 +60,9 @@ export const commands: Record<string, Command> = {
 
   backup: {
     summary: 'write every account, with its photos, to FILE',
-    takesFile: true,
+    takes: 'file',
     needsData: true,
-    async run(connection, { file }) {
+    async run(connection, { argument: file }) {
       const accounts = await backup(await prepare(connection), file);
       console.log(`${plural(accounts, 'account')} backed up to ${file}`);
     },
@@ -68,9 +70,9 @@ export const commands: Record<string, Command> = {
 
   restore: {
     summary: 'load a backup, then do what after-restore does',
-    takesFile: true,
+    takes: 'file',
     flags: ['deleted', 'replace', 'keep-sign-ins'],
-    async run(connection, { file, flags }) {
+    async run(connection, { argument: file, flags }) {
       const deleted = await readIds(flags.deleted);
       const options = { deleted, replace: flags.replace, keepSignIns: flags['keep-sign-ins'] };
       report(await restore(connection, file, options), flags);
@@ -84,6 +86,17 @@ export const commands: Record<string, Command> = {
     async run(connection, { flags }) {
       const deleted = await readIds(flags.deleted);
       report(await afterRestore(await prepare(connection), { deleted }), flags);
+    },
+  },
+
+  'delete-account': {
+    summary: 'erase an account whose owner can no longer sign in',
+    takes: 'address',
+    needsData: true,
+    async run(connection, { argument }) {
+      const deletedUserId = await deleteAccount(await prepare(connection), argument);
+      // As the server logs it.
+      console.log(JSON.stringify({ deletedUserId, msg: 'account deleted' }));
     },
   },
 

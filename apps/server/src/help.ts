@@ -10,16 +10,14 @@ const options: [string, string][] = [
 ];
 
 function section(title: string, rows: [string, string][]): string {
-  return [title, ...rows.map(([name, text]) => `  ${name.padEnd(20)}${text}`)].join('\n');
+  return [title, ...rows.map(([name, text]) => `  ${name.padEnd(24)}${text}`)].join('\n');
 }
 
 export function help(): string {
-  const usages = Object.entries(commands).map(
-    ([name, { takesFile, summary }]): [string, string] => [
-      takesFile ? `${name} FILE` : name,
-      summary,
-    ],
-  );
+  const usages = Object.entries(commands).map(([name, { takes, summary }]): [string, string] => [
+    takes ? `${name} ${takes.toUpperCase()}` : name,
+    summary,
+  ]);
   return [
     `Usage: ${COMMAND} [command] [options]`,
     section('Commands:', usages),

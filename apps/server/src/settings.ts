@@ -5,10 +5,21 @@ import { OperatorError } from './OperatorError';
 
 export const COMMAND = 'bouldering-logbook';
 
+/** In ALLOWED_EMAILS. */
+export const ANYONE = '*';
+
 const count = (fallback: number, min: number): z.ZodDefault<z.ZodCoercedNumber> =>
   z.coerce.number('must be a number').int().min(min).default(fallback);
 
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const allowedEmail = z
+  .string()
+  .toLowerCase()
+  .refine(
+    (entry) => entry === ANYONE || entry.includes('@'),
+    `must list addresses or @domains, or be ${ANYONE}`,
+  );
 
 /** Every setting, under the name of its environment variable. The descriptions are `--help`. */
 const fields = z.object({
@@ -37,11 +48,11 @@ const fields = z.object({
     .string()
     .min(32, 'must be at least 32 characters')
     .optional()
-    .describe('key for hashing sign-in codes, the same in every process'),
+    .describe('key for making sign-in codes, the same in every process'),
   ALLOWED_EMAILS: list
-    .pipe(z.array(z.string().toLowerCase().includes('@', 'must list addresses or @domains')).min(1))
+    .pipe(z.array(allowedEmail).min(1))
     .optional()
-    .describe('addresses and @domains that may sign in (anyone)'),
+    .describe('addresses and @domains that may sign in, or * (with SMTP_URL: no new accounts)'),
   TRUST_PROXY: list
     .pipe(
       z.array(
@@ -58,6 +69,7 @@ const fields = z.object({
   ),
   SIGN_IN_RATE_LIMIT: count(120, 0).describe('sign-in requests a minute per address (120)'),
   MAX_ROWS: count(1_000_000, 1).describe('rows an account (1000000)'),
+  MAX_LOGBOOK_MB: count(512, 1).describe('megabytes of rows an account (512)'),
   MAX_PHOTO_MB: count(2048, 0).describe('megabytes of photos an account (2048)'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])

@@ -80,3 +80,15 @@ test.for(kinds)('the documented backup and restore, from %s', async (kind, conte
   expect((await device.pullAll()).rows).toEqual(rows);
   expect((await device.call('GET', photo)).body).toEqual(jpeg());
 });
+
+test('delete-account erases an account, and a server with mail says that it makes no new ones', async (context) => {
+  const storage = await newStorage(kinds.at(-1)!, context);
+  let server = await startFor(context, storage);
+  const { userId, token } = await signIn(server, 'gone@example.com');
+  await server.stop();
+  const { output } = await run(storage, 'delete-account', 'Gone@example.com');
+  expect(output).toContain(`"deletedUserId":"${userId}"`);
+  server = await startFor(context, { ...storage, SMTP_URL: 'smtp://127.0.0.1' });
+  await server.printed(/No new accounts.*ALLOWED_EMAILS/);
+  expect((await caller(server, token).pull()).status).toBe(410);
+});

@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { prepare } from '../src/database/open';
@@ -7,6 +9,7 @@ import { caller } from '../testing/caller';
 import { createPostgresDatabase, runSql, TEST_DATABASE_URL } from '../testing/database';
 import { fillAccount } from '../testing/fullAccount';
 import { runCommand } from '../testing/process';
+import { sample } from '../testing/rows';
 import { newStorage, signIn, startFor } from './storage';
 
 describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
@@ -50,6 +53,29 @@ describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
     expect(output).toMatch(/^Can’t connect to DATABASE_URL: .*\n$/);
     await runSql(TEST_DATABASE_URL!, `alter role ${name} login`);
     await vi.waitFor(async () => expect(await statuses()).toEqual([200, 200]), 60_000);
+  });
+
+  test('a connection dropped silently in mid-push jams neither the pool nor the account', async (context) => {
+    const url = new URL((await newStorage('PostgreSQL', context)).DATABASE_URL);
+    const port = Number(url.port);
+    const sockets: Socket[] = [];
+    const relay = createServer((near) => {
+      const far = connect(port, '127.0.0.1');
+      sockets.push(...[near, far].map((socket) => socket.on('error', () => {})));
+      let dropped = false;
+      near.on('data', (bytes) => (dropped ||= bytes.includes('Last words')) || far.write(bytes));
+      far.on('data', (bytes) => dropped || near.write(bytes));
+    });
+    await once(relay.listen(0, '127.0.0.1'), 'listening');
+    context.onTestFinished(() => {
+      relay.close();
+      for (const socket of sockets) socket.destroy();
+    });
+    url.port = String((relay.address() as AddressInfo).port);
+    const server = await startFor(context, { DATABASE_URL: url.href, DATABASE_POOL_SIZE: '1' });
+    const account = caller(server, (await signIn(server, 'climber@example.com')).token);
+    expect((await account.push([sample('gyms', { name: 'Last words' })])).status).toBe(500);
+    expect((await account.push([sample('gyms')])).status).toBe(200);
   });
 
   test('a pg_dump is restored, and after-restore revokes its tokens', async (context) => {

@@ -27,8 +27,12 @@ export async function newStorage(kind: string, test: Cleanup): Promise<Record<st
 }
 
 /** A server that is gone by the end of the test, even a failed one. */
-export async function startFor(test: Cleanup, env: Record<string, string>) {
-  const server = await startProcess({ RATE_LIMIT: '0', ...env });
+export async function startFor(
+  test: Cleanup,
+  env: Record<string, string>,
+  command?: [string, ...string[]],
+) {
+  const server = await startProcess({ RATE_LIMIT: '0', ...env }, command);
   test.onTestFinished(async () => void (await server.stop('SIGKILL')));
   return server;
 }

@@ -8,6 +8,9 @@ import { connectToPostgres } from '../src/database/postgres';
 /** A superuser's address. With it, tests run on PostgreSQL, each server in a database of its own. */
 export const { TEST_DATABASE_URL } = process.env;
 
+/** With the same for the workers of a Citus cluster, of which that is the coordinator. */
+export const CITUS_WORKERS = process.env.TEST_CITUS_WORKERS?.split(',') ?? [];
+
 export async function runSql(url: string, ...statements: string[]): Promise<void> {
   const client = new Client(url);
   await client.connect();
@@ -20,18 +23,29 @@ export async function runSql(url: string, ...statements: string[]): Promise<void
 
 /** An empty database whose owner, unless given more rights, can do nothing but create tables in it. */
 export async function createPostgresDatabase(rights = '') {
-  const admin = TEST_DATABASE_URL!;
+  const nodes = [...CITUS_WORKERS, TEST_DATABASE_URL!];
   const name = `test_${randomBytes(6).toString('hex')}`;
-  await runSql(
-    admin,
-    `create role ${name} login password '${name}' ${rights}`,
-    `create database ${name} owner ${name}`,
-  );
-  const superuserUrl = Object.assign(new URL(admin), { pathname: name }).href;
+  const on = (node: string) => Object.assign(new URL(node), { pathname: name }).href;
+  for (const node of nodes) {
+    await runSql(
+      node,
+      `create role ${name} login password '${name}' ${rights}`,
+      `create database ${name} owner ${name}`,
+    );
+    if (CITUS_WORKERS.length > 0) await runSql(on(node), 'create extension citus');
+  }
+  const superuserUrl = on(TEST_DATABASE_URL!);
+  for (const { hostname, port } of CITUS_WORKERS.map((worker) => new URL(worker))) {
+    await runSql(superuserUrl, `select citus_add_node('${hostname}', ${port})`);
+  }
   return {
     url: Object.assign(new URL(superuserUrl), { username: name, password: name }).href,
     superuserUrl,
-    drop: () => runSql(admin, `drop database ${name} with (force)`, `drop role ${name}`),
+    async drop() {
+      for (const node of nodes.toReversed()) {
+        await runSql(node, `drop database ${name} with (force)`, `drop role ${name}`);
+      }
+    },
   };
 }
 

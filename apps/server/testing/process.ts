@@ -2,13 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const BUILT_CLI = fileURLToPath(new URL('../../../dist/server/cli.js', import.meta.url));
+export const BUILT_CLI = fileURLToPath(new URL('../../../dist/server/cli.js', import.meta.url));
 
 /** Runs the built command with exactly these settings. */
 export function runCommand(
   env: Record<string, string>,
   args: string[] = [],
-  [program, ...programArgs] = [process.execPath, BUILT_CLI],
+  [program, ...programArgs]: [string, ...string[]] = [process.execPath, BUILT_CLI],
 ) {
   const child = spawn(program, [...programArgs, ...args], {
     env: { PATH: process.env.PATH, PORT: '0', ...env },

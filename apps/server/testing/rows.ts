@@ -1,6 +1,8 @@
 import { v7 } from 'uuid';
 import { newRow } from '@logbook/core/entities/columns';
 import type { EntityName, NewFields, Row } from '@logbook/core/entities/entities';
+import { STAMP_HISTORY_MAX } from '@logbook/core/entities/fields';
+import { fieldGroupsOf, OTHER_FIELDS } from '@logbook/core/entities/stamps';
 import type { PushedRow } from '@logbook/core/protocol/sync';
 
 const AT = 1_800_000_000_000;
@@ -42,6 +44,25 @@ export function sample<E extends EntityName>(entity: E, changes: Partial<Row<E>>
 
 export function edited({ entity, row }: PushedRow, changes: object): PushedRow {
   return { entity, row: { ...row, updatedAt: row.updatedAt + 1, ...changes } } as PushedRow;
+}
+
+/** The longest history for every field. */
+export function fullStamps(entity: EntityName): Row['stamps'] {
+  const history = Array.from({ length: STAMP_HISTORY_MAX }, (_, age) => AT - age);
+  const names = [OTHER_FIELDS, ...fieldGroupsOf(entity).map(({ name }) => name)];
+  return Object.fromEntries(names.map((name) => [name, history]));
+}
+
+/** The largest valid row: JSON takes six bytes for each of its characters. */
+export function largestView(): PushedRow {
+  const [filter, sort, name] = [8000, 200, 40].map((length) => '\u0001'.repeat(length));
+  return sample('savedViews', {
+    filter,
+    sort,
+    name,
+    gymId: PARENT,
+    stamps: fullStamps('savedViews'),
+  });
 }
 
 /** Bytes that start as a JPEG does. */

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { admit } from '../src/auth/accounts';
-import { lockMailbox } from '../src/auth/mailboxes';
-import { mailerFor } from '../src/auth/mailer';
+import { withMailbox } from '../src/auth/mailboxes';
+import { consoleMailer, mailerFor } from '../src/auth/mailer';
+import { withProofKey } from '../src/auth/serverProof';
 import type { Context } from '../src/Context';
 import { prepare } from '../src/database/open';
 import { buildApp } from '../src/http/app';
+import { distribute } from '../src/operations/distribute';
 import { readSettings } from '../src/settings';
-import { connectForTest } from './database';
+import { CITUS_WORKERS, connectForTest } from './database';
 import { startProcess } from './process';
 import { snapshots } from './snapshots';
 
@@ -27,6 +29,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The real server on a free loopback port: on PGlite, or on PostgreSQL with TEST_DATABASE_URL. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const database = options.database ?? (await prepare(await connectForTest()));
+  if (CITUS_WORKERS.length > 0) await distribute(database);
   const env = { RATE_LIMIT: '0', SIGN_IN_RATE_LIMIT: '0', LOG_LEVEL: 'debug', ...options.env };
   const settings = readSettings(env);
   const codes = new Map<string, string>();
@@ -37,7 +40,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     clock: (!PROCESSES && options.clock) || Date.now,
     mailer: settings.SMTP_URL
       ? mailerFor(settings)
-      : { delivery: 'console', sendCode: async (email, code) => void codes.set(email, code) },
+      : { ...consoleMailer, sendCode: async (email, code) => void codes.set(email, code) },
   };
   const app = await buildApp(context, {
     webRoot: options.webRoot,
@@ -78,10 +81,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
 
     /** A new token without a code or its limits. With no address, of a new account. */
-    signIn(email = `${randomUUID()}@example.com`) {
-      return database.as({ email }, async (tx) =>
-        admit(context, tx, await lockMailbox(tx, email, context.clock())),
-      );
+    async signIn(email = `${randomUUID()}@example.com`) {
+      const admitted = withMailbox(context, email, (tx, mailbox) => admit(context, tx, mailbox));
+      return withProofKey(database, await admitted);
     },
 
     async close(): Promise<void> {

@@ -4,14 +4,20 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback. It asks for a password, and bounces `@bounce.example`. */
-export async function startSmtp() {
+export async function startSmtp(tls: 'none' | 'starttls' | 'implicit' = 'none') {
+  const logins: { secure: boolean }[] = [];
   const mails: { to: string[]; from: string; source: string }[] = [];
   const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    // With the library's own certificate, which nobody trusts.
+    secure: tls === 'implicit',
+    disabledCommands: tls === 'none' ? ['STARTTLS'] : [],
+    logger: false,
     allowInsecureAuth: true,
     disableReverseLookup: true,
-    onAuth: ({ username, password }, _session, done) =>
-      password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
+    onAuth({ username, password }, { secure }, done) {
+      logins.push({ secure });
+      done(password === 'p@ss' ? null : new Error('Wrong password'), { user: username });
+    },
     onRcptTo: ({ address }, _session, done) =>
       done(address.endsWith('@bounce.example') ? new Error('No such mailbox') : undefined),
     async onData(stream, { envelope }, done) {
@@ -21,11 +27,14 @@ export async function startSmtp() {
       done();
     },
   });
+  // A client that distrusts the certificate hangs up.
+  server.on('error', () => {});
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return {
-    url: `smtp://logbook:p%40ss@127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    url: `${tls === 'implicit' ? 'smtps' : 'smtp'}://logbook:p%40ss@127.0.0.1:${(listener.address() as AddressInfo).port}`,
     mails,
+    logins,
     close: () => new Promise<void>((resolve) => server.close(resolve)),
   };
 }

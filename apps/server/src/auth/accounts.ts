@@ -1,10 +1,16 @@
 import { v4 } from 'uuid';
-import type { Credentials } from '@logbook/core/protocol/auth';
+import type { AccountReply, Credentials } from '@logbook/core/protocol/auth';
 import { ServiceError } from '@logbook/core/protocol/errors';
+import { MINUTE } from '@logbook/core/time';
 import type { Context } from '../Context';
+import type { Database } from '../database/Database';
+import { ROOM_TO_SIGN_IN } from '../database/Disk';
+import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
+import { spend } from './allowances';
+import { checkAllowed } from './allowedEmails';
 import { withCode } from './codes';
-import { checkAllowed, lockMailbox, spend, updateMailbox, type Mailbox } from './mailboxes';
+import { updateMailbox, withMailbox, type Mailbox } from './mailboxes';
 import { hashPassword, passwordMatches } from './passwords';
 import { issueToken, revokeTokens } from './tokens';
 
@@ -49,17 +55,15 @@ export async function signInWithPassword(
   context: Context,
   { email, password }: { email: string; password: string },
 ): Promise<Credentials> {
-  const { database, settings, clock } = context;
+  const { settings, clock } = context;
   checkAllowed(settings, email);
   // Counted as wrong until it proves right, so that guesses sent together can't pass the limit.
-  const hash = await database.as({ email }, async (tx) => {
-    const mailbox = await lockMailbox(tx, email, clock());
-    await updateMailbox(tx, email, { recent: spend(mailbox, 'passwordGuesses', clock()) });
+  const hash = await withMailbox(context, email, async (tx, mailbox) => {
+    await updateMailbox(tx, email, { recent: spend(mailbox.recent, 'passwordGuesses', clock()) });
     return mailbox.password_hash;
   });
   if (!(await passwordMatches(password, hash))) throw new ServiceError('invalid_password');
-  return database.as({ email }, async (tx) => {
-    const mailbox = await lockMailbox(tx, email, clock());
+  return withMailbox(context, email, async (tx, mailbox) => {
     // The password may have been reset, or the account deleted, while the hash was worked out.
     if (mailbox.password_hash !== hash) throw new ServiceError('invalid_password');
     await updateMailbox(tx, email, { recent: { ...mailbox.recent, passwordGuesses: [] } });
@@ -67,13 +71,42 @@ export async function signInWithPassword(
   });
 }
 
+export async function describeAccount(tx: Tx, userId: string): Promise<AccountReply> {
+  const withPassword = await tx
+    .selectFrom('mailboxes')
+    .select('user_id')
+    .where('user_id', '=', userId)
+    .where('password_hash', 'is not', null)
+    .executeTakeFirst();
+  return { hasPassword: withPassword !== undefined };
+}
+
+// It takes every row and photo along, which may be gigabytes.
+const deleteUser = prepared<[userId: string]>('delete from users where user_id = $1', {
+  timeout: 10 * MINUTE,
+});
+
 /** Leaves only the account's random id, which is what tells its other devices to erase theirs. */
-export async function eraseAccount(tx: Tx, userId: string, now: number): Promise<void> {
+export async function eraseAccount(
+  database: Database,
+  tx: Tx,
+  userId: string,
+  now: number,
+): Promise<void> {
+  const user = await tx
+    .selectFrom('users')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+  // Deleting a row can copy its whole page to the log.
+  if (user)
+    database.connection.disk?.requireRoom(ROOM_TO_SIGN_IN + user.row_bytes + user.photo_bytes);
   await tx.deleteFrom('mailboxes').where('user_id', '=', userId).execute();
-  await tx.deleteFrom('users').where('user_id', '=', userId).execute();
+  await deleteUser(tx, userId);
   await tx
     .insertInto('deleted_accounts')
     .values({ user_id: userId, deleted_at: now })
-    .onConflict((conflict) => conflict.doNothing())
+    // A restore brings its rows back into the files.
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ purged: false }))
     .execute();
 }

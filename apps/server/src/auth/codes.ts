@@ -1,63 +1,76 @@
-import { createHmac, randomBytes, randomInt } from 'node:crypto';
-import type { CodeReply } from '@logbook/core/protocol/auth';
+import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { ServiceError } from '@logbook/core/protocol/errors';
-import { CODE_LENGTH, CODE_LIFE_MINUTES } from '@logbook/core/protocol/limits';
-import { MINUTE } from '@logbook/core/time';
+import { CODE_LENGTH, LONG_CODE_LENGTH } from '@logbook/core/protocol/limits';
 import type { Context } from '../Context';
-import type { Tx } from '../database/tables';
+import type { CodeKind, StoredCode, Tx } from '../database/tables';
 import type { Settings } from '../settings';
-import { checkAllowed, lockMailbox, spend, updateMailbox, type Mailbox } from './mailboxes';
+import { spend } from './allowances';
+import { checkAllowed, takesNewAccounts } from './allowedEmails';
+import { updateMailbox, withMailbox, type Mailbox } from './mailboxes';
 
 const MAX_TRIES = 5;
+const LENGTHS = { short: CODE_LENGTH, long: LONG_CODE_LENGTH };
 
 const keyOfThisProcess = randomBytes(32);
 
-/** Six digits are quickly tried one by one, so the key is something that the database doesn't hold. */
-function hashCode({ SECRET, DATABASE_URL }: Settings, email: string, code: string): string {
+function keyed({ SECRET, DATABASE_URL }: Settings, text: string): string {
   return createHmac('sha256', SECRET ?? DATABASE_URL ?? keyOfThisProcess)
-    .update(`${email} ${code}`)
+    .update(text)
     .digest('hex');
 }
 
-export async function requestCode(context: Context, email: string): Promise<CodeReply> {
-  const { database, mailer, settings, clock } = context;
-  checkAllowed(settings, email);
+export function newCode(settings: Settings, expiresAt: number): StoredCode {
+  const seed = randomBytes(16).toString('hex');
+  return { seed, keyCheck: keyed(settings, `check ${seed}`), expiresAt, tries: 0 };
+}
+
+/** Derived, so that a code can be sent again, under a key that the database doesn't hold. */
+export function digitsOf(settings: Settings, kind: CodeKind, { seed }: StoredCode): string {
+  const number = BigInt(`0x${keyed(settings, seed)}`);
   // From 1: all zeros is the code of the development service, and must never work here.
-  const code = String(randomInt(1, 10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const now = clock();
-  await database.as({ email }, async (tx) =>
-    updateMailbox(tx, email, {
-      recent: spend(await lockMailbox(tx, email, now), 'codes', now),
-      code_hash: hashCode(settings, email, code),
-      code_expires_at: now + CODE_LIFE_MINUTES * MINUTE,
-      code_tries: 0,
-    }),
-  );
-  await mailer.sendCode(email, code).catch((cause: unknown) => {
-    throw new ServiceError('mail_failed', { cause });
-  });
-  return { delivery: mailer.delivery };
+  return String(1n + (number % (10n ** BigInt(LENGTHS[kind]) - 1n))).padStart(LENGTHS[kind], '0');
+}
+
+/** The mailbox's code of that kind, if the digits that were sent for it still work. */
+export function liveCode(
+  { settings, clock }: Context,
+  { codes }: Mailbox,
+  kind: CodeKind,
+): StoredCode | null {
+  const code = codes[kind];
+  if (!code || clock() >= code.expiresAt || code.tries >= MAX_TRIES) return null;
+  return code.keyCheck === keyed(settings, `check ${code.seed}`) ? code : null;
+}
+
+/** Any other address is treated just the same, except that it is never told its code. */
+export function maySignIn(settings: Settings, { user_id }: Mailbox): boolean {
+  return user_id !== null || takesNewAccounts(settings);
 }
 
 /** Uses up the code and does the work in one transaction, or counts a wrong guess and rejects. */
 export async function withCode<T extends object>(
-  { database, settings, clock }: Context,
+  context: Context,
   { email, code }: { email: string; code: string },
   work: (tx: Tx, mailbox: Mailbox) => Promise<T>,
 ): Promise<T> {
+  const { settings } = context;
   checkAllowed(settings, email);
-  const now = clock();
-  const result = await database.as({ email }, async (tx) => {
-    const mailbox = await lockMailbox(tx, email, now);
-    const { code_hash, code_expires_at, code_tries } = mailbox;
-    const recent = spend(mailbox, 'codeGuesses', now);
-    if (code_hash === null || now >= code_expires_at || code_tries >= MAX_TRIES) return null;
-    if (code_hash !== hashCode(settings, email, code)) {
-      await updateMailbox(tx, email, { recent, code_tries: code_tries + 1 });
-      return null;
+  const now = context.clock();
+  const kind = code.length === LONG_CODE_LENGTH ? 'long' : 'short';
+  const result = await withMailbox(context, email, async (tx, mailbox) => {
+    const recentIfWrong = kind === 'short' ? spend(mailbox.recent, 'codeGuesses', now) : null;
+    const stored = liveCode(context, mailbox, kind);
+    if (!stored) return null;
+    const expected = Buffer.from(digitsOf(settings, kind, stored));
+    if (timingSafeEqual(Buffer.from(code), expected) && maySignIn(settings, mailbox)) {
+      await updateMailbox(tx, email, { codes: {} });
+      return work(tx, mailbox);
     }
-    await updateMailbox(tx, email, { code_hash: null });
-    return work(tx, mailbox);
+    if (recentIfWrong) {
+      const short = { ...stored, tries: stored.tries + 1 };
+      await updateMailbox(tx, email, { recent: recentIfWrong, codes: { ...mailbox.codes, short } });
+    }
+    return null;
   });
   // Thrown outside the transaction, which has to commit the count.
   if (!result) throw new ServiceError('invalid_code');

@@ -8,7 +8,7 @@ type Counters = Omit<Selectable<Tables['users']>, 'user_id' | 'email' | 'created
 // An UPDATE, because on Citus a SELECT … FOR UPDATE doesn't hold while a shard moves.
 const lock = prepared<[userId: string], Counters>(`
   update users set rev = rev where user_id = $1
-  returning rev, pushes, tag, row_count, photo_bytes`);
+  returning rev, pushes, tag, row_count, row_bytes, photo_bytes`);
 
 /** Makes an account's writers take turns until the transaction ends, so its revisions commit in order. */
 export async function lockUser(tx: Tx, userId: string): Promise<Counters> {

@@ -7,8 +7,8 @@ import { SECOND } from '@logbook/core/time';
 const COST = 2 ** 17;
 const MAX_WAITING = 16;
 
-// Each hash takes 128 MB and one of Node's four worker threads.
-const limit = pLimit(2);
+// One at a time, because each hash takes 128 MB.
+const limit = pLimit(1);
 
 function derive(password: string, salt: string, cost: number): Promise<Buffer> {
   if (limit.pendingCount >= MAX_WAITING) {

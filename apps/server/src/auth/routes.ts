@@ -1,14 +1,21 @@
 import * as wire from '@logbook/core/protocol/auth';
 import { paths } from '@logbook/core/protocol/paths';
+import { proofReply, proofRequest } from '@logbook/core/protocol/serverProof';
 import type { Context } from '../Context';
 import { bearerToken, noContent, signedIn, type Api } from '../http/routing';
-import { eraseAccount, setPassword, signInWithCode, signInWithPassword } from './accounts';
-import { requestCode } from './codes';
-import { renewToken, revokeToken, withAccount } from './tokens';
+import {
+  describeAccount,
+  eraseAccount,
+  setPassword,
+  signInWithCode,
+  signInWithPassword,
+} from './accounts';
+import { requestCode } from './requestCode';
+import { proveServer, withProofKey } from './serverProof';
+import { renewToken, revokeToken, withAccount, withAnyAccount } from './tokens';
 
 const givesCredentials = { 200: wire.credentials };
 
-/** The routes that need no token. */
 export function signInRoutes(api: Api, context: Context): void {
   api.post(
     paths.requestCode,
@@ -31,7 +38,7 @@ export function signInRoutes(api: Api, context: Context): void {
         response: givesCredentials,
       },
     },
-    ({ body }) => signInWithCode(context, body),
+    async ({ body }) => withProofKey(context.database, await signInWithCode(context, body)),
   );
 
   api.post(
@@ -43,7 +50,7 @@ export function signInRoutes(api: Api, context: Context): void {
         response: givesCredentials,
       },
     },
-    ({ body }) => signInWithPassword(context, body),
+    async ({ body }) => withProofKey(context.database, await signInWithPassword(context, body)),
   );
 
   api.post(
@@ -55,11 +62,23 @@ export function signInRoutes(api: Api, context: Context): void {
         response: givesCredentials,
       },
     },
-    ({ body }) => setPassword(context, body),
+    async ({ body }) => withProofKey(context.database, await setPassword(context, body)),
   );
 }
 
 export function accountRoutes(api: Api, context: Context): void {
+  api.post(
+    paths.proveServer,
+    {
+      schema: {
+        summary: 'Prove that this is the server that a device signed in to',
+        body: proofRequest,
+        response: { 200: proofReply },
+      },
+    },
+    async ({ body }) => ({ proof: await proveServer(context.database, body) }),
+  );
+
   api.post(
     paths.renew,
     {
@@ -77,15 +96,28 @@ export function accountRoutes(api: Api, context: Context): void {
     },
   );
 
+  api.get(
+    paths.account,
+    {
+      schema: {
+        ...signedIn,
+        summary: 'Describe the account',
+        response: { 200: wire.accountReply },
+      },
+    },
+    (request) =>
+      withAccount(context, bearerToken(request), (tx, { userId }) => describeAccount(tx, userId)),
+  );
+
   api.delete(
     paths.account,
     { schema: { ...signedIn, summary: 'Erase the account and all its data', response: noContent } },
     async (request, reply) => {
-      const deletedUserId = await withAccount(
+      const deletedUserId = await withAnyAccount(
         context,
         bearerToken(request),
         async (tx, account) => {
-          await eraseAccount(tx, account.userId, context.clock());
+          await eraseAccount(context.database, tx, account.userId, context.clock());
           return account.userId;
         },
       );

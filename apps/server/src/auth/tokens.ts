@@ -5,9 +5,10 @@ import type { Credentials } from '@logbook/core/protocol/auth';
 import { ServiceError } from '@logbook/core/protocol/errors';
 import { DAY, MINUTE } from '@logbook/core/time';
 import type { Context } from '../Context';
+import { ROOM_TO_SIGN_IN } from '../database/Disk';
 import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
-import { checkAllowed } from './mailboxes';
+import { checkAllowed } from './allowedEmails';
 
 const VALID_FOR = DAY;
 const RENEWABLE_FOR = 90 * DAY;
@@ -63,7 +64,7 @@ const findGrant = prepared<[userId: string, hash: string], Grant>(`
 
 /** Finds the token among the current and the just-replaced ones, whatever its age. */
 function withGrant<T>(
-  { database, settings }: Context,
+  { database }: Context,
   token: string,
   work: (tx: Tx, grant: Grant) => Promise<T>,
 ): Promise<T> {
@@ -78,7 +79,32 @@ function withGrant<T>(
         (await record.executeTakeFirst()) ? 'account_deleted' : 'unauthorized',
       );
     }
-    checkAllowed(settings, grant.email);
+    return work(tx, grant);
+  });
+}
+
+/** `withAccount`, even for one that has been taken off ALLOWED_EMAILS. */
+export function withAnyAccount<T>(
+  context: Context,
+  token: string,
+  work: (tx: Tx, account: Grant) => Promise<T>,
+): Promise<T> {
+  return withGrant(context, token, async (tx, grant) => {
+    const age = context.clock() - grant.issuedAt;
+    if (grant.hash !== hashOf(token) || age >= VALID_FOR) throw new ServiceError('unauthorized');
+    // The device evidently has the new token, so the previous one can stop being renewable.
+    if (
+      grant.previousHash !== null &&
+      age >= HANDOVER &&
+      context.database.hasRoom(ROOM_TO_SIGN_IN)
+    ) {
+      await tx
+        .updateTable('tokens')
+        .set({ previous_hash: null, salt: null })
+        .where('user_id', '=', grant.userId)
+        .where('hash', '=', grant.hash)
+        .execute();
+    }
     return work(tx, grant);
   });
 }
@@ -89,19 +115,9 @@ export function withAccount<T>(
   token: string,
   work: (tx: Tx, account: Account) => Promise<T>,
 ): Promise<T> {
-  return withGrant(context, token, async (tx, grant) => {
-    const age = context.clock() - grant.issuedAt;
-    if (grant.hash !== hashOf(token) || age >= VALID_FOR) throw new ServiceError('unauthorized');
-    // The device evidently has the new token, so the previous one can stop being renewable.
-    if (grant.previousHash !== null && age >= HANDOVER) {
-      await tx
-        .updateTable('tokens')
-        .set({ previous_hash: null, salt: null })
-        .where('user_id', '=', grant.userId)
-        .where('hash', '=', grant.hash)
-        .execute();
-    }
-    return work(tx, grant);
+  return withAnyAccount(context, token, (tx, account) => {
+    checkAllowed(context.settings, account.email);
+    return work(tx, account);
   });
 }
 

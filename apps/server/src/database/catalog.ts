@@ -2,7 +2,7 @@ import { sql, type Kysely } from 'kysely';
 import type { Tables, Tx } from './tables';
 
 /** The tables that sign-in looks into before it knows the account. */
-export const DIRECTORY_TABLES = ['mailboxes', 'deleted_accounts'];
+export const DIRECTORY_TABLES = ['mailboxes', 'deleted_accounts', 'server_identity'];
 
 /** `users`, then every table whose rows belong to a user. Read from the database, so none is missed. */
 export async function accountTables(db: Kysely<Tables>): Promise<string[]> {

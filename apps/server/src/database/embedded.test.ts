@@ -2,10 +2,18 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { MB } from '@logbook/core/protocol/limits';
+import { paths, photoPath } from '@logbook/core/protocol/paths';
+import { caller } from '../../testing/caller';
+import { fillAccount } from '../../testing/fullAccount';
+import { jpeg, sample } from '../../testing/rows';
+import { startTestServer, type TestServer } from '../../testing/server';
+import { upkeep } from '../operations/upkeep';
 import { lockDirectory } from './directoryLock';
 import { openEmbedded } from './embedded';
 import { cachedEmptyDatabase } from './emptyDatabase';
+import { prepare } from './open';
 
 const root = fs.mkdtempSync(path.join(tmpdir(), 'embedded-'));
 afterAll(() => fs.rmSync(root, { recursive: true }));
@@ -46,4 +54,64 @@ test('of several that lock a directory together at most one gets it, however lon
   await expect(lockDirectory(directory)).rejects.toThrow('in use by another server');
   await unlock();
   expect(fs.readdirSync(directory)).toEqual([]);
+});
+
+describe('a server on the embedded database', () => {
+  const directory = path.join(root, 'served');
+  let server: TestServer;
+  beforeAll(async () => {
+    const database = await prepare(await openEmbedded(directory, await cachedEmptyDatabase()));
+    server = await startTestServer({ database });
+    return () => server.close().then(database.connection.close);
+  });
+
+  test('full disk: writes are refused with the reason, reads go on, and room ends it', async () => {
+    const account = await fillAccount(server, (await server.signIn()).token);
+    const statfs = vi.spyOn(fs, 'statfsSync');
+    onTestFinished(() => statfs.mockRestore());
+    const thumbnail = account.photo.replace('full', 'thumbnail');
+    async function withFree(megabytes: number) {
+      statfs.mockReturnValue({ bavail: megabytes, bsize: MB } as fs.StatsFs);
+      return {
+        health: (await account.call('GET', '/health')).body.status,
+        reads: [(await account.pull()).status, (await account.call('GET', account.photo)).status],
+        writes: [
+          (await account.push([sample('attempts')])).status,
+          (await account.call('PUT', thumbnail, jpeg())).status,
+        ],
+        code: (await account.post(paths.requestCode, { email: 'new@example.com' })).status,
+      };
+    }
+    const full = { health: 'disk full', reads: [200, 200], writes: [507, 507] };
+    expect(await withFree(20)).toEqual({ ...full, code: 200 });
+    expect(await withFree(0)).toEqual({ ...full, code: 507 });
+    expect(server.logs.join()).toContain('The disk of DATA_DIR is full: it has 20 MB free');
+    expect(await withFree(100)).toEqual({ ...full, health: 'ok', writes: [200, 204], code: 200 });
+  });
+
+  test('upkeep removes a deleted account’s address, notes and photos from its files', async () => {
+    const traces = ['leaving@example.com', 'A private note', 'A private picture'];
+    const [email, note, picture] = traces;
+    const staying = await fillAccount(server, (await server.signIn()).token);
+    const leaving = caller(server, (await server.signIn(email)).token);
+    const photo = sample('photos');
+    await leaving.push([photo, sample('problems', { note })]);
+    const bytes = Buffer.concat([jpeg(), Buffer.from(picture.repeat(1000))]);
+    await leaving.call('PUT', photoPath({ id: photo.row.id, variant: 'full' }), bytes);
+    function tracesInFiles() {
+      const files = fs
+        .readdirSync(directory, { recursive: true, withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map(({ parentPath, name }) => fs.readFileSync(path.join(parentPath, name)));
+      return traces.filter((trace) => files.some((file) => file.includes(trace)));
+    }
+
+    await upkeep(server.context);
+    await leaving.call('DELETE', paths.account);
+    expect(tracesInFiles()).toEqual(traces);
+    await upkeep(server.context);
+    expect(tracesInFiles()).toEqual([]);
+    expect((await staying.pullAll()).rows).toEqual(staying.rows);
+    expect((await staying.call('GET', staying.photo)).body).toEqual(jpeg());
+  });
 });

@@ -1,6 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import { OperatorError } from '../OperatorError';
+import { distributeTables, isDistributed } from './citus';
 import * as first from './migrations/0001-first';
 import * as second from './migrations/0002-second';
 import type { Tables } from './tables';
@@ -9,6 +10,7 @@ function migration(statements: string[]): Migration {
   return {
     async up(db) {
       for (const statement of statements) await sql.raw(statement).execute(db);
+      if (await isDistributed(db)) await distributeTables(db);
     },
   };
 }
@@ -18,6 +20,8 @@ export const migrations: Record<string, string[]> = {
   '0001-first': first.statements,
   '0002-second': second.statements,
 };
+
+export const droppedColumns: Record<string, string[]> = second.droppedColumns;
 
 function migratorFor(db: Kysely<Tables>): Migrator {
   const all = Object.entries(migrations).map(([name, steps]) => [name, migration(steps)] as const);

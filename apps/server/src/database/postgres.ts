@@ -1,14 +1,23 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
-import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
+import { DatabaseError, Pool, TypeOverrides, types, type PoolClient } from 'pg';
 import { SECOND } from '@logbook/core/time';
 import type { Connection } from './Database';
-import { nameOf } from './prepared';
+import { optionsOf } from './prepared';
 import type { Tables } from './tables';
 
-/** `pg` prepares only a statement that has a name, and Kysely has no option to give one. */
-function withNames(client: PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): Promise<unknown> =>
-    client.query({ name: nameOf(text), text, values });
+/** Gives `pg` a statement's name, without which it isn't prepared, and its time-out. Kysely can't. */
+function adapt(client: PoolClient, usualTimeout?: number): PostgresPoolClient {
+  async function query(text: string, values: unknown[]): Promise<unknown> {
+    const { name, timeout = usualTimeout } = optionsOf(text);
+    const config = { name, text, values, query_timeout: timeout };
+    try {
+      return await client.query(config);
+    } catch (error) {
+      // After a time-out `pg` still waits for the answer, and so would the connection's next user.
+      if (!(error instanceof DatabaseError)) void client.end();
+      throw error;
+    }
+  }
   return { query, release: (discard) => client.release(discard) } as PostgresPoolClient;
 }
 
@@ -20,6 +29,10 @@ export function connectToPostgres(url: string, poolSize: number): Connection {
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: 8 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // An idle connection that was dropped never finishes closing, and must not hold up an exit.
+    allowExitOnIdle: true,
     application_name: 'bouldering-logbook',
     types: parsers,
   });
@@ -29,11 +42,12 @@ export function connectToPostgres(url: string, poolSize: number): Connection {
   const admin = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: {
-        connect: () => pool.connect().then(withNames),
+        connect: async () => adapt(await pool.connect(), connection.timeout),
         end: () => pool.end(),
         options: pool.options,
       },
     }),
   });
-  return { admin, embedded: false, close: () => admin.destroy() };
+  const connection: Connection = { admin, embedded: false, close: () => admin.destroy() };
+  return connection;
 }

@@ -7,7 +7,13 @@ export type Prepared<Values extends unknown[], Row = never> = (
   ...values: Values
 ) => Promise<Row[]>;
 
-const names = new Map<string, string>();
+interface StatementOptions {
+  name?: string;
+  /** In place of the connection's own. */
+  timeout?: number;
+}
+
+const known = new Map<string, StatementOptions>();
 
 /**
  * A statement that most requests run. It is built once, and each connection plans it once, so a
@@ -15,11 +21,12 @@ const names = new Map<string, string>();
  */
 export function prepared<Values extends unknown[], Row = never>(
   text: string,
+  { timeout }: Pick<StatementOptions, 'timeout'> = {},
 ): Prepared<Values, Row> {
-  names.set(text, hash('sha256', text, 'base64url'));
+  known.set(text, { name: hash('sha256', text, 'base64url'), timeout });
   return async (tx, ...values) =>
     (await tx.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 }
 
-/** The name to prepare a statement under, if it came from `prepared`. */
-export const nameOf = (text: string): string | undefined => names.get(text);
+/** Empty unless the statement came from `prepared`. */
+export const optionsOf = (text: string): StatementOptions => known.get(text) ?? {};

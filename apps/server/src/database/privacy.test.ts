@@ -21,6 +21,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
+const ownedTables = () => tables.filter((table) => table !== 'server_identity');
+
 async function fullAccount() {
   const credentials = await server.signIn();
   return { ...credentials, ...(await fillAccount(server, credentials.token)) };
@@ -76,7 +78,7 @@ describe('a query with no user_id filter', () => {
   test('reads only its own account, in every table', async () => {
     const [{ userId }, gone] = [await fullAccount(), await fullAccount(), await fullAccount()];
     await gone.call('DELETE', paths.account);
-    for (const table of tables) {
+    for (const table of ownedTables()) {
       const owners = await run({ userId }, `select distinct user_id from ${table}`);
       expect(owners, table).toEqual(table === 'deleted_accounts' ? [] : [{ user_id: userId }]);
     }
@@ -94,7 +96,7 @@ describe('a query with no user_id filter', () => {
   test('writes and deletes only its own account, in every table', async () => {
     const [{ userId }, other] = [await fullAccount(), await fullAccount()];
     const before = await server.backup(other.userId);
-    for (const table of tables.toReversed()) {
+    for (const table of ownedTables().toReversed()) {
       const [own] = await run({ userId }, `select to_jsonb(t) as row from ${table} t`);
       const row = JSON.stringify({ deleted_at: 1, ...(own?.row as object), user_id: other.userId });
       const insert = sql`insert into ${sql.id(table)}
@@ -140,8 +142,16 @@ describe('the routes', () => {
         }
       }
     }
-    const { requestCode, verifyCode, signInWithPassword, setPassword, signOut } = paths;
-    expect(open).toEqual([requestCode, verifyCode, signInWithPassword, setPassword, signOut]);
+    const { requestCode, verifyCode, signInWithPassword, setPassword, proveServer, signOut } =
+      paths;
+    expect(open).toEqual([
+      requestCode,
+      verifyCode,
+      signInWithPassword,
+      setPassword,
+      proveServer,
+      signOut,
+    ]);
   });
 
   test('another account sees nothing, and its use of the same ids changes nothing', async () => {

@@ -1,6 +1,16 @@
 import type { PhotoFile } from '@logbook/core/protocol/photos';
 import type { Generated, Transaction } from 'kysely';
 
+export type CodeKind = 'short' | 'long';
+
+export interface StoredCode {
+  seed: string;
+  /** Shows whether the server still has the key from which the digits were derived. */
+  keyCheck: string;
+  expiresAt: number;
+  tries: number;
+}
+
 /** The tables that belong to no entity. Those of the entities are described in `sync/entityTables`. */
 export interface Tables {
   /** One row per address that has tried to sign in, whether or not it has an account. */
@@ -8,14 +18,13 @@ export interface Tables {
     email: string;
     user_id: string | null;
     password_hash: string | null;
-    code_hash: string | null;
-    code_expires_at: Generated<number>;
-    code_tries: Generated<number>;
+    codes: Generated<Partial<Record<CodeKind, StoredCode>>>;
     /** When each rate-limited act was last done, by kind. */
     recent: Generated<Partial<Record<string, number[]>>>;
     touched_at: number;
   };
-  deleted_accounts: { user_id: string; deleted_at: number };
+  deleted_accounts: { user_id: string; deleted_at: number; purged: Generated<boolean> };
+  server_identity: { secret: string };
   users: {
     user_id: string;
     email: string;
@@ -24,6 +33,7 @@ export interface Tables {
     pushes: Generated<number>;
     tag: string | null;
     row_count: Generated<number>;
+    row_bytes: Generated<number>;
     photo_bytes: Generated<number>;
   };
   tokens: {

@@ -11,6 +11,7 @@ import type { Context } from '../Context';
 import { photoRoutes } from '../photos/routes';
 import { syncRoutes } from '../sync/routes';
 import { VERSION } from '../version';
+import { limitLargeBodies } from './largeBodies';
 import { limitRate } from './rateLimits';
 import type { Api } from './routing';
 
@@ -34,9 +35,12 @@ async function describeRoutes(api: FastifyInstance): Promise<void> {
 
 export async function serveApi(api: FastifyInstance, context: Context): Promise<void> {
   await api.register(rateLimit, { global: false });
+  limitLargeBodies(api, context);
   // The quickest level: higher ones cost a first pull more time than they save it.
   await api.register(compress, {
     encodings: ['gzip'],
+    // Brotli would take up to 16 MB for each request, whatever its size.
+    requestEncodings: ['gzip', 'deflate', 'identity'],
     zlibOptions: { level: 1, chunkSize: 64 * KB },
   });
   limitRate(api, context.settings.RATE_LIMIT);

@@ -2,13 +2,15 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { ServiceError } from '@logbook/core/protocol/errors';
-import { KB } from '@logbook/core/protocol/limits';
 import { API_ROOT } from '@logbook/core/protocol/paths';
 import { MINUTE } from '@logbook/core/time';
 import type { Context } from '../Context';
+import { ROOM_TO_STORE } from '../database/Disk';
 import { VERSION } from '../version';
 import { serveApi } from './api';
 import { sendError } from './errors';
+import { parseOnlyJson } from './jsonBodies';
+import { SMALL_BODY } from './largeBodies';
 import { loggerOptions, logRequests, type LogStream } from './logging';
 import { secureHeaders } from './security';
 import { isPage, serveWebApp } from './webApp';
@@ -21,15 +23,16 @@ export async function buildApp(
     ...loggerOptions(context.settings, logStream),
     trustProxy: context.settings.TRUST_PROXY ?? false,
     // A push and a photo set their own. Each is measured after decompression.
-    bodyLimit: 16 * KB,
+    bodyLimit: SMALL_BODY,
     requestTimeout: 2 * MINUTE,
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
+    // A client that stops reading would keep its reply in memory.
+    connectionTimeout: 2 * MINUTE,
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  parseOnlyJson(app);
   logRequests(app);
   await secureHeaders(app);
 
@@ -37,7 +40,8 @@ export async function buildApp(
     reply.header('cache-control', 'no-store');
     try {
       await sql`select 1`.execute(context.database.connection.admin);
-      return { status: 'ok', version: VERSION };
+      const status = context.database.hasRoom(ROOM_TO_STORE) ? 'ok' : 'disk full';
+      return { status, version: VERSION };
     } catch (err) {
       request.log.error({ err }, 'the database is unreachable');
       return reply.code(503).send({ status: 'unavailable', version: VERSION });

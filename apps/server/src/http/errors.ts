@@ -8,8 +8,11 @@ const codesByStatus: Record<number, ErrorCode> = {
   415: 'unsupported_type',
 };
 
+const POSTGRES_DISK_FULL = '53100';
+
 function asServiceError(error: FastifyError | ServiceError): ServiceError {
   if (error instanceof ServiceError) return error;
+  if (error.code === POSTGRES_DISK_FULL) return new ServiceError('storage_full', { cause: error });
   const { statusCode = 500, validation } = error;
   if (statusCode >= 500) return new ServiceError('server_error', { cause: error });
   // The first broken rule, in the words that the app's own forms use.

@@ -28,7 +28,7 @@ export async function afterRestore(
     const restored = await accountIds(tx);
     const kept = restored.filter((userId) => !gone.has(userId));
     if (!keepSignIns) {
-      await tx.updateTable('mailboxes').set({ password_hash: null, code_hash: null }).execute();
+      await tx.updateTable('mailboxes').set({ password_hash: null, codes: {} }).execute();
       for (const userId of kept) {
         await database.enter(tx, { userId });
         await revokeTokens(tx, userId);
@@ -36,7 +36,7 @@ export async function afterRestore(
     }
     for (const userId of gone) {
       await database.enter(tx, { userId });
-      await eraseAccount(tx, userId, Date.now());
+      await eraseAccount(database, tx, userId, Date.now());
     }
     return { accounts: kept.length, deletedAgain: restored.length - kept.length };
   });

@@ -68,7 +68,11 @@ test('a move to another database keeps everything, so that devices notice nothin
   }
   const before = await account.pullAll();
   await backup(server.database, file);
+  await server.database.as({ operator: true }, (tx) =>
+    tx.updateTable('server_identity').set({ secret: 'another database’s' }).execute(),
+  );
   await replaceWith(file, { keepSignIns: true });
+  expect((await server.signIn(account.email)).proofKey).toBe(account.proofKey);
   expect(await account.pullAll()).toEqual(before);
 });
 

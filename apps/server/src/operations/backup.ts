@@ -9,9 +9,12 @@ import { lastMigrationOf } from '../database/migrate';
 import type { Tx } from '../database/tables';
 import { BACKUP_FORMAT } from './backupFormat';
 
+/** Fewer of the rows that can be large. */
+const BATCH_ROWS: Record<string, number> = { photo_files: 4, saved_views: 100 };
+
 async function* batches(tx: Tx, table: string, userId: string | null): AsyncGenerator<string> {
   const owned = userId ? sql`where user_id = ${sql.lit(userId)}` : sql``;
-  const size = sql.lit(table === 'photo_files' ? 10 : 1000);
+  const size = sql.lit(BATCH_ROWS[table] ?? 1000);
   await sql`declare batch no scroll cursor for
     select to_json(t)::text as json from ${sql.id(table)} t ${owned}`.execute(tx);
   for (;;) {

@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { accountIds, accountTables, DIRECTORY_TABLES } from '../database/catalog';
 import type { Connection, Database } from '../database/Database';
-import { migrations } from '../database/migrate';
+import { droppedColumns, migrations } from '../database/migrate';
 import { prepare } from '../database/open';
 import type { Tx } from '../database/tables';
 import { OperatorError } from '../OperatorError';
@@ -79,7 +79,12 @@ export async function restore(
     for await (const { table, userId, rows } of batches) {
       if (!tables.includes(table)) throw unreadable(file, null);
       await database.enter(tx, userId ? { userId } : { operator: true });
-      const columns = sql.join(Object.keys(rows[0] ?? {}).map((name) => sql.id(name)));
+      // The backup's devices know the server by the backup's secret.
+      if (table === 'server_identity') await tx.deleteFrom(table).execute();
+      const names = Object.keys(rows[0] ?? {}).filter(
+        (name) => !droppedColumns[table]?.includes(name),
+      );
+      const columns = sql.join(names.map((name) => sql.id(name)));
       await sql`
         insert into ${sql.id(table)} (${columns})
         select ${columns} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)}::json)

@@ -4,8 +4,12 @@ import { ServiceError } from '@logbook/core/protocol/errors';
 import { MB } from '@logbook/core/protocol/limits';
 import { checkPhoto, photoFile, type PhotoFile } from '@logbook/core/protocol/photos';
 import { lockUser } from '../auth/lockUser';
+import { ROOM_TO_SIGN_IN, ROOM_TO_STORE, type Disk } from '../database/Disk';
 import { sqlName } from '../database/entityColumns';
 import type { Tx } from '../database/tables';
+
+/** Several times what the default quota holds, and a reply of 3 MB. */
+const MOST_MISSING = 50_000;
 
 /** An account's rows of every entity that has JPEG files. */
 function photoRows(userId: string): RawBuilder<unknown> {
@@ -28,6 +32,7 @@ export async function storePhotoFile(
   userId: string,
   upload: PhotoFile & { bytes: Uint8Array },
   quotaMb: number,
+  disk?: Disk,
 ): Promise<void> {
   const { id, variant, bytes } = upload;
   checkPhoto(variant, bytes);
@@ -38,6 +43,7 @@ export async function storePhotoFile(
   const [photo] = found.rows;
   if (!photo) throw new ServiceError('not_found');
   if (photo.deleted) return;
+  disk?.requireRoom(ROOM_TO_STORE);
 
   const added = await tx
     .insertInto('photo_files')
@@ -72,18 +78,26 @@ export async function missingPhotoFiles(tx: Tx, userId: string): Promise<PhotoFi
     where not deleted
     except
     select id, variant from photo_files where user_id = ${userId}
-    order by id, variant`.execute(tx);
+    order by id, variant limit ${sql.lit(MOST_MISSING)}`.execute(tx);
   return rows;
 }
 
 /** The caller holds the user's lock. */
-export async function removePhotoFiles(tx: Tx, userId: string, ids: string[]): Promise<void> {
+export async function removePhotoFiles(
+  tx: Tx,
+  userId: string,
+  ids: string[],
+  disk?: Disk,
+): Promise<void> {
   if (ids.length === 0) return;
-  const removed = await tx
-    .deleteFrom('photo_files')
+  const { bytes } = await tx
+    .selectFrom('photo_files')
+    .select(sql<number>`coalesce(sum(octet_length(bytes)), 0)`.as('bytes'))
     .where('user_id', '=', userId)
     .where('id', 'in', ids)
-    .returning(sql<number>`octet_length(bytes)`.as('size'))
-    .execute();
-  await addToUsage(tx, userId, -removed.reduce((total, { size }) => total + size, 0));
+    .executeTakeFirstOrThrow();
+  // Deleting a row can copy its whole page to the log.
+  disk?.requireRoom(ROOM_TO_SIGN_IN + bytes);
+  await tx.deleteFrom('photo_files').where('user_id', '=', userId).where('id', 'in', ids).execute();
+  await addToUsage(tx, userId, -bytes);
 }

@@ -36,7 +36,13 @@ export function photoRoutes(api: Api, context: Context): void {
     async (request, reply) => {
       const upload = { ...request.params, bytes: request.body };
       await withAccount(context, bearerToken(request), (tx, { userId }) =>
-        storePhotoFile(tx, userId, upload, context.settings.MAX_PHOTO_MB),
+        storePhotoFile(
+          tx,
+          userId,
+          upload,
+          context.settings.MAX_PHOTO_MB,
+          context.database.connection.disk,
+        ),
       );
       return reply.code(204).send(null);
     },

@@ -8,6 +8,7 @@ import { sqlName } from '../database/entityColumns';
 import { prepared, type Prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { packedRow } from './entityTables';
+import { pageEnd } from './pageEnd';
 import { checkTag } from './tags';
 
 function packedRows(entity: EntityName, version: number): string {
@@ -46,10 +47,12 @@ export async function pull(
   const readPage = pageReader(servedVersion(since));
   await checkTag(tx, account, since.tag);
   if (since.revision > account.rev) throw new ServiceError('server_restored');
+  const upTo = Math.min(since.revision + since.limit, account.rev);
+  const end = await pageEnd(tx, account.userId, since.revision, upTo);
   const [page] =
     since.revision === account.rev
       ? [{ rows: '', revision: account.rev, tag: account.tag, latest: account.rev }]
-      : await readPage(tx, account.userId, since.revision, since.revision + since.limit);
+      : await readPage(tx, account.userId, since.revision, end);
   if (!page) throw new ServiceError('unauthorized');
   const { rows, revision, tag, latest } = page;
   const { schemaVersion } = since;

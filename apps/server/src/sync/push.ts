@@ -1,18 +1,19 @@
 import { sql } from 'kysely';
 import { groupBy } from '@logbook/core/collections';
 import { photoEntities, type EntityName, type Row } from '@logbook/core/entities/entities';
-import { ServiceError } from '@logbook/core/protocol/errors';
 import { unpackRows, type PackedRow } from '@logbook/core/protocol/packedRows';
 import { checkPush, mergePush, rowKey, type CheckedPush } from '@logbook/core/protocol/pushedRows';
 import { servedVersion } from '@logbook/core/protocol/schemaVersion';
 import type { PushedRow, PushReply } from '@logbook/core/protocol/sync';
 import { lockUser } from '../auth/lockUser';
 import type { Account } from '../auth/tokens';
+import { ROOM_TO_STORE, type Disk } from '../database/Disk';
 import { sqlName } from '../database/entityColumns';
 import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { removePhotoFiles } from '../photos/photoFiles';
 import { packedRow, storesOf } from './entityTables';
+import { usageAfter, type Quota } from './quota';
 import { checkTag, leaveTag } from './tags';
 
 /** Read and merged here, so that the merge is one function and not also SQL. */
@@ -43,15 +44,18 @@ async function heldRows(
   );
 }
 
-const countPush = prepared<[userId: string, rev: number, tag: string, addedRows: number]>(`
-  update users set rev = $2, tag = $3, pushes = pushes + 1, row_count = row_count + $4
+const countPush = prepared<
+  [userId: string, rev: number, tag: string, rows: number, bytes: number]
+>(`
+  update users set rev = $2, tag = $3, pushes = pushes + 1, row_count = $4, row_bytes = $5
   where user_id = $1`);
 
 export async function push(
   tx: Tx,
   account: Account,
   request: { tag: string | null; rows: unknown[]; schemaVersion?: number },
-  maxRows: number,
+  quota: Quota,
+  disk?: Disk,
 ): Promise<PushReply> {
   const { userId } = account;
   const version = servedVersion(request);
@@ -69,13 +73,12 @@ export async function push(
   if (stored.length === 0) return { ...reply, tag: user.tag };
 
   const isNew = ({ entity, row }: PushedRow): boolean => !held.has(rowKey(entity, row.id));
-  // Only new rows count, so that a full account can still edit and delete.
-  const added = stored.filter(isNew).length;
-  if (added > 0 && user.row_count + added > maxRows) {
-    throw new ServiceError('quota_exceeded', {
-      message: `Your account has reached this server’s limit of ${maxRows.toLocaleString('en')} rows`,
-    });
-  }
+  const changes = stored.map(({ entity, row }) => ({
+    row,
+    held: held.get(rowKey(entity, row.id)),
+  }));
+  const usage = usageAfter(user, changes, quota);
+  disk?.requireRoom(ROOM_TO_STORE);
 
   for (const [entity, rows] of groupBy(stored, (one) => one.entity)) {
     const records = rows.map(({ row, rev }) => ({ ...row, rev }));
@@ -86,9 +89,9 @@ export async function push(
   const deletedPhotos = stored.flatMap(({ entity, row }) =>
     row.deleted && photoEntities.some((name) => name === entity) ? [row.id] : [],
   );
-  await removePhotoFiles(tx, userId, deletedPhotos);
+  await removePhotoFiles(tx, userId, deletedPhotos, disk);
 
   const tag = await leaveTag(tx, userId, user.pushes + 1);
-  await countPush(tx, userId, user.rev + stored.length, tag, added);
+  await countPush(tx, userId, user.rev + stored.length, tag, usage.row_count, usage.row_bytes);
   return { ...reply, tag };
 }

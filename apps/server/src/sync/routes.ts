@@ -21,7 +21,7 @@ export function syncRoutes(api: Api, context: Context): void {
     },
     (request) =>
       withAccount(context, bearerToken(request), (tx, account) =>
-        push(tx, account, request.body, context.settings.MAX_ROWS),
+        push(tx, account, request.body, context.settings, context.database.connection.disk),
       ),
   );
 

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { entityNames } from '@logbook/core/entities/entities';
+import { TAGS_MAX } from '@logbook/core/entities/fields';
 import { PULL_PAGE_ROWS, PUSH_MAX_ROWS } from '@logbook/core/protocol/limits';
 import { FIRST_CURSOR } from '@logbook/core/protocol/sync';
 import { caller } from '../../testing/caller';
-import { edited, sample } from '../../testing/rows';
+import { edited, fullStamps, largestView, sample } from '../../testing/rows';
 import { startTestServer, type TestServer } from '../../testing/server';
 import { push } from './push';
 import { TAGS_KEPT } from './tags';
@@ -73,7 +74,12 @@ describe('push and pull', () => {
       const soFar = sql<{ rows: number }>`select seq_tup_read + idx_tup_fetch as rows
         from pg_stat_xact_user_tables where relname = 'attempts'`;
       const before = await soFar.execute(tx);
-      await push(tx, { userId, rev: 0, tag: null }, { rows: attempts(200), tag: null }, Infinity);
+      await push(
+        tx,
+        { userId, rev: 0, tag: null },
+        { rows: attempts(200), tag: null },
+        server.context.settings,
+      );
       return (await soFar.execute(tx)).rows[0].rows - before.rows[0].rows;
     });
     expect(read).toBeLessThan(200);
@@ -206,11 +212,12 @@ describe('limits', () => {
     expect((await account.pullAll()).rows).toEqual([]);
   });
 
-  test('a full batch of the largest rows fits', async () => {
-    const filter = '\u0001'.repeat(8000);
-    const rows = Array.from({ length: PUSH_MAX_ROWS }, () =>
-      sample('savedViews', { filter, sort: filter.slice(0, 200), name: filter.slice(0, 40) }),
-    );
+  const tags = Array.from({ length: TAGS_MAX }, (_, index) => `tag ${index}`);
+  test.each([
+    ['most bytes', largestView],
+    ['most values', () => sample('problems', { tags, stamps: fullStamps('problems') })],
+  ])('a full batch of the rows with the %s fits', async (_, largest) => {
+    const rows = Array.from({ length: PUSH_MAX_ROWS }, largest);
     expect((await (await newAccount()).push(rows)).body.refused).toEqual([]);
   });
 

@@ -5,6 +5,8 @@ import { SECOND } from '../time';
 const failures = {
   offline: { status: null, message: 'The server can’t be reached' },
   timeout: { status: null, message: 'The server took too long to answer' },
+  /** An unencrypted address couldn't prove that it is the account's server, so it got no token. */
+  unproven_server: { status: null, message: 'This address couldn’t prove that it is your server' },
   invalid_request: { status: 400, message: 'The server didn’t accept the request' },
   invalid_code: { status: 400, message: 'Code invalid or expired' },
   invalid_password: { status: 400, message: 'Wrong e-mail or password' },
@@ -26,6 +28,7 @@ const failures = {
   rate_limited: { status: 429, message: 'Too many tries. Wait a little and try again' },
   server_error: { status: 500, message: 'The server had a problem' },
   mail_failed: { status: 502, message: 'The server couldn’t send the e-mail. Try again later' },
+  storage_full: { status: 507, message: 'The server’s disk is full, so it can’t store this now' },
 } as const;
 
 export type ErrorCode = keyof typeof failures;
@@ -57,16 +60,16 @@ export class ServiceError extends Error {
   }
 }
 
-// A 409 or 410 is missing on purpose: only our server's own word may restart sync or erase a device.
-const fromProxies: Record<number, ErrorCode> = {
-  401: 'unauthorized',
-  403: 'forbidden',
-  408: 'timeout',
-  413: 'too_large',
-  429: 'rate_limited',
-};
+/** A reply from a Wi-Fi sign-in page, a proxy or a static host. It says nothing of the account. */
+export class ForeignReply extends ServiceError {
+  constructor(details?: ConstructorParameters<typeof ServiceError>[1]) {
+    super('offline', details);
+  }
+}
 
-/** The error for a failed reply, which may have come from a proxy and not from our server. */
+const PROXY_LIMIT = `${failures.offline.message}: something on the way refuses large requests`;
+
+/** The error for a failed reply. It is our server's only if its body and its status agree. */
 export function errorFromReply(
   status: number,
   body: unknown,
@@ -78,6 +81,9 @@ export function errorFromReply(
   if (data && failures[data.code].status === status) {
     return new ServiceError(data.code, { message: data.message, retryAfter });
   }
-  const code = status >= 500 ? 'server_error' : (fromProxies[status] ?? 'version_mismatch');
-  return new ServiceError(code, { retryAfter });
+  return new ForeignReply({ message: status === 413 ? PROXY_LIMIT : undefined, retryAfter });
+}
+
+export function hasCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ServiceError && error.code === code;
 }

@@ -12,6 +12,9 @@ export const PULL_PAGE_ROWS = 5000;
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFE_MINUTES = 10;
+/** Sent once the usual code can't be used. It can't be guessed, so tries at it need no limit. */
+export const LONG_CODE_LENGTH = 24;
+export const LONG_CODE_LIFE_MINUTES = 60;
 export const PASSWORD_MIN = 8;
 export const PASSWORD_MAX = 200;
 

@@ -9,11 +9,12 @@ export const paths = {
   verifyCode: `${API_ROOT}/auth/verify`,
   signInWithPassword: `${API_ROOT}/auth/sign-in`,
   setPassword: `${API_ROOT}/auth/password`,
+  proveServer: `${API_ROOT}/auth/proof`,
   /** No body. */
   renew: `${API_ROOT}/auth/renew`,
   /** No body. */
   signOut: `${API_ROOT}/auth/sign-out`,
-  /** DELETE. */
+  /** GET and DELETE. */
   account: `${API_ROOT}/account`,
   push: `${API_ROOT}/sync/push`,
   pull: `${API_ROOT}/sync/pull`,

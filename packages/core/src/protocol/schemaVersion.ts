@@ -6,10 +6,13 @@ interface Versioned {
   schemaVersion?: number;
 }
 
-function checkServerKnows(appVersion: number, serverVersion: number): void {
-  if (appVersion <= serverVersion) return;
+export function outdatedServer(): ServiceError {
   const message = 'This app is newer than its server. Update the server to sync again';
-  throw new ServiceError('version_mismatch', { message });
+  return new ServiceError('version_mismatch', { message });
+}
+
+function checkServerKnows(appVersion: number, serverVersion: number): void {
+  if (appVersion > serverVersion) throw outdatedServer();
 }
 
 /** The version in which a server answers a call. It serves every app that isn't newer than it. */
