@@ -1,7 +1,18 @@
 import { writeFileSync } from 'node:fs';
 import { notices } from '@logbook/client/account/accountState';
+import { keptCopies } from '@logbook/client/account/keptCopies';
+import { paths } from '@logbook/core/protocol/paths';
 import { describe, expect, test, vi } from 'vitest';
-import { isRevoked, newAddress, newPhone, offline, server, signIn, signedIn } from './homeServer';
+import {
+  ELSEWHERE,
+  isRevoked,
+  newAddress,
+  newPhone,
+  offline,
+  server,
+  signIn,
+  signedIn,
+} from './homeServer';
 
 describe('signing out', () => {
   test('syncs, leaves no text on the device and revokes the token', async () => {
@@ -48,7 +59,9 @@ describe('signing out', () => {
       false,
       false,
     ]);
-    const proof = phone.requests.at(-1)!.token!;
+    const proof = await vi.waitUntil(
+      () => phone.requests.find(({ url }) => url.endsWith(paths.signOut))?.token,
+    );
     expect([await isRevoked(token), await isRevoked(proof)]).toEqual([false, true]);
 
     phone.network = server.fetch;
@@ -73,6 +86,28 @@ describe('signing out', () => {
     expect(await phone.notes()).toEqual([]);
     await signIn(phone, email);
     expect(await phone.notes()).toEqual(['Unsynced']);
+  });
+
+  test('an unsynced logbook can be erased at once, or discarded later', async () => {
+    const [phone, tablet] = [await signedIn(), await signedIn()];
+    for (const device of [phone, tablet]) {
+      device.network = offline;
+      await device.log('Secret beta');
+    }
+    await phone.accounts.signOutAndErase();
+    await tablet.accounts.signOutKeepingCopy();
+    await tablet.accounts.discard(keptCopies(tablet.accounts.getCatalogue())[0]!);
+    for (const device of [phone, tablet]) {
+      expect([device.phase, device.holds('Secret beta')]).toEqual(['signedOut', false]);
+    }
+  });
+
+  test('doesn’t happen once it has been called off', async () => {
+    const phone = await signedIn();
+    expect([await phone.accounts.signOut(AbortSignal.abort()), phone.phase]).toEqual([
+      false,
+      'open',
+    ]);
   });
 
   test('accounts used one after another share one file and none of its rows', async () => {
@@ -120,6 +155,25 @@ describe('deleting the account', () => {
     expect((await tablet.reach('signedOut')).notice).toBe(notices.deletedElsewhere);
     expect([phone, tablet].filter((device) => device.holds('Secret beta'))).toEqual([]);
     expect(await (await signedIn(email)).notes()).toEqual([]);
+  });
+
+  test('reaches an earlier logbook, a kept copy and a device with no token', async () => {
+    const email = newAddress();
+    const devices = [await signedIn(email), await signedIn(email), await signedIn(email)];
+    const [phone, signedOut, tokenless] = devices;
+    for (const device of devices) await device.log('Secret beta');
+    await signedOut.accounts.signOutKeepingCopy();
+    tokenless.secret = null;
+    await expect((await tokenless.launch()).sync()).rejects.toMatchObject({ code: 'unauthorized' });
+    await signIn(phone, email, ELSEWHERE);
+    await phone.accounts.declineOffer((await phone.reach('offering')).offer);
+
+    await phone.accounts.deleteEverything();
+    signedOut.accounts.contactServers();
+    tokenless.opened.connection!.sync.wake();
+    const holding = () =>
+      devices.map((device) => device.holds('Secret beta') || device.holds(email));
+    await vi.waitFor(() => expect(holding()).toEqual([false, false, false]), 60_000);
   });
 
   test.each([

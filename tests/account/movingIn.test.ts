@@ -12,7 +12,7 @@ import {
 } from './homeServer';
 
 describe('moving a logbook into the account', () => {
-  test('is offered, may be declined, and stays on offer', async () => {
+  test('is offered, may be declined, and is then offered only in Settings', async () => {
     const phone = await withoutAccount('Mine');
     await signIn(phone, newAddress());
     const { offer, connection } = await phone.reach('offering');
@@ -23,23 +23,39 @@ describe('moving a logbook into the account', () => {
       attempts: 1,
       absentPhotos: 0,
     });
-    await phone.accounts.declineOffer();
+    await phone.accounts.declineOffer(offer);
     expect(await (await phone.launch()).notes()).toEqual([]);
-    expect(await phone.accounts.offers(connection.account)).toEqual([offer]);
+    expect(await phone.accounts.offers(connection.account)).toMatchObject([
+      { contents: offer.contents },
+    ]);
+    await phone.accounts.signOut();
+    await signIn(phone, newAddress());
+    await phone.reach('open');
+    await phone.accounts.discard(offer.from);
+    expect(phone.holds('Mine')).toBe(false);
   });
 
-  test('is offered when the same address has a new account id', async () => {
+  test('is offered for one that is open when its owner signs in elsewhere', async () => {
     const email = newAddress();
-    const [phone, tablet] = [await signedIn(email), await signedIn(email)];
-    phone.network = offline;
+    const phone = await signedIn(email);
     await phone.log('Mine');
-    await phone.accounts.signOutKeepingCopy();
-    await tablet.accounts.deleteEverything();
-    phone.network = server.fetch;
-    await signIn(phone, email);
+    await signIn(phone, email, ELSEWHERE);
     await phone.accounts.acceptOffer((await phone.reach('offering')).offer);
     await phone.sync();
     expect(await (await signedIn(email)).notes()).toEqual(['Mine']);
+  });
+
+  test('is never offered for a copy kept at sign-out, even to the same address', async () => {
+    const email = newAddress();
+    const phone = await signedIn(email);
+    phone.network = offline;
+    await phone.log('Mine');
+    await phone.accounts.signOutKeepingCopy();
+    phone.network = server.fetch;
+    await signIn(phone, email, ELSEWHERE);
+    await phone.reach('open');
+    const { account } = (await phone.launch()).opened.connection!;
+    expect([await phone.notes(), await phone.accounts.offers(account)]).toEqual([[], []]);
   });
 
   test('to another server, the offer counts the photos that are only on the old one', async () => {

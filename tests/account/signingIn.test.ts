@@ -1,11 +1,12 @@
 import * as actions from '@logbook/client/account/signIn';
 import { paths } from '@logbook/core/protocol/paths';
 import { DAY } from '@logbook/core/time';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   ELSEWHERE,
   HOME,
   advanceServerClock,
+  isRevoked,
   newAddress,
   newPhone,
   offline,
@@ -56,6 +57,27 @@ describe('signing in', () => {
     await actions.signInWithPassword(second.accounts, { ...typed, code: '' });
     await second.reach('open');
     expect(await second.notes()).toEqual(['Left heel']);
+  });
+
+  test('a code is still awaited after a restart, until it is used', async () => {
+    const phone = await newPhone();
+    const typed = { server: HOME, email: newAddress(), code: '', password: '' };
+    await actions.requestCode(phone.accounts, typed);
+    expect((await phone.launch()).accounts.awaitedCode).toMatchObject({
+      server: HOME,
+      email: typed.email,
+    });
+    await actions.signInWithCode(phone.accounts, { ...typed, code: server.codeFor(typed.email) });
+    expect(phone.accounts.awaitedCode).toBeNull();
+  });
+
+  test('at an address with only a web site, it asks for the server’s', async () => {
+    const phone = await newPhone();
+    phone.network = async () => new Response('<html>', { status: 405 });
+    const typed = { server: HOME, email: newAddress(), code: '', password: '' };
+    await expect(actions.requestCode(phone.accounts, typed)).rejects.toMatchObject({
+      fields: { server: expect.stringContaining('Enter the address') },
+    });
   });
 
   test('the cached logbook opens while the server never answers', async () => {
@@ -124,5 +146,77 @@ describe('the token', () => {
     await expect(phone.sync()).rejects.toMatchObject({ code: 'unauthorized' });
     const sentTo = phone.requests.filter(({ token }) => token === JSON.parse(homeSecret).token);
     expect(new Set(sentTo.map(({ url }) => new URL(url).origin))).toEqual(new Set([HOME]));
+  });
+});
+
+test.each([200, 401, 403, 404, 410, 511])(
+  'captive portal: its %i page means that the server can’t be reached',
+  async (status) => {
+    const phone = await signedIn();
+    await phone.log();
+    phone.network = async () => new Response('<h1>Gym Wi-Fi</h1>', { status });
+    await expect(phone.sync()).rejects.toThrow('The server can’t be reached');
+    const { sync } = phone.opened.connection!;
+    expect(sync.getStatus()).toMatchObject({ state: 'retrying', failure: { code: 'offline' } });
+    phone.network = server.fetch;
+    sync.wake();
+    await vi.waitUntil(() => sync.getStatus().state === 'idle', { timeout: 60_000 });
+  },
+);
+
+describe('over plain HTTP', () => {
+  const AT_HOME = 'http://192.168.1.20';
+  async function signedInAtHome(email = newAddress()) {
+    const phone = await newPhone();
+    await signIn(phone, email, AT_HOME);
+    await phone.reach('open');
+    await phone.log();
+    await phone.sync();
+    return phone;
+  }
+  const answering = (body: object, status: number) => async () => Response.json(body, { status });
+
+  test.each([
+    ['a wrong proof', answering({ proof: '0'.repeat(64) }, 200), 'couldn’t prove'],
+    ['“deleted”', answering({ code: 'account_deleted', message: '' }, 410), 'couldn’t prove'],
+    [
+      'an older server’s 404',
+      answering({ code: 'not_found', message: '' }, 404),
+      'Update the server',
+    ],
+    ['a router’s page', async () => new Response('<html>'), 'can’t be reached'],
+  ])(
+    'an address that answers with %s gets no token, and erases nothing',
+    async (_, network, said) => {
+      const phone = await signedInAtHome();
+      phone.requests.length = 0;
+      phone.network = network;
+      await expect(phone.sync()).rejects.toThrow(said);
+      expect(phone.requests.filter(({ token }) => token)).toEqual([]);
+      phone.network = server.fetch;
+      await phone.sync();
+      expect(await phone.notes()).toEqual(['Left heel']);
+    },
+  );
+
+  test('a proof that was overheard can’t be used again', async () => {
+    const phone = await signedInAtHome();
+    let overheard: Response | undefined;
+    phone.network = async (url, init) =>
+      url.endsWith(paths.proveServer)
+        ? (overheard ??= await server.fetch(url, init)).clone()
+        : server.fetch(url, init);
+    await expect(phone.sync().then(() => phone.sync())).rejects.toThrow('couldn’t prove');
+  });
+
+  test('the real server is told of a sign-out, and believed about a deletion', async () => {
+    const email = newAddress();
+    const phone = await signedInAtHome(email);
+    const { token } = JSON.parse(phone.secret!);
+    await phone.accounts.signOutKeepingCopy();
+    await vi.waitUntil(() => isRevoked(token), { timeout: 60_000 });
+    await (await signedIn(email)).accounts.deleteEverything();
+    await phone.launch();
+    await vi.waitUntil(() => !phone.holds(email), { timeout: 60_000 });
   });
 });

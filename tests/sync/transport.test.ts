@@ -149,6 +149,9 @@ describe('every row arrives', () => {
   it('a device doesn’t download its own push, and an empty pull refreshes no screen', async () => {
     await logNew(phone);
     await phone.sync();
+    const pull = vi.fn(account.service.pull);
+    await phone.sync({ pull });
+    expect((await pull.mock.results[0].value).rows).toEqual({});
     const written = [];
     for (const { logbook } of [phone, tablet])
       logbook.subscribe(({ writes }) => written.push(...writes));
@@ -236,7 +239,13 @@ describe('the server changes under a device', () => {
     const push = vi.fn(account.service.push);
     await phone.sync({ push });
     const resent = push.mock.calls.flatMap(([rows]) => rows.map(({ row }) => row.id));
-    expect(resent).toEqual([since.problemId, since.sessionId, since.id, doomed.id]);
+    expect(resent).toEqual([
+      since.problemId,
+      since.sessionId,
+      since.id,
+      doomed.id,
+      doomed.problemId,
+    ]);
     await converge(account, phone, tablet);
     const visible = await tablet.read(loadVisibleAttempts);
     expect(visible).toHaveLength(21);

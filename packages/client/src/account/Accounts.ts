@@ -1,119 +1,148 @@
 import type { Credentials } from '@logbook/core/protocol/auth';
-import { readWriteLock } from '../store/readWriteLock';
+import { LONG_CODE_LIFE_MINUTES } from '@logbook/core/protocol/limits';
+import { MINUTE } from '@logbook/core/time';
 import { isAllSynced } from '../sync/waiting';
-import { notices, type AccountState, type Opened } from './accountState';
-import type { Entry } from './catalogue';
-import { connect, disconnect, whenPulled, type Connection } from './connection';
+import { notices, type AccountState } from './accountState';
+import type { AwaitedCode, Catalogue, Entry } from './catalogue';
 import { isSameAccount, type Account } from './identity';
-import { findOffers, finishMove, type Offer } from './offers';
-import type { AccountPorts } from './ports';
-import { retireToken, revoke } from './revocations';
 import { LogbookRegistry } from './LogbookRegistry';
+import { LogbookSwitcher } from './LogbookSwitcher';
+import { earlierLogbooks, findOffers, logbooksToBring, type Offer } from './offers';
+import type { AccountPorts } from './ports';
+import { retireToken } from './revocations';
 import { storeToken } from './storedToken';
 
-/**
- * Decides which logbook is open. Every change is written to the catalogue and then carried out by
- * `resume`, which is also all that a start does, so a crash at any point loses no step.
- */
+/** All that a climber can do with the accounts and logbooks of a device. */
 export class Accounts {
   readonly ports: AccountPorts;
   private readonly registry: LogbookRegistry;
-  private readonly listeners = new Set<() => void>();
-  private readonly withLock = readWriteLock();
-  private state: AccountState = { phase: 'starting' };
-  private opened: Opened | null = null;
+  private readonly switcher: LogbookSwitcher;
 
   constructor(ports: AccountPorts) {
     this.ports = ports;
     this.registry = new LogbookRegistry(ports);
+    this.switcher = new LogbookSwitcher(ports, this.registry);
   }
 
-  readonly getState = (): AccountState => this.state;
+  readonly getState = (): AccountState => this.switcher.state;
+
+  readonly getCatalogue = (): Catalogue => this.registry.catalogue;
 
   readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    this.switcher.listeners.add(listener);
+    return () => this.switcher.listeners.delete(listener);
   };
+
+  /** For a reconnect. */
+  readonly contactServers = (): void => this.switcher.contactServers();
 
   /** The server last signed in to from this device. */
   get lastServer(): string | null {
     return this.registry.catalogue.lastServer;
   }
 
+  /** The code that was last asked for, while it may still work. */
+  get awaitedCode(): AwaitedCode | null {
+    const { awaitedCode } = this.registry.catalogue;
+    const oldest = this.ports.clock() - LONG_CODE_LIFE_MINUTES * MINUTE;
+    return awaitedCode && awaitedCode.sentAt > oldest ? awaitedCode : null;
+  }
+
+  setAwaitedCode(awaitedCode: AwaitedCode | null): Promise<void> {
+    return this.switcher.withLock(() => this.registry.record({ awaitedCode }));
+  }
+
   /** Opens whatever was open last. It never waits for the network. */
   start(): Promise<void> {
-    return this.change(() => this.registry.load());
+    return this.switcher.change(() => this.registry.load());
   }
 
   /** Closes the logbook until the next `start`. */
   stop(): Promise<void> {
-    this.show({ phase: 'starting' });
-    return this.withLock(async () => {
-      await this.closeOpened();
-      this.show({ phase: 'starting' });
-    });
+    return this.switcher.stop();
   }
 
   startWithoutAccount(): Promise<void> {
-    return this.change(async () => {
-      await this.registry.record({ current: (await this.registry.claim(null)).file });
+    return this.switcher.change(async () => {
+      const { file } = await this.registry.claim(null);
+      await this.registry.record({ current: file, awaitedCode: null });
     });
   }
 
   /** Takes a server's answer to a sign-in. For the account that is open, nothing is interrupted. */
-  async admit(server: string, { userId, email, token }: Credentials): Promise<void> {
-    const account = { server, userId, email };
-    const connection = this.opened?.connection;
+  async admit(server: string, { userId, email, token, proofKey }: Credentials): Promise<void> {
+    const { registry, switcher } = this;
+    const account = { server, userId, email, proofKey };
+    const connection = switcher.opened?.connection;
     if (connection && isSameAccount(connection.account, account)) {
-      await connection.client.replaceToken(token);
-      connection.sync.syncNow().catch(() => undefined);
-      return;
+      return switcher.withLock(async () => {
+        if (switcher.opened?.connection !== connection) return;
+        await registry.claim(account);
+        await connection.client.replaceToken(account, token);
+        await registry.record({ awaitedCode: null });
+        connection.sync.syncNow().catch(() => undefined);
+      });
     }
-    await this.change(async (left) => {
-      await retireToken(this.ports, this.registry);
+    await switcher.change(async (left) => {
+      await retireToken(this.ports, registry);
       await storeToken(this.ports.vault, account, token);
-      const { file } = await this.registry.claim(account);
-      const arrival = { from: left?.entry.file ?? null };
-      await this.registry.record({ current: file, arrival, lastServer: server });
+      const { file } = await registry.claim(account);
+      const brought = logbooksToBring(registry, left?.entry, account);
+      await registry.record({
+        logbooks: registry.changed(brought, { movableTo: { server, userId } }),
+        current: file,
+        arrival: { from: left?.entry.file ?? null },
+        lastServer: server,
+        awaitedCode: null,
+      });
     });
   }
 
   /** Gives up a sign-in whose first pull hasn't finished, and goes back to what was open before. */
   cancelFirstSync(): Promise<void> {
-    return this.change(async (left) => {
+    return this.switcher.change(async (left) => {
       if (left?.entry.status !== 'new') return;
-      await this.leave([left.entry], this.registry.catalogue.arrival?.from);
+      await this.registry.leave([left.entry], this.registry.catalogue.arrival?.from);
       await retireToken(this.ports, this.registry);
     });
   }
 
   offers(account: Account): Promise<Offer[]> {
-    return this.withLock(() => findOffers(this.registry, account));
+    return this.switcher.withLock(() => findOffers(this.registry, account));
   }
 
   acceptOffer({ from }: Offer): Promise<void> {
-    return this.change(() => this.registry.record({ moving: from.file }));
+    return this.switcher.change(() => this.registry.record({ moving: from.file }));
   }
 
-  declineOffer(): Promise<void> {
-    return this.change(() => this.registry.record({ arrival: null }));
+  declineOffer({ from }: Offer): Promise<void> {
+    return this.switcher.change(() =>
+      this.registry.record({ logbooks: this.registry.changed([from], { declined: true }) }),
+    );
   }
 
-  /** Syncs, then signs out and erases the copy. False, with nothing done, if that could lose data. */
-  async signOut(): Promise<boolean> {
-    const { opened } = this;
+  /** Erases a kept copy, or a logbook that is on offer. */
+  discard(entry: Entry): Promise<void> {
+    return this.switcher.discard(entry);
+  }
+
+  /**
+   * Syncs, then signs out and erases the copy. It does nothing, and returns false, if that could
+   * lose data or the signal was aborted during the sync.
+   */
+  async signOut(signal?: AbortSignal): Promise<boolean> {
+    const { registry, switcher } = this;
+    const { opened } = switcher;
     if (!opened?.connection) return false;
     const safe = await opened.connection.sync.syncNow().then(
       () => opened.logbook.read(isAllSynced),
       () => false,
     );
-    if (!safe) return this.opened !== opened;
-    await this.changeOpened(opened, async () => {
+    if (!safe || signal?.aborted) return switcher.opened !== opened;
+    await switcher.changeOpened(opened, async ({ entry }) => {
       // Asked again now that it is closed: an attempt may have been logged in between.
-      const synced = await this.registry.visit(opened.entry, (logbook) =>
-        logbook.read(isAllSynced),
-      );
-      await this.leave(synced ? [opened.entry] : []);
+      const synced = await registry.visit(entry, (logbook) => logbook.read(isAllSynced));
+      await registry.leave(synced ? [entry] : []);
       return synced ? undefined : notices.kept;
     });
     return true;
@@ -121,119 +150,23 @@ export class Accounts {
 
   /** The copy stays on the device, and opens only for this account. */
   signOutKeepingCopy(): Promise<void> {
-    return this.changeOpened(this.opened, async () => {
-      await this.leave([]);
+    return this.switcher.changeOpened(this.switcher.opened, async () => {
+      await this.registry.leave([]);
       return notices.kept;
     });
   }
 
-  /** Erases the open logbook for good: first from its server, if it has one. */
+  /** Whatever hasn't reached the server is lost. */
+  signOutAndErase(): Promise<void> {
+    return this.switcher.erase(this.switcher.opened);
+  }
+
+  /** Erases the open logbook, first from its server if it has one, and its owner's earlier ones. */
   async deleteEverything(): Promise<void> {
-    const { opened } = this;
-    await opened?.connection?.client.deleteAccount();
-    await this.erase(opened, opened?.connection ? notices.deleted : undefined);
-  }
-
-  /** Tells servers of the sign-outs that they have missed, without waiting for them. */
-  readonly revokeRetiredTokens = (): void => {
-    for (const pending of this.registry.catalogue.revocations) {
-      const forget = (): Promise<void> =>
-        this.registry.record({
-          revocations: this.registry.catalogue.revocations.filter(
-            ({ proof }) => proof !== pending.proof,
-          ),
-        });
-      revoke(this.ports, pending)
-        .then((done) => (done ? this.withLock(forget) : undefined))
-        .catch(() => undefined);
-    }
-  };
-
-  private erase(opened: Opened | null, notice?: string): Promise<void> {
-    return this.changeOpened(opened, async (left) => {
-      await this.leave([left.entry]);
-      return notice;
-    });
-  }
-
-  private leave(erased: Entry[], next: number | null = null): Promise<void> {
-    const logbooks = this.registry.marked('erasing', erased);
-    return this.registry.record({ logbooks, current: next, arrival: null });
-  }
-
-  /** Closes the open logbook, takes a step that may give a notice, and shows where that leads. */
-  private change(step: (left: Opened | null) => Promise<string | void>): Promise<void> {
-    return this.withLock(() => this.changeNow(step));
-  }
-
-  /** A `change` that is dropped if another has closed that logbook first. */
-  private changeOpened(
-    opened: Opened | null,
-    step: (left: Opened) => Promise<string | void>,
-  ): Promise<void> {
-    return this.withLock(async () => {
-      if (opened && opened === this.opened) await this.changeNow(() => step(opened));
-    });
-  }
-
-  private async changeNow(step: (left: Opened | null) => Promise<string | void>): Promise<void> {
-    const left = this.opened;
-    if (this.state.phase !== 'starting') this.show({ phase: 'switching' });
-    try {
-      await this.closeOpened();
-      await this.resume((await step(left)) ?? null);
-    } catch (error) {
-      this.show({ phase: 'failed', error });
-    }
-  }
-
-  private async closeOpened(): Promise<void> {
-    const { opened } = this;
-    this.opened = null;
-    if (opened?.connection) disconnect(opened.connection);
-    await opened?.logbook.close();
-  }
-
-  private async resume(notice: string | null): Promise<void> {
-    await finishMove(this.registry).catch(() => (notice = notices.notMoved));
-    await this.registry.finishErasing().catch(() => (notice = notices.notErased));
-    const entry = this.registry.at(this.registry.catalogue.current);
-    if (!entry) await this.clearTraces().catch(() => (notice ??= notices.notErased));
-    this.revokeRetiredTokens();
-    if (!entry) return this.show({ phase: 'signedOut', notice });
-
-    const logbook = await this.registry.open(entry);
-    const onDeleted = (): void => void this.erase(opened, notices.deletedElsewhere);
-    const connection = entry.owner && connect(this.ports, logbook, entry.owner, onDeleted);
-    const opened = { entry, logbook, connection };
-    this.opened = opened;
-    if (connection && entry.status === 'new') return this.startFirstSync(opened, connection);
-
-    if (connection && this.registry.catalogue.arrival) {
-      const [offer] = notice ? [] : await findOffers(this.registry, connection.account);
-      if (offer) return this.show({ phase: 'offering', connection, offer });
-      await this.registry.record({ arrival: null });
-    }
-    this.show({ phase: 'open', opened, notice });
-  }
-
-  /** What a signed-out device must not hold, even if it keeps a logbook. */
-  private async clearTraces(): Promise<void> {
-    await retireToken(this.ports, this.registry);
-    await this.ports.discardSavedFiles();
-  }
-
-  private startFirstSync(opened: Opened, connection: Connection): void {
-    this.show({ phase: 'firstSync', connection });
-    whenPulled(connection, () => {
-      void this.changeOpened(opened, ({ entry }) =>
-        this.registry.record({ logbooks: this.registry.marked('held', [entry]) }),
-      );
-    });
-  }
-
-  private show(state: AccountState): void {
-    this.state = state;
-    for (const listener of this.listeners) listener();
+    const { opened } = this.switcher;
+    if (!opened?.connection) return this.switcher.erase(opened);
+    await opened.connection.client.deleteAccount();
+    const earlier = earlierLogbooks(this.registry, opened.connection.account);
+    await this.switcher.erase(opened, notices.deleted, earlier);
   }
 }

@@ -1,23 +1,23 @@
-import { ServiceError, type ErrorCode } from '@logbook/core/protocol/errors';
+import type { AccountReply } from '@logbook/core/protocol/auth';
+import { hasCode, ServiceError } from '@logbook/core/protocol/errors';
 import type { PhotoService } from '@logbook/core/protocol/photos';
 import type { SyncService } from '@logbook/core/protocol/sync';
 import type { Backend } from '../services/Backend';
+import { checkServer } from './checkServer';
 import type { Account } from './identity';
-import type { AccountPorts, Vault } from './ports';
+import type { AccountPorts } from './ports';
 import { loadToken, storeToken } from './storedToken';
-
-const is = (error: unknown, code: ErrorCode): boolean =>
-  error instanceof ServiceError && error.code === code;
 
 /** One account's calls to its server. It adds the token, and renews it when it is refused. */
 export class AuthenticatedClient {
-  private readonly account: Account;
+  private readonly ports: AccountPorts;
   private readonly backend: Backend;
-  private readonly vault: Vault;
   private readonly onDeleted: () => void;
   private readonly underWay = new Set<() => void>();
+  private account: Account;
   private token: string | null = null;
   private renewal: Promise<string> | null = null;
+  private deleting = false;
   private closed = false;
 
   readonly sync: SyncService = {
@@ -32,23 +32,32 @@ export class AuthenticatedClient {
   };
 
   constructor(ports: AccountPorts, account: Account, onDeleted: () => void) {
+    this.ports = ports;
     this.account = account;
     this.backend = ports.backendAt(account.server);
-    this.vault = ports.vault;
     this.onDeleted = onDeleted;
   }
 
+  describeAccount(): Promise<AccountReply> {
+    return this.call((token) => this.backend.auth.describeAccount(token));
+  }
+
+  /** The caller erases the device, so `onDeleted` isn't called meanwhile. */
   async deleteAccount(): Promise<void> {
+    this.deleting = true;
     try {
       await this.authorized((token) => this.backend.auth.deleteAccount(token));
     } catch (error) {
-      if (!is(error, 'account_deleted')) throw error;
+      if (!hasCode(error, 'account_deleted')) throw error;
+    } finally {
+      this.deleting = false;
     }
   }
 
   /** Takes the token of a new sign-in to the same account. */
-  async replaceToken(token: string): Promise<void> {
+  async replaceToken(account: Account, token: string): Promise<void> {
     const previous = this.token;
+    this.account = account;
     await this.keep(token);
     if (previous !== token) this.revoke(previous);
   }
@@ -60,7 +69,7 @@ export class AuthenticatedClient {
   }
 
   private revoke(token: string | null): void {
-    if (token) this.backend.auth.signOut(token).catch(() => undefined);
+    if (token) this.present(token, this.backend.auth.signOut).catch(() => undefined);
   }
 
   private call<T>(send: (token: string) => Promise<T>): Promise<T> {
@@ -71,27 +80,33 @@ export class AuthenticatedClient {
       void this.authorized(send)
         .then(resolve, (error: Error) => {
           reject(error);
-          if (is(error, 'account_deleted') && !this.closed) this.onDeleted();
+          if (hasCode(error, 'account_deleted') && !this.closed && !this.deleting) this.onDeleted();
         })
         .finally(() => this.underWay.delete(abandon));
     });
   }
 
+  /** The only way in which a token leaves the device. */
+  private async present<T>(token: string, send: (token: string) => Promise<T>): Promise<T> {
+    await checkServer(this.ports, this.account);
+    return send(token);
+  }
+
   private async authorized<T>(send: (token: string) => Promise<T>): Promise<T> {
-    const token = await this.currentToken();
-    if (!token) throw new ServiceError('unauthorized');
+    // The bare id opens nothing, but the refusal says whether the account was deleted.
+    const token = (await this.currentToken()) ?? this.account.userId;
     try {
-      return await send(token);
+      return await this.present(token, send);
     } catch (error) {
-      if (!is(error, 'unauthorized') || this.closed) throw error;
-      if (this.token && this.token !== token) return send(this.token);
+      if (!hasCode(error, 'unauthorized') || this.closed) throw error;
+      if (this.token && this.token !== token) return this.present(this.token, send);
       this.renewal ??= this.renew(token).finally(() => (this.renewal = null));
-      return send(await this.renewal);
+      return this.present(await this.renewal, send);
     }
   }
 
   private async renew(refused: string): Promise<string> {
-    const { token } = await this.backend.auth.renew(refused);
+    const { token } = await this.present(refused, this.backend.auth.renew);
     if (this.closed) {
       this.revoke(token);
       throw new ServiceError('offline');
@@ -101,13 +116,13 @@ export class AuthenticatedClient {
   }
 
   private async keep(token: string): Promise<void> {
-    await storeToken(this.vault, this.account, token);
+    await storeToken(this.ports.vault, this.account, token);
     this.token = token;
   }
 
   private async currentToken(): Promise<string | null> {
     if (this.token) return this.token;
-    const stored = await loadToken(this.vault, this.account);
+    const stored = await loadToken(this.ports.vault, this.account);
     return (this.token ??= stored);
   }
 }

@@ -46,20 +46,29 @@ export class LogbookRegistry {
   /** The owner's logbook, which gets the first unused file if it has none. */
   async claim(owner: Account | null): Promise<Entry> {
     const held = this.logbooks.find((entry) => isSameAccount(entry.owner, owner));
-    if (held) return held;
+    if (held) {
+      await this.record({ logbooks: this.changed([held], { owner }) });
+      return { ...held, owner };
+    }
     const { logbooks } = this.catalogue;
     let file = 1;
     while (logbooks.some((entry) => entry.file === file)) file++;
-    const entry: Entry = { file, owner, status: owner ? 'new' : 'held' };
+    const entry: Entry = { file, owner, status: owner ? 'new' : 'held', movableTo: null };
     await this.record({ logbooks: [...logbooks, entry] });
     return entry;
   }
 
-  /** The list to `record` so that some logbooks have another status. */
-  marked(status: Entry['status'], entries: Entry[]): Entry[] {
+  /** The list to `record` so that some logbooks are changed. */
+  changed(entries: Entry[], changes: Partial<Entry>): Entry[] {
     return this.catalogue.logbooks.map((entry) =>
-      entries.some(({ file }) => file === entry.file) ? { ...entry, status } : entry,
+      entries.some(({ file }) => file === entry.file) ? { ...entry, ...changes } : entry,
     );
+  }
+
+  /** Records that the current logbook gives way to `next`, or to none, and that some are to go. */
+  leave(erased: Entry[], next: number | null = null): Promise<void> {
+    const logbooks = this.changed(erased, { status: 'erasing' });
+    return this.record({ logbooks, current: next, arrival: null, awaitedCode: null });
   }
 
   async open(entry: Entry): Promise<Logbook> {

@@ -1,7 +1,8 @@
+import { codeReply } from '@logbook/core/protocol/auth';
 import { z } from 'zod';
 import { UnreadableLogbook } from '../store/migrate';
 import type { Sql } from '../store/sql';
-import { account } from './identity';
+import { account, accountId } from './identity';
 
 const file = z.int();
 
@@ -11,11 +12,23 @@ const entry = z.object({
   owner: account.nullable(),
   /** A `new` file has never been shown: it holds nothing that isn't on the server. */
   status: z.enum(['new', 'held', 'erasing']),
+  /** The account that its owner signed in to while it was open. No other may take it. */
+  movableTo: accountId.nullish(),
+  /** Someone who signed in chose not to move it, so the next one isn't asked. */
+  declined: z.boolean().optional(),
 });
 export type Entry = z.infer<typeof entry>;
 
-const revocation = z.object({ server: z.string(), proof: z.string(), since: z.number() });
+const revocation = z.object({
+  server: z.string(),
+  proof: z.string(),
+  proofKey: z.string().optional(),
+  since: z.number(),
+});
 export type Revocation = z.infer<typeof revocation>;
+
+const awaitedCode = codeReply.extend({ server: z.string(), email: z.string(), sentAt: z.number() });
+export type AwaitedCode = z.infer<typeof awaitedCode>;
 
 const catalogue = z.object({
   logbooks: z.array(entry),
@@ -29,6 +42,8 @@ const catalogue = z.object({
   lastServer: z.string().nullable(),
   /** Sign-outs that their server hasn't confirmed yet. */
   revocations: z.array(revocation).default([]),
+  /** A phone may restart the app while the climber fetches the code from their mail. */
+  awaitedCode: awaitedCode.nullable().default(null),
 });
 
 /** Which logbooks are on this device. Each step is recorded first, so a crash can't lose it. */
@@ -41,14 +56,25 @@ export const EMPTY_CATALOGUE: Catalogue = {
   moving: null,
   lastServer: null,
   revocations: [],
+  awaitedCode: null,
 };
+
+/** Version 0.1.0 stored no `movableTo`. What it was offering to the open account stays on offer. */
+function withMovableTo(stored: Catalogue): Catalogue {
+  const open = stored.logbooks.find((one) => one.file === stored.current);
+  const logbooks = stored.logbooks.map((one) => {
+    const wasOffered = open?.owner && one !== open && one.owner?.email === open.owner.email;
+    return { movableTo: wasOffered ? accountId.parse(open.owner) : null, ...one };
+  });
+  return { ...stored, logbooks };
+}
 
 export async function readCatalogue(sql: Sql): Promise<Catalogue> {
   await sql.execute('CREATE TABLE IF NOT EXISTS catalogue (id INTEGER PRIMARY KEY, json TEXT)');
   const [row] = await sql.execute('SELECT json FROM catalogue');
   if (!row) return EMPTY_CATALOGUE;
   const { data } = catalogue.safeParse(JSON.parse(row.json as string));
-  if (data) return data;
+  if (data) return withMovableTo(data);
   throw new UnreadableLogbook(
     'A newer version of the app was used on this device. Update the app to open your logbook. Nothing has been changed.',
   );

@@ -9,12 +9,25 @@ export interface Offer {
   contents: Contents;
 }
 
-/** The logbook with no account, and those of the same address under another id or server. */
+/** The logbooks that the account's owner came from, on another server or under another id. */
+export function earlierLogbooks(registry: LogbookRegistry, account: Account): Entry[] {
+  return registry.logbooks.filter(({ movableTo }) => isSameAccount(movableTo, account));
+}
+
+/** The logbooks that become movable when the one that is open gives way to another account's. */
+export function logbooksToBring(
+  registry: LogbookRegistry,
+  open: Entry | undefined,
+  next: Account,
+): Entry[] {
+  return open?.owner?.email === next.email ? [open, ...earlierLogbooks(registry, open.owner)] : [];
+}
+
+/** The account's earlier logbooks, and the one with no account. */
 export async function findOffers(registry: LogbookRegistry, account: Account): Promise<Offer[]> {
   const offers: Offer[] = [];
-  for (const from of registry.logbooks) {
-    const { owner } = from;
-    if (owner && (owner.email !== account.email || isSameAccount(owner, account))) continue;
+  const unowned = registry.logbooks.filter(({ owner }) => !owner);
+  for (const from of [...earlierLogbooks(registry, account), ...unowned]) {
     // One that can't be read stays as it is, and mustn't keep the climber out of this account.
     const contents = await registry
       .visit(from, (other) => other.read(loadContents))
@@ -37,5 +50,8 @@ export async function finishMove(registry: LogbookRegistry): Promise<void> {
     await registry.record({ moving: null });
     throw error;
   }
-  await registry.record({ moving: null, logbooks: registry.marked('erasing', [from]) });
+  await registry.record({
+    moving: null,
+    logbooks: registry.changed([from], { status: 'erasing' }),
+  });
 }

@@ -1,5 +1,6 @@
 import { DAY } from '@logbook/core/time';
 import type { Revocation } from './catalogue';
+import { checkServer } from './checkServer';
 import type { AccountPorts } from './ports';
 import type { LogbookRegistry } from './LogbookRegistry';
 import { loadIssued } from './storedToken';
@@ -13,9 +14,9 @@ export async function retireToken(ports: AccountPorts, registry: LogbookRegistry
   const issued = await loadIssued(ports.vault).catch(() => null);
   try {
     if (!issued) return;
-    const { server, userId } = issued.account;
+    const { server, userId, proofKey } = issued.account;
     const proof = `${userId}.${await ports.sha256(issued.token)}`;
-    const revocation = { server, proof, since: ports.clock() };
+    const revocation = { server, proof, proofKey, since: ports.clock() };
     await registry.record({ revocations: [...registry.catalogue.revocations, revocation] });
   } finally {
     await ports.vault.clear();
@@ -23,15 +24,22 @@ export async function retireToken(ports: AccountPorts, registry: LogbookRegistry
 }
 
 /** Whether the revocation is done with. */
-export function revoke(
+export async function revoke(
   ports: AccountPorts,
-  { server, proof, since }: Revocation,
+  { server, proof, proofKey, since }: Revocation,
 ): Promise<boolean> {
-  return ports
-    .backendAt(server)
-    .auth.signOut(proof)
-    .then(
-      () => true,
-      () => ports.clock() - since > GIVE_UP_AFTER,
-    );
+  const [userId = ''] = proof.split('.');
+  try {
+    // A stranger at that address could say that it was done.
+    if (proofKey) await checkServer(ports, { server, userId, proofKey });
+    await ports.backendAt(server).auth.signOut(proof);
+    return true;
+  } catch {
+    return ports.clock() - since > GIVE_UP_AFTER;
+  }
+}
+
+export function forgetRevocation(registry: LogbookRegistry, done: Revocation): Promise<void> {
+  const revocations = registry.catalogue.revocations.filter(({ proof }) => proof !== done.proof);
+  return registry.record({ revocations });
 }

@@ -3,7 +3,7 @@ import { ValidationError } from '@logbook/core/validation';
 import { expect, test } from 'vitest';
 import { newSignInForm, signInReducer, type SignInEvent, type SignInField } from './signInForm';
 
-const start = newSignInForm('https://home.example', 'a@example.com');
+const start = newSignInForm({ server: 'https://home.example', email: 'a@example.com' });
 const after = (...events: SignInEvent[]) => events.reduce(signInReducer, start);
 
 const type = (field: SignInField, value: string): SignInEvent => ({ type: 'typed', field, value });
@@ -17,6 +17,10 @@ const useCode: SignInEvent = { type: 'chose', method: 'code' };
 test('the code is asked for once one has been sent', () => {
   expect(after(ask)).toMatchObject({ step: 'address', waitingFor: 'code' });
   expect(after(ask, sent)).toMatchObject({ step: 'code', delivery: 'console', waitingFor: null });
+});
+
+test('a mailbox that may get no more codes can still enter its last one', () => {
+  expect(after(ask, fail(new ServiceError('rate_limited'))).step).toBe('code');
 });
 
 test('a refused code stays to be corrected, and its error goes with the next key', () => {

@@ -1,5 +1,5 @@
 import type { CodeReply } from '@logbook/core/protocol/auth';
-import { ServiceError, type ErrorCode } from '@logbook/core/protocol/errors';
+import { hasCode, ServiceError, type ErrorCode } from '@logbook/core/protocol/errors';
 import { ValidationError } from '@logbook/core/validation';
 
 export type SignInValues = Record<'server' | 'email' | 'code' | 'password', string>;
@@ -37,9 +37,23 @@ function errorsOf(error: unknown): SignInForm['errors'] {
   return { form: 'This device couldn’t save the sign-in. Free some storage and try again' };
 }
 
-export function newSignInForm(server: string, email = ''): SignInForm {
+/** Where a form starts. With a `delivery`, a code has been sent already. */
+export interface SignInStart {
+  server: string;
+  email?: string;
+  delivery?: CodeReply['delivery'] | null;
+}
+
+export function newSignInForm({ server, email = '', delivery = null }: SignInStart): SignInForm {
   const values = { server, email, code: '', password: '' };
-  return { step: 'address', values, delivery: null, resent: false, waitingFor: null, errors: {} };
+  return {
+    step: delivery ? 'code' : 'address',
+    values,
+    delivery,
+    resent: false,
+    waitingFor: null,
+    errors: {},
+  };
 }
 
 function typed(form: SignInForm, field: SignInField, value: string): SignInForm {
@@ -72,7 +86,11 @@ export function signInReducer(form: SignInForm, event: SignInEvent): SignInForm 
       const resent = form.delivery !== null;
       return { ...form, step, values, resent, delivery: event.delivery, waitingFor: null };
     }
-    case 'failed':
-      return { ...form, waitingFor: null, errors: errorsOf(event.error) };
+    case 'failed': {
+      // A mailbox that has had all its codes still holds one that works.
+      const step =
+        form.step === 'address' && hasCode(event.error, 'rate_limited') ? 'code' : form.step;
+      return { ...form, step, waitingFor: null, errors: errorsOf(event.error) };
+    }
   }
 }

@@ -39,10 +39,10 @@ test('a redirect is not followed', async () => {
 });
 
 test.each([
-  [200, { code: 'version_mismatch' }],
-  [429, { code: 'rate_limited', retryAfter: 7000 }],
-  [502, { code: 'server_error' }],
-])('a web page with status %i is understood', async (status, failure) => {
+  [200, { code: 'offline' }],
+  [429, { code: 'offline', retryAfter: 7000 }],
+  [502, { code: 'offline' }],
+])('a web page with status %i is not taken for the server', async (status, failure) => {
   const pull = pullFrom((_, reply) => reply.writeHead(status, { 'retry-after': 7 }).end('<html>'));
   await expect(pull).rejects.toMatchObject(failure);
 });

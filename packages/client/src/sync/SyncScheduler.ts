@@ -10,7 +10,7 @@ const PULL_EVERY = MINUTE;
 export interface SyncStatus {
   /**
    * `finishing`: the rows are synced and `afterRows` is running. `retrying`: waiting after a
-   * failure. `halted`: after a 401, 403 or 410, when only `syncNow` tries again.
+   * failure. `halted`: after a 403 or 410, when only `syncNow` tries again.
    */
   state: 'idle' | 'syncing' | 'finishing' | 'retrying' | 'halted';
   /** The last failure. It stays through retries, until a round succeeds. */

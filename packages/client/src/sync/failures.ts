@@ -23,10 +23,12 @@ export function retryDelay(error: unknown, failuresInARow: number): number | nul
   const backOff = BACK_OFF[failuresInARow - 1] ?? AFTER_BACK_OFF;
   if (!(error instanceof ServiceError)) return backOff;
   switch (error.code) {
-    case 'unauthorized':
     case 'forbidden':
     case 'account_deleted':
       return null;
+    // The account may get deleted, and the device may get back to its server's network.
+    case 'unauthorized':
+    case 'unproven_server':
     case 'quota_exceeded':
     case 'version_mismatch':
       return UNTIL_SOMEONE_ACTS;

@@ -1,5 +1,5 @@
 import { groupBy } from '@logbook/core/collections';
-import { ServiceError } from '@logbook/core/protocol/errors';
+import { hasCode } from '@logbook/core/protocol/errors';
 import { PUSH_MAX_ROWS } from '@logbook/core/protocol/limits';
 import type { PushedRow } from '@logbook/core/protocol/sync';
 import { markForRepair } from '../reconcile/repairScope';
@@ -107,8 +107,7 @@ export async function pushAll(round: Round, { weakSignal = false }): Promise<voi
     await drain(round, {}, together);
   } catch (error) {
     // Deletions go last, and a full account must still be able to delete.
-    const full = error instanceof ServiceError && error.code === 'quota_exceeded';
-    if (full) await drain(round, { onlyDeletions: true }, together);
+    if (hasCode(error, 'quota_exceeded')) await drain(round, { onlyDeletions: true }, together);
     throw error;
   }
 }

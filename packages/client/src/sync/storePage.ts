@@ -12,6 +12,7 @@ import { IN_LIST } from '../store/sql';
 import { tables } from '../store/tables';
 import type { Writer } from '../store/Writer';
 import { loadHasPulled, saveCursor } from './cursor';
+import { startSharing } from './unsentRows';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
 /** A page with each entity's rows as `upsert` takes them, made while the one before is stored. */
@@ -58,5 +59,6 @@ export async function storePage(tx: Writer, { rows, encoded, cursor }: Page): Pr
     await tx.put(entity, stillPending);
     if (compared) await markForRepair(tx, entity, pulled);
   }
+  await startSharing(tx);
   await saveCursor(tx, cursor);
 }

@@ -1,5 +1,5 @@
 import { entityNames } from '@logbook/core/entities/entities';
-import { ServiceError } from '@logbook/core/protocol/errors';
+import { hasCode } from '@logbook/core/protocol/errors';
 import { FIRST_CURSOR, type SyncService } from '@logbook/core/protocol/sync';
 import { requeuePhotoUploads } from '../photos/uploads';
 import { addNotice } from '../reconcile/notices';
@@ -12,6 +12,8 @@ import { pullAll, type PullOptions } from './pull';
 import { pushAll } from './push';
 import { requeueRefused } from './refusals';
 import { startRound, type Round } from './round';
+import { startSharing, stopSharing } from './unsentRows';
+import { loadUnsyncedEntities } from './unsynced';
 
 export interface SyncOptions extends PullOptions {
   signal?: AbortSignal;
@@ -33,18 +35,31 @@ async function startOver(tx: Writer): Promise<void> {
   );
 }
 
-async function finishPull(tx: Writer): Promise<void> {
+/** Returns whether there is anything to push. */
+async function finishPull(tx: Writer): Promise<boolean> {
   await repairMarked(tx);
   await autoEndSessions(tx);
   if (!(await loadHasPulled(tx))) await tx.remember(hasPulledSlot, true);
+  if ((await loadUnsyncedEntities(tx)).length === 0) return false;
+  await startSharing(tx);
+  return true;
+}
+
+async function finishPush(tx: Writer): Promise<void> {
+  await stopSharing(tx);
+  await tx.remember(lastSyncedSlot, tx.now);
 }
 
 // Pulling first lets a device mend its own conflicts before any other device sees them.
 async function exchange(round: Round, options: PullOptions): Promise<void> {
-  await pullAll(round, options);
-  await round.write(finishPull);
-  await pushAll(round, options);
-  await round.write((tx) => tx.remember(lastSyncedSlot, tx.now));
+  try {
+    await pullAll(round, options);
+    if (await round.write(finishPull)) await pushAll(round, options);
+  } catch (error) {
+    await round.write(stopSharing).catch(() => undefined);
+    throw error;
+  }
+  await round.write(finishPush);
 }
 
 /**
@@ -61,7 +76,7 @@ export async function syncOnce(
   try {
     await exchange(round, options);
   } catch (error) {
-    if (!(error instanceof ServiceError && error.code === 'server_restored')) throw error;
+    if (!hasCode(error, 'server_restored')) throw error;
     await round.write(startOver);
     await exchange(round, options);
   }

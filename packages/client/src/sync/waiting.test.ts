@@ -11,7 +11,7 @@ import { endSession } from '../sessions/endSession';
 import { syncOnce } from './syncOnce';
 import { BADGE_MOST, loadBadgeCount, loadSyncDetails } from './waiting';
 
-let logbook, clock, sync, draft;
+let logbook, clock, service, sync, draft;
 
 const badge = () => logbook.read(loadBadgeCount);
 const waiting = async () => (await logbook.read(loadSyncDetails)).waiting;
@@ -22,7 +22,8 @@ beforeEach(async () => {
   ({ logbook, clock } = await openDevice({ userId }));
   const { gym, blue } = await logbook.write(seedGym);
   draft = { gymId: gym.id, gradeLevelId: blue.id };
-  sync = () => syncOnce(logbook, backend.sync(token));
+  service = backend.sync(token);
+  sync = (changes) => syncOnce(logbook, { ...service, ...changes });
   await sync();
 });
 
@@ -60,9 +61,23 @@ it('a gym counts once with its areas and its preset', async () => {
   expect(await waiting()).toEqual(['2 gyms']);
 });
 
+const offline = () => Promise.reject(new Error('Offline'));
+
+it.each([
+  ['no call got through', () => ({ pull: offline }), []],
+  [
+    'its push lost the reply',
+    () => ({ push: (...call) => service.push(...call).then(offline) }),
+    ['1 deletion'],
+  ],
+])('an attempt is undone after %s', async (_, failing, expected) => {
+  const logged = await logbook.write(logAttempt, draft, 'fail');
+  await expect(sync(failing())).rejects.toThrow('Offline');
+  await logbook.write(undoAttempt, logged);
+  expect(await waiting()).toEqual(expected);
+});
+
 it('a deletion counts once with all that it took along', async () => {
-  await logbook.write(undoAttempt, await logbook.write(logAttempt, draft, 'fail'));
-  expect(await waiting()).toEqual(['1 deletion']);
   await logbook.write(logAttempt, draft, 'fail');
   await logbook.write(logAttempt, draft, 'fail');
   await sync();

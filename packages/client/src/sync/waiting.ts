@@ -7,6 +7,7 @@ import type { Reader } from '../store/Reader';
 import { lastSyncedSlot } from './cursor';
 import { loadNotices, type Notice } from '../reconcile/notices';
 import { loadRefused } from './refusals';
+import { loadLastShared, mayBeShared } from './unsentRows';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
 export interface SyncDetails {
@@ -62,7 +63,7 @@ function savedIds(entity: EntityName): string {
   return without(saved.join(' UNION '), [...broughtAlong, ...deleted]);
 }
 
-/** One id for each deletion. What went along with another row has none. */
+/** One id for each deletion. A row that went along with another, or was never sent, has none. */
 function deletedIds(entity: EntityName): string {
   // A session goes with its last attempt, and not the other way round.
   const owners = keysFrom(entity, 'cascade').filter(({ parent }) => parent !== 'sessions');
@@ -73,8 +74,8 @@ function deletedIds(entity: EntityName): string {
   ]);
   const emptied = entity === 'sessions' ? keysTo(entity, 'cascade') : [];
   return without(
-    [unsynced(entity, 'id', 1), ...byItself].join(' AND '),
-    emptied.map(({ child, column }) => unsynced(child, column, 1)),
+    [unsynced(entity, 'id', 1), mayBeShared(entity), ...byItself].join(' AND '),
+    emptied.map(({ child, column }) => `${unsynced(child, column, 1)} AND ${mayBeShared(child)}`),
   );
 }
 
@@ -84,7 +85,7 @@ const COUNTS = `SELECT ${COUNTED.map((entity) => `${countOf(savedIds(entity))} A
   ${COUNTED.map(deletedIds).map(countOf).join(' + ')} AS deletions`;
 
 async function loadWaiting(db: Reader): Promise<{ count: number; words: string }[]> {
-  const [counts = {}] = await db.sql.execute(COUNTS);
+  const [counts = {}] = await db.sql.execute(COUNTS, [await loadLastShared(db)]);
   const saved = COUNTED.map((entity) => {
     const count = Number(counts[entity]);
     return { count, words: counted(entity, count) };
@@ -98,7 +99,7 @@ async function loadWaiting(db: Reader): Promise<{ count: number; words: string }
 /** Past this many, the badge only says that there are more. */
 export const BADGE_MOST = 999;
 
-/** The number on the badge, exact up to `BADGE_MOST`. It is zero only when the server has everything. */
+/** The number on the badge, exact up to `BADGE_MOST`. It is zero when no change waits to be sent. */
 export async function loadBadgeCount(db: Reader): Promise<number> {
   // This runs after every commit, and a swipe would wait while a whole import was counted.
   const tooMany = await db.sql.execute(

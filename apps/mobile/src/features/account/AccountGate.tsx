@@ -60,7 +60,7 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
     void accounts.start();
     return () => void accounts.stop();
   }, []);
-  useEffect(() => onReconnect(accounts.revokeRetiredTokens), []);
+  useEffect(() => onReconnect(accounts.contactServers), []);
 
   switch (state.phase) {
     case 'starting':

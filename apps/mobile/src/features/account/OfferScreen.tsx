@@ -9,14 +9,13 @@ import { Screen } from '@/ui/Screen';
 import { Panel } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
-const decline = (): void => void accounts.declineOffer();
-
 export function OfferScreen({ offer, email }: { offer: Offer; email: string }): ReactNode {
   const gap = offerGap(offer);
+  const decline = (): void => void accounts.declineOffer(offer);
   useBackButton(decline);
   return (
     <Screen
-      title="Move your logbook?"
+      title="Move this logbook?"
       back={false}
       footer={
         <>

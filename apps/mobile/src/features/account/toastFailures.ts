@@ -7,6 +7,7 @@ import { toast } from '@/ui/toast';
 /** Once for each kind of failure, however often the retries meet it. Returns how to stop. */
 export function toastFailures({ sync }: Pick<Connection, 'sync'>): () => void {
   let told: string | undefined;
+  let dismiss: (() => void) | undefined;
   // The system cuts off a request when the phone is pocketed, which says nothing of the signal.
   let interrupted = false;
   const tell = (): void => {
@@ -17,7 +18,7 @@ export function toastFailures({ sync }: Pick<Connection, 'sync'>): () => void {
     if (excused) return;
     const kind = isOutage(failure) ? 'outage' : failure?.code;
     if (failure && kind !== told && kind !== 'account_deleted') {
-      toast({ message: failureWords(failure), icon: CloudOff });
+      dismiss = toast({ message: failureWords(failure), icon: CloudOff });
     }
     told = kind;
   };
@@ -27,6 +28,8 @@ export function toastFailures({ sync }: Pick<Connection, 'sync'>): () => void {
     interrupted ||= state === 'background';
   });
   return () => {
+    // The logbook that it speaks of has been closed, and perhaps erased.
+    dismiss?.();
     unsubscribe();
     subscription.remove();
   };

@@ -3,26 +3,29 @@ import { loadSyncDetails } from '@logbook/client/sync/waiting';
 import type { Offer } from '@logbook/client/account/offers';
 import { isUnencrypted, serverName } from '@logbook/client/account/serverAddress';
 import { useEffect, useState, type ReactNode } from 'react';
-import { accounts } from '@/shared/account/accounts';
+import { accounts, useCatalogue } from '@/shared/account/accounts';
 import { useSyncStatus } from '@/shared/account/connection';
+import { askToDiscard } from '@/shared/account/KeptCopies';
 import { moveIn } from '@/shared/account/moveIn';
 import { MOVE_EFFECT, offerContents, offerGap, offerTitle } from '@/shared/account/offerWords';
 import { SyncSheet } from '@/shared/account/SyncSheet';
-import { statusWords } from '@/shared/account/syncWords';
+import { needsSignIn, statusWords } from '@/shared/account/syncWords';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
-import { confirm } from '@/ui/confirm';
+import { ask } from '@/ui/confirm';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
-import { PasswordSheet } from './PasswordSheet';
+import { PasswordRow } from './PasswordRow';
 import { ServerSheet } from './ServerSheet';
 
 async function askToMove(offer: Offer): Promise<void> {
-  const agreed = await confirm({
+  const answer = await ask({
     title: 'Move this logbook?',
     message: [`${offerContents(offer)}.`, MOVE_EFFECT, offerGap(offer)].filter(Boolean).join(' '),
     action: 'Move into my account',
+    alternative: 'Discard',
   });
-  if (agreed) await moveIn(offer);
+  if (answer === 'yes') await moveIn(offer);
+  if (answer === 'alternative') await askToDiscard(offer.from);
 }
 
 function SyncRow({
@@ -34,7 +37,7 @@ function SyncRow({
 }): ReactNode {
   const status = useSyncStatus(connection);
   const details = useLogbookQuery(loadSyncDetails);
-  if (status.failure?.code === 'unauthorized') {
+  if (needsSignIn(status.failure)) {
     const detail = 'Nothing syncs until you do';
     return (
       <ListRow chevron tone="danger" title="Sign in again" detail={detail} onPress={onPress} />
@@ -58,9 +61,10 @@ function SyncRow({
 
 export function AccountSection({ connection }: { connection: Connection }): ReactNode {
   const { account } = connection;
-  const [sheet, setSheet] = useState<'sync' | 'password' | 'server' | null>(null);
+  const [sheet, setSheet] = useState<'sync' | 'server' | null>(null);
   const [offers, setOffers] = useState<Offer[]>([]);
-  useEffect(() => void accounts.offers(account).then(setOffers), [account]);
+  const { logbooks } = useCatalogue();
+  useEffect(() => void accounts.offers(account).then(setOffers), [account, logbooks]);
   const close = (): void => setSheet(null);
   return (
     <Section title="Account">
@@ -71,16 +75,11 @@ export function AccountSection({ connection }: { connection: Connection }): Reac
           key={offer.from.file}
           chevron
           title={offerTitle(offer)}
-          detail="Still on this device. Move it into this account"
+          detail="Move it into this account, or discard it"
           onPress={() => void askToMove(offer)}
         />
       ))}
-      <ListRow
-        chevron
-        title="Set password"
-        detail="Optional: a code by e-mail always works"
-        onPress={() => setSheet('password')}
-      />
+      <PasswordRow connection={connection} />
       <ListRow
         chevron
         title="Server"
@@ -91,7 +90,6 @@ export function AccountSection({ connection }: { connection: Connection }): Reac
       />
 
       {sheet === 'sync' && <SyncSheet connection={connection} onClose={close} />}
-      {sheet === 'password' && <PasswordSheet account={account} onClose={close} />}
       {sheet === 'server' && <ServerSheet connection={connection} onClose={close} />}
     </Section>
   );

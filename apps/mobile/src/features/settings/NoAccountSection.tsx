@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { accounts } from '@/shared/account/accounts';
 import { SignInFields } from '@/shared/account/SignInFields';
 import { Button } from '@/ui/Button';
 import { Panel } from '@/ui/Section';
@@ -7,7 +8,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
 export function NoAccountSection(): ReactNode {
-  const [signingIn, setSigningIn] = useState(false);
+  const [signingIn, setSigningIn] = useState(accounts.awaitedCode !== null);
   return (
     <Panel>
       <Text variant="heading" role="heading" aria-level={2}>

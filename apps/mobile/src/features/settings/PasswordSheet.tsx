@@ -13,12 +13,13 @@ import { TextField } from '@/ui/TextField';
 import { toast } from '@/ui/toast';
 
 interface PasswordSheetProps {
+  title: string;
   account: Account;
   onClose: () => void;
 }
 
-export function PasswordSheet({ account, onClose }: PasswordSheetProps): ReactNode {
-  const form = useSignInForm(account.server, account.email);
+export function PasswordSheet({ title, account, onClose }: PasswordSheetProps): ReactNode {
+  const form = useSignInForm(account);
   const { step, values, errors, waitingFor } = form;
   const save = (): void =>
     form.submit(setPassword, () => {
@@ -42,7 +43,7 @@ export function PasswordSheet({ account, onClose }: PasswordSheetProps): ReactNo
     );
   return (
     <Sheet
-      title="Set password"
+      title={title}
       onClose={() => void close()}
       footer={
         <>

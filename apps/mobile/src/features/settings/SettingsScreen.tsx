@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useConnection } from '@/shared/account/connection';
+import { KeptCopies } from '@/shared/account/KeptCopies';
+import { BrowserSection } from '@/shared/install/BrowserSection';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
@@ -20,6 +22,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       {connection ? <AccountSection connection={connection} /> : <NoAccountSection />}
+      <BrowserSection />
       <AutoEndForm minutes={autoEndMinutes} />
       <Section title="Logbook">
         <ListRow
@@ -41,6 +44,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/import')}
         />
       </Section>
+      <KeptCopies account={connection?.account} />
       <LeavingRows connection={connection} />
       <Text variant="caption" tone="muted">
         Bouldering Logbook {Constants.expoConfig?.version}

@@ -1,11 +1,11 @@
-import { CODE_LENGTH, CODE_LIFE_MINUTES } from '@logbook/core/protocol/limits';
+import { CODE_LIFE_MINUTES } from '@logbook/core/protocol/limits';
 import type { ReactNode } from 'react';
 import { TextField } from '@/ui/TextField';
 import type { SignInControls } from './useSignInForm';
 
 const hints = {
-  email: `Check your inbox for ${CODE_LENGTH} digits. They work for ${CODE_LIFE_MINUTES} minutes.`,
-  console: `This server sends no mail, so the ${CODE_LENGTH} digits are printed in its console.`,
+  email: `Check your inbox for the code. It works for ${CODE_LIFE_MINUTES} minutes.`,
+  console: 'This server sends no mail, so the code is printed in its console.',
 };
 
 interface CodeFieldProps {

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reachesPlainHttp } from '@/platform/network';
 import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 import { suggestedServer } from './accounts';
@@ -20,9 +21,10 @@ interface SignInFieldsProps {
 }
 
 export function SignInFields({ account, showServer, onSignedIn }: SignInFieldsProps): ReactNode {
-  const form = useSignInForm(account?.server ?? suggestedServer(), account?.email);
+  const form = useSignInForm(account, showServer);
   const { step, values, errors, waitingFor } = form;
-  const [serverShown, setServerShown] = useState(showServer === true || values.server === '');
+  const isUsual = values.server !== '' && values.server === (account?.server ?? suggestedServer());
+  const [serverShown, setServerShown] = useState(showServer === true || !isUsual);
   if (errors.server && !serverShown) setServerShown(true);
 
   const withPassword = step === 'password';
@@ -46,7 +48,11 @@ export function SignInFields({ account, showServer, onSignedIn }: SignInFieldsPr
       <TextField
         {...form.field('email')}
         label="E-mail"
-        hint={step === 'address' && !account ? 'New here? This creates your account.' : undefined}
+        hint={
+          step === 'address' && !account
+            ? 'New here? This creates your account, if the server allows it.'
+            : undefined
+        }
         inputMode="email"
         autoComplete="email"
         readOnly={account !== undefined}
@@ -54,14 +60,20 @@ export function SignInFields({ account, showServer, onSignedIn }: SignInFieldsPr
       />
       {step === 'code' && <CodeField form={form} onSubmit={proceed} />}
       {withPassword && (
-        <TextField
-          {...form.field('password')}
-          label="Password"
-          hint="Forgotten it, or never set one? Use a code, then set it in Settings."
-          secureTextEntry
-          autoComplete="current-password"
-          onSubmitEditing={proceed}
-        />
+        <View style={styles.password}>
+          <TextField
+            {...form.field('password')}
+            label="Password"
+            secureTextEntry
+            autoComplete="current-password"
+            onSubmitEditing={proceed}
+          />
+          {/* Not the field's hint, which an error would replace just when it is needed. */}
+          <Text variant="caption" tone="muted">
+            Forgotten it, never set one, or was the server restored from a backup? Use a code, then
+            set it in Settings.
+          </Text>
+        </View>
       )}
       <FormFailure message={errors.form} />
       <View>
@@ -102,6 +114,7 @@ export function SignInFields({ account, showServer, onSignedIn }: SignInFieldsPr
 
 const styles = StyleSheet.create({
   fields: { gap: space.lg },
+  password: { gap: space.xs },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -12,32 +12,35 @@ import { Touchable } from '@/ui/Touchable';
 import { useLogbookQuery } from '../logbook/useLogbookQuery';
 import { useConnection, useSyncStatus } from './connection';
 import { SyncSheet } from './SyncSheet';
-import { isOutage } from './syncWords';
+import { isStopped } from './syncWords';
 
 function Badge({ connection }: { connection: Connection }): ReactNode {
   const colors = useColors();
   const count = useLogbookQuery(loadBadgeCount) ?? 0;
   const { failure } = useSyncStatus(connection);
   const [open, setOpen] = useState(false);
+  const stopped = isStopped(failure);
   // Every tab has a badge, and one that is out of sight no longer follows the count.
-  const shown = useIsFocused() && count > 0;
+  const shown = useIsFocused() && (count > 0 || stopped);
   const amount = count > BADGE_MOST ? `${BADGE_MOST}+` : count;
-  const needsAttention = failure !== null && !isOutage(failure);
-  const Icon = needsAttention ? CloudAlert : failure ? CloudOff : CloudUpload;
-  const tone = needsAttention ? 'danger' : 'muted';
+  const facts = [count > 0 && `${amount} waiting to sync`, stopped && 'Sync has stopped'];
+  const Icon = stopped ? CloudAlert : failure ? CloudOff : CloudUpload;
+  const tone = stopped ? 'danger' : 'muted';
   return (
     <>
       {shown && (
         <Touchable
           testID="sync-badge"
-          aria-label={`${amount} waiting to sync${needsAttention ? ', needs attention' : ''}`}
+          aria-label={facts.filter(Boolean).join('. ')}
           onPress={() => setOpen(true)}
           style={styles.badge}
         >
-          <Icon aria-hidden size={16} color={colors[tone]} />
-          <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4}>
-            {amount}
-          </Text>
+          <Icon aria-hidden size={count > 0 ? 16 : 20} color={colors[tone]} />
+          {count > 0 && (
+            <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4}>
+              {amount}
+            </Text>
+          )}
         </Touchable>
       )}
       {open && <SyncSheet connection={connection} onClose={() => setOpen(false)} />}
@@ -45,7 +48,7 @@ function Badge({ connection }: { connection: Connection }): ReactNode {
   );
 }
 
-/** Counts what hasn't reached the server. A logbook with no account has nothing to sync. */
+/** Counts what hasn't reached the server, and shows when sync has stopped. */
 export function SyncBadge(): ReactNode {
   const connection = useConnection();
   return connection && <Badge connection={connection} />;

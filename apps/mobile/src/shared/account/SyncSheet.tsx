@@ -1,5 +1,6 @@
 import type { Connection } from '@logbook/client/account/connection';
 import { dismissNotices } from '@logbook/client/reconcile/notices';
+import type { SyncStatus } from '@logbook/client/sync/SyncScheduler';
 import { loadSyncDetails, type SyncDetails } from '@logbook/client/sync/waiting';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
@@ -12,14 +13,19 @@ import { useCommand } from '../logbook/useCommand';
 import { useLogbookQuery } from '../logbook/useLogbookQuery';
 import { syncNow, useSyncStatus } from './connection';
 import { SignInFields } from './SignInFields';
-import { failureWords, statusWords } from './syncWords';
+import { failureWords, needsSignIn, statusWords, waitingWords } from './syncWords';
 
-function Details({ waiting, refused, notices }: SyncDetails): ReactNode {
+function Details({
+  waiting,
+  refused,
+  notices,
+  status,
+}: SyncDetails & { status: SyncStatus }): ReactNode {
   const run = useCommand();
   return (
     <>
       <Section title="Waiting to sync">
-        <Text>{waiting.length > 0 ? waiting.join(', ') : 'Nothing. It is all on the server.'}</Text>
+        <Text>{waitingWords(status, waiting)}</Text>
       </Section>
       {refused.length > 0 && (
         <Section title="Refused by the server, and kept on this device">
@@ -53,7 +59,7 @@ export function SyncSheet({ connection, onClose }: SyncSheetProps): ReactNode {
   const status = useSyncStatus(connection);
   const details = useLogbookQuery(loadSyncDetails);
   const { failure, state } = status;
-  const expired = failure?.code === 'unauthorized';
+  const signingIn = needsSignIn(failure);
   const syncButton = (
     <Button
       large
@@ -65,17 +71,19 @@ export function SyncSheet({ connection, onClose }: SyncSheetProps): ReactNode {
     />
   );
   return (
-    <Sheet title="Sync" onClose={onClose} footer={expired ? undefined : syncButton}>
+    <Sheet title="Sync" onClose={onClose} footer={signingIn ? undefined : syncButton}>
       <Panel aria-live="polite">
         <Text variant="heading">{details ? statusWords(status, details.lastSyncedAt) : ' '}</Text>
         {failure && (
           <Text tone="muted">
-            {expired ? 'Nothing is lost, and you can keep logging.' : failureWords(failure)}
+            {failure.code === 'unauthorized'
+              ? 'Sign-in has expired. Nothing is lost, and you can keep logging.'
+              : failureWords(failure)}
           </Text>
         )}
       </Panel>
-      {details && <Details {...details} />}
-      {expired && <SignInFields account={connection.account} onSignedIn={onClose} />}
+      {details && <Details {...details} status={status} />}
+      {signingIn && <SignInFields account={connection.account} onSignedIn={onClose} />}
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
 import { Accounts } from '@logbook/client/account/Accounts';
+import type { Catalogue } from '@logbook/client/account/catalogue';
 import type { Backend } from '@logbook/client/services/Backend';
 import { httpBackend } from '@logbook/client/services/httpBackend';
 import type * as Local from '@logbook/client/services/local/localBackend';
+import { useSyncExternalStore } from 'react';
 import { discardSavedFiles } from '@/platform/files';
 import { homeServer } from '@/platform/network';
 import { openSql } from '@/platform/openSql';
@@ -39,7 +41,11 @@ export const accounts = new Accounts({
   },
 });
 
-/** Empty in a phone build that was given no server: the climber then has to name one. */
+export function useCatalogue(): Catalogue {
+  return useSyncExternalStore(accounts.subscribe, accounts.getCatalogue);
+}
+
+/** Empty on a phone or a static site that was given no server: the climber then has to name one. */
 export function suggestedServer(): string {
   const fromBuild = process.env.EXPO_PUBLIC_SERVER_URL;
   return accounts.lastServer ?? (fromBuild || (__DEV__ ? IN_MEMORY : (homeServer ?? '')));

@@ -8,7 +8,7 @@ export const MOVE_EFFECT =
 export function offerTitle({ from: { owner } }: Offer): string {
   return owner
     ? `Your earlier logbook from ${serverName(owner.server)}`
-    : 'The logbook you kept without an account';
+    : 'A logbook started on this device without an account';
 }
 
 export function offerContents({ contents }: Offer): string {

@@ -1,15 +1,17 @@
+import type { Account } from '@logbook/client/account/identity';
 import { requestCode, type SignInAction } from '@logbook/client/account/signIn';
 import {
   newSignInForm,
   signInReducer,
   type SignInField,
   type SignInForm,
+  type SignInStart,
 } from '@logbook/client/account/signInForm';
 import { useEffect, useEffectEvent, useReducer, useState, type ComponentRef } from 'react';
 import type { TextInput } from 'react-native';
 import { announce } from '@/platform/screenReader';
 import type { TextFieldProps } from '@/ui/TextField';
-import { accounts } from './accounts';
+import { accounts, suggestedServer } from './accounts';
 
 export interface SignInControls extends SignInForm {
   field: (name: SignInField) => Partial<TextFieldProps>;
@@ -18,8 +20,16 @@ export interface SignInControls extends SignInForm {
   submit: (action: SignInAction, onDone?: () => void) => void;
 }
 
-export function useSignInForm(server: string, email?: string): SignInControls {
-  const [form, dispatch] = useReducer(signInReducer, newSignInForm(server, email));
+/** A code that this form could have asked for is still awaited after a restart. */
+function startOf(account: Account | undefined, anyServer: boolean): SignInStart {
+  const awaited = accounts.awaitedCode;
+  if (!account) return awaited ?? { server: suggestedServer() };
+  const fits = awaited?.email === account.email && (anyServer || awaited.server === account.server);
+  return fits ? awaited : account;
+}
+
+export function useSignInForm(account?: Account, anyServer = false): SignInControls {
+  const [form, dispatch] = useReducer(signInReducer, startOf(account, anyServer), newSignInForm);
   const { values, errors, waitingFor } = form;
   const [inputs] = useState(() => new Map<string, ComponentRef<typeof TextInput> | null>());
   // Focus brings the field into sight, and a phone's screen reader doesn't speak an alert itself.

@@ -70,15 +70,18 @@ export function localBackend(newTag: () => string): Backend {
         passwords.set(signedIn.token, password);
         return signedIn;
       },
+      // Only a server across a network is asked.
+      proveServer: () => Promise.reject(new ServiceError('unproven_server')),
       renew: async (token) => identify(token),
       async signOut(token) {
         revoked.add(token);
       },
+      describeAccount: async (token) => ({ hasPassword: passwords.has(identify(token).token) }),
       async deleteAccount(token) {
-        identify(token);
+        const { userId } = identify(token);
         stores.delete(token);
         passwords.delete(token);
-        deleted.add(token);
+        deleted.add(token).add(userId);
       },
     },
 
