@@ -160,7 +160,7 @@ test('afterwards: a session survives a restart, is added to, and is found by its
     '2027-01-05T19:29Z,s2,Harbour,Cave,p3,Blue,2,fail',
   ]);
   await openTab(page, 'History');
-  await tap(page, 'Add a session', /^Day: /, 'Yesterday', 'Length', '1 h 30 min', 'Start');
+  await tap(page, 'Add a session', /^Day: /, 'Yesterday', 'Length', '1½ h', 'Start');
   await page.getByLabel('Started at').fill('17:30');
   await tap(page, 'Done');
   await expect(shown(page, 'You already have a session at Harbour')).toBeVisible();
@@ -177,7 +177,7 @@ test('afterwards: a session survives a restart, is added to, and is found by its
     /6 Jan · Harbour · 1 h 30 minYour first Blue, after 3 goes in 2 sessions\..*17:30 – 19:00$/,
   );
 
-  await tap(page, 'Add to this session', 'New Blue');
+  await tap(page, 'Add attempts', 'New Blue');
   await page.getByRole('switch', { name: 'Sent' }).click();
   await tap(page, 'Save 1 attempt', 'Add a note');
   await field(page, 'Note').fill('The heel finally held');

@@ -42,7 +42,7 @@ function problemsUpTo(problems: PlacedProblem[]): string {
 }
 
 /** "15 goes in 3 sessions". Null if some of them came before this logbook. */
-export function effort(highlight: Highlight): string | null {
+function effort(highlight: Highlight): string | null {
   if (highlight.kind !== 'firstSend' || highlight.history.problem.climbedBefore !== 'no') {
     return null;
   }

@@ -18,6 +18,7 @@ import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { TabScreen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { useDebounced } from '@/ui/useDebounced';
 import { GymSheet } from './GymSheet';
@@ -83,7 +84,9 @@ export function HistoryScreen(): ReactNode {
           onChangeText={(typed) => setFilter({ ...filter, query: typed })}
         />
       )}
-      <UnsavedSession />
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        <UnsavedSession />
+      </TextScaleLimit>
       <SessionList
         filter={{ gymId: scope.id, query }}
         onFilter={setFilter}

@@ -22,9 +22,10 @@ export function Marks({
   colorHex: string;
 }): ReactNode {
   const colors = useColors();
-  const perLine = useLargeText() ? 3 : 6;
+  const mostPerLine = useLargeText() ? 3 : 6;
   const { sends, fails } = tally(attempts);
-  const shown = attempts.slice(-perLine * MOST_LINES);
+  const shown = attempts.slice(-mostPerLine * MOST_LINES);
+  const perLine = Math.ceil(shown.length / Math.ceil(shown.length / mostPerLine));
   const solid = { backgroundColor: edgeOf(colorHex, colors) };
   const hollow = { borderWidth: 2, borderColor: colors.muted };
   return (

@@ -1,6 +1,5 @@
 import { closenessName } from '@logbook/core/attempts/closeness';
 import { appearance, dotted } from '@logbook/core/problems/naming';
-import { effort } from '@logbook/core/sessions/headline';
 import type { SessionProblem } from '@logbook/core/sessions/problemLists';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
@@ -11,6 +10,8 @@ import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
 import { space, useColors } from '@/ui/theme';
 import { Marks } from './Marks';
+
+const MOST_MARKS_BESIDE_STARS = 2;
 
 function Stars({ of: { kind, quality, highlight } }: { of: SessionProblem }): ReactNode {
   const { muted } = useColors();
@@ -29,9 +30,10 @@ function Stars({ of: { kind, quality, highlight } }: { of: SessionProblem }): Re
 }
 
 /** What the marks can't say: how long a project took, or how close it is. */
-function remark({ kind, quality, highlight }: SessionProblem): string | null {
+function remark({ kind, quality, highlight, history }: SessionProblem): string | null {
   if (kind === 'workedOn') return quality === null ? null : closenessName(quality).toLowerCase();
-  return highlight?.kind === 'firstSend' && highlight.sessionsTaken > 1 ? effort(highlight) : null;
+  if (highlight?.kind !== 'firstSend' || history.problem.climbedBefore !== 'no') return null;
+  return highlight.sessionsTaken > 1 ? `${highlight.attemptsTaken} goes in all` : null;
 }
 
 interface SessionProblemRowProps {
@@ -40,7 +42,7 @@ interface SessionProblemRowProps {
 }
 
 export function SessionProblemRow({ of, onOpen }: SessionProblemRowProps): ReactNode {
-  const largeText = useLargeText();
+  const stacks = useLargeText() || of.attempts.length > MOST_MARKS_BESIDE_STARS;
   const { problem, level } = of.history;
   return (
     <ProblemRow
@@ -49,7 +51,7 @@ export function SessionProblemRow({ of, onOpen }: SessionProblemRowProps): React
       detail={dotted(appearance(problem), remark(of))}
       accessibilityHint="Opens its attempts for editing"
       trailing={
-        <View style={largeText ? styles.stacked : styles.across}>
+        <View style={stacks ? styles.stacked : styles.across}>
           <Stars of={of} />
           <Marks attempts={of.attempts} colorHex={level.colorHex} />
         </View>

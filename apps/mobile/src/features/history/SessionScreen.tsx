@@ -48,7 +48,7 @@ function SessionPage({ review }: { review: SessionReview }): ReactNode {
           <IconButton icon={Trash} label="Delete session" onPress={() => void remove()} />
         </>
       }
-      footer={<Button large icon={Plus} label="Add to this session" onPress={add} />}
+      footer={<Button large icon={Plus} label="Add attempts" onPress={add} />}
     >
       <SessionBody review={review} />
       {retiming && <RetimeSheet entry={review} onClose={() => setRetiming(false)} />}

@@ -18,10 +18,11 @@ import { DateField } from '@/ui/DateField';
 import { formatWeekday } from '@/ui/dates';
 import { TextField } from '@/ui/TextField';
 import { useNow } from '@/ui/useNow';
+import { shortLength } from './sessionWords';
 
 const USUAL_LENGTHS = [45, 60, 90, 120, 150, 180];
 
-export interface TimeFieldProps {
+interface TimeFieldProps {
   times: SessionTimes;
   error?: string;
   onChange: (change: Partial<SessionTimes>) => void;
@@ -81,7 +82,7 @@ export function LengthChips({ times, onChange }: TimeFieldProps): ReactNode {
       {USUAL_LENGTHS.map((length) => (
         <Chip
           key={length}
-          label={duration(length * MINUTE)}
+          label={shortLength(length)}
           selected={length === times.length}
           onPress={() => onChange({ length })}
         />

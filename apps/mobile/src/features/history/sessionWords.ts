@@ -12,6 +12,12 @@ export function sessionLength(entry: SessionEntry): string | null {
   return length === null ? null : duration(length * MINUTE);
 }
 
+/** "1½ h", for a chip. */
+export function shortLength(minutes: number): string {
+  const hasHalfHour = minutes > 60 && minutes % 60 === 30;
+  return hasHalfHour ? `${Math.floor(minutes / 60)}½ h` : duration(minutes * MINUTE);
+}
+
 /** "18:00 – 19:42", or as much of it as is known. */
 export function clockTimes({
   session,

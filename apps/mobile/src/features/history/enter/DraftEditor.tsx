@@ -20,7 +20,7 @@ import { plural } from '@logbook/core/text/plural';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GradeStrip } from '@/shared/grading/GradeStrip';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
@@ -39,6 +39,9 @@ import { KnownProblemsSheet } from './KnownProblemsSheet';
 import { useDraft } from './useDraft';
 import { WhenAndWhere } from './WhenAndWhere';
 
+/** In a shorter window, the gym and the times scroll away with the rows. */
+const ROOM_FOR_HEADING = 640;
+
 interface DraftEditorProps {
   title: string;
   gyms: Gym[];
@@ -53,6 +56,7 @@ export function DraftEditor({ title, gyms, addTo, entry, initial }: DraftEditorP
   const [draft, edit] = useDraft(addTo, initial);
   const [picking, setPicking] = useState(false);
   const saving = useRef(false);
+  const cramped = useWindowDimensions().height < ROOM_FOR_HEADING;
   const knownIds = knownProblemIds(draft);
   const known = useLogbookQuery(loadKnownProblems, knownIds);
   const layout = useLogbookQuery(loadGymLayout, draft.gymId);
@@ -76,6 +80,18 @@ export function DraftEditor({ title, gyms, addTo, entry, initial }: DraftEditorP
     if (agreed) edit((old) => ({ ...old, rows: [], newProblems: {} }));
   };
 
+  const heading = entry ? (
+    <Text variant="caption" tone="muted" numberOfLines={2} style={styles.margins}>
+      {dotted(
+        formatDay(entry.startedAt),
+        entry.gymName,
+        `after its ${plural(entry.tally.attempts, 'attempt')}`,
+      )}
+    </Text>
+  ) : (
+    <WhenAndWhere gyms={gyms} draft={draft} edit={edit} />
+  );
+
   return (
     <Screen
       title={title}
@@ -95,18 +111,9 @@ export function DraftEditor({ title, gyms, addTo, entry, initial }: DraftEditorP
         />
       }
     >
-      {entry ? (
-        <Text variant="caption" tone="muted" numberOfLines={2} style={styles.margins}>
-          {dotted(
-            formatDay(entry.startedAt),
-            entry.gymName,
-            `after its ${plural(entry.tally.attempts, 'attempt')}`,
-          )}
-        </Text>
-      ) : (
-        <WhenAndWhere gyms={gyms} draft={draft} edit={edit} />
-      )}
+      {!cramped && heading}
       <DraftRows
+        heading={cramped && heading}
         rows={rows}
         leftOut={isRead ? draft.rows.length - rows.length : 0}
         layout={layout}

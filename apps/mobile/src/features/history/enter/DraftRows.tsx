@@ -2,7 +2,7 @@ import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import type { PlacedRow } from '@logbook/core/sessions/sessionDraft';
 import { plural } from '@logbook/core/text/plural';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
@@ -11,6 +11,8 @@ import { RowSheet } from './RowSheet';
 import type { EditDraft } from './useDraft';
 
 interface DraftRowsProps {
+  /** Scrolls with the rows. It brings its own side margins. */
+  heading: ReactNode;
   rows: PlacedRow[];
   /** How many more rows the draft has, which can't be saved at this gym. */
   leftOut: number;
@@ -19,7 +21,7 @@ interface DraftRowsProps {
 }
 
 /** The rows entered so far. A new one scrolls into sight, so its stepper is always at hand. */
-export function DraftRows({ rows, leftOut, layout, edit }: DraftRowsProps): ReactNode {
+export function DraftRows({ heading, rows, leftOut, layout, edit }: DraftRowsProps): ReactNode {
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const rowsSeen = useRef(0);
   const [openedKey, setOpenedKey] = useState<number | null>(null);
@@ -36,6 +38,7 @@ export function DraftRows({ rows, leftOut, layout, edit }: DraftRowsProps): Reac
         onContentSizeChange={followNewRow}
         contentContainerStyle={styles.content}
       >
+        <View style={styles.heading}>{heading}</View>
         {rows.map((row) => (
           <DraftRow key={row.key} row={row} edit={edit} onOpen={setOpenedKey} />
         ))}
@@ -60,5 +63,6 @@ export function DraftRows({ rows, leftOut, layout, edit }: DraftRowsProps): Reac
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.lg },
+  heading: { marginHorizontal: -space.lg },
   leftOut: { paddingVertical: space.md },
 });

@@ -17,7 +17,7 @@ export function EnterSessionScreen(): ReactNode {
   const list = useLogbookQuery(loadGymList);
   const stored = useLogbookQuery(loadSessionDraft, addTo);
   const entries = useLogbookQuery(loadEntries, addTo === null ? [] : [addTo]);
-  const title = addTo === null ? 'Add a session' : 'Add to the session';
+  const title = addTo === null ? 'Add a session' : 'Add attempts';
   const loading = !list || !entries || stored === undefined;
   const entry = entries?.[0] ?? null;
   if (loading || (addTo !== null && !entry)) {

@@ -2,8 +2,6 @@ import { loadTimesError } from '@logbook/client/history/enterSession';
 import type { Gym } from '@logbook/core/entities/entities';
 import type { SessionDraft } from '@logbook/core/sessions/sessionDraft';
 import { instantOn, noonOf, type SessionTimes } from '@logbook/core/sessions/sessionTimes';
-import { duration } from '@logbook/core/text/times';
-import { MINUTE } from '@logbook/core/time';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
@@ -13,6 +11,7 @@ import { Text } from '@/ui/Text';
 import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { GymSheet } from '../GymSheet';
+import { shortLength } from '../sessionWords';
 import { TimeSheet } from './TimeSheet';
 import type { EditDraft } from './useDraft';
 
@@ -35,7 +34,7 @@ export function WhenAndWhere({
     { part: 'gym', name: 'Gym', value: gyms.find(({ id }) => id === gymId)?.name },
     { part: 'day', name: 'Day', value: formatDay(noonOf(day)) },
     { part: 'start', name: 'Start', value: start !== null && formatTime(instantOn(day, start)) },
-    { part: 'length', name: 'Length', value: length !== null && duration(length * MINUTE) },
+    { part: 'length', name: 'Length', value: length !== null && shortLength(length) },
   ] as const;
   const close = (): void => setAsking(null);
   return (
