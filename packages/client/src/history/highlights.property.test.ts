@@ -172,6 +172,8 @@ it('lists flashes, first sends and improved sends as a paper log would, after an
         logbook.write(addProblem, { gymId: gym.id, gradeLevelId: blue.id, climbedBefore }),
       ),
     );
+    // Otherwise a problem would count as added by its first attempt, and go with its last.
+    device.clock.now += MINUTE;
     let paper = [];
     for (const step of steps) {
       paper = await perform(device, problems, paper, step).catch((error) => {

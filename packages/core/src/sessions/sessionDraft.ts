@@ -38,7 +38,7 @@ const draftRow = z.object({
   sent: z.boolean(),
 });
 
-export type DraftRow = z.infer<typeof draftRow>;
+type DraftRow = z.infer<typeof draftRow>;
 
 /** A session, or more attempts for one, while it is being entered. */
 export const sessionDraft = z.object({

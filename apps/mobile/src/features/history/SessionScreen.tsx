@@ -6,6 +6,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { MISTAKEN_PROBLEMS_GO } from '@/shared/attempts/deletionWords';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
@@ -25,7 +26,7 @@ function SessionPage({ review }: { review: SessionReview }): ReactNode {
   const remove = async (): Promise<void> => {
     const agreed = await confirm({
       title: 'Delete this session?',
-      message: `Its ${plural(goes.length, 'attempt')} will be removed. So will a problem that you added only by logging it here, unless it has a label, note, tag or photo.`,
+      message: `Its ${plural(goes.length, 'attempt')} will be removed. ${MISTAKEN_PROBLEMS_GO}`,
       action: 'Delete',
       danger: true,
     });

@@ -7,6 +7,7 @@ import { formatTime } from '@/ui/dates';
 import { useCommand } from '../logbook/useCommand';
 import { useLogbookQuery } from '../logbook/useLogbookQuery';
 import { AttemptForm } from './AttemptForm';
+import { MISTAKEN_PROBLEMS_GO } from './deletionWords';
 
 interface AttemptSheetProps {
   attemptId: string;
@@ -27,10 +28,11 @@ export function AttemptSheet({ attemptId, onClose }: AttemptSheetProps): ReactNo
 
   const remove = async (): Promise<void> => {
     const alone = entry.goes.length === 1 ? ' It is the only one, so its session goes too.' : '';
+    const mistake = history.attempts.length === 1 ? ` ${MISTAKEN_PROBLEMS_GO}` : '';
     const when = at === null ? '' : ` at ${formatTime(at)}`;
     const agreed = await confirm({
       title: 'Delete this attempt?',
-      message: `Your ${outcome} on ${problemName(history)}${when} will be removed.${alone}`,
+      message: `Your ${outcome} on ${problemName(history)}${when} will be removed.${alone}${mistake}`,
       action: 'Delete',
       danger: true,
     });
