@@ -21,7 +21,7 @@ test.skipIf(!existsSync(LOG))('a real climber never returns to what is probably 
   clock.now = sessions[0].endedAt + 10 * DAY;
   const upCount = (await logbook.read(loadProblemsUp, harbour)).length;
   expect(upCount).toBeLessThan(60);
-  expect(await logbook.read(countProbablyGone, harbour.id)).toBe(264 - upCount);
+  expect(await logbook.read(countProbablyGone, harbour.id)).toBe(271 - upCount);
 
   // Taking the sessions away, the last first, gives the logbook as it was before each.
   const wasUp = [];

@@ -11,22 +11,17 @@ export function problemName({ problem, level, area }: PlacedProblem): string {
   return dotted(level.label, area?.name, problem.label);
 }
 
-/** "Orange holds". */
-export function holdsName(holdColor: string | null): string | null {
-  return holdColor === null ? null : `${holdColor} holds`;
-}
-
 export const positionNames = { left: 'Left', middle: 'Middle', right: 'Right' } as const;
 
 /** What tells a problem from its neighbours: "Orange holds with black · Left". */
 export function appearance({
-  holdColor = null,
+  holdColor,
   secondHoldColor,
   position,
 }: Partial<Pick<Problem, 'holdColor' | 'secondHoldColor' | 'position'>>): string {
-  const holds = holdsName(holdColor ?? secondHoldColor ?? null);
+  const [first, second] = [holdColor, secondHoldColor].filter(Boolean);
   return dotted(
-    holdColor && secondHoldColor ? `${holds} with ${secondHoldColor.toLowerCase()}` : holds,
+    first && (second ? `${first} holds with ${second.toLowerCase()}` : `${first} holds`),
     position && positionNames[position],
   );
 }
