@@ -1,6 +1,8 @@
+import { sorted } from '../collections';
 import type { GradeLevel } from '../entities/entities';
 import { nameKey } from '../text/names';
 import { freeName } from '../text/uniqueNames';
+import { equivalentsOf } from './equivalents';
 import { MAX_LEVELS, type LevelInput } from './systemInput';
 
 /**
@@ -18,11 +20,24 @@ export function targetLevels(moving: GradeLevel[], to: LevelInput[]): LevelInput
   return targets;
 }
 
+/** Undefined unless the difficulty is known, and every level has an equivalent. */
+function aboutAsHard<Target extends LevelInput>(
+  difficulty: number | undefined,
+  levels: Target[],
+): Target | undefined {
+  if (difficulty === undefined) return undefined;
+  const gaps = equivalentsOf(levels).flatMap((equivalent, index) =>
+    equivalent ? { level: levels[index], gap: Math.abs(equivalent.difficulty - difficulty) } : [],
+  );
+  return gaps.length < levels.length ? undefined : sorted(gaps, (a, b) => a.gap - b.gap)[0]?.level;
+}
+
 /**
- * What a level of one system most likely is in another: the level of the same name, or else
- * the one as far up its scale. Both lists are in order, and `from` may hold other systems too.
+ * What a level of one system most likely is in another: the level of the same name, or else the
+ * one with the nearest equivalent, or else the one as far up its scale. Both lists are in order,
+ * and `from` may hold other systems too.
  */
-export function closestLevel<Target extends Pick<GradeLevel, 'label' | 'unranked'>>(
+export function closestLevel<Target extends LevelInput>(
   level: GradeLevel,
   from: GradeLevel[],
   to: Target[],
@@ -35,5 +50,10 @@ export function closestLevel<Target extends Pick<GradeLevel, 'label' | 'unranked
   );
   const easier = oldScale.filter(({ rank }) => rank < level.rank).length;
   const height = Math.min(1, easier / Math.max(1, oldScale.length - 1));
-  return alike[Math.round(height * (alike.length - 1))] ?? to[0];
+  const equivalent = equivalentsOf(oldScale)[oldScale.findIndex(({ id }) => id === level.id)];
+  return (
+    aboutAsHard(equivalent?.difficulty, alike) ??
+    alike[Math.round(height * (alike.length - 1))] ??
+    to[0]
+  );
 }
