@@ -31,6 +31,9 @@ test('screens: every one opens on a logbook with a session in it', async () => {
     '/settings': 'Export and backup',
     '/data': 'Your data',
     '/import': 'Import a log',
+    '/restore': 'Restore a backup',
+    '/privacy': 'On your device',
+    '/delete-account': 'Delete your account',
     '/nowhere': 'There’s nothing at this address',
   };
   for (const [path, text] of Object.entries(routes)) {

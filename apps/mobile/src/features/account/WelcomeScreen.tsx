@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { inIosBrowser } from '@/platform/install';
 import { accounts } from '@/shared/account/accounts';
+import { KeptCopies } from '@/shared/account/KeptCopies';
 import { HomeScreenNotice } from '@/shared/install/HomeScreenNotice';
 import { Hold } from '@/shared/problems/Hold';
 import { Button } from '@/ui/Button';
@@ -23,9 +24,10 @@ const HOLDS = [
 interface WelcomeScreenProps {
   notice: string | null;
   onSignIn: () => void;
+  onPrivacy: () => void;
 }
 
-export function WelcomeScreen({ notice, onSignIn }: WelcomeScreenProps): ReactNode {
+export function WelcomeScreen({ notice, onSignIn, onPrivacy }: WelcomeScreenProps): ReactNode {
   const { background } = useColors();
   const roomy = useWindowDimensions().height >= ROOM_FOR_HOLDS && !inIosBrowser;
   return (
@@ -42,6 +44,7 @@ export function WelcomeScreen({ notice, onSignIn }: WelcomeScreenProps): ReactNo
         </>
       }
     >
+      <Button kind="quiet" label="Privacy" onPress={onPrivacy} style={styles.privacy} />
       <View style={styles.welcome}>
         {roomy && (
           <View aria-hidden style={styles.holds}>
@@ -65,13 +68,15 @@ export function WelcomeScreen({ notice, onSignIn }: WelcomeScreenProps): ReactNo
           <Text>{notice}</Text>
         </Panel>
       )}
+      <KeptCopies />
       <HomeScreenNotice />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm, paddingTop: space.lg },
+  welcome: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm },
+  privacy: { alignSelf: 'flex-end', marginBottom: -space.xl },
   holds: {
     flexGrow: 1,
     flexDirection: 'row',
