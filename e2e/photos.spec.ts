@@ -64,7 +64,10 @@ test('photo: a rotated JPEG with GPS data is stored upright, small and without i
   const original = sidewaysJpeg();
   expect(original.buffer.includes(CAMERA_NAME)).toBe(true);
   await logWithPhoto(page, original);
-  await page.reload();
+  // The card answers before the write, and the list only after it.
+  await openTab(page, 'Problems');
+  await expect(page.getByTestId('problem-row')).toBeVisible();
+  await page.goto('/');
 
   const stored = await shownBytes(cardPhoto(page));
   const upright = { width: 1200, height: 1600, topRight: 'red', bottomLeft: 'blue' };

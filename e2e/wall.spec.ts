@@ -4,7 +4,7 @@ import { test } from './support/account';
 import { auditor } from './support/audit';
 import { button, card, cardTitle, tap } from './support/climb';
 import { chooseFile } from './support/files';
-import { openFirstGymForm, openSignIn, startInGym } from './support/firstRun';
+import { openFirstGymForm, startInGym } from './support/firstRun';
 import { sidewaysJpeg } from './support/pictures';
 import { expectRows, field, openTab, row, shown } from './support/screen';
 import { touchDrag } from './support/touchDrag';
@@ -36,7 +36,6 @@ test('wall: a photo’s pins find a project a week later, on two devices, until 
   const { audit } = auditor(page);
   await page.clock.setSystemTime(Date.now() - 7 * DAY);
   await page.goto('/');
-  await openSignIn(page);
   const email = await server.signIn(page);
   await openFirstGymForm(page);
   await field(page, 'Gym name').fill('The Arch');
@@ -76,7 +75,6 @@ test('wall: a photo’s pins find a project a week later, on two devices, until 
   await expect(inSight(page, 'sync-badge')).toHaveCount(0);
 
   const tablet = await anotherDevice();
-  await openSignIn(tablet);
   await server.signIn(tablet, email);
   await tap(tablet, 'New Red');
   await expect(row(tablet, 'Blue · Cave.*Pinned top right')).toBeVisible();

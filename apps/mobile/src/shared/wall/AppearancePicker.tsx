@@ -71,7 +71,7 @@ interface AppearancePickerProps {
 export function AppearancePicker({ gym, wall, draft, onChange }: AppearancePickerProps): ReactNode {
   const styles = useStyles();
   const photo = useWallPhoto(wall);
-  if (gym.holdsShowGrade && photo) return null;
+  if (gym.holdsShowGrade && photo && !draft.position) return null;
   return gym.holdsShowGrade ? (
     <View style={[styles.bar, styles.positions]}>
       <PositionChoice
