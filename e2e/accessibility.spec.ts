@@ -19,7 +19,7 @@ const LOG = `time,session,gym,area,problem,label,grade,grade_rank,hold_colour,ta
 Someday,s2,Harbour,Cave,p5,,Blue,2,,,send,`;
 
 /** These need a logbook of their own, and are audited in the spec of their feature. */
-const AUDITED_ELSEWHERE = ['/still-up', '/wall/[id]'];
+const AUDITED_ELSEWHERE = ['/privacy', '/delete-account', '/still-up', '/wall/[id]'];
 
 const dialog = (page, name) => page.getByRole('dialog', { name });
 
