@@ -15,16 +15,6 @@ export interface LoggedAttempt {
   createdProblem: boolean;
 }
 
-/** Only one session is open at a time, so the climber is asked to end that one first. */
-export class SessionOpenElsewhere extends ValidationError {
-  readonly gymName: string;
-
-  constructor(gymName: string) {
-    super(`End your session at ${gymName} first.`);
-    this.gymName = gymName;
-  }
-}
-
 async function sessionAt(
   tx: Writer,
   stored: OpenSession[],
@@ -36,7 +26,7 @@ async function sessionAt(
   if (!open) return tx.insert('sessions', { gymId, startedAt: at, endedAt: null, state: 'open' });
   if (open.session.gymId === gymId) return open.session;
   const gym = await tx.find('gyms', open.session.gymId);
-  throw new SessionOpenElsewhere(gym?.name ?? 'another gym');
+  throw new ValidationError(`End your session at ${gym?.name ?? 'another gym'} first.`);
 }
 
 /**

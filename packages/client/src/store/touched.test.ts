@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { openGym } from '../../testing/openGym';
 import { logAttempt, rateAttempt } from '../attempts/logAttempt';
 import { loadCurrentGym } from '../gyms/currentGym';
@@ -38,4 +38,17 @@ it('a commit outdates only the queries that read what it wrote', async () => {
   expect(await outdatedBy(rate)).toEqual(['problems', 'badge']);
   expect(await outdatedBy(() => logbook.write(selectView, gym.id, null))).toEqual(['views']);
   expect(await outdatedBy(() => syncOnce(logbook, backend.sync(token)))).toEqual(['badge']);
+});
+
+it('a cached part of a query runs again only after a write to what it read', async () => {
+  const { logbook, gym, draft } = await openGym();
+  const countAttempts = vi.fn((db) => db.count('attempts'));
+  const read = () =>
+    logbook.read(async (db) => [await db.cached('count', countAttempts), ...db.touched.reads]);
+  await read();
+  await logbook.write(selectView, gym.id, null);
+  expect(await read()).toEqual([0, 'attempts']);
+  expect(countAttempts).toHaveBeenCalledTimes(1);
+  await logbook.write(logAttempt, draft, 'fail');
+  expect(await read()).toEqual([1, 'attempts']);
 });

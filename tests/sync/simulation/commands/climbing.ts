@@ -1,4 +1,7 @@
 import { logAttempt, rateAttempt, undoAttempt } from '@logbook/client/attempts/logAttempt';
+import { loadDeck } from '@logbook/client/deck/deck';
+import { draftCard } from '@logbook/client/deck/draftCard';
+import { logCard, moveToKnown } from '@logbook/client/deck/logCard';
 import { autoEndSessions, endSession } from '@logbook/client/sessions/endSession';
 import { loadOpenSession } from '@logbook/client/sessions/openSession';
 import { setAutoEndMinutes } from '@logbook/client/settings/settings';
@@ -8,6 +11,16 @@ export const climbing = [
   command('log', 22, async (tx, choose, memory) => {
     const gymId = (await loadOpenSession(tx))?.session.gymId ?? (await choose.anyId('gyms'));
     memory.logged = await logAttempt(tx, await choose.problemAt(gymId), choose.outcome());
+  }),
+  command('log a new card, then "Same one"', 2, async (tx, choose) => {
+    const gymId = (await loadOpenSession(tx))?.session.gymId ?? (await choose.anyId('gyms'));
+    const [deck, fields] = [await loadDeck(tx, gymId), await choose.draft(gymId)];
+    const ports = { clock: () => tx.now, newId: tx.newId };
+    const level = await tx.get('gradeLevels', fields.gradeLevelId);
+    const card = draftCard({ fields, photo: null }, { level, area: null }, ports);
+    const logged = logCard(deck, card, choose.outcome(), ports);
+    await logged.command(tx);
+    if (deck.top) await moveToKnown(deck, logged, deck.top).command(tx);
   }),
   command('rate', 6, async (tx, choose) =>
     rateAttempt(tx, await choose.anyId('attempts'), 1 + choose.below(5)),

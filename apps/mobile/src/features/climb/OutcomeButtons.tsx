@@ -6,6 +6,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { tick } from '@/platform/haptics';
 import { Button } from '@/ui/Button';
 import { space } from '@/ui/theme';
+import { useStableCallback } from '@/ui/useStableCallback';
 import { useCooldown } from './useCooldown';
 
 /** Two taps closer together than this are one tap of a shaking finger. */
@@ -23,13 +24,15 @@ export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProp
   const { active: bouncing, start } = useCooldown(BOUNCE_MS);
   const lastTapAt = useRef(-Infinity);
   // By the time of the touch, because a busy phone handles taps in bursts.
-  const press = (outcome: Outcome, { timeStamp }: GestureResponderEvent): void => {
-    const bounced = bouncing && timeStamp - lastTapAt.current < BOUNCE_MS;
-    if (bounced || !onLog(outcome)) return;
-    lastTapAt.current = timeStamp;
-    start();
-    tick();
-  };
+  const press = useStableCallback(
+    (outcome: Outcome, { timeStamp }: GestureResponderEvent): void => {
+      const bounced = bouncing && timeStamp - lastTapAt.current < BOUNCE_MS;
+      if (bounced || !onLog(outcome)) return;
+      lastTapAt.current = timeStamp;
+      start();
+      tick();
+    },
+  );
   // The group is marked and not the buttons: a disabled button would lose the keyboard's focus.
   return (
     <View role="group" aria-disabled={settling || bouncing} style={styles.row}>

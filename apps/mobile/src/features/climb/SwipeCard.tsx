@@ -70,7 +70,8 @@ export function SwipeCard({ onSwipe, children }: SwipeCardProps): ReactNode {
 
   const pan = usePanGesture({
     testID: 'deck-swipe',
-    activeOffsetX: [-8, 8],
+    // Further than a scroll view waits, so that the wall and its row of colours can still scroll.
+    activeOffsetX: [-15, 15],
     maxPointers: 1,
     // translationX restarts when the gesture activates, so distance is taken from the touch down.
     onBegin: (event) => {

@@ -83,8 +83,14 @@ const useStyles = themedStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   levels: { flexGrow: 1, paddingHorizontal: space.lg - 3 },
   // As wide as its label needs, so that "Light green" and "Light blue" aren't cut to one word.
-  level: { flexGrow: 1, minWidth: TARGET, maxWidth: 180 },
-  ring: { padding: 1, borderWidth: 2, borderRadius: radius.md - 1, borderColor: 'transparent' },
+  level: { flexGrow: 1, maxWidth: 180 },
+  ring: {
+    minWidth: TARGET,
+    padding: 1,
+    borderWidth: 2,
+    borderRadius: radius.md - 1,
+    borderColor: 'transparent',
+  },
   selected: { borderColor: colors.ink },
   patch: { height: 36, borderWidth: 1, borderRadius: radius.sm + 2 },
   // With only an outline, black on a dark ground would look like an empty box.
