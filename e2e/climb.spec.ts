@@ -181,7 +181,9 @@ test('the wall comes back after a send, and offers "Same one" for a problem that
   await field(page, 'Note').fill('Left heel');
   await tap(page, 'Save', 'More', 'dyno');
   await expect(button(page, 'dyno')).toHaveAttribute('aria-pressed', 'true');
-  await tap(page, 'Close', 'New Blue', 'Left', 'Send', 'Same one');
+  await tap(page, 'Close', 'New Blue', 'Left');
+  await swipe(page, 0.45);
+  await tap(page, 'Same one');
   await expect(page.getByText('First send, after 2 attempts')).toBeVisible();
 
   await button(page, 'Skip').focus();

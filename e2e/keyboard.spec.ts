@@ -28,7 +28,7 @@ test('accessibility: a whole session is logged by keyboard alone', async ({ page
   await press('Start without an account');
   await tabTo(page.getByRole('textbox', { name: 'Gym name' }));
   await keyboard.type('Harbour');
-  await press('Save', 'New Blue', 'Pink holds', 'Fail');
+  await press('Save', 'New Blue', 'Left', 'Fail');
   await expect(card(page)).toContainText('1 go in 1 session');
 
   await keyboard.press('ArrowRight');

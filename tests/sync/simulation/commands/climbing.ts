@@ -4,7 +4,7 @@ import { draftCard } from '@logbook/client/deck/draftCard';
 import { logCard, moveToKnown } from '@logbook/client/deck/logCard';
 import { autoEndSessions, endSession } from '@logbook/client/sessions/endSession';
 import { loadOpenSession } from '@logbook/client/sessions/openSession';
-import { setAutoEndMinutes } from '@logbook/client/settings/settings';
+import { saveSettings, setAutoEndMinutes } from '@logbook/client/settings/settings';
 import { command, deletion } from './command';
 
 export const climbing = [
@@ -29,4 +29,7 @@ export const climbing = [
   command('end session', 3, (tx) => endSession(tx)),
   command('auto-end', 1, (tx) => autoEndSessions(tx)),
   command('set auto-end', 1, (tx, choose) => setAutoEndMinutes(tx, choose.pick([1, 60, 180]))),
+  command('set grade scale', 1, (tx, choose) =>
+    saveSettings(tx, { gradeScale: choose.pick(['V', 'Font'] as const) }),
+  ),
 ];

@@ -78,11 +78,12 @@ export function StarsOnCard(): ReactNode {
         </View>
         <StarPicker value={null} size={32} onPick={rate} />
         <View style={styles.scale}>
-          {scale.map((word) => (
-            <Text key={word} variant="caption" tone="muted">
-              {word}
-            </Text>
-          ))}
+          {asked &&
+            scale.map((word) => (
+              <Text key={word} variant="caption" tone="muted">
+                {word}
+              </Text>
+            ))}
         </View>
       </Prompt>
       {card && !asked && lateTap.active && (
