@@ -1,6 +1,6 @@
 import type { LoadedProgress } from '@logbook/client/progress/loadProgress';
 import type { ProgressOptions } from '@logbook/client/progress/progressOptions';
-import type { Gym } from '@logbook/core/entities/entities';
+import type { GradeLevel, Gym } from '@logbook/core/entities/entities';
 import { gradeAxes } from '@logbook/core/progress/axes';
 import { levelOf } from '@logbook/core/progress/level/level';
 import { spanOf } from '@logbook/core/progress/range';
@@ -22,11 +22,20 @@ interface AnswersProps {
   options: ProgressOptions;
   /** The gym in whose grades the level is named, and where problems are dealt if it has them. */
   homeGym: Gym;
+  filter: GradeLevel[];
+  onFilter: (levels: GradeLevel[]) => void;
   onAllTime: () => void;
 }
 
 /** The level, strengths and bests of a log that has sessions, with its charts below them. */
-export function Answers({ log, options, homeGym, onAllTime }: AnswersProps): ReactNode {
+export function Answers({
+  log,
+  options,
+  homeGym,
+  filter,
+  onFilter,
+  onAllTime,
+}: AnswersProps): ReactNode {
   const [axisId, setAxisId] = useState<string | null>(null);
   const { gradeScale } = options;
   const axes = useMemo(() => gradeAxes(log.systems, gradeScale), [log.systems, gradeScale]);
@@ -59,7 +68,9 @@ export function Answers({ log, options, homeGym, onAllTime }: AnswersProps): Rea
         <Strengths log={log} axis={axis} level={level} areas={options.areas} homeGym={homeGym} />
       )}
       <BestsLink gymId={log.scope.gymId} gradeScale={gradeScale} firstAxisId={axis.id} />
-      {showCharts && <Charts log={log} axis={axis} span={span} />}
+      {showCharts && (
+        <Charts log={log} axis={axis} span={span} filter={filter} onFilter={onFilter} />
+      )}
       {log.misdated > 0 && (
         <Text variant="caption" tone="muted">
           {misdatedNote(log.misdated)}

@@ -4,7 +4,7 @@ import type { GradeAxis } from '@logbook/core/progress/axes';
 import { onlyLevels } from '@logbook/core/progress/log';
 import type { Span } from '@logbook/core/progress/range';
 import { climbedWeeks } from '@logbook/core/progress/weeks';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -17,12 +17,14 @@ interface ChartsProps {
   log: LoadedProgress;
   axis: GradeAxis;
   span: Span;
+  /** The levels to cover. None means all. */
+  filter: GradeLevel[];
+  onFilter: (levels: GradeLevel[]) => void;
 }
 
 /** The seven charts, under their grade filter. Each card works out its own points. */
-export function Charts({ log, axis, span }: ChartsProps): ReactNode {
-  const [chosen, setChosen] = useState<GradeLevel[]>([]);
-  const levels = useDeferredValue(chosen);
+export function Charts({ log, axis, span, filter, onFilter }: ChartsProps): ReactNode {
+  const levels = useDeferredValue(filter);
   const { sessions, weeks } = useMemo(() => {
     const levelIds = levels.map(({ id }) => id);
     const kept = onlyLevels(log.sessions, levelIds);
@@ -32,13 +34,13 @@ export function Charts({ log, axis, span }: ChartsProps): ReactNode {
   const only = axis.systems.length < log.systems.length ? axis.name : null;
   return (
     <>
-      <GradeFilter systems={log.systems} chosen={chosen} onChange={setChosen} />
+      <GradeFilter systems={log.systems} chosen={filter} onChange={onFilter} />
       {sessions.length === 0 ? (
         <EmptyState
           title="No attempts at these grades"
           detail="Choose a longer range or other grades."
         >
-          <Button label="Show every grade" onPress={() => setChosen([])} />
+          <Button label="Show every grade" onPress={() => onFilter([])} />
         </EmptyState>
       ) : (
         <>

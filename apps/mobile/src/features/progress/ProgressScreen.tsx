@@ -1,6 +1,7 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { loadProgress } from '@logbook/client/progress/loadProgress';
 import { loadProgressOptions } from '@logbook/client/progress/progressOptions';
+import type { GradeLevel } from '@logbook/core/entities/entities';
 import { dotted } from '@logbook/core/problems/naming';
 import type { Range } from '@logbook/core/progress/range';
 import { plural } from '@logbook/core/text/plural';
@@ -20,6 +21,7 @@ export function ProgressScreen({ layout }: { layout: GymLayout }): ReactNode {
   const [range, setRange] = useState<Range>('12 weeks');
   const [chosenGymId, setGymId] = useState<string | null>(null);
   const [choosingGym, setChoosingGym] = useState(false);
+  const [filter, setFilter] = useState<GradeLevel[]>([]);
   const options = useLogbookQuery(loadProgressOptions);
   const gym = options?.gyms.find(({ id }) => id === chosenGymId);
   const { id: gymId, name: gymName } = gym ?? ALL_GYMS;
@@ -45,6 +47,8 @@ export function ProgressScreen({ layout }: { layout: GymLayout }): ReactNode {
           log={log}
           options={options}
           homeGym={gym ?? layout.gym}
+          filter={filter}
+          onFilter={setFilter}
           onAllTime={() => setRange('All')}
         />
       )}

@@ -48,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: 440,
     flexDirection: 'row',
     paddingHorizontal: space.lg,
-    paddingBottom: space.xs,
+    paddingVertical: space.xs,
     gap: space.xs + 2,
   },
   target: {

@@ -1,4 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { processColor } from 'react-native';
+import { themes } from '../theme';
+import { BandChart } from './BandChart';
 import { BarChart } from './BarChart';
 import { CalendarChart } from './CalendarChart';
 import { ChartBoard } from './ChartBoard';
@@ -78,6 +81,31 @@ test('a tap beside a short bar selects it', async () => {
   await show([0, 1, 2], (frame) => <BarChart frame={frame} bars={bars} />, false);
   await tap(570, 5);
   expect(selected()).toBe(0);
+});
+
+test('a bar of its ground’s colour is drawn in the legend’s, so that its solid part looks solid', async () => {
+  const bars = [{ label: 'White', color: themes.light.surface, parts: [1], figure: '1' }];
+  await show([0], (frame) => <BarChart frame={frame} bars={bars} />, false);
+  expect(screen.getByTestId('chart-bars').props.fill.payload).toBe(
+    processColor(themes.light.muted),
+  );
+});
+
+test('lines with bands name themselves, and a point that stands alone can be selected', async () => {
+  const band = (value) => ({ value, low: value - 0.1, high: value + 0.1 });
+  const points = [0, 7, 3600].map((number) => ({
+    at: day(number),
+    afterGap: number > 7,
+    upper: band(0.8),
+    lower: band(0.4),
+  }));
+  const names = { upper: 'Upper', lower: 'Lower' };
+  await show([0, 7, 3600], (frame) => (
+    <BandChart frame={frame} span={tenYears} points={points} names={names} ticks={ticks} />
+  ));
+  expect(screen.getByText('Upper', { includeHiddenElements: true })).toBeOnTheScreen();
+  await tap(570, 0);
+  expect(selected()).toBe(3600);
 });
 
 test('a tap on the calendar selects the nearest marked day', async () => {
