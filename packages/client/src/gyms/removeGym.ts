@@ -1,4 +1,5 @@
 import { countProblems } from '../problems/mergedProblems';
+import { countSessions } from '../sessions/countSessions';
 import { deleteRows } from '../store/deleteRows';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
@@ -13,7 +14,7 @@ export interface GymContents {
 export async function loadGymContents(db: Reader, gymId: string): Promise<GymContents> {
   return {
     problems: await countProblems(db, 'gymId = ?', [gymId]),
-    sessions: await db.count('sessions', 'gymId = ?', [gymId]),
+    sessions: await countSessions(db, gymId),
     attempts: await db.count(
       'attempts',
       'problemId IN (SELECT id FROM problems WHERE gymId = ? AND deleted = 0)',
