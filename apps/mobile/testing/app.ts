@@ -13,7 +13,11 @@ const CARD_WIDTH = 300;
 export const button = (name) => screen.findByRole('button', { name });
 
 export async function press(...names) {
-  for (const name of names) await fireEvent.press(await button(name));
+  for (const name of names) {
+    const found = await button(name);
+    await waitFor(() => expect(found).toBeEnabled());
+    await fireEvent.press(found);
+  }
 }
 
 export const type = async (label, text) =>

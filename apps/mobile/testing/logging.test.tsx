@@ -11,3 +11,12 @@ test('logging: a short swipe logs nothing, and a long one logs a flash', async (
   await press('End session');
   expect(within(await screen.findByTestId('flashes')).getByText(/Blue/)).toBeOnTheScreen();
 });
+
+test('wall: it comes back idle after a send, and a tile makes its problem the card', async () => {
+  await startInGym(['Cave', 'Slab']);
+  await press('New Blue', 'Slab', 'Left', 'Send', 'Skip');
+  await drag(-0.5);
+  await press(/^Blue · Slab · Left/, 'Fail', 'Fail');
+  await expectStored('attempts', [{ outcome: 'send' }, { outcome: 'fail' }, { outcome: 'fail' }]);
+  await expectStored('problems', [{ position: 'left' }]);
+});
