@@ -29,7 +29,8 @@ interface WelcomeScreenProps {
 
 export function WelcomeScreen({ notice, onSignIn, onPrivacy }: WelcomeScreenProps): ReactNode {
   const { background } = useColors();
-  const roomy = useWindowDimensions().height >= ROOM_FOR_HOLDS && !inIosBrowser;
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height >= ROOM_FOR_HOLDS * fontScale && !inIosBrowser;
   return (
     <Screen
       footer={
@@ -83,6 +84,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
-    paddingVertical: space.lg,
+    paddingVertical: space.xxl,
   },
 });

@@ -28,18 +28,20 @@ interface GymFormProps {
   first?: boolean;
 }
 
-/** The first gym's form has nothing to close: the tabs take its place. */
-function showNewGym(): void {
-  if (router.canDismiss()) goHome();
-}
-
 export function GymForm({ layout, onTheWall, systems, first }: GymFormProps): ReactNode {
   const [changingTo, setChangingTo] = useState<SystemChoice | null>(null);
   const { form, submit, unsaved, release } = useCommandForm({
     values: gymValues(layout, systems),
-    save: (write, entered: GymValues, opened) =>
-      write(saveGym, layout?.gym.id ?? null, entered, opened),
-    onSaved: layout ? goBack : showNewGym,
+    async save(write, entered: GymValues, opened) {
+      // The first gym's form has nothing to close: the tabs take its place.
+      const coversTabs = router.canDismiss();
+      await write(saveGym, layout?.gym.id ?? null, entered, opened);
+      return coversTabs;
+    },
+    onSaved(coversTabs) {
+      if (layout) goBack();
+      else if (coversTabs) goHome();
+    },
   });
   const [system, colors] = useWatch({ control: form.control, name: ['system', 'colors'] });
   const choices = systemChoices(systems, colors);
