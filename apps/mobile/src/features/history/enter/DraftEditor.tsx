@@ -19,7 +19,7 @@ import { noonOf } from '@logbook/core/sessions/sessionTimes';
 import { plural } from '@logbook/core/text/plural';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GradeStrip } from '@/shared/grading/GradeStrip';
 import { useCommand } from '@/shared/logbook/useCommand';
@@ -60,6 +60,13 @@ export function DraftEditor({ title, gyms, addTo, entry, initial }: DraftEditorP
   const knownIds = knownProblemIds(draft);
   const known = useLogbookQuery(loadKnownProblems, knownIds);
   const layout = useLogbookQuery(loadGymLayout, draft.gymId);
+  const [savedId, setSavedId] = useState<string | null>(null);
+  // In an effect, so that a climber who has left during the save isn't taken anywhere.
+  useEffect(() => {
+    if (savedId === null) return;
+    if (addTo === null) router.replace(`/session/${savedId}`);
+    else goBack();
+  }, [savedId, addTo]);
   if (!layout || !known) return <Screen title={title} />;
   const rows = placeRows(draft, layout, known);
   const isRead = layout.gym.id === draft.gymId && knownIds.every((id) => id in known);
@@ -70,9 +77,8 @@ export function DraftEditor({ title, gyms, addTo, entry, initial }: DraftEditorP
     const saved = await (addTo === null
       ? run(enterSession, draft)
       : run(addToSession, addTo, draft));
-    if (!saved) saving.current = false;
-    else if (addTo === null) router.replace(`/session/${saved.result}`);
-    else goBack();
+    if (saved) setSavedId(saved.result);
+    else saving.current = false;
   };
   const clear = async (): Promise<void> => {
     const message = `${plural(countGoes(draft.rows), 'attempt')} that you haven’t saved will go.`;
