@@ -32,6 +32,7 @@ test('site: under a path it logs, can be installed, and starts with its host gon
   expect(manifest).toMatchObject({ id: site.url, scope: site.url, startUrl: site.url });
   await page.evaluate('navigator.serviceWorker.ready');
   expect(site.missing).toEqual([]);
+  await expect(page.addScriptTag({ content: '0' })).rejects.toThrow('Content Security Policy');
 
   site.stop();
   await page.reload();

@@ -81,10 +81,10 @@ test.describe(() => {
     await installed.addInitScript('navigator.standalone = true');
     await installed.goto('/');
     await expect(shown(installed, 'Began a logbook in your browser?')).toBeVisible();
-    await tap(installed, 'Start without an account');
-    await chooseFile(installed, 'Restore a backup', name, bytes);
-    await tap(installed, 'Restore');
-    await expect(shown(installed, '1 attempt')).toBeVisible();
+    await tap(installed, 'Start without an account', 'Restore a backup');
+    await chooseFile(installed, 'Choose a file', name, bytes);
+    await tap(installed, 'Restore', 'Done');
+    await expect(card(installed)).toContainText('1 go in 1 session');
     await installed.close();
   });
 });

@@ -1,5 +1,6 @@
 import { cpSync, globSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { contentSecurityPolicy } from '../../apps/server/src/http/security';
 import { ROOT } from './bundle';
 import { addServiceWorker, copyApp, editFiles } from './deployable';
 
@@ -21,12 +22,20 @@ function fixedRoutes(): string[] {
     .filter((route) => /^[a-z\d/-]+$/.test(route));
 }
 
+/** The server's policy, as far as a page can set it for itself. */
+const policy = Object.entries(contentSecurityPolicy)
+  .filter(([name]) => name !== 'frameAncestors')
+  .map(([name, sources]) => [name.replace(/[A-Z]/g, '-$&').toLowerCase(), ...sources].join(' '))
+  .join('; ');
+
+const SITE_TAGS = `<meta http-equiv="content-security-policy" content="${policy}" />
+    <meta name="static-site" content="true" />
+    `;
+
 /** Writes the app as files for a host that does nothing but serve them. */
 export async function writeSite(out: string, base: string): Promise<void> {
   await copyApp(out, base);
-  editFiles(out, 'index.html', (html) =>
-    html.replace('<title>', '<meta name="static-site" content="true" />\n    <title>'),
-  );
+  editFiles(out, 'index.html', (html) => html.replace('<title>', `${SITE_TAGS}<title>`));
   await addServiceWorker(out);
 
   // Until the service worker is installed, a link to a screen needs a file of its own.

@@ -20,7 +20,7 @@ export function HomeScreenSheet({ onClose }: { onClose: () => void }): ReactNode
       </Text>
       <Steps>
         {account ? (
-          <Text>Go online, and wait until Settings shows that everything is synced.</Text>
+          <Text>Open Sync in Settings, and check that nothing is waiting.</Text>
         ) : (
           <>
             <Text>Save a fresh backup to Files.</Text>
