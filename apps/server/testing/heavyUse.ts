@@ -44,6 +44,13 @@ export function heavyUse(server: { url: string }, token: string, views: number) 
         ({ cursor, latest } = (await account.pull(cursor)).body);
       }
     },
+    async 'largest pages at once'() {
+      const replies = await Promise.all(times(30, () => account.pull()));
+      const failed = replies.find(
+        ({ status, body }) => status !== 200 && body.code !== 'rate_limited',
+      );
+      if (failed) throw new Error(`A pull got ${failed.status}`);
+    },
     'passwords at once': () =>
       Promise.all(
         times(4, (n) =>
