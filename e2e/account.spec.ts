@@ -111,7 +111,9 @@ test('check 9: three attempts wait offline, then reach the server and another de
   anotherDevice,
 }) => {
   const email = await server.signIn(page);
+  const pushed = page.waitForResponse('**/push');
   await addGym(page, 'Harbour');
+  await pushed;
   await expect(badge(page)).toHaveCount(0);
 
   await page.context().setOffline(true);

@@ -43,6 +43,12 @@ export function SettingsScreen(): ReactNode {
           detail="From a spreadsheet or another app"
           onPress={() => router.navigate('/import')}
         />
+        <ListRow
+          chevron
+          title="Privacy"
+          detail="What is stored, and who can see it"
+          onPress={() => router.navigate('/privacy')}
+        />
       </Section>
       <KeptCopies account={connection?.account} />
       <LeavingRows connection={connection} />

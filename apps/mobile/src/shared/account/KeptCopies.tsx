@@ -1,12 +1,15 @@
 import type { Entry } from '@logbook/client/account/catalogue';
 import { isSameAccount, type Account } from '@logbook/client/account/identity';
-import { keptCopies } from '@logbook/client/account/keptCopies';
+import { keptCopies, type KeptCopy } from '@logbook/client/account/keptCopies';
 import { serverName } from '@logbook/client/account/serverAddress';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
+import { useLargeText } from '@/ui/textScale';
+import { space } from '@/ui/theme';
 import { reportFailure } from '../logbook/useCommand';
 import { accounts, useCatalogue } from './accounts';
 
@@ -22,6 +25,21 @@ export async function askToDiscard(entry: Entry): Promise<void> {
   if (agreed) await accounts.discard(entry).catch(reportFailure);
 }
 
+function KeptCopyRow({ copy }: { copy: KeptCopy }): ReactNode {
+  const large = useLargeText();
+  const discard = <Button label="Discard" onPress={() => void askToDiscard(copy)} />;
+  return (
+    <View style={styles.row}>
+      <ListRow
+        title={copy.owner.email}
+        detail={serverName(copy.owner.server)}
+        action={!large && discard}
+      />
+      {large && discard}
+    </View>
+  );
+}
+
 /** The logbooks kept at sign-outs, but for those that the open `account` is offered. */
 export function KeptCopies({ account }: { account?: Account }): ReactNode {
   const copies = keptCopies(useCatalogue()).filter(
@@ -31,13 +49,10 @@ export function KeptCopies({ account }: { account?: Account }): ReactNode {
   return (
     <Section title="Waiting for a sign-in on this device">
       {copies.map((copy) => (
-        <ListRow
-          key={copy.file}
-          title={copy.owner.email}
-          detail={serverName(copy.owner.server)}
-          action={<Button label="Discard" onPress={() => void askToDiscard(copy)} />}
-        />
+        <KeptCopyRow key={copy.file} copy={copy} />
       ))}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ row: { gap: space.sm } });
