@@ -10,6 +10,7 @@ import { copyPhotoFiles } from '../photos/copyPhotoFiles';
 import { countProblems } from '../problems/mergedProblems';
 import { loadSetup, mergeIncoming } from '../reconcile/mergeIncoming';
 import { repairAll } from '../reconcile/repair';
+import { countSessions } from '../sessions/countSessions';
 import { claimSession, lastLoggedSlot, ownSessionSlot } from '../sessions/ownSession';
 import type { Logbook } from '../store/Logbook';
 import type { Reader } from '../store/Reader';
@@ -40,7 +41,7 @@ export async function loadContents(db: Reader): Promise<Contents | null> {
   return {
     gyms,
     problems: await countProblems(db),
-    sessions: await db.count('sessions'),
+    sessions: await countSessions(db),
     attempts: await db.count('attempts'),
     absentPhotos: (await loadAbsentPhotoIds(db)).length,
   };
