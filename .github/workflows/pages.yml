@@ -30,6 +30,7 @@ jobs:
         env:
           BASE_PATH: ${{ steps.pages.outputs.base_path }}
           EXPO_PUBLIC_SERVER_URL: ${{ vars.SERVER_URL }}
+          EXPO_PUBLIC_PRIVACY_CONTACT: ${{ vars.PRIVACY_CONTACT }}
       - uses: actions/upload-pages-artifact@v4
         with:
           path: dist/site

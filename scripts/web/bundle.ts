@@ -20,7 +20,8 @@ const INPUTS = [
 ];
 
 function fingerprint(): string {
-  const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
   for (const file of globSync(INPUTS, { cwd: ROOT }).sort()) {
     if (!file.includes('.test.')) hash.update(file).update(readFileSync(path.join(ROOT, file)));
   }
