@@ -134,7 +134,7 @@ async function main(): Promise<void> {
       `Read as ${table?.csv?.encoding}, which gives “${sample}”. If that is wrong, pass --encoding LABEL.`,
     );
   }
-  for (const assumption of interpretation?.assumptions ?? []) console.error(assumption);
+  for (const assumption of reading.preview.assumptions) console.error(assumption);
   for (const { at, words } of firstRows) console.error(`${localDay(at)} · ${words}`);
   for (const { row, reason } of skipped.slice(0, REMARKS_SHOWN))
     console.error(`Row ${row} is skipped. ${reason}.`);

@@ -91,12 +91,14 @@ async function loadCopies(
 ): Promise<Map<string, Row>> {
   const shared = rows.problems.filter(({ id }) => places.get(id)?.live).length;
   if (shared === rows.problems.length || shared === (await db.count('problems'))) return new Map();
-  const sharedIds = new Set<string>();
-  await forEachInChunks(Array.from(places.keys()), pause, (id) => {
-    const place = places.get(id);
-    if (isKnown(place)) sharedIds.add(id).add(place.id);
-  });
-  return findCopies(rows, await loadHeld(db, pause), (id) => sharedIds.has(id), pause);
+  const liveIds = new Set<string>();
+  await forEachInChunks(
+    Array.from(places.values()),
+    pause,
+    (place) => place.live && liveIds.add(place.id),
+  );
+  const isShared = (id: string): boolean => liveIds.has(id) || isKnown(places.get(id));
+  return findCopies(rows, await loadHeld(db, pause), isShared, pause);
 }
 
 /** A photo that a newer one has replaced would never be shown, so it isn't offered. */

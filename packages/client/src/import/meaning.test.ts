@@ -1,5 +1,5 @@
 import { withAnswers } from '@logbook/core/import/answers';
-import { equivalentsOf } from '@logbook/core/grades/equivalents';
+import { equivalentsOf, scaleGrades } from '@logbook/core/grades/equivalents';
 import { climbSentence } from '@logbook/core/import/sentences';
 import { localDay } from '@logbook/core/time';
 import { ignoreProgress } from '@logbook/core/transfer/progress';
@@ -30,7 +30,7 @@ const told = async (lines, answers) =>
 const days = async (lines, answers) =>
   (await answered(lines, answers)).log.climbs.map(({ at }) => localDay(at));
 const asked = async (lines, answers) => (await read(lines, answers)).obstacle?.message;
-const assumed = async (lines) => (await answered(lines)).interpretation.assumptions.join(' ');
+const assumed = async (lines) => (await answered(lines)).preview.assumptions.join(' ');
 
 describe('columns', () => {
   it('are recognised by their values, under any heading or none', async () => {
@@ -53,7 +53,8 @@ describe('columns', () => {
     ['Mark', '✔', ''],
     ['S/F', 'S', 'F'],
     ['Story', 'cruised', 'fell off the lip'],
-    ['Notes', 'fun', 'DNF'],
+    ['Notes', 'fun', 'couldn’t finish it'],
+    ['Vibe', 'crushed', 'almost'],
   ])('asks whether %s is the outcome', async (heading, first, second) => {
     expect(await asked(onOneDay(`Grade,${heading}`, `V1,${first}`, `V6,${second}`))).toContain(
       heading,
@@ -78,6 +79,11 @@ describe('columns', () => {
       'V4,no,no,yes',
     );
     expect(await told(file)).toEqual(['V1 · flashed', 'V2 · sent', 'V3 · not sent, 1 go']);
+  });
+
+  it('takes no other question for the outcome', async () => {
+    const file = onOneDay('Grade,Sent,Warm-up done?,Top rope?', '6A,yes,no,no', '6B,yes,no,yes');
+    expect(await told(file)).toEqual(['6A · sent']);
   });
 
   it('leaves out a summary beside the log', async () => {
@@ -156,7 +162,7 @@ describe('checking the result against itself', () => {
     onOneDay(`Grade,Tries,${heading}`, ...counts.map((count) => `V1,2,${count}`));
 
   it('takes no running total for sends', async () => {
-    expect((await answered(counting('Completed', 1, 2, 3, 4, 5))).preview.totals.sends).toBe(5);
+    expect((await answered(counting('Completed', 1, 2, 3, 4, 5, 6))).preview.totals.sends).toBe(6);
     expect(await asked(counting('Sends', 1, 1, 2, 4, 5, 7))).toContain('running total');
     expect(await asked(counting('Sends', 9, 3, 8))).toContain('more sends than tries');
     expect(await told(counting('Sends', 2, 0))).toEqual([
@@ -246,6 +252,22 @@ describe('the shapes that climbers keep', () => {
     expect(preview.totals).toMatchObject({ problems: 2, attempts: 3, flashes: 1, firstSends: 1 });
   });
 
+  it('reads grades that are listed under their outcomes', async () => {
+    expect(await told(onOneDay('Flashed,Sends,Projects', 'V1,V3,V6'))).toEqual([
+      'V1 · flashed',
+      'V3 · sent',
+      'V6 · not sent, 1 go',
+    ]);
+  });
+
+  it('takes a send in one go for a repeat, until the wall must have been reset', async () => {
+    const rows = ['01-10', '01-17', '06-01'].map((day) => `2025-${day},Dock,V2,Slab,1`);
+    expect((await answered(['Date,Gym,Grade,Name,Tries', ...rows])).preview.totals).toMatchObject({
+      problems: 2,
+      flashes: 2,
+    });
+  });
+
   it('reads a board’s log, where a send after a day of fails is marked as a repeat', async () => {
     const { preview } = await answered(
       [
@@ -279,6 +301,12 @@ describe('grades', () => {
     const [{ levels }] = (await answered(onOneDay('Grade', ...grades))).preview.gradeChanges;
     expect(levels.map(({ level }) => level.label).join(' ')).toContain(expected);
     expect(equivalentsOf(levels.map(({ level }) => level))).not.toContain(null);
+  });
+
+  it('reads a second scale as the main one where both wouldn’t fit, and says so', async () => {
+    const file = onOneDay('Grade', ...scaleGrades('Font'), ...scaleGrades('V'));
+    expect((await answered(file)).preview.totals.grades).toBe(scaleGrades('Font').join(' < '));
+    expect(await assumed(file)).toContain('V6 as 7A,');
   });
 
   it('shares a scale between gyms, and ranks no word above it', async () => {

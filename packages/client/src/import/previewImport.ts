@@ -30,6 +30,7 @@ export interface ImportPreview extends Pick<ClimbLog, 'skipped' | 'adjusted'> {
   firstRows: Sentence[];
   changes: RowChange[];
   gradeChanges: GradeChange[];
+  assumptions: string[];
   knownAttempts: number;
   archivedProblems: number;
 }
@@ -57,6 +58,7 @@ export async function previewImport(
       choice: one.choice,
     })),
     gradeChanges: plan.gradeChanges,
+    assumptions: [...log.assumptions, ...plan.assumptions],
     knownAttempts: plan.knownAttempts,
     archivedProblems: plan.added.problems.filter(({ status }) => status === 'archived').length,
     skipped: log.skipped,

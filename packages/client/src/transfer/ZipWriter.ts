@@ -6,7 +6,7 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 const MAX_BYTES = 4_000_000_000;
 const MAX_FILES = 65_000;
 /** How much is packed between pauses. */
-const PIECE_BYTES = 32_768;
+const PIECE_BYTES = 16_384;
 
 /** Writes a zip archive file by file, holding only the file at hand. */
 export class ZipWriter {

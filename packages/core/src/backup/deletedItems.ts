@@ -2,6 +2,7 @@ import { byId } from '../collections';
 import { entityNames, type EntityName, type Row, type RowSet } from '../entities/entities';
 import { ownerKeys, parentId } from '../entities/foreignKeys';
 import { dotted } from '../problems/naming';
+import { byIdInChunks, filterInChunks } from '../transfer/chunked';
 import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 
 /** Something in a backup that has been deleted since, with all that went with it. */
@@ -20,13 +21,12 @@ export interface DeletedItem {
 /** Where a backup's row stands in the logbook. */
 export type Standing = (id: string) => 'live' | 'deleted' | 'unknown';
 
-function titler(rows: RowSet): (entity: EntityName, row: Row) => string {
-  const [gyms, levels, areas, problems] = [
-    byId(rows.gyms),
-    byId(rows.gradeLevels),
-    byId(rows.areas),
-    byId(rows.problems),
-  ];
+async function titler(
+  rows: RowSet,
+  pause: ProgressCallback,
+): Promise<(entity: EntityName, row: Row) => string> {
+  const [gyms, levels, areas] = [byId(rows.gyms), byId(rows.gradeLevels), byId(rows.areas)];
+  const problems = await byIdInChunks(rows.problems, pause);
   const problemTitle = (id: string): string => {
     const problem = problems.get(id);
     if (!problem) return 'A problem';
@@ -58,14 +58,13 @@ export async function deletedItems(
 ): Promise<DeletedItem[]> {
   const items: DeletedItem[] = [];
   const itemOf = new Map<string, DeletedItem>();
-  const titleOf = titler(rows);
+  const titleOf = await titler(rows, pause);
   const isDuplicate = (row: Row): boolean => 'mergedInto' in row && row.mergedInto !== null;
   for (const entity of entityNames) {
     const owners = ownerKeys(entity);
     const all: Row[] = rows[entity];
-    const duplicates = all.filter(isDuplicate);
-    const keptFirst =
-      duplicates.length === 0 ? all : all.filter((row) => !isDuplicate(row)).concat(duplicates);
+    const kept = await filterInChunks(all, pause, (row) => !isDuplicate(row));
+    const keptFirst = kept.concat(await filterInChunks(all, pause, isDuplicate));
     await forEachInChunks(keptFirst, pause, (row) => {
       const stands = standing(row.id);
       if (stands === 'live' || (stands === 'unknown' && items.length === 0)) return;

@@ -4,7 +4,7 @@ import { mergesAmong } from '../entities/merges';
 import type { Held } from '../import/plan/NewRows';
 import { isAtNoon } from '../sessions/knownTimes';
 import { nameKey } from '../text/names';
-import { filterInChunks } from '../transfer/chunked';
+import { byIdInChunks, filterInChunks } from '../transfer/chunked';
 import { Pairing } from '../transfer/Pairing';
 import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 import { shownProblems } from '../transfer/shownProblems';
@@ -34,8 +34,7 @@ export async function findCopies(
     copies.set(id, copy);
     taken.add(copy.id);
   }
-  const stored = new Map<string, Problem>();
-  await forEachInChunks(held.problems, pause, (problem) => stored.set(problem.id, problem));
+  const stored = await byIdInChunks(held.problems, pause);
   function linkProblem(problem: Problem | undefined, copy: Problem | undefined): void {
     if (!problem || !copy || copies.has(problem.id)) return;
     link(problem.id, stored.get(copy.id));

@@ -1,4 +1,8 @@
 import type { Fields } from '../entities/entities';
+import { DAY } from '../time';
+
+/** A problem that a file hasn't mentioned for this long is taken to be off the wall. */
+export const GONE_AFTER = 60 * DAY;
 
 export interface When {
   /** For a date without a time, local noon. */
@@ -91,6 +95,8 @@ export interface ClimbLog {
   sessions: FileSession[];
   /** In the order they were climbed. */
   climbs: FileClimb[];
+  /** What was decided without asking. */
+  assumptions: string[];
   skipped: RowRemark[];
   /** Rows that are imported with a value shortened or left out. */
   adjusted: RowRemark[];

@@ -45,11 +45,11 @@ export function vocabulary<Meaning extends string>(
   };
 }
 
-/** What spreadsheets and scripts write where there is no value. */
+/** What spreadsheets and scripts write where there is no value, and ditto marks. */
 export function isPlaceholder(cell: string): boolean {
   return (
     cell.length < 10 &&
-    /^(nan|nat|null|none|undefined|#?n\/?a|#(ref|value|div\/0)!|[-–—?]+)$/i.test(cell)
+    /^(nan|nat|null|none|undefined|#?n\/?a|#(ref|value|div\/0)!|[-–—?]+|["”〃]|ditto)$/i.test(cell)
   );
 }
 

@@ -21,6 +21,15 @@ export async function filterInChunks<T>(
   return results;
 }
 
+export async function byIdInChunks<T extends { id: string }>(
+  rows: readonly T[],
+  onProgress: ProgressCallback,
+): Promise<Map<string, T>> {
+  const map = new Map<string, T>();
+  await forEachInChunks(rows, onProgress, (row) => map.set(row.id, row));
+  return map;
+}
+
 export async function groupInChunks<T, Key>(
   items: readonly T[],
   onProgress: ProgressCallback,

@@ -1,15 +1,15 @@
 import type { Problem } from '../entities/entities';
 import { Merges } from '../entities/merges';
 import { combinedProblem } from '../problems/mergedProblem';
-import { forEachInChunks, type ProgressCallback } from './progress';
+import { byIdInChunks } from './chunked';
+import type { ProgressCallback } from './progress';
 
 /** For the id of each of a logbook's problems, the problem that it is shown as after any merge. */
 export async function shownProblems(
   problems: Problem[],
   pause: ProgressCallback,
 ): Promise<Map<string, Problem>> {
-  const shown = new Map<string, Problem>();
-  await forEachInChunks(problems, pause, (problem) => shown.set(problem.id, problem));
+  const shown = await byIdInChunks(problems, pause);
   const merges = new Merges(
     problems.filter(({ mergedInto }) => mergedInto && shown.has(mergedInto)),
   );

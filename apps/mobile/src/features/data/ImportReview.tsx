@@ -77,7 +77,7 @@ function Details({ reading, onAnswer, onGradeOrders }: ImportReviewProps): React
 /** What a file would add, or the next question about it. */
 export function ImportReview(props: ImportReviewProps): ReactNode {
   const { reading, onAnswer } = props;
-  const { file, obstacle, interpretation } = reading;
+  const { file, obstacle } = reading;
   const question = obstacle instanceof Question ? obstacle : null;
   const preview = reading.obstacle ? null : reading.preview;
   return (
@@ -101,7 +101,7 @@ export function ImportReview(props: ImportReviewProps): ReactNode {
         <>
           <ChangedRows changes={preview.changes} onChange={(choices) => onAnswer({ choices })} />
           {preview.totals.attempts > 0 && <FirstRows rows={preview.firstRows} />}
-          <Assumptions assumptions={interpretation?.assumptions ?? []} />
+          <Assumptions assumptions={preview.assumptions} />
         </>
       )}
       <Details {...props} />

@@ -14,12 +14,19 @@ interface QuestionControlProps {
   onAnswer: (answers: Answers) => void;
 }
 
+const GYMS_OFFERED = 10;
+
 /** What answers a question, or changes its answer. */
 export function QuestionControl({ subject, reading, onAnswer }: QuestionControlProps): ReactNode {
   const { answers, table, interpretation } = reading;
   switch (subject.topic) {
-    case 'gym':
-      return <GymChoice value={answers.gym} onChange={(gym) => onAnswer({ gym })} />;
+    case 'gym': {
+      const places = interpretation?.lists.find(({ kind }) => kind === 'place')?.values ?? [];
+      const inFile = places.flatMap(({ meaning }) => meaning || []).slice(0, GYMS_OFFERED);
+      return (
+        <GymChoice value={answers.gym} inFile={inFile} onChange={(gym) => onAnswer({ gym })} />
+      );
+    }
     case 'dayOrder':
       return (
         <DayOrderChoice value={answers.dayOrder} onChange={(dayOrder) => onAnswer({ dayOrder })} />

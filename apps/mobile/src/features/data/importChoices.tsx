@@ -1,4 +1,5 @@
 import type { Reader } from '@logbook/client/store/Reader';
+import { distinct } from '@logbook/core/collections';
 import { NAME_MAX } from '@logbook/core/entities/fields';
 import type { DayOrder, Option } from '@logbook/core/import/answers';
 import { useState, type ReactNode } from 'react';
@@ -86,10 +87,14 @@ export function YearChoice({ value, onChange }: ChoiceProps<number>): ReactNode 
 const loadGymNames = async (db: Reader): Promise<string[]> =>
   (await db.live('gyms')).map(({ name }) => name);
 
-export function GymChoice({ value, onChange }: ChoiceProps<string>): ReactNode {
+export function GymChoice({
+  value,
+  onChange,
+  inFile,
+}: ChoiceProps<string> & { inFile: string[] }): ReactNode {
   const names = useLogbookQuery(loadGymNames) ?? [];
   const [typed, setTyped] = useState('');
-  const options = value === undefined || names.includes(value) ? names : [...names, value];
+  const options = distinct([...inFile, ...names, ...(value === undefined ? [] : [value])]);
   const submit = (): void => {
     if (typed.trim() !== '') onChange(typed.trim());
     setTyped('');

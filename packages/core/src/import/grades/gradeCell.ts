@@ -47,15 +47,16 @@ const hideBrackets = (text: string): string =>
 /** Splits a list at its separators, or at the spaces between grades of one scale. */
 function splitList(cell: string): string[] {
   const masked = hideBrackets(cell);
-  const grades = masked.match(SCALE_GRADE) ?? [];
+  const scales = new Set(masked.match(SCALE_GRADE)?.map((grade) => difficulty(grade)?.scale));
+  const rest = masked.replace(SCALE_GRADE, '').replace(/\d\d?[x×]|[x×]\d\d?/gi, '');
+  // A plain number may be a Font grade, but beside a V grade it is something else.
   const isBareList =
-    new Set(grades.map((grade) => difficulty(grade)?.scale)).size === 1 &&
-    /^[\s_?]*$/.test(masked.replace(SCALE_GRADE, '').replace(/\d\d?[x×]|[x×]\d\d?/gi, ''));
+    scales.size <= 1 && (scales.has('V scale') ? /^[\s_?]*$/ : /^[\s_?\d+]*$/).test(rest);
   const isSlashed = /^v\w+(\/v\w+){2,}$/i.test(masked);
   const separator = isSlashed
     ? /\//g
     : isBareList
-      ? /(?<=[\dabc+_?qund級段]-?)\s+(?=[^\s_x×/–-])(?!kyu|dan)/gi
+      ? /(?<=[\dabc+_?qund級段]-?)\s+(?=[^\s_x×/+–-])(?!kyu|dan)/gi
       : /(?<!^\d),|,(?!\d$)|[;\n、]| (?:and|&|\+) /gi;
   const items: string[] = [];
   let start = 0;

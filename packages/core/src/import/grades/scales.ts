@@ -95,7 +95,7 @@ export function difficulties(labels: string[]): (Difficulty | null)[] {
 
 const unrankedWord = vocabulary({
   unranked:
-    'ungraded, unrated, unknown, no grade, joker, wildcard, mystery, project, comp, warm up, warm ups, v',
+    'ungraded, unrated, unknown, no grade, joker, wildcard, mystery, project, comp, traverse, circuit, warm up, warm ups, v',
 });
 
 export function isUnranked(label: string): boolean {

@@ -1,23 +1,19 @@
-import { distinct, groupBy, sorted } from '../../collections';
+import { distinct, groupBy } from '../../collections';
 import type { GradeLevel, GradingSystem, Gym, Problem } from '../../entities/entities';
 import { NAME_MAX } from '../../entities/fields';
 import { compareLevels } from '../../grades/order';
 import { freeName } from '../../text/uniqueNames';
 import { Question, type Answers, type Option } from '../answers';
-import type { ClimbLog, FileProblem } from '../climbLog';
+import type { ClimbLog } from '../climbLog';
 import { axisOf, gradeKey, isUnranked, mainScale } from '../grades/scales';
 import { checkLimit } from '../limits';
 import { matchKey, quoted, quotedList } from '../words';
 import { gymPart } from './fingerprint';
 import type { Held, NewRows } from './NewRows';
-import { planLevels, type GradeChange, type UsedGrade } from './planLevels';
+import { conversions, planLevels, type GradeChange, type UsedGrade } from './planLevels';
+import { byName, gradesOf, ranksAgree, statedSystem, type ProblemGroup } from './problemGroups';
 
 export type Placement = Pick<Problem, 'gymId' | 'areaId' | 'gradeLevelId'>;
-
-/** A file's problems that have one gym, area, grade and status, and so are placed alike. */
-export interface ProblemGroup extends Pick<FileProblem, 'gym' | 'area' | 'grade' | 'status'> {
-  count: number;
-}
 
 export interface GymPlanning {
   log: ClimbLog;
@@ -31,43 +27,11 @@ export interface GymPlanning {
 
 const named = <T extends { name: string }>(rows: T[], name: string): T | undefined =>
   rows.find((row) => matchKey(row.name) === matchKey(name));
-const total = (groups: ProblemGroup[]): number => groups.reduce((sum, { count }) => sum + count, 0);
-
-/** Groups by a name, however it is spelled, under its commonest spelling. */
-function byName(
-  groups: ProblemGroup[],
-  nameOf: (group: ProblemGroup) => string,
-  keyOf: (name: string) => string = matchKey,
-): [string, ProblemGroup[]][] {
-  return Array.from(groupBy(groups, (group) => keyOf(nameOf(group))).values(), (members) => {
-    const spellings = sorted(groupBy(members, nameOf), ([, a], [, b]) => total(b) - total(a));
-    return [spellings[0]?.[0] ?? '', members];
-  });
-}
-
-const gradesOf = (groups: ProblemGroup[]): UsedGrade[] =>
-  byName(groups, ({ grade }) => grade.label, gradeKey).flatMap(([label, members]) =>
-    members[0] ? { ...members[0].grade, label, count: total(members) } : [],
-  );
-
-/** The system that an export says a gym is on now. Only archived problems can be on another. */
-const statedSystem = (groups: ProblemGroup[]): string | null =>
-  (groups.find(({ status }) => status === 'active') ?? groups.at(-1))?.grade.system ?? null;
-
-/** Whether the file ranks the grades of all its gyms alike. */
-function ranksAgree(groups: ProblemGroup[]): boolean {
-  const grades = groups.map(({ grade }) => grade).filter(({ rank }) => rank !== null);
-  const pairs = distinct(grades.map(({ rank, label }) => `${rank} ${matchKey(label)}`)).length;
-  return (
-    grades.every(({ rank }) => rank !== undefined) &&
-    pairs === distinct(grades.map(({ rank }) => rank)).length &&
-    pairs === distinct(grades.map(({ label }) => matchKey(label))).length
-  );
-}
 
 /** Finds or makes the gym, area and level of each group of problems. */
 export class GymPlanner {
   readonly gradeChanges: GradeChange[] = [];
+  readonly assumptions: string[] = [];
   private readonly planning: GymPlanning;
 
   constructor(planning: GymPlanning) {
@@ -208,16 +172,30 @@ export class GymPlanner {
   /** The system's level ids by `gradeKey`, after adding the grades that it lacks. */
   private levelIds(systemId: string, grades: UsedGrade[], gymNames: string[]): Map<string, string> {
     const ids = this.knownLevelIds(systemId);
-    const missing = this.missingFrom(systemId, grades);
+    const existing = this.levelsOf(systemId);
+    const converted = conversions(existing, this.missingFrom(systemId, grades));
+    const wanted = grades.map((grade) => ({
+      ...grade,
+      label: converted.get(grade.label) ?? grade.label,
+    }));
+    const once = new Map(wanted.map((grade) => [gradeKey(grade.label), grade]));
+    const missing = this.missingFrom(systemId, Array.from(once.values()));
     const system = this.all('gradingSystems').find(({ id }) => id === systemId);
-    if (missing.length === 0 || !system) return ids;
-    const order = new Map(Object.entries(this.planning.answers.gradeOrders ?? {})).get(system.name);
-    const change = planLevels(
-      { system, existing: this.levelsOf(systemId), missing, gymNames, order },
-      this.planning.rows,
-    );
-    this.gradeChanges.push(change);
-    for (const { level } of change.levels) ids.set(gradeKey(level.label), level.id);
+    if (system && missing.length > 0) {
+      const order = new Map(Object.entries(this.planning.answers.gradeOrders ?? {})).get(
+        system.name,
+      );
+      const change = planLevels({ system, existing, missing, gymNames, order }, this.planning.rows);
+      this.gradeChanges.push(change);
+      for (const { level } of change.levels) ids.set(gradeKey(level.label), level.id);
+    }
+    converted.forEach((to, from) => ids.set(gradeKey(from), ids.get(gradeKey(to)) ?? ''));
+    if (converted.size > 0) {
+      const pairs = Array.from(converted, ([from, to]) => `${from} as ${to}`).join(', ');
+      this.assumptions.push(
+        `The grades at ${quotedList(gymNames)} are on two scales, and too many for one system. This reads ${pairs}.`,
+      );
+    }
     return ids;
   }
 }

@@ -21,6 +21,8 @@ export interface ImportPlan {
   /** The added attempts that don't come from a correction. */
   fresh: Attempt[];
   gradeChanges: GradeChange[];
+  /** What was decided without asking. */
+  assumptions: string[];
   corrections: Correction[];
   /** The attempts that applied corrections take the place of. */
   replaced: Attempt[];
@@ -95,7 +97,7 @@ export async function planImport(
   );
 
   const planning = { log, held, rows, answers, gymIds: matches.gymIds };
-  const { problems, patches, gradeChanges } = await planProblems(
+  const { problems, patches, gradeChanges, assumptions } = await planProblems(
     planning,
     found,
     pauseAt(onProgress, 0.4),
@@ -111,6 +113,7 @@ export async function planImport(
     added: rows.added,
     fresh: attempts.fresh,
     gradeChanges,
+    assumptions,
     corrections,
     replaced,
     patches,

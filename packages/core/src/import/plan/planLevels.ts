@@ -1,4 +1,5 @@
 import type { GradeLevel, GradingSystem } from '../../entities/entities';
+import { gradeAt } from '../../grades/equivalents';
 import { compareLevels } from '../../grades/order';
 import { preset } from '../../grades/presets';
 import { MAX_LEVELS, MIN_LEVELS } from '../../grades/systemInput';
@@ -88,6 +89,23 @@ function withWholeScale(grades: UsedGrade[]): UsedGrade[] {
         !keys.includes(gradeKey(label)) && (scale !== 'Colours' || index < highest),
     );
   return [...grades, ...unused].slice(0, MAX_LEVELS);
+}
+
+/** Two scales may be too many levels for one system. Gives the main scale's nearest grade for each of the other's. */
+export function conversions(existing: GradeLevel[], missing: UsedGrade[]): Map<string, string> {
+  const scale = mainScale(
+    existing.length > 0 ? existing.map(({ label }) => ({ label, count: 1 })) : missing,
+  );
+  if (existing.length + missing.length <= MAX_LEVELS || (scale !== 'Font' && scale !== 'V scale'))
+    return new Map();
+  const found = difficulties(labelsOf(missing));
+  return new Map(
+    missing.flatMap(({ label }, index) => {
+      const own = found[index];
+      if (!own || own.scale === scale || axisOf(own.scale) !== 'public') return [];
+      return [[label, gradeAt(own.value, scale === 'Font' ? 'Font' : 'V')]];
+    }),
+  );
 }
 
 /** Adds the grades that a system lacks, and puts all its levels in order. */

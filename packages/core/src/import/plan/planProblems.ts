@@ -1,15 +1,12 @@
 import type { Fields, Problem } from '../../entities/entities';
-import { DAY } from '../../time';
 import { groupInChunks } from '../../transfer/chunked';
 import { forEachInChunks, type ProgressCallback } from '../../transfer/progress';
-import type { FileProblem } from '../climbLog';
+import { GONE_AFTER, type FileProblem } from '../climbLog';
 import { dayText, localDayNumber } from '../reading/calendar';
 import { matchKey } from '../words';
 import type { ProblemMatches } from './matchProblems';
 import { GymPlanner, type GymPlanning, type Placement } from './planGyms';
 import type { GradeChange } from './planLevels';
-
-const ARCHIVE_AFTER = 60 * DAY;
 
 /** What a corrected row can change of a problem. */
 export type ProblemPatch = Partial<
@@ -24,6 +21,7 @@ interface ProblemPlan {
   problems: Map<FileProblem, Problem>;
   patches: Map<string, ProblemPatch>;
   gradeChanges: GradeChange[];
+  assumptions: string[];
 }
 
 function addProblem(
@@ -47,7 +45,7 @@ function addProblem(
     tags: filed.tags,
     note: filed.note,
     setDate,
-    status: filed.status ?? (comesDown && idle >= ARCHIVE_AFTER ? 'archived' : 'active'),
+    status: filed.status ?? (comesDown && idle >= GONE_AFTER ? 'archived' : 'active'),
     climbedBefore: filed.climbedBefore ?? 'no',
     dismissed: filed.dismissed,
     mergedInto: null,
@@ -99,6 +97,7 @@ export async function planProblems(
     problems: known,
     patches: new Map(),
     gradeChanges: planner.gradeChanges,
+    assumptions: planner.assumptions,
   };
   for (const group of unplaced) {
     const placement = placements.get(group);

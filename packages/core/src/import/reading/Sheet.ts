@@ -7,6 +7,7 @@ import type { Column } from './columns';
 import type { Mapping } from './evidence';
 import type { Field } from './fields';
 import { isOurExport } from './mapping';
+import { isTick } from './outcomeWords';
 
 // Terminal colour codes, control characters other than tab and line ends, and stray BOMs.
 const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0b\x0c\x0e-\x1f\ufeff]/g;
@@ -115,7 +116,8 @@ export class Sheet {
       else if (date === above) repeats++;
       above = date;
     });
-    this.isFilledDown = blanks > repeats;
+    // Under "Date sent", a blank means not yet.
+    this.isFilledDown = blanks > repeats && !this.mapping.date?.[0]?.words.some(isTick);
     if (!this.isFilledDown && (!this.has('gym') || this.has('crag'))) return;
 
     const carried = this.isFilledDown ? DAY_FIELDS : (['gym'] as const);

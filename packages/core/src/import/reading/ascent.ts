@@ -100,7 +100,13 @@ export function ascentReader(
     row: TableRow,
     field: 'tries' | 'fails' | 'sends' | 'attemptNumber',
   ): number | null {
-    const cell = sheet.cell(row, field);
+    const counts = sheet.mapping[field]?.flatMap(
+      (column) => countIn(row, sheet.text(row, column)) ?? [],
+    );
+    return counts?.length ? counts.reduce((sum, count) => sum + count) : null;
+  }
+
+  function countIn(row: TableRow, cell: string): number | null {
     if (cell === '') return null;
     const count = readCount(cell);
     if (count === null && !isTick(cell))

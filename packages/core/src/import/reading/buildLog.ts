@@ -12,6 +12,8 @@ import { isNo } from './outcomeWords';
 import { problemFinder } from './problemFinder';
 import { markUnknownTimes, sessionFinder } from './sessionFinder';
 
+type Contents = Omit<ClimbLog, 'assumptions' | 'skipped' | 'adjusted'>;
+
 const readQuality = remembering((cell) => qualitySchema.safeParse(readNumber(cell)).data ?? null);
 
 /** Rows of the same time keep the file's order, which is backwards if it lists newest first. */
@@ -40,10 +42,10 @@ export async function buildLog(
   climbed: ClimbedEntry[],
   unclimbed: Entry[],
   onProgress: ProgressCallback,
-): Promise<Omit<ClimbLog, 'skipped' | 'adjusted'>> {
+): Promise<Contents> {
   const { sheet, remark } = context;
   const { isOurs } = sheet;
-  const log: Omit<ClimbLog, 'skipped' | 'adjusted'> = {
+  const log: Contents = {
     isOurs,
     listsAttempts: listsAttempts(sheet),
     gyms: new Map(),

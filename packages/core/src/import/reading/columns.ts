@@ -70,7 +70,7 @@ function steps({ first }: Column): number[] {
 }
 
 /** Fewer steps than this in one direction may be chance. */
-const TELLING_STEPS = 4;
+const TELLING_STEPS = 3;
 
 /** Its numbers only ever rise, or only fall, like a running total. */
 export function isMonotonic(column: Column): boolean {
@@ -83,5 +83,9 @@ export function isMonotonic(column: Column): boolean {
 
 /** Its numbers go up by one with each row, so they count the rows. */
 export function isRowCounter(column: Column): boolean {
-  return isMonotonic(column) && steps(column).every((step) => Math.abs(step) === 1);
+  return (
+    column.first.length > TELLING_STEPS + 2 &&
+    isMonotonic(column) &&
+    steps(column).every((step) => Math.abs(step) === 1)
+  );
 }

@@ -21,7 +21,7 @@ const singleWord = vocabulary({
     'rope, ropes, roped, lead, leading, sport, trad, top rope, top roping, tr, auto belay, auto, route, routes, speed, second, follow, multipitch, aid, ice, alpine, dws, deep water solo, solo, winter, mixed, scrambling, via ferrata, vorstieg, seil, voie',
   outdoors: 'outdoor, outdoors, outside, out, crag, rock, draußen, fels, exterieur, falaise',
   other:
-    'hangboard, hangboarding, fingerboard, hangs, campus board, pull ups, pull up, push ups, weights, lifting, strength, conditioning, core, stretching, mobility, yoga, cardio, run, running, exercise, workout, rest, rest day',
+    '4x4, 4x4s, hangboard, hangboarding, fingerboard, hangs, campus board, pull ups, pull up, push ups, weights, lifting, strength, conditioning, core, stretching, mobility, yoga, cardio, run, running, exercise, workout, rest, rest day',
 });
 
 type Word = ReturnType<typeof singleWord>;

@@ -7,7 +7,7 @@ import { columnName, isMonotonic, isRowCounter, share, type Column } from './col
 import { holdsDates, holdsGrades, holdsNumbers, holdsYesAndNo } from './evidence';
 import type { Field } from './fields';
 import { fieldOf, sideColumns } from './mapping';
-import { decidesOutcome } from './outcomes';
+import { decidesOutcome, gradeColumnsByOutcome } from './outcomes';
 import { isNo, isTick, isYes, outcomeWord } from './outcomeWords';
 import type { Sheet } from './Sheet';
 
@@ -17,13 +17,22 @@ const ROWS_CHECKED = 500;
 /** Up to this share of rows may be slips of the pen, which are skipped one by one. */
 const SLIPS = 0.1;
 
+/** Words of the climber's own that hint at a fail. They only ever lead to a question. */
+const FAIL_HINT =
+  /(n[’']?t|\bnot|\bno|never) (quite )?(finish|sen[dt]|top|get|do|complete|make|stick)|\b(almost|nearly|so close|next time|gave up|bailed|dnf|project(ing)?|unsent|failed)\b/i;
+const WEEKDAY_HEADING = /day|^dow$/;
+
 const examples = (column: Column): string => quotedList(column.commonest.map(([value]) => value));
 const isCode = (cell: string): boolean => Array.from(cell).length <= 2;
 
 /** Whether no column tells a send from a fail. */
 function lacksOutcome({ mapping }: Sheet): boolean {
-  return !mapping.tally && !mapping.sends && !mapping.outcome?.some(decidesOutcome);
+  const isSplit = gradeColumnsByOutcome(mapping.grade ?? []).size > 0;
+  return !isSplit && !mapping.tally && !mapping.sends && !mapping.outcome?.some(decidesOutcome);
 }
+
+const hintsAtFails = (column: Column): boolean =>
+  share(column, (cell) => outcomeWord(cell) === 'fail' || FAIL_HINT.test(cell)) > 0;
 
 function mayBeOutcome(column: Column): boolean {
   const { commonest, hasBlanks } = column;
@@ -31,12 +40,12 @@ function mayBeOutcome(column: Column): boolean {
     const isUniform = commonest.length === 1 && !hasBlanks;
     return !isUniform || (!holdsNumbers(column) && share(column, isYes) === 0);
   }
-  if (column.filled === 0) return false;
-  if (/status|progress|went|^tick/.test(column.key)) return true;
+  if (column.filled === 0 || WEEKDAY_HEADING.test(column.key)) return false;
+  if (/status|progress|went|verdict|^tick|^did|^got/.test(column.key) || hintsAtFails(column))
+    return true;
   if (column.words.some((word) => outcomeWord(word) === 'send')) return !isRowCounter(column);
   if (commonest.length > 12 || holdsNumbers(column) || holdsGrades(column)) return false;
-  const hasOutcomeWord = (cell: string): boolean =>
-    wordsOf(cell).some((word) => isTick(word) || (isNo(word) && word !== '0'));
+  const hasOutcomeWord = (cell: string): boolean => isNo(cell) || wordsOf(cell).some(isTick);
   const isMarks = commonest.length <= 4 && share(column, isCode) === 1;
   return (
     isMarks ||
@@ -48,6 +57,12 @@ function mayBeOutcome(column: Column): boolean {
 function doubtOfUnused(column: Column, sheet: Sheet): Doubt | null {
   if (lacksOutcome(sheet) && mayBeOutcome(column)) {
     return [`has ${examples(column)}, which may say whether a climb was sent`, ['outcome']];
+  }
+  if (sheet.has('sends') && holdsNumbers(column) && column.words.some(isTick)) {
+    return [
+      `has the numbers ${examples(column)}, which may count more climbs`,
+      ['sends', 'tries', 'fails'],
+    ];
   }
   const namesKinds = /^(type|typ|kind|category|activity|exercise|(climb|climbing|route)type)$/.test(
     column.key,
@@ -107,7 +122,7 @@ function doubtOf(column: Column, sheet: Sheet): Doubt | null {
         : null;
     case 'note':
     case 'tags':
-      return lacksOutcome(sheet) && share(column, (cell) => outcomeWord(cell) === 'fail') > 0
+      return lacksOutcome(sheet) && hintsAtFails(column)
         ? [`has ${examples(column)}, which may say whether a climb was sent`, ['outcome', field]]
         : null;
     default:

@@ -1,17 +1,16 @@
 import type { Answers } from '../answers';
 import type { When } from '../climbLog';
-import { gradesText, isRopeGrade, readGrades, type GradeItem } from '../grades/gradeCell';
+import type { GradeItem } from '../grades/gradeCell';
 import { UNGRADED } from '../grades/scales';
 import { MAX_TRIES_PER_ROW } from '../limits';
 import type { TableRow } from '../table/Table';
 import { quoted } from '../words';
 import { ascentReader, readCount, type Ascent, type Remark } from './ascent';
 import { localDayNumber, type Calendar } from './calendar';
-import { columnName, type Column } from './columns';
-import { disciplineReader, disciplineTitles, disciplineWord } from './disciplines';
+import { disciplineReader, disciplineTitles } from './disciplines';
 import { LEFT_OUT, type Glossary } from './Glossary';
-import { outcomeWord } from './outcomeWords';
 import { NO_GYM, gymReader } from './places';
+import { gradeReader } from './rowGrades';
 import type { Sheet } from './Sheet';
 import { Skip, UNANSWERED } from './Skip';
 
@@ -67,74 +66,6 @@ function scopeReader({ sheet, glossary }: ReadingContext): (row: TableRow) => Sk
   return (row) => checks.reduce<Skip | null>((skip, check) => skip ?? check(row), null);
 }
 
-function gradeMeaning(column: Column, cell: string): string {
-  if (isRopeGrade(cell) || disciplineWord(cell) === 'other') return LEFT_OUT;
-  const isV = column.words.includes('v') || column.key === 'vgrade';
-  return gradesText(readGrades(isV && /^(\d\d?(?![a-z])|b$)/i.test(cell) ? `V${cell}` : cell));
-}
-
-/** A cell of a tally: a number, strokes, or a few words such as "2, tried 3 others". */
-function readTally(cell: string): { sent: number; unsent: number; isExact: boolean } {
-  const count = /^[|ilx✓]*$/i.test(cell) ? cell.length : readCount(cell);
-  if (count !== null) return { sent: count, unsent: 0, isExact: true };
-  const [, before, word = '', after] =
-    /^(?:(\d+)(?:\.\d+)?)?[\s,(]*([a-z]*) ?(\d+(?![.\d]))?/i.exec(cell) ?? [];
-  if (outcomeWord(word) !== 'fail') return { sent: Number(before ?? 0), unsent: 0, isExact: false };
-  // In "2 tried" the one number counts the tries.
-  return {
-    sent: Number((after && before) ?? 0),
-    unsent: Number(after ?? before ?? 1),
-    isExact: false,
-  };
-}
-
-function gradeReader({
-  sheet,
-  glossary,
-  remark,
-}: ReadingContext): (row: TableRow) => GradeItem[] | Skip {
-  const readers = new Map(
-    sheet.mapping.grade?.map((column) => {
-      const read = (cell: string): string =>
-        sheet.has('rank') ? cell || UNGRADED : gradeMeaning(column, cell);
-      return [column, glossary.reader('grade', column, read)];
-    }),
-  );
-
-  function tallied(row: TableRow, column: Column): GradeItem[] {
-    const cell = sheet.text(row, column);
-    const { sent, unsent, isExact } = readTally(cell);
-    if (!isExact) {
-      remark(
-        row,
-        `${quoted(cell)} under ${columnName(column)} is read as ${sent} sent and ${unsent} not sent`,
-      );
-    }
-    return readGrades(column.heading)
-      .flatMap((item): GradeItem[] => [
-        { ...item, count: sent },
-        { ...item, count: unsent, outcome: 'fail' },
-      ])
-      .filter(({ count }) => count > 0);
-  }
-
-  return (row) => {
-    const column = sheet.columnOf(row, 'grade');
-    if (!column) {
-      const items = sheet.mapping.tally?.flatMap((one) => tallied(row, one)) ?? [];
-      return items.length > 0 ? items : new Skip('It counts no climbs');
-    }
-    const cell = sheet.text(row, column);
-    const meaning = readers.get(column)?.(cell);
-    // A file that ranks its grades has named them exactly.
-    if (meaning) return sheet.has('rank') ? [{ label: meaning, count: 1 }] : readGrades(meaning);
-    if (cell === '') return new Skip('It has no grade');
-    return new Skip(
-      isRopeGrade(cell) ? disciplineTitles.ropes : `${quoted(cell)} isn’t a boulder’s grade`,
-    );
-  };
-}
-
 /** Several sends on a row that names no problem are so many problems. Its fails go to the first. */
 function spread(ascent: Ascent): Ascent[] {
   const implies = ascent.fails > 0 && ascent.implies === 'no' ? 'tried' : ascent.implies;
@@ -149,7 +80,7 @@ export function entryReader(
   const { sheet, calendar, glossary, answers, now, remark } = context;
   const outOfScope = scopeReader(context);
   const readGym = gymReader(sheet, glossary, answers);
-  const readItems = gradeReader(context);
+  const readItems = gradeReader(sheet, glossary, remark);
   const readAscent = ascentReader(sheet, glossary, remark);
   // An export must come back whole, even what a wrong clock once logged.
   const lastDay = sheet.has('rank') && sheet.has('problemId') ? Infinity : localDayNumber(now);

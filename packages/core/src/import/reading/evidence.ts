@@ -6,7 +6,7 @@ import { isRowCounter, share, type Column } from './columns';
 import { isPlainlyDate, readClock, readStamp } from './dates';
 import { disciplineWord, isSetting } from './disciplines';
 import type { Field } from './fields';
-import { askedBy } from './outcomes';
+import { askedBy, decidesOutcome } from './outcomes';
 import { isTick, isYesOrNo, outcomeWord } from './outcomeWords';
 
 /** The columns that each field is read from, the first choice first. */
@@ -77,7 +77,7 @@ export const fitsField: Partial<Record<Field, Check>> = {
   sends: (column) => holdsCounts(column) && !isRowCounter(column),
   count: (column) => holdsCounts(column) && !isRowCounter(column),
   status: (column) => isEmpty(column) || mostly(column, statusWord),
-  outcome: (column) => !holdsCounts(column),
+  outcome: (column) => !holdsCounts(column) && !holdsGrades(column),
   // Beside a gym on the same rows, a "Location" is a town or a wall.
   crag: (column, { gym }) =>
     column.key !== 'location' ||
@@ -96,6 +96,11 @@ export const fitsField: Partial<Record<Field, Check>> = {
 
 function holdsDisciplines(column: Column): boolean {
   if (holdsYesAndNo(column)) return (disciplineWord(column.key) ?? 'other') !== 'other';
+  if (
+    /in(door|side).*out|out(door|side).*in/.test(column.key) ||
+    (column.commonest.length === 2 && share(column, (cell) => /^[io]$/i.test(cell)) === 1)
+  )
+    return true;
   const isTelling = (cell: string): boolean =>
     /^(out|in)(door|side)|^boulder|^top ?rop|^lead$/i.test(cell);
   const hasFewValues = column.commonest.length <= 8;
@@ -106,17 +111,24 @@ function holdsDisciplines(column: Column): boolean {
   );
 }
 
+function holdsOutcomes(column: Column, { outcome = [] }: Mapping): boolean {
+  if (!holdsYesAndNo(column)) return holdsTicks(column);
+  const asked = askedBy(column);
+  if (asked === 'flash' || asked === 'repeat') return true;
+  // "Project: yes" may be said of a problem that was sent in the end, and "Top rope?" isn't about a top.
+  return (
+    !!asked &&
+    !/proj/.test(column.key) &&
+    !disciplineWord(column.key) &&
+    !outcome.some(decidesOutcome)
+  );
+}
+
 /** Values that tell their field under any heading. */
-export const showsField: [Field, (column: Column) => boolean][] = [
+export const showsField: [Field, (column: Column, mapping: Mapping) => boolean][] = [
   ['date', holdsDates],
   ['grade', holdsGrades],
-  // "Project: yes" may be said of a problem that was sent in the end.
-  [
-    'outcome',
-    (column) =>
-      holdsTicks(column) ||
-      (holdsYesAndNo(column) && !!askedBy(column) && !/proj/.test(column.key)),
-  ],
+  ['outcome', holdsOutcomes],
   ['discipline', holdsDisciplines],
   ['holdColor', (column) => mostly(column, swatchHex)],
 ];

@@ -61,6 +61,7 @@ const declared = {
   },
   sends: {
     title: 'Number of sends',
+    several: true,
     headings: 'sends, sent, send, tops, completed, completions, successes',
   },
   count: {

@@ -5,6 +5,8 @@ import { difficulty } from '../grades/scales';
 import type { Column } from './columns';
 import { fitsField, holdsDates, holdsGrades, showsField, type Mapping } from './evidence';
 import { fieldNames, fields, usualHeadings, type Field } from './fields';
+import { gradeColumnsByOutcome } from './outcomes';
+import { isTick } from './outcomeWords';
 
 /** These matter enough to be found by one word of a longer heading, such as "Gym visited". */
 const KEY_WORDS: [Field, string[]][] = [
@@ -97,6 +99,12 @@ export async function recogniseColumns(
     if (field) assign(field, column);
   }
   if (!mapping.grade) for (const column of tallyColumns(free)) assign('tally', column);
+  if (!mapping.tally && !isOurs) {
+    for (const column of gradeColumnsByOutcome(
+      free.filter((one) => one.words.some(isTick) && holdsGrades(one)),
+    ).keys())
+      assign('grade', column);
+  }
   const wanted = (field: Field): boolean => field !== 'grade' || !mapping.tally;
 
   for (const field of fieldNames.filter(wanted)) {
@@ -115,8 +123,9 @@ export async function recogniseColumns(
       (column) => column.words.some((word) => keyWords.includes(word)) && fits(field, column),
     );
   }
-  for (const [field, shows] of showsField.filter(([one]) => wanted(one))) {
+  for (const [field, test] of showsField.filter(([one]) => wanted(one) && !isOurs)) {
     await onProgress(1);
+    const shows = (column: Column): boolean => test(column, mapping);
     // Of two columns of dates or grades that no heading explains, either may be the one.
     if (field === 'outcome' || field === 'discipline') claim(field, shows, true);
     else if (!mapping[field] && free.filter(shows).length === 1) claim(field, shows);

@@ -7,7 +7,7 @@ const ticks = {
     'redpoint, redpointed, rp, pinkpoint, ground up red point, ground up, gu, first send, rotpunkt',
   repeat: 'repeat, repeated, repeats, rpt, resend, resent, wiederholung',
   send: 'send, sends, sent, top, tops, topped, topped out, complete, completed, done, success, successful, tick, ticked, clean, finish, finished, first ascent, geschafft, reussi, 完登',
-  fail: 'fail, failed, failure, fall, fell, attempt, attempts, attempted, try, tried, project, projecting, proj, working, in progress, wip, unsent, unfinished, unsuccessful, not sent, no send, not yet, incomplete, not completed, did not finish, dnf, dab, retreat, zone, projekt, projet',
+  fail: 'fail, fails, failed, failure, fall, fell, attempt, attempts, attempted, try, tried, project, projects, projecting, proj, working, in progress, wip, unsent, unfinished, unsuccessful, not sent, no send, not yet, incomplete, not completed, did not finish, dnf, dab, retreat, zone, projekt, projet',
   ropes:
     'lead, led, tr, top rope, second, 2nd, follow, altld, solo, dws, aid, dog, hang dog, fell hung, greenpoint, roped solo, all free with rest',
   // theCrag's marks for a problem that hasn't been tried.
@@ -45,7 +45,8 @@ export const outcomeWord = remembering((cell): OutcomeWord | undefined => {
   const [, kind = '', how = ''] = /^(top ?rope|\S+) (.+)$/i.exec(cell) ?? [];
   if (tickWord(kind) === 'ropes') return 'ropes';
   if (!/^sent$/i.test(kind)) return undefined;
-  return tickWord(how) === 'x' ? 'redpoint' : tickWord(how);
+  const style = tickWord(how);
+  return style === 'x' ? 'redpoint' : /^dog$/i.test(how) ? 'fail' : style;
 });
 
 const isAmong = (cell: string, ...words: OutcomeWord[]): boolean =>

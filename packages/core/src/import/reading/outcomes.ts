@@ -1,4 +1,5 @@
 import { distinct } from '../../collections';
+import type { GradeItem } from '../grades/gradeCell';
 import { vocabulary } from '../words';
 import type { Column } from './columns';
 import { isPlainlyDate } from './dates';
@@ -86,4 +87,18 @@ export function outcomeReader(column: Column): (cell: string) => OutcomeMeaning 
         return word;
     }
   };
+}
+
+/** Where grades are listed under several headings such as "Sent" and "Projects", the outcome of each column. */
+export function gradeColumnsByOutcome(columns: Column[]): Map<Column, GradeItem['outcome']> {
+  const outcomes = columns.flatMap((column) => {
+    const words = column.words.map(outcomeWord);
+    const outcome = (['flash', 'repeat', 'fail', 'send'] as const).find((word) =>
+      words.includes(word),
+    );
+    return outcome && !/max|best|hardest|highest|^top/.test(column.key)
+      ? [[column, outcome] as const]
+      : [];
+  });
+  return new Map(outcomes.length > 1 ? outcomes : []);
 }

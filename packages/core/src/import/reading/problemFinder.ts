@@ -1,4 +1,4 @@
-import type { FileProblem } from '../climbLog';
+import { GONE_AFTER, type FileProblem } from '../climbLog';
 import { matchKey } from '../words';
 import { readCount } from './ascent';
 import type { ProblemDescriber } from './describeProblem';
@@ -11,6 +11,17 @@ const NAMESAKES_KEPT = 20;
 /** Two details agree unless both are given and differ. */
 export function agree(a: string | null, b: string | null): boolean {
   return !a || !b || matchKey(a) === matchKey(b);
+}
+
+/** A send in one go is a repeat if the problem may still be up, and otherwise a second flash. */
+function isFlashedAfterReset({ when, ascent }: ClimbedEntry, { climbs }: FileProblem): boolean {
+  const last = climbs.at(-1);
+  return (
+    ascent.implies === 'no' &&
+    ascent.fails === 0 &&
+    !!last?.sends &&
+    when.at - last.at >= GONE_AFTER
+  );
 }
 
 /**
@@ -42,10 +53,11 @@ export function problemFinder(
     const isFirstTry =
       sheet.cell(row, 'label') === '' && readCount(sheet.cell(row, 'attemptNumber')) === 1;
     const isFresh = climbed?.ascent.called === 'flash' || isFirstTry;
-    const isIt = ({ holdColor, area }: FileProblem): boolean =>
+    const isIt = (other: FileProblem): boolean =>
       !isFresh &&
-      agree(holdColor, sheet.cell(row, 'holdColor')) &&
-      agree(area, describer.area(row));
+      !(climbed && !sheet.has('board') && isFlashedAfterReset(climbed, other)) &&
+      agree(other.holdColor, sheet.cell(row, 'holdColor')) &&
+      agree(other.area, describer.area(row));
     const namesakes = known.get(key) ?? [];
     const earlier = id === '' ? namesakes.find(isIt) : namesakes[0];
     if (earlier) {

@@ -27,8 +27,6 @@ export interface Interpretation {
   columns: Column[];
   mapping: Mapping;
   lists: ValueList[];
-  /** What was decided without asking. */
-  assumptions: string[];
   questions: Question[];
   /** Null while there are questions. */
   log: ClimbLog | null;
@@ -78,8 +76,7 @@ export async function readLog(
   const columns = await profileColumns(table, pause);
   const mapping = await recogniseColumns(columns, answers.columns ?? {}, pause);
   const missing = missingFields(mapping).map(fieldQuestion);
-  if (missing.length > 0)
-    return { columns, mapping, lists: [], assumptions: [], questions: missing, log: null };
+  if (missing.length > 0) return { columns, mapping, lists: [], questions: missing, log: null };
 
   const sheet = await Sheet.read(table, columns, mapping, pause);
   const doubts = await columnQuestions(sheet, answers, pause);
@@ -123,8 +120,8 @@ export async function readLog(
       : []),
     ...calendar.assumptions,
   ];
-  const interpretation = { columns, mapping, lists, assumptions, questions, log: null };
+  const interpretation = { columns, mapping, lists, questions, log: null };
   if (questions.length > 0) return interpretation;
   const log = await buildLog(context, climbed, unclimbed, progressBetween(onProgress, 0.5, 1));
-  return { ...interpretation, log: { ...log, skipped, adjusted } };
+  return { ...interpretation, log: { ...log, assumptions, skipped, adjusted } };
 }
