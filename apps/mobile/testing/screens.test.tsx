@@ -4,11 +4,11 @@ import { press, startInGym, wait } from './app';
 import { storedRows } from './opSqliteProxy';
 
 test('screens: every one opens on a logbook with a session in it', async () => {
-  await startInGym();
+  await startInGym(['Cave']);
   await press('New Blue', 'Send', '4 stars', 'End session');
   await screen.findByTestId('flashes');
 
-  const [gym, problem, session] = ['gyms', 'problems', 'sessions'].map(
+  const [gym, area, problem, session] = ['gyms', 'areas', 'problems', 'sessions'].map(
     (table) => storedRows(table)[0],
   );
   const routes = {
@@ -28,6 +28,8 @@ test('screens: every one opens on a logbook with a session in it', async () => {
     [`/session/${session.id}`]: 'Session',
     '/views': 'Starting points',
     '/wall-reset': 'Wall reset',
+    '/still-up': 'Still up?',
+    [`/wall/${area.id}`]: 'Cave',
     '/settings': 'Export and backup',
     '/data': 'Your data',
     '/import': 'Import a log',

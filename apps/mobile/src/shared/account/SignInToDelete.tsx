@@ -8,7 +8,7 @@ export function SignInToDelete(): ReactNode {
     <>
       <Text>
         To delete your Bouldering Logbook account with its whole logbook, first sign in to show that
-        it is yours. You will then be asked to confirm.
+        it is yours. Then choose “Delete account”, here or in Settings.
       </Text>
       <SignInFields />
     </>
