@@ -24,7 +24,7 @@ test('screens: every one opens on a logbook with a session in it', async () => {
     [`/problem/${problem.id}/edit`]: 'Edit problem',
     [`/problem/${problem.id}/merge`]: 'No other problem found',
     [`/photo/${problem.id}`]: 'No photo',
-    '/session/new': 'Forgotten session',
+    '/session/new': 'Pick a known one',
     [`/session/${session.id}`]: 'Session',
     '/views': 'Starting points',
     '/wall-reset': 'Wall reset',
