@@ -8,7 +8,7 @@ import type { Tables } from './tables';
 
 function migration(statements: string[]): Migration {
   return {
-    async up(db) {
+    async up(db: Kysely<Tables>) {
       for (const statement of statements) await sql.raw(statement).execute(db);
       if (await isDistributed(db)) await distributeTables(db);
     },

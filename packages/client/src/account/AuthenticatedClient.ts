@@ -69,7 +69,7 @@ export class AuthenticatedClient {
   }
 
   private revoke(token: string | null): void {
-    if (token) this.present(token, this.backend.auth.signOut).catch(() => undefined);
+    if (token) this.present(token, (old) => this.backend.auth.signOut(old)).catch(() => undefined);
   }
 
   private call<T>(send: (token: string) => Promise<T>): Promise<T> {
@@ -106,7 +106,7 @@ export class AuthenticatedClient {
   }
 
   private async renew(refused: string): Promise<string> {
-    const { token } = await this.present(refused, this.backend.auth.renew);
+    const { token } = await this.present(refused, (old) => this.backend.auth.renew(old));
     if (this.closed) {
       this.revoke(token);
       throw new ServiceError('offline');
