@@ -13,7 +13,7 @@ function skipProbe(): void {
   const probe = { createSyncAccessHandle: () => ({ close() {} }) };
   const { prototype } = FileSystemDirectoryHandle;
   for (const method of ['getFileHandle', 'removeEntry'] as const) {
-    const skipping = new Proxy(prototype[method], {
+    const skipping = new Proxy(Reflect.get(prototype, method), {
       apply: (original, directory, args: [name: string]): unknown =>
         args[0].startsWith(PROBE_PREFIX) ? probe : Reflect.apply(original, directory, args),
     });
