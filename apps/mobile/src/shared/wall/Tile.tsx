@@ -3,6 +3,7 @@ import { dotted } from '@logbook/core/problems/naming';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import { useShortWindow } from '@/ui/shortWindow';
 import { Text } from '@/ui/Text';
 import { useIconSize, useTextScale } from '@/ui/textScale';
 import { TARGET, radius, space, themedStyles, useColors } from '@/ui/theme';
@@ -16,7 +17,9 @@ const ROOM_FOR_TWO = 300;
 const ROOM_FOR_PICTURES = 375;
 
 export function useTileColumns(): number {
-  return useWindowDimensions().width / useTextScale() < ROOM_FOR_TWO ? 1 : 2;
+  // Held sideways, a phone gives the card only about half of its width.
+  const room = useWindowDimensions().width / (useShortWindow() ? 2 : 1);
+  return room / useTextScale() < ROOM_FOR_TWO ? 1 : 2;
 }
 
 interface TileProps extends Omit<TouchableProps, 'style'> {

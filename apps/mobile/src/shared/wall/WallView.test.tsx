@@ -66,5 +66,5 @@ test('wall: without the files of its photo, a pinned problem is a tile', async (
   await showCave((tx, areaId) =>
     tx.insert('wallPhotos', { areaId, width: 400, height: 300, createdAt: tx.now }),
   );
-  expect(await button(/^Blue · Cave · 1 go/)).toHaveProp('testID', 'wall-tile');
+  expect(await button(/^Blue · Cave.*1 go/)).toHaveProp('testID', 'wall-tile');
 });
