@@ -3,14 +3,20 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useScreenReader } from '@/platform/screenReader';
+import { ToastLayer } from '@/platform/ToastLayer';
 import { IconButton } from './IconButton';
 import { useShortWindow } from './shortWindow';
 import { Text } from './Text';
 import { BAR_TEXT_SCALE, TextScaleLimit, useTextScale } from './textScale';
 import { TARGET, column, radius, shadow, space, themedStyles, useColors } from './theme';
-import { dismissToast, forgetToasts, useToastsRaised, type ShownToast } from './toast';
+import {
+  dismissToast,
+  forgetToasts,
+  useShownToast,
+  useToastsRaised,
+  type ShownToast,
+} from './toast';
 import { Touchable } from './Touchable';
 import { useAutoDismiss } from './useAutoDismiss';
 
@@ -57,42 +63,25 @@ function useUsualTop(): number {
   return top + (useShortWindow() ? space.md : header + chips);
 }
 
-function Slot({ isVisible, props }: ToastConfigParams<ShownToast>): ReactNode {
+export function ToastHost(): ReactNode {
   const styles = useStyles();
+  const shown = useShownToast();
   const short = useShortWindow();
   const usualTop = useUsualTop();
-  return (
-    <View
-      role="status"
-      pointerEvents="box-none"
-      style={[styles.slot, short && styles.leftHalf, { paddingTop: props.top ?? usualTop }]}
-    >
-      <TextScaleLimit value={BAR_TEXT_SCALE}>
-        {isVisible && <Message key={props.serial} {...props} />}
-      </TextScaleLimit>
-    </View>
-  );
-}
-
-const config: ToastConfig = {
-  message: (params: ToastConfigParams<ShownToast>) => <Slot {...params} />,
-};
-
-// No slide: it would sweep a live Undo button across the header and the views.
-const atOnce = { type: 'timing', duration: 0 } as const;
-
-export function ToastHost(): ReactNode {
   // A crash unmounts the host, and an Undo that was on show would hold back all later news.
   useEffect(() => forgetToasts, []);
   return (
-    <Toast
-      config={config}
-      type="message"
-      topOffset={0}
-      autoHide={false}
-      swipeable={false}
-      animationConfig={atOnce}
-    />
+    <ToastLayer visible={shown !== null}>
+      <View
+        role="status"
+        pointerEvents="box-none"
+        style={[styles.slot, short && styles.leftHalf, { paddingTop: shown?.top ?? usualTop }]}
+      >
+        <TextScaleLimit value={BAR_TEXT_SCALE}>
+          {shown && <Message key={shown.serial} {...shown} />}
+        </TextScaleLimit>
+      </View>
+    </ToastLayer>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { announce } from '@/platform/screenReader';
 
@@ -23,7 +22,7 @@ export interface ShownToast extends ToastContent {
   serial: number;
 }
 
-const useShown = create<ShownToast | null>(() => null);
+export const useShownToast = create<ShownToast | null>(() => null);
 
 /** The screen in front has no chips under its header, so toasts take their place. */
 export const useToastsRaised = create(() => false);
@@ -39,7 +38,7 @@ function urgency({ action }: ToastContent): number {
 /** Shows a message for five seconds. Returns a function that takes it down early. */
 export function toast(content: ToastContent): () => void {
   // Lesser news must not take away the chance to undo, and so waits its turn.
-  const shown = useShown.getState();
+  const shown = useShownToast.getState();
   if (shown && !content.error && urgency(content) < urgency(shown)) {
     waiting = content;
     return () => {
@@ -47,26 +46,24 @@ export function toast(content: ToastContent): () => void {
     };
   }
   const next = { ...content, serial: ++serials };
-  useShown.setState(next, true);
-  Toast.show({ type: 'message', props: next });
+  useShownToast.setState(next, true);
   announce(content.message);
   return () => dismissToast(next.serial);
 }
 
 export function dismissToast(serial: number): void {
-  if (useShown.getState()?.serial !== serial) return;
+  if (useShownToast.getState()?.serial !== serial) return;
   const next = waiting;
   forgetToasts();
   if (next) toast(next);
-  else Toast.hide();
 }
 
 export function forgetToasts(): void {
   waiting = null;
-  useShown.setState(null, true);
+  useShownToast.setState(null, true);
 }
 
 /** The message of the failure on show. A sheet covers the toast, and so repeats it. */
 export function useShownFailure(): string | null {
-  return useShown((shown) => (shown?.error ? shown.message : null));
+  return useShownToast((shown) => (shown?.error ? shown.message : null));
 }

@@ -1,8 +1,8 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '@/platform/GestureRoot';
 import { ConfirmHost } from '@/ui/confirm';
 import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/ToastHost';
@@ -12,7 +12,7 @@ import { StorageGate } from './StorageGate';
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const { background } = useColors();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: background }}>
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
         <StatusBar style="auto" />
         {/* In a browser, the router's own provider always gives zero insets. */}
@@ -22,6 +22,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
           <ToastHost />
         </SafeAreaProvider>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
