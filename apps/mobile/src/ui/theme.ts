@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   background: '#F7F5F0',
@@ -54,8 +55,13 @@ export const typeScale = {
   tiny: { fontSize: 12, lineHeight: 15, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
+// On the web, `useColorScheme` keeps a copy in each component and asks the browser at every render.
+// A render during a change of theme then swallows the change's event, and half the screen misses it.
+const useIsDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark'));
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }
 
 /** Builds a style sheet once per theme, and returns the hook that picks the current one. */
