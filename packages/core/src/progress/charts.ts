@@ -70,10 +70,3 @@ export function daysChart(weeks: Week[], span: Span): Chart<ClimbedDay> {
   const points = climbedDays(weeks.flatMap(({ sessions }) => sessions));
   return { points, reading: daysReading(points, weeks.length, weeksBetween(span.start, span.end)) };
 }
-
-/** @deprecated Kept until the benchmark's screens use `computeProgress`. */
-export function progressCharts(
-  ...[log]: [log: { sessions: ClimbedSession[] }, now: number, firstWeekday: number]
-): { sessionCount: number } {
-  return { sessionCount: log.sessions.length };
-}
