@@ -296,6 +296,8 @@ test('an empty scope says where the sessions are', async () => {
 
 test('twelve weeks read the same, by index, however much came before', async () => {
   async function cost() {
+    // The first read also fills caches, such as that of the settings.
+    await load();
     statements = [];
     await load();
     return statements.map(({ text, size }) => ({ text, size }));
