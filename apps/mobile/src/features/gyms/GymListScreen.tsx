@@ -10,7 +10,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { LoadingScreen } from '@/ui/LoadingScreen';
 import { Screen } from '@/ui/Screen';

@@ -18,7 +18,7 @@ interface PhotoSheetProps {
   title?: string;
   hasPhoto: boolean;
   /** Says where the photo goes if Android kills the app behind the camera. */
-  purpose?: () => PhotoPurpose;
+  purpose: () => PhotoPurpose;
   /** Null removes the photo. */
   onChange: (files: PhotoFiles | null) => void;
   onClose: () => void;
