@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from './GestureRoot';
 
 interface LayerProps {
   label: string;
@@ -60,11 +60,11 @@ function Window({ label, onClose, children }: LayerProps): ReactNode {
       onShow={() => void setTimeout(() => setKeyboardReady(true), WINDOW_FOCUS_MS)}
     >
       {/* On Android a modal is a window of its own, out of reach of the app's gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.fill}>
+      <GestureRoot onAccessibilityEscape={onClose} style={styles.fill}>
         <CoverContext value={setCovered}>
           <KeyboardReady value={keyboardReady}>{children}</KeyboardReady>
         </CoverContext>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
