@@ -7,7 +7,7 @@ import { bare, matchKey, remembering, vocabulary } from '../words';
 export const UNGRADED = 'Ungraded';
 
 /** The public scales share one axis. Each of the others compares only with itself. */
-export const PUBLIC_SCALES = ['V scale', 'Font', 'Kyu/dan'] as const;
+const PUBLIC_SCALES = ['V scale', 'Font', 'Kyu/dan'] as const;
 export type Scale = (typeof PUBLIC_SCALES)[number] | 'Numbers' | 'Colours' | 'Words';
 
 export interface Difficulty {
