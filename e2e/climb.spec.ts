@@ -168,6 +168,18 @@ test('quick taps: each shows before it is written, and a failed write takes its 
   await expect(card(page)).toContainText(/Not tried yet.*Red · Cave/);
 });
 
+test('quick taps: a reload before their writes loses none', async ({ page }) => {
+  await watchSqlite(page);
+  await startInGym(page);
+  await tap(page, 'New Red');
+  await holdStatements(page);
+  await tap(page, 'Fail', 'Fail');
+  await expect(page.getByText('Second go today')).toBeVisible();
+  await page.reload();
+  await running(page, 2);
+  await expect(card(page)).toContainText('2 goes in 1 session');
+});
+
 test('the wall comes back after a send, and offers "Same one" for a problem that it has', async ({
   page,
 }) => {

@@ -55,10 +55,19 @@ export class Logbook {
     command: Command<Args, Result>,
     ...args: Args
   ): Promise<Result> {
+    return this.transact(this.ports, (tx) => command(tx, ...args));
+  }
+
+  /** Like `write`, for a command that should have run at an earlier time. */
+  writeAsOf<Result>(time: number, command: Command<[], Result>): Promise<Result> {
+    return this.transact({ ...this.ports, clock: () => time }, command);
+  }
+
+  private transact<Result>(ports: LogbookPorts, command: Command<[], Result>): Promise<Result> {
     return this.withLock(async () => {
-      const tx = new Writer(this.ports);
+      const tx = new Writer(ports);
       const result = await inTransaction(tx.sql, async () => {
-        const returned = await command(tx, ...args);
+        const returned = await command(tx);
         await tx.storeRemembered();
         return returned;
       });

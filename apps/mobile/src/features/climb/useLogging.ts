@@ -12,6 +12,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState } from 'react';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
+import { holdUntilSaved } from '@/shared/logbook/unsavedAttempts';
 import { reportFailure, useCommand } from '@/shared/logbook/useCommand';
 import type { OptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
 import { toast } from '@/ui/toast';
@@ -97,11 +98,13 @@ export function useLogging(
     const sent = move.attempt.outcome === 'send';
     const fromWall = wall !== null || deck.place.fromWall === problem.id;
     latest.current = move;
-    play(move).catch((error: unknown) => {
-      failedAt.current = logbook.ports.clock();
-      if (latest.current === move) takeBack();
-      reportFailure(error);
-    });
+    holdUntilSaved({ attempt: move.attempt, draft: move.card.draft?.fields }, play(move)).catch(
+      (error: unknown) => {
+        failedAt.current = logbook.ports.clock();
+        if (latest.current === move) takeBack();
+        reportFailure(error);
+      },
+    );
     setWall(sent && fromWall ? idleWall(problem) : null);
     setToRate(move);
     if (sent) nextCard.start();

@@ -5,8 +5,9 @@ import {
   notifyManager,
   type QueryKey,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { saveLeftAttempts } from './unsavedAttempts';
 
 const LogbookContext = createContext<Logbook | null>(null);
 
@@ -40,6 +41,8 @@ export function LogbookProvider({
   children: ReactNode;
 }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  // A layout effect, so that it runs before the screens' queries start.
+  useLayoutEffect(() => saveLeftAttempts(logbook), [logbook]);
   useEffect(
     () =>
       logbook.subscribe(({ writes }) => {
