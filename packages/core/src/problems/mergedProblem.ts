@@ -8,7 +8,7 @@ type Patch = Partial<Fields<'problems'>>;
 
 const LEAST_TO_MOST = entities.problems.shape.climbedBefore.options;
 
-export function mostClimbed(parts: Pick<Problem, 'climbedBefore'>[]): Problem['climbedBefore'] {
+function mostClimbed(parts: Pick<Problem, 'climbedBefore'>[]): Problem['climbedBefore'] {
   const given = parts.map(({ climbedBefore }) => climbedBefore);
   return LEAST_TO_MOST.filter((value) => given.includes(value)).at(-1) ?? 'no';
 }
