@@ -146,6 +146,21 @@ describe('during a session', () => {
     expect(count('SELECT')).toBeLessThanOrEqual(20);
     expect(JSON.stringify(execute.mock.settledResults)).not.toContain(leftOut);
   });
+
+  it('a swipe on a card from an earlier session reads nothing of the cards far below', async () => {
+    const { logbook, cave, ids, write, add, deck, log, filterBy } = await deckOfThree();
+    for (let count = 0; count < 7; count++) await add();
+    await write(logAttempt, ids[0], 'fail');
+    await write(endSession);
+    await filterBy({ areaIds: [cave.id] });
+    await log('fail');
+    const { top, place } = await deck();
+    expect(top.attempts).toHaveLength(2);
+    const execute = vi.spyOn(logbook.ports.sql, 'execute');
+    await log('fail');
+    await log('send');
+    expect(JSON.stringify(execute.mock.settledResults)).not.toContain(place.order[7]);
+  });
 });
 
 describe('a new problem', () => {

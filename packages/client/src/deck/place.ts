@@ -23,10 +23,15 @@ const placeSchema = z.object({
 /** Where the climber is in the deck of one view. */
 export type DeckPlace = z.infer<typeof placeSchema>;
 
-const deckSlot: DeviceSlot<DeckPlace & { afterSessionId: string | null }> = {
-  key: 'deck',
-  schema: placeSchema.extend({ afterSessionId: z.string().nullable() }),
-};
+// Only a place that version 0.1.0 stored has its order in it.
+const storedPlace = placeSchema.extend({
+  order: placeSchema.shape.order.optional(),
+  afterSessionId: z.string().nullable(),
+});
+const deckSlot: DeviceSlot<z.infer<typeof storedPlace>> = { key: 'deck', schema: storedPlace };
+
+/** Kept apart, because it can hold thousands of cards and many swipes leave it as it is. */
+const orderSlot: DeviceSlot<string[]> = { key: 'deckOrder', schema: placeSchema.shape.order };
 
 async function loadLastEndedId(db: Reader): Promise<string | null> {
   const [session] = await db.live('sessions', `state = 'ended' ORDER BY startedAt DESC LIMIT 1`);
@@ -35,16 +40,20 @@ async function loadLastEndedId(db: Reader): Promise<string | null> {
 
 /** The stored place, unless a session has ended since, or it was left for a day with none. */
 export async function recallPlace(db: Reader): Promise<DeckPlace | null> {
-  const [stored, lastEndedId] = await Promise.all([
+  const [stored, order, lastEndedId] = await Promise.all([
     db.recall(deckSlot),
+    db.cached('deck order', (part) => part.recall(orderSlot)),
     db.cached('last ended session', loadLastEndedId),
   ]);
   if (!stored) return null;
   const { afterSessionId, ...place } = stored;
   const current = place.frozen || db.now - place.dealtAt < DAY;
-  return current && afterSessionId === lastEndedId ? place : null;
+  return current && afterSessionId === lastEndedId
+    ? { ...place, order: place.order ?? order ?? [] }
+    : null;
 }
 
-export async function storePlace(tx: Writer, place: DeckPlace): Promise<void> {
+export async function storePlace(tx: Writer, { order, ...place }: DeckPlace): Promise<void> {
+  await tx.remember(orderSlot, order);
   await tx.remember(deckSlot, { ...place, afterSessionId: await loadLastEndedId(tx) });
 }

@@ -11,13 +11,14 @@ interface Revision {
 
 // The remainders keep the sums exact, however many rows there are.
 const revisionOf = (status: string): string => `SELECT json_object(
-    'checksum', (total(problems.updatedAt % 1000000007) FILTER (WHERE createdAt <= since)) || ' ' ||
-      (total(attempts.updatedAt % 1000000007) FILTER (WHERE at <= since)),
-    'recentIds', json_group_array(DISTINCT problems.id) FILTER (WHERE createdAt > since OR at > since),
-    'problemCount', count(DISTINCT problems.id)) AS json
-  FROM (SELECT ? AS since) CROSS JOIN problems
-    LEFT JOIN attempts ON problemId = problems.id AND attempts.deleted = 0
-  WHERE problems.deleted = 0 AND gymId = ? ${status}`;
+    'checksum', (total(ownSum) FILTER (WHERE createdAt <= ?1)) || ' ' || total(attemptSum),
+    'recentIds', json_group_array(id) FILTER (WHERE createdAt > ?1 OR lastAt > ?1),
+    'problemCount', count(*)) AS json
+  FROM (
+    SELECT problems.id, createdAt, max(at) AS lastAt, problems.updatedAt % 1000000007 AS ownSum,
+      total(attempts.updatedAt % 1000000007) FILTER (WHERE at <= ?1) AS attemptSum
+    FROM problems LEFT JOIN attempts ON problemId = problems.id AND attempts.deleted = 0
+    WHERE problems.deleted = 0 AND gymId = ?2 ${status} GROUP BY problems.rowid)`;
 
 export function loadRevision(
   db: Reader,

@@ -94,17 +94,18 @@ export class Writer extends Reader {
 
   async remember<T>(slot: DeviceSlot<T>, value: T | null): Promise<void> {
     this.remembered.set(slot.key, JSON.stringify(value));
-    this.touched.writes.add(slot.key);
   }
 
-  /** The last step of a command: all that it remembered is stored by one statement. */
+  /** The last step of a command: one statement stores the slots that it changed. */
   async storeRemembered(): Promise<void> {
     if (this.remembered.size === 0) return;
     const rows = Array.from(this.remembered, () => '(?, ?)').join(', ');
-    await this.sql.execute(
-      `INSERT OR REPLACE INTO deviceState (key, value) VALUES ${rows}`,
+    const changed = await this.sql.execute(
+      `INSERT INTO deviceState (key, value) VALUES ${rows}
+       ON CONFLICT DO UPDATE SET value = excluded.value WHERE value <> excluded.value RETURNING key`,
       Array.from(this.remembered).flat(),
     );
+    for (const { key } of changed) this.touched.writes.add(key as string);
   }
 
   protected override async slotJson(key: string): Promise<string> {
