@@ -5,6 +5,7 @@ import type { Parts } from '@logbook/core/entities/merges';
 import { shownPhoto } from '@logbook/core/photos/shownPhoto';
 import { problemStats, type ProblemHistory } from '@logbook/core/problems/history';
 import { combinedProblem } from '@logbook/core/problems/mergedProblem';
+import { ignoreProgress, inChunks } from '@logbook/core/transfer/progress';
 import { pinOn } from '@logbook/core/wall/pins';
 import { loadShownAttempts } from '../attempts/shownAttempts';
 import { loadParts, loadPartsWhere } from '../store/merges';
@@ -62,11 +63,22 @@ export async function loadHistoriesWhere(
   return withHistories(db, await loadPartsWhere(db, 'problems', condition, params));
 }
 
-/** The histories of what is on a gym's walls, or of what has been taken down. */
-export function loadGymHistories(
+const ROWS_IN_GYM = `SELECT json_group_array(rowid) AS json FROM problems
+  WHERE gymId = ? AND status = ?`;
+
+/**
+ * The histories of what is on a gym's walls, or of what has been taken down. They are read in
+ * chunks, so that ten years of them don't keep the screen from drawing.
+ */
+export async function loadGymHistories(
   db: Reader,
   gymId: string,
   status: Problem['status'],
 ): Promise<ProblemHistory[]> {
-  return loadHistoriesWhere(db, 'gymId = ? AND status = ?', [gymId, status]);
+  const rowIds = await db.json<number[]>(ROWS_IN_GYM, [gymId, status]);
+  const histories: ProblemHistory[] = [];
+  await inChunks(rowIds, ignoreProgress, async (some) => {
+    histories.push(...(await loadHistoriesWhere(db, `rowid ${IN_LIST}`, [JSON.stringify(some)])));
+  });
+  return histories;
 }

@@ -31,6 +31,23 @@ it('gives both back exactly when they are separated', async () => {
   expect(await both()).toBe(before);
 });
 
+it('lists them as one with hundreds of problems between them', async () => {
+  const { logbook, add, history } = await openProblems();
+  const first = await add({ label: 'Arête' });
+  const { problem } = await history(first);
+  await logbook.write((tx) =>
+    tx.put(
+      'problems',
+      Array.from({ length: 600 }, () => ({ ...problem, id: tx.newId() })),
+    ),
+  );
+  const last = await add();
+  await logbook.write(mergeProblems, first, last);
+  const wall = await logbook.read(loadGymHistories, problem.gymId, 'active');
+  expect(wall).toHaveLength(601);
+  expect(wall.at(-1).problem).toMatchObject({ id: last, label: 'Arête' });
+});
+
 it('shows and exports two long notes whole', async () => {
   const { logbook, add, history } = await openProblems();
   const notes = ['a'.repeat(400), 'b'.repeat(400)];

@@ -23,9 +23,13 @@ export function withoutTag(tags: string[], unwanted: string): string[] {
 
 /** The tags on these problems, the most used first. */
 export function tagsByUse(problems: Pick<Problem, 'tags'>[]): string[] {
-  const tags = problems.flatMap((problem) => problem.tags);
-  return Array.from(groupBy(tags, nameKey).values())
-    .sort((a, b) => b.length - a.length)
+  // By spelling first, because an archive has thousands of each and `nameKey` is slow.
+  const uses = new Map<string, number>();
+  for (const { tags } of problems) for (const tag of tags) uses.set(tag, 1 + (uses.get(tag) ?? 0));
+  const total = (spellings: string[]): number =>
+    spellings.reduce((sum, tag) => sum + (uses.get(tag) ?? 0), 0);
+  return Array.from(groupBy(uses.keys(), nameKey).values())
+    .sort((a, b) => total(b) - total(a))
     .flatMap((spellings) => spellings.slice(0, 1));
 }
 

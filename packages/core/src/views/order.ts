@@ -2,7 +2,7 @@ import { compareIds } from '../collections';
 import type { ProblemHistory } from '../problems/history';
 import type { Sort } from './definition';
 import type { GymParts } from './gymParts';
-import { compareRanks, upNextRank } from './upNext';
+import { compareRanks, upNextRank, type Rank } from './upNext';
 
 type PlainField = Exclude<Sort['field'], 'upNext'>;
 type SortValue = (history: ProblemHistory) => number | null;
@@ -35,32 +35,46 @@ export function compareAdded(
 
 const signs = { asc: 1, desc: -1 };
 
-/** In either direction, blank values come last and ties stay in the order they were added. */
+/** A problem with its place in an order, which is worked out once and not at each comparison. */
+export interface Ranked {
+  history: ProblemHistory;
+  rank: Rank;
+}
+
+/** Ties stay in the order they were added. */
+export function compareRanked(a: Ranked, b: Ranked): number {
+  return compareRanks(a.rank, b.rank) || compareAdded(a.history, b.history);
+}
+
+type Ranker = (history: ProblemHistory) => Rank;
+
+/** In either direction, blank values come last. */
+function fieldRanker(field: PlainField, dir: Sort['dir'], parts: GymParts): Ranker {
+  const valueOf = sortValue(field, parts);
+  return (history) => {
+    const value = valueOf(history);
+    return value === null ? [1, 0, 0] : [0, signs[dir] * value, 0];
+  };
+}
+
+export function ranker({ field, dir }: Sort, parts: GymParts, now: number): Ranker {
+  if (field !== 'upNext') return fieldRanker(field, dir, parts);
+  const sign = signs[dir];
+  return (history) => {
+    const rank = upNextRank(history, parts.gym, now);
+    return [sign * rank[0], sign * rank[1], sign * rank[2]];
+  };
+}
+
 export function sortByField(
   histories: ProblemHistory[],
   field: PlainField,
   dir: Sort['dir'],
   parts: GymParts,
 ): ProblemHistory[] {
-  const valueOf = sortValue(field, parts);
+  const rankOf = fieldRanker(field, dir, parts);
   return histories
-    .map((history) => {
-      const value = valueOf(history);
-      return { history, key: value === null ? Number.MAX_SAFE_INTEGER : signs[dir] * value };
-    })
-    .sort((a, b) => a.key - b.key || compareAdded(a.history, b.history))
-    .map(({ history }) => history);
-}
-
-export function sortProblems(
-  histories: ProblemHistory[],
-  { field, dir }: Sort,
-  parts: GymParts,
-  now: number,
-): ProblemHistory[] {
-  if (field !== 'upNext') return sortByField(histories, field, dir, parts);
-  return histories
-    .map((history) => ({ history, rank: upNextRank(history, parts.gym, now) }))
-    .sort((a, b) => signs[dir] * compareRanks(a.rank, b.rank) || compareAdded(a.history, b.history))
+    .map((history) => ({ history, rank: rankOf(history) }))
+    .sort(compareRanked)
     .map(({ history }) => history);
 }

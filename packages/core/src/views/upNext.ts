@@ -10,7 +10,7 @@ const UNRATED = 6;
 /** A send rated this or lower is worth another go. */
 export const ROUGH_QUALITY = 3;
 
-type Rank = [tier: number, withinTier: number, neglectedSince: number];
+export type Rank = [tier: number, withinTier: number, neglectedSince: number];
 
 export function compareRanks(a: Rank, b: Rank): number {
   return a[0] - b[0] || a[1] - b[1] || a[2] - b[2];

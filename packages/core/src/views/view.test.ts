@@ -6,6 +6,7 @@ import { searchProblems } from '../problems/search';
 import { DAY, HOUR, localDay } from '../time';
 import { conditionsOf, describeView } from './conditions';
 import { NO_FILTER, UP_NEXT, isFiltering, sortFields, statuses } from './definition';
+import { listGroups, listInChunks, searchList, searchListInChunks } from './listGroups';
 import { upNextReason } from './upNext';
 import { applyView, resolveView } from './view';
 
@@ -256,4 +257,26 @@ describe('search', () => {
   ])('for %j finds %j', (query, found) => {
     expect(ids(searchProblems(problems, query))).toEqual(found);
   });
+});
+
+it('lists and searches thousands of problems in chunks as it does at once', async () => {
+  const all = (await fc.sample(wall, { seed: 1, numRuns: 200 })).flat().map((one, index) => {
+    const setDate = localDay(NOW - (index % 90) * DAY);
+    return { ...one, problem: { ...one.problem, id: `p${index}`, setDate } };
+  });
+  const pause = async () => undefined;
+  const archive = {
+    filter: { status: ['unsent', 'archived'] },
+    sort: { field: 'grade', dir: 'desc' },
+  };
+  for (const changes of [null, archive]) {
+    const view = resolveView(null, changes, gym);
+    const groups = listGroups(view, all, gym, NOW);
+    const shown = (some) => Object.values(some).map(ids);
+    expect(Math.min(groups.up.length, groups.gone.length)).toBeGreaterThan(100);
+    expect(shown(await listInChunks(view, all, gym, NOW, pause))).toEqual(shown(groups));
+    expect(shown(await searchListInChunks(groups, 'heel', pause))).toEqual(
+      shown(searchList(groups, 'heel')),
+    );
+  }
 });

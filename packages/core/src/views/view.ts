@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 import type { SavedView } from '../entities/entities';
 import type { ProblemHistory } from '../problems/history';
-import { splitByPresence } from '../wall/presence';
 import {
   NO_FILTER,
   UP_NEXT,
@@ -15,8 +14,7 @@ import {
   type ViewDefinition,
 } from './definition';
 import type { GymParts } from './gymParts';
-import { matcher } from './matches';
-import { sortProblems } from './order';
+import { dealtOf, listGroups } from './listGroups';
 import { followingRevived } from './revivedParts';
 
 /** Up next or a saved view, with any changes that haven't been saved. */
@@ -105,23 +103,12 @@ export function resolveView(
   };
 }
 
-/**
- * The problems that a view holds, in its order. The list and the deck both come from here. Up next
- * leaves out what is probably gone, and any other view puts it last.
- */
+/** The problems that a view holds, in its order. */
 export function applyView(
   view: View,
   histories: ProblemHistory[],
   parts: GymParts,
   now: number,
 ): ProblemHistory[] {
-  if (view.unreadable) return [];
-  const matches = matcher(view.filter, parts.levels, now);
-  const held = histories.filter(
-    (history) => matches(history) && !(view.isUpNext && history.problem.dismissed),
-  );
-  const { up, gone } = splitByPresence(held, parts.gym, now);
-  return (view.isUpNext ? [up] : [up, gone]).flatMap((group) =>
-    sortProblems(group, view.sort, parts, now),
-  );
+  return dealtOf(view, listGroups(view, histories, parts, now));
 }

@@ -1,10 +1,9 @@
+import { Cancelled, yieldingProgress } from '@logbook/client/transfer/yieldingProgress';
 import { ValidationError } from '@logbook/core/validation';
 import type { ProgressCallback } from '@logbook/core/transfer/progress';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useRef, useState } from 'react';
 
-/** The longest that work goes on before the screen gets a turn, in milliseconds. */
-const TURN = 40;
 const FAILED =
   'That didn’t work, and nothing has been changed. Check that the device has free storage, then try again.';
 
@@ -14,20 +13,6 @@ export interface Task {
   /** Runs long work with progress. If it fails, `failure` says why. */
   run: (label: string, work: (onProgress: ProgressCallback) => Promise<void>) => void;
   cancel: () => void;
-}
-
-class Cancelled extends Error {}
-
-function yieldingProgress(signal: AbortSignal, report: (done: number) => void): ProgressCallback {
-  let turnStart = Date.now();
-  return async (done) => {
-    if (Date.now() - turnStart >= TURN) {
-      report(done);
-      await new Promise((resolve) => setTimeout(resolve));
-      turnStart = Date.now();
-    }
-    if (signal.aborted) throw new Cancelled();
-  };
 }
 
 /** Android stops the app's timers when the screen turns off, and the work along with them. */

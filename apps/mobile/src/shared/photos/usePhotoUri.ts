@@ -1,14 +1,14 @@
 import { loadPhotoFile } from '@logbook/client/photos/files';
+import { toBase64 } from '@logbook/client/photos/toBase64';
 import type { PhotoVariant } from '@logbook/core/photos/photoFiles';
 import { PHOTO_TYPE, type PhotoFile } from '@logbook/core/protocol/photos';
 import { SECOND } from '@logbook/core/time';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { fromByteArray } from 'base64-js';
 import { useConnection } from '../account/connection';
 import { useLogbook } from '../logbook/LogbookProvider';
 
 export function jpegUri(jpeg: Uint8Array): string {
-  return `data:${PHOTO_TYPE};base64,${fromByteArray(jpeg)}`;
+  return `data:${PHOTO_TYPE};base64,${toBase64(jpeg)}`;
 }
 
 /**

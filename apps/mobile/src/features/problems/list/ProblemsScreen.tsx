@@ -1,10 +1,9 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { dotted } from '@logbook/core/problems/naming';
-import { searchProblems } from '@logbook/core/problems/search';
 import { MINUTE } from '@logbook/core/time';
 import { definitionKey, isFiltering } from '@logbook/core/views/definition';
-import { listGroups, type ListGroup } from '@logbook/core/views/listGroups';
+import type { ListGroup } from '@logbook/core/views/listGroups';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -44,11 +43,11 @@ function upToDate(ticked: ProblemHistory[], all: ProblemHistory[]): ProblemHisto
 
 function Problems({ layout }: { layout: GymLayout }): ReactNode {
   const now = useNow(MINUTE);
-  const listed = useListedView(layout, now);
   const filterOpen = useLocalSearchParams().filter === 'open';
   const focused = useIsFocused();
   const [typed, setTyped] = useState<string | null>(null);
   const query = useDeferredValue(typed ?? '');
+  const listed = useListedView(layout, now, query);
   const [ticked, setTicked] = useState<ProblemHistory[] | null>(null);
   const stepBack = ticked ? () => setTicked(null) : typed === null ? null : () => setTyped(null);
   useBackButton(focused ? stepBack : null);
@@ -60,10 +59,8 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
     );
 
   const { view, all } = listed;
-  const groups = listGroups(listed, layout.gym, now);
-  const dismissed = searchProblems(groups.dismissed, query);
-  const gone = searchProblems(groups.gone, query);
-  const rows = [...searchProblems(groups.up, query), ...dismissed, ...gone];
+  const { up, dismissed, gone } = listed.found;
+  const rows = up.concat(dismissed, gone);
   const groupStarts = new Map<unknown, ListGroup>([
     [dismissed[0], 'dismissed'],
     [gone[0], 'gone'],

@@ -1,0 +1,22 @@
+import type { ProgressCallback } from '@logbook/core/transfer/progress';
+
+/** The longest that work goes on before the screen gets a turn, in milliseconds. */
+const TURN = 40;
+
+export class Cancelled extends Error {}
+
+/** Makes long work take turns with the screen, and stop with `Cancelled` once the signal aborts. */
+export function yieldingProgress(
+  signal: AbortSignal,
+  report?: (done: number) => void,
+): ProgressCallback {
+  let turnStart = Date.now();
+  return async (done) => {
+    if (Date.now() - turnStart >= TURN) {
+      report?.(done);
+      await new Promise((resolve) => setTimeout(resolve));
+      turnStart = Date.now();
+    }
+    if (signal.aborted) throw new Cancelled();
+  };
+}
