@@ -1,5 +1,5 @@
-import 'expo-router/entry';
-// Here, and not with the first screen, so that storage opens while the screens load.
+// First, so that storage opens while the screens load.
 import './src/platform/storageClaim';
 // A browser says only once, soon after loading, that the app can be installed.
 import './src/platform/install';
+import 'expo-router/entry';

@@ -19,7 +19,12 @@ function project(platform) {
   delete preset.passWithNoTests;
   const [babelJest, options] = preset.transform['\\.[jt]sx?$'];
   // The app's own code goes through React Compiler, as it does in a build.
-  const compiled = { ...options, caller: { ...options.caller, supportsReactCompiler: true } };
+  const compiled = {
+    ...options,
+    caller: { ...options.caller, supportsReactCompiler: true },
+    // Metro handles `import()` itself, so Expo's preset leaves it.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
   return {
     ...preset,
     rootDir: __dirname,

@@ -1,13 +1,6 @@
-import { cpSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { cpSync, rmSync } from 'node:fs';
 import { BASE_PLACEHOLDER, bundleApp } from './bundle';
-
-export function editFiles(folder: string, pattern: string, edit: (text: string) => string): void {
-  for (const name of globSync(pattern, { cwd: folder })) {
-    const file = path.join(folder, name);
-    writeFileSync(file, edit(readFileSync(file, 'utf8')));
-  }
-}
+import { editFiles } from './editFiles';
 
 /** Replaces a folder with the app, to be served under `base`, which ends in a slash. */
 export async function copyApp(out: string, base: string): Promise<void> {

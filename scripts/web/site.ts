@@ -2,7 +2,8 @@ import { cpSync, globSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { contentSecurityPolicy } from '../../apps/server/src/http/security';
 import { ROOT } from './bundle';
-import { addServiceWorker, copyApp, editFiles } from './deployable';
+import { addServiceWorker, copyApp } from './deployable';
+import { editFiles } from './editFiles';
 
 /** The path of a site, between slashes. It goes into code and markup, so it is kept plain. */
 export function parseBase(given: string): string {

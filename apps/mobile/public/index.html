@@ -12,8 +12,9 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icon.svg" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
-    <link rel="stylesheet" href="/page.css" />
+    <link rel="preload" href="/inter.woff2" as="font" crossorigin />
     <script src="/page.js"></script>
+    <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
     <noscript>Bouldering Logbook needs JavaScript.</noscript>

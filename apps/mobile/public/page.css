@@ -31,7 +31,7 @@ body {
 }
 
 /* A first visit on a slow connection shows the icon until the script has come. */
-#root:empty {
+.first-visit #root:empty {
   background: url('icon.svg') center / 72px no-repeat;
   animation: appear 0.3s 0.5s backwards;
 }
@@ -42,12 +42,29 @@ body {
   }
 }
 
+.scenes,
+.scene {
+  display: flex;
+  flex-direction: column;
+  isolation: isolate;
+}
+
+.scenes {
+  position: relative;
+  flex: 1;
+  overflow: hidden;
+}
+
+.scene {
+  position: absolute;
+  inset: 0;
+}
+
 /*
  * A tab or screen that is behind another one is neither painted nor found by a search. It stays
  * laid out: a list whose rows measure nothing would draw every one of them.
  */
-#root [inert] {
-  display: flex !important;
+.scene[inert] {
   visibility: hidden;
   content-visibility: hidden;
 }

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import type { Site } from '../../../e2e/support/staticSite';
-import { editFiles } from '../../../scripts/web/deployable';
+import { editFiles } from '../../../scripts/web/editFiles';
 
 /** Runs in SQLite's worker. A file is held in memory, and goes to the server when it is flushed. */
 function shim() {

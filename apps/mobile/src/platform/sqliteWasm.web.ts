@@ -6,7 +6,31 @@ const SPARE_FILES = 10;
 const HEADER_BYTES = 4096;
 const PROBE_PREFIX = '.opfs-sahpool-sync-check-';
 
+/** WebAssembly is compiled as it is first run. This runs what the first queries will need. */
+const WARM_UP = `CREATE TABLE t (id TEXT PRIMARY KEY NOT NULL, n INTEGER NOT NULL) STRICT;
+  CREATE INDEX i ON t (n) WHERE id <> '';
+  INSERT INTO t VALUES ('a', 0), ('b', 1);
+  PRAGMA user_version;
+  SELECT json_group_array(json_object('id', id, 'n', json(iif(n, 'true', 'false'))))
+    FROM (SELECT * FROM t WHERE id IN (SELECT value FROM json_each('["a","b"]')) ORDER BY n, id LIMIT 9);
+  SELECT id, count(*), max(n) FILTER (WHERE n >= 0) FROM t
+    WHERE n = 0 OR EXISTS (SELECT 1 FROM t AS u WHERE u.n = t.n) GROUP BY id`;
+
 let filesLocked: Promise<void> | undefined;
+
+// File systems that op-sqlite doesn't use.
+Reflect.set(globalThis, 'sqlite3ApiConfig', {
+  disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } },
+});
+
+/** SQLite loads with the worker, ahead of the first request, once op-sqlite has set its globals. */
+const loaded = Promise.resolve().then(async () => {
+  const sqlite = await init();
+  new sqlite.oo1.DB().exec(WARM_UP).close();
+  return sqlite;
+});
+// The first request reports a failure.
+loaded.catch(() => undefined);
 
 /** SQLite tries out the file API on a new file. This answers in that file's place. */
 function skipProbe(): void {
@@ -44,7 +68,7 @@ export default async function initWithRoom(
   await (filesLocked ??= new Promise((granted) => {
     void navigator.locks.request('logbook-files', () => new Promise(() => granted()));
   }));
-  const sqlite = await init(...options);
+  const sqlite = await loaded.catch(() => init(...options));
   const install = sqlite.installOpfsSAHPoolVfs.bind(sqlite);
   sqlite.installOpfsSAHPoolVfs = async (given) => {
     // By default a failed start tries to delete the storage directory.

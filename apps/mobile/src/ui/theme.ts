@@ -64,14 +64,17 @@ export function useColors(): Colors {
   return useIsDark() ? dark : light;
 }
 
-/** Builds a style sheet once per theme, and returns the hook that picks the current one. */
+/** Returns a hook that gives the current theme's style sheet, built when it is first needed. */
 export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => T,
 ): () => T {
-  const sheets = new Map(
-    Object.values(themes).map((colors) => [colors, StyleSheet.create(build(colors))]),
-  );
+  const sheets = new Map<Colors, T>();
+  function sheetFor(colors: Colors): T {
+    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
+    sheets.set(colors, sheet);
+    return sheet;
+  }
   return function useStyles() {
-    return sheets.get(useColors()) as T;
+    return sheetFor(useColors());
   };
 }

@@ -3,8 +3,9 @@ import { browseTo, pickFromWall } from '@logbook/client/deck/moves';
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import type { WallDraft } from '@logbook/core/wall/wall';
 import { useIsFocused } from 'expo-router';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { useKeys } from '@/platform/keys';
+import { preloadScreens } from '@/platform/preloadScreens';
 import { reportFailure } from '@/shared/logbook/useCommand';
 import { useOptimisticWrite, type OptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
 import { useStableCallback } from '@/ui/useStableCallback';
@@ -37,6 +38,7 @@ export function ClimbProvider({ layout, stored, children }: ClimbProviderProps):
   const { wall, setWall, choose, toggleArea } = useWall(layout, deck);
   const { log, settling, toRate, rate, moveOn } = useLogging(deck, play, wall, setWall);
   useKeys(useIsFocused() ? { ArrowLeft: () => log('fail'), ArrowRight: () => log('send') } : null);
+  useEffect(() => preloadScreens(), []);
 
   const climb: Climb = {
     layout,

@@ -1,0 +1,24 @@
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+
+/**
+ * A component whose code a launch doesn't load. React's `lazy` would hold it back for 300 ms, and
+ * could never try again after a failure.
+ */
+export function deferred<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+): (props: Props) => ReactNode {
+  return function Deferred(props) {
+    const [{ Loaded, error }, setResult] = useState<{
+      Loaded?: ComponentType<Props>;
+      error?: Error;
+    }>({});
+    useEffect(() => {
+      load().then(
+        (component) => setResult({ Loaded: component }),
+        (reason: Error) => setResult({ error: reason }),
+      );
+    }, []);
+    if (error) throw error;
+    return Loaded && <Loaded {...props} />;
+  };
+}
