@@ -1,19 +1,25 @@
 import { derivedId } from '@logbook/core/entities/derivedId';
 import { entityNames } from '@logbook/core/entities/entities';
 import { ServiceError } from '@logbook/core/protocol/errors';
+import { emptyDraft, withNewProblem } from '@logbook/core/sessions/sessionDraft';
 import { MINUTE } from '@logbook/core/time';
 import { ignoreProgress } from '@logbook/core/transfer/progress';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
 import { written } from '../../testing/files';
+import { openHistory } from '../../testing/openHistory';
 import { backupOf, restoreInto } from '../../testing/transfers';
 import { logAttempt } from '../attempts/logAttempt';
 import { deleteRows } from '../store/deleteRows';
 import { removeGradingSystem } from '../grading/removeGrades';
 import { removeGym } from '../gyms/removeGym';
+import { deleteSession } from '../history/editSessions';
+import { enterSession } from '../history/enterSession';
+import { joinSessions } from '../history/joinSessions';
 import { loadPhotoFiles, storePhotoFiles } from '../photos/files';
 import { setPhoto } from '../photos/problemPhoto';
+import { mergeProblems } from '../problems/mergeProblems';
 import { removeProblems } from '../problems/removeProblems';
 import { endSession } from '../sessions/endSession';
 import { writeBackup } from './writeBackup';
@@ -122,8 +128,36 @@ describe('restoring', () => {
     const { logbook, archive, attempt } = await setUp();
     await logbook.write(deleteRows, 'attempts', [attempt]);
     expect((await restoreInto(logbook, archive)).deleted).toMatchObject([
-      { entity: 'attempts', title: 'Blue · Cave · Fin · Harbour', at: attempt.at },
+      { entity: 'attempts', title: 'Blue · Cave · Fin · Harbour', at: attempt.at, timeKnown: true },
     ]);
+  });
+
+  it('offers a deleted session with the problems that went with it, and invents no time', async () => {
+    const { logbook, clock, gym, blue, red, summary } = await openHistory();
+    const draft = [blue.id, red.id].reduce(withNewProblem, emptyDraft(gym.id, clock.now));
+    const id = await logbook.write(enterSession, draft);
+    const archive = await backupOf(logbook);
+    await logbook.write(deleteSession, id);
+    expect((await restoreInto(logbook, archive, [id])).deleted).toMatchObject([
+      { entity: 'sessions', timeKnown: false, problems: 2, attempts: 2 },
+    ]);
+    expect((await summary(derivedId(id))).highlights).toHaveLength(2);
+  });
+
+  it('counts joined sessions and merged problems once', async () => {
+    const { logbook, gym, ids, climb } = await openHistory();
+    await logbook.write(
+      joinSessions,
+      await climb('red1-'),
+      await climb('red2+', { after: MINUTE }),
+    );
+    await logbook.write(mergeProblems, ids.red2, ids.red1);
+    const archive = await backupOf(logbook);
+    await logbook.write(removeGym, gym.id);
+    expect(await restoreInto(logbook, archive, [gym.id])).toMatchObject({
+      counts: { sessions: 1, problems: 1, attempts: 2 },
+      deleted: [{ problems: 1, attempts: 2 }],
+    });
   });
 
   it('writes the same rows on two devices', async () => {

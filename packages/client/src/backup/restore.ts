@@ -12,6 +12,7 @@ import {
   type RowSet,
   type WallPhoto,
 } from '@logbook/core/entities/entities';
+import { mergesAmong } from '@logbook/core/entities/merges';
 import {
   forEachInChunks,
   inChunks,
@@ -30,7 +31,7 @@ import type { Backup } from './openBackup';
 import { hasRevivedRows } from './origins';
 
 export interface RestoreSummary {
-  /** How many rows of each entity are added or brought up to date. */
+  /** How many rows of each entity are added or brought up to date. Merged ones count once. */
   counts: Record<EntityName, number>;
   /** Photos whose files this device gains. */
   photos: number;
@@ -167,12 +168,11 @@ async function compare(
 function summarise({ plan, photos }: Work): RestoreSummary {
   const counts = Object.fromEntries(
     entityNames.map((entity) => [entity, plan.rows[entity].length]),
-  );
-  return {
-    counts: counts as RestoreSummary['counts'],
-    photos: photos.length,
-    deleted: plan.deleted,
-  };
+  ) as RestoreSummary['counts'];
+  for (const entity of ['problems', 'sessions'] as const) {
+    counts[entity] -= mergesAmong(plan.rows[entity]).duplicateIds.length;
+  }
+  return { counts, photos: photos.length, deleted: plan.deleted };
 }
 
 /** What restoring would add, and what of the backup has been deleted since. */

@@ -1,7 +1,14 @@
-import { byId } from '../collections';
-import { entityNames, type EntityName, type Row, type RowSet } from '../entities/entities';
+import { byId, groupBy } from '../collections';
+import {
+  entityNames,
+  type EntityName,
+  type Row,
+  type RowSet,
+  type Session,
+} from '../entities/entities';
 import { ownerKeys, parentId } from '../entities/foreignKeys';
 import { dotted } from '../problems/naming';
+import { hasRealTime, withTimeFlags } from '../sessions/knownTimes';
 import { byIdInChunks, filterInChunks } from '../transfer/chunked';
 import { forEachInChunks, type ProgressCallback } from '../transfer/progress';
 
@@ -12,6 +19,8 @@ export interface DeletedItem {
   title: string;
   /** When it was climbed, for a session or an attempt. */
   at: number | null;
+  /** False if only the day of `at` is known. */
+  timeKnown: boolean;
   problems: number;
   attempts: number;
   /** Its own id and those of the rows that went with it. */
@@ -50,6 +59,45 @@ async function titler(
   };
 }
 
+function climbedAt(
+  row: Row,
+  sessions: ReadonlyMap<string, Session>,
+): Pick<DeletedItem, 'at' | 'timeKnown'> {
+  if ('at' in row) return { at: row.at, timeKnown: hasRealTime(row, sessions.get(row.sessionId)) };
+  if ('startedAt' in row) return { at: row.startedAt, timeKnown: withTimeFlags(row).startKnown };
+  return { at: null, timeKnown: false };
+}
+
+/**
+ * Deleting a session deletes problems that were climbed only in it, so this moves their rows to the
+ * session's item and returns them. A session's only problem stays an item, and stands for both.
+ */
+async function foldIntoSessions(
+  { attempts }: RowSet,
+  itemOf: ReadonlyMap<string, DeletedItem>,
+  pause: ProgressCallback,
+): Promise<Set<DeletedItem>> {
+  const onlySession = new Map<DeletedItem, DeletedItem | undefined>();
+  await forEachInChunks(attempts, pause, ({ id, sessionId }) => {
+    const problem = itemOf.get(id);
+    if (problem?.entity !== 'problems') return;
+    const session = itemOf.get(sessionId);
+    const hasAnother = onlySession.has(problem) && onlySession.get(problem) !== session;
+    onlySession.set(problem, hasAnother ? undefined : session);
+  });
+  const folded = new Set<DeletedItem>();
+  for (const [session, problems] of groupBy(onlySession.keys(), (one) => onlySession.get(one))) {
+    if (!session || (session.attempts === 0 && problems.length === 1)) continue;
+    for (const problem of problems) {
+      session.rowIds.push(...problem.rowIds);
+      session.problems += problem.problems;
+      session.attempts += problem.attempts;
+      folded.add(problem);
+    }
+  }
+  return folded;
+}
+
 /** Groups what has been deleted as the climber deleted it: a gym is one item, not its thousand rows. */
 export async function deletedItems(
   rows: RowSet,
@@ -59,6 +107,7 @@ export async function deletedItems(
   const items: DeletedItem[] = [];
   const itemOf = new Map<string, DeletedItem>();
   const titleOf = await titler(rows, pause);
+  const sessions = byId(rows.sessions);
   const isDuplicate = (row: Row): boolean => 'mergedInto' in row && row.mergedInto !== null;
   for (const entity of entityNames) {
     const owners = ownerKeys(entity);
@@ -71,12 +120,11 @@ export async function deletedItems(
       let item = owners.map((key) => itemOf.get(parentId(row, key) ?? '')).find(Boolean);
       if (!item && stands === 'unknown') return;
       if (!item) {
-        const at = 'at' in row ? row.at : 'startedAt' in row ? row.startedAt : null;
         item = {
           id: row.id,
           entity,
           title: titleOf(entity, row),
-          at,
+          ...climbedAt(row, sessions),
           problems: 0,
           attempts: 0,
           rowIds: [],
@@ -85,9 +133,12 @@ export async function deletedItems(
       }
       itemOf.set(row.id, item);
       item.rowIds.push(row.id);
-      if (entity === 'problems' || entity === 'attempts') item[entity]++;
+      if (entity === 'attempts' || (entity === 'problems' && !isDuplicate(row))) item[entity]++;
     });
   }
+  const folded = await foldIntoSessions(rows, itemOf, pause);
   // A session that went only because its problems did comes back with them.
-  return items.filter(({ entity, attempts }) => entity !== 'sessions' || attempts > 0);
+  return items.filter((item) =>
+    item.entity === 'sessions' ? item.attempts > 0 : !folded.has(item),
+  );
 }

@@ -15,10 +15,10 @@ export function restoredWords({ counts, photos }: RestoreSummary): string {
     .join(', ');
 }
 
-export function deletedDetail({ entity, at, problems, attempts }: DeletedItem): string {
+export function deletedDetail({ entity, at, timeKnown, problems, attempts }: DeletedItem): string {
   return dotted(
     nouns[entity].replace(/^./, (letter) => letter.toUpperCase()),
-    at !== null && `${formatDay(at)}, ${formatTime(at)}`,
+    at !== null && (timeKnown ? `${formatDay(at)}, ${formatTime(at)}` : formatDay(at)),
     entity === 'gyms' && plural(problems, 'problem'),
     entity !== 'attempts' && attempts > 0 && plural(attempts, 'attempt'),
   );
