@@ -5,6 +5,7 @@ import { openHistory } from '../../testing/openHistory';
 import { loadHistory } from '../problems/histories';
 import { endSession } from '../sessions/endSession';
 import { loadOpenSession } from '../sessions/openSession';
+import { loadRunningSession } from '../sessions/runningSession';
 import { deleteAttempt } from './editAttempts';
 import { deleteSession, retimeSession, setSessionNote } from './editSessions';
 import { loadWholeHistory } from './historyList';
@@ -63,6 +64,31 @@ it('carries on after "End session" was tapped too soon, and reopens no row', asy
     open: false,
     length: 2 * MINUTE,
   });
+});
+
+it('counts on Climb what another device logged and ended meanwhile', async () => {
+  const { logbook, clock, gym, ids, log } = await openHistory();
+  await log('red-');
+  const at = (clock.now += MINUTE);
+  const { sessionId } = await logbook.write(async (tx) => {
+    const session = await tx.insert('sessions', {
+      gymId: gym.id,
+      startedAt: at,
+      endedAt: at,
+      state: 'ended',
+    });
+    const attempt = {
+      sessionId: session.id,
+      problemId: ids.red,
+      outcome: 'fail',
+      quality: null,
+      at,
+    };
+    return tx.insert('attempts', attempt);
+  });
+  const { id } = await logbook.read(loadRunningSession);
+  await logbook.write(joinSessions, id, sessionId);
+  expect(await logbook.read(loadRunningSession)).toMatchObject({ id, attemptCount: 2 });
 });
 
 it('joins only neighbours of one visit to one gym', async () => {

@@ -1,5 +1,5 @@
 import { combinedSession } from '@logbook/core/sessions/mergedSession';
-import { loadParts } from '../store/merges';
+import { loadMerges, loadParts } from '../store/merges';
 import type { Reader } from '../store/Reader';
 import { IN_LIST } from '../store/sql';
 import { loadOpenSession } from './openSession';
@@ -17,14 +17,15 @@ export interface RunningSession {
 export async function loadRunningSession(db: Reader): Promise<RunningSession | null> {
   const open = await loadOpenSession(db);
   if (!open) return null;
-  const [parts] = open.session.mergedInto ? await loadParts(db, 'sessions', [open.session.id]) : [];
+  const merges = await db.cached('joined sessions', (part) => loadMerges(part, 'sessions'));
+  const partIds = merges.partIds(open.session.id);
+  const [parts] = partIds.length > 1 ? await loadParts(db, 'sessions', partIds) : [];
   const { id, gymId, startedAt, startKnown } = combinedSession(parts ?? [open.session]);
-  const partIds = JSON.stringify(parts?.map((part) => part.id));
   return {
     id,
     gymId,
     attemptCount: parts
-      ? await db.count('attempts', `sessionId ${IN_LIST}`, [partIds])
+      ? await db.count('attempts', `sessionId ${IN_LIST}`, [JSON.stringify(partIds)])
       : open.attemptCount,
     startedAt: startKnown ? startedAt : null,
     lastAttemptAt: open.lastTimeKnown ? open.lastAttemptAt : null,
