@@ -98,6 +98,15 @@ describe('a wall', () => {
     expect(await up()).toEqual(['a', 'b', 'c', 'd', 'e']);
   });
 
+  it('keeps a problem up whose merged duplicate was confirmed', async () => {
+    const { logbook, add, wait, up } = await openCave();
+    const [kept, duplicate] = [await add('a'), await add('a again')];
+    wait(50);
+    await logbook.write(resetWall, { goneIds: [], stillUpIds: [duplicate] });
+    await logbook.write(mergeProblems, duplicate, kept);
+    expect(await up()).toEqual(['a']);
+  });
+
   it('counts all that was never archived, and reads only the latest of it', async () => {
     const { add, wait, wall } = await openCave();
     for (let week = 1; week <= 100; week++) {

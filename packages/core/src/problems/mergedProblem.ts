@@ -18,6 +18,11 @@ function bothNotes(first: string | null, second: string | null): string | null {
   return `${first}\n${second}`;
 }
 
+function lastConfirmed(parts: Problem[]): number | null {
+  const times = parts.flatMap(({ confirmedAt }) => confirmedAt ?? []);
+  return times.length > 0 ? Math.max(...times) : null;
+}
+
 /** Merged problems as they are shown. Where several have a value, the kept one's counts. */
 export function combinedProblem(parts: Parts<Problem>): Problem {
   const [kept] = parts;
@@ -39,6 +44,7 @@ export function combinedProblem(parts: Parts<Problem>): Problem {
     tags: distinctTags(parts.flatMap(({ tags }) => tags)),
     note: parts.map(({ note }) => note).reduce(bothNotes),
     climbedBefore: mostClimbed(parts),
+    confirmedAt: lastConfirmed(parts),
   };
 }
 
