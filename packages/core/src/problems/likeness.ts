@@ -14,6 +14,7 @@ function likeness(a: Problem, b: Problem): number {
     4 * agreement(a.gradeLevelId, b.gradeLevelId) +
     2 * agreement(a.areaId, b.areaId) +
     2 * agreement(a.holdColor, b.holdColor) +
+    2 * agreement(a.position, b.position) +
     agreement(a.label, b.label)
   );
 }
