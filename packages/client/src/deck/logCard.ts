@@ -4,6 +4,7 @@ import { problemStats } from '@logbook/core/problems/history';
 import { logAttempt, removeIfUnused, undoAttempt } from '../attempts/logAttempt';
 import { setPhoto } from '../photos/problemPhoto';
 import { editProblem } from '../problems/editProblem';
+import type { RunningSession } from '../sessions/runningSession';
 import type { LogbookPorts } from '../store/ports';
 import type { Writer } from '../store/Writer';
 import { deckAt, type Card, type Deck } from './deck';
@@ -15,6 +16,11 @@ export interface AttemptMove extends UndoableMove {
   attempt: Attempt;
   /** The card as it was before the attempt. */
   card: Card;
+}
+
+/** The deck's session, unless it has timed out since the deck was read. */
+export function sessionAt({ session }: Deck, now: number): RunningSession | null {
+  return session && now < session.deadline ? session : null;
 }
 
 /** A fail keeps the card on top, and a send moves on. */
@@ -30,13 +36,20 @@ function withAttempt(deck: Deck, place: DeckPlace, card: Card, attempt: Attempt)
   const known = deck.cards[attempt.problemId];
   // The deck's own card comes first, as it lacks any earlier attempt whose write has failed.
   const attempts = [...(known?.attempts ?? (card.draft ? [] : card.attempts)), attempt];
+  const running = sessionAt(deck, attempt.at);
   const session =
-    deck.session?.gymId === gymId
-      ? deck.session
+    running?.gymId === gymId
+      ? running
       : { id: attempt.sessionId, gymId, startedAt: attempt.at, attemptCount: 0 };
   return {
     ...deckAt(deck, place, [{ ...card, attempts, stats: problemStats(card.problem, attempts) }]),
-    session: { ...session, attemptCount: session.attemptCount + 1, lastAttemptAt: attempt.at },
+    session: {
+      ...session,
+      attemptCount: session.attemptCount + 1,
+      lastAttemptAt: attempt.at,
+      // The write brings the real one.
+      deadline: Infinity,
+    },
     problemCount: deck.problemCount + (card.draft && !known ? 1 : 0),
     draftAreaId: areaId,
   };
@@ -78,7 +91,8 @@ export function logCard(
   const { draft } = card;
   const { id: problemId, gymId } = card.problem;
   const at = clock();
-  const sessionId = deck.session?.gymId === gymId ? deck.session.id : newId();
+  const running = sessionAt(deck, at);
+  const sessionId = running?.gymId === gymId ? running.id : newId();
   const attempt = newRow(
     'attempts',
     { sessionId, problemId, outcome, quality: null, at },

@@ -12,6 +12,8 @@ export interface RunningSession {
   /** Either time is null if it wasn't given. */
   startedAt: number | null;
   lastAttemptAt: number | null;
+  /** When it ends by itself, unless another attempt comes first. */
+  deadline: number;
 }
 
 export async function loadRunningSession(db: Reader): Promise<RunningSession | null> {
@@ -29,5 +31,6 @@ export async function loadRunningSession(db: Reader): Promise<RunningSession | n
       : open.attemptCount,
     startedAt: startKnown ? startedAt : null,
     lastAttemptAt: open.lastTimeKnown ? open.lastAttemptAt : null,
+    deadline: open.deadline,
   };
 }

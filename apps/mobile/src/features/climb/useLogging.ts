@@ -1,7 +1,7 @@
 import { rateAttempt } from '@logbook/client/attempts/logAttempt';
 import type { Card, Deck } from '@logbook/client/deck/deck';
 import { draftCard } from '@logbook/client/deck/draftCard';
-import { logCard, moveToKnown, type AttemptMove } from '@logbook/client/deck/logCard';
+import { logCard, moveToKnown, sessionAt, type AttemptMove } from '@logbook/client/deck/logCard';
 import type { LogbookPorts } from '@logbook/client/store/ports';
 import { newsOf } from '@logbook/core/deck/news';
 import type { Outcome } from '@logbook/core/entities/entities';
@@ -120,8 +120,9 @@ export function useLogging(
     const card = wall ? cardOfWall(wall, logbook.ports) : deck.top;
     if (!card || nextCard.active) return false;
     const move = (): AttemptMove => logCard(deck, card, outcome, logbook.ports);
-    if (deck.session && deck.session.gymId !== card.problem.gymId) {
-      void askToEndSession(logbook, deck.session, () => begin(endingSessionFirst(move())));
+    const session = sessionAt(deck, logbook.ports.clock());
+    if (session && session.gymId !== card.problem.gymId) {
+      void askToEndSession(logbook, session, () => begin(endingSessionFirst(move())));
       return false;
     }
     begin(move());
