@@ -1,12 +1,26 @@
 import { ValidationError } from '@logbook/core/validation';
 import type { FileSink } from '@logbook/core/transfer/files';
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Deflate, Zip, ZipPassThrough } from 'fflate';
 
 // Past these a zip file needs the Zip64 extension, which fflate doesn't write.
 const MAX_BYTES = 4_000_000_000;
 const MAX_FILES = 65_000;
 /** How much is packed between pauses. */
 const PIECE_BYTES = 16_384;
+const DEFLATE_METHOD = 8;
+
+/** Packs each piece as it comes. fflate's `ZipDeflate` saves up its first 96 KB, and packs them at once. */
+class DeflatedFile extends ZipPassThrough {
+  override compression = DEFLATE_METHOD;
+  private readonly deflate = new Deflate({ level: 1 }, (bytes, final) =>
+    this.ondata(null, bytes, final),
+  );
+
+  protected override process(piece: Uint8Array, final: boolean): void {
+    this.deflate.push(piece, final);
+    if (!final) this.deflate.flush();
+  }
+}
 
 /** Writes a zip archive file by file, holding only the file at hand. */
 export class ZipWriter {
@@ -29,7 +43,7 @@ export class ZipWriter {
   }
 
   addDeflated(path: string, bytes: Uint8Array): Promise<void> {
-    return this.add(new ZipDeflate(path, { level: 1 }), bytes);
+    return this.add(new DeflatedFile(path), bytes);
   }
 
   /** For bytes that are compressed already, or needn't be. */
@@ -42,7 +56,7 @@ export class ZipWriter {
     return this.flush();
   }
 
-  private async add(file: ZipDeflate | ZipPassThrough, bytes: Uint8Array): Promise<void> {
+  private async add(file: ZipPassThrough, bytes: Uint8Array): Promise<void> {
     file.mtime = this.modifiedAt;
     this.zip.add(file);
     let at = 0;

@@ -1,7 +1,7 @@
 import type { ProgressCallback } from '@logbook/core/transfer/progress';
 
 /** The longest that work goes on before the screen gets a turn, in milliseconds. */
-const TURN = 40;
+const TURN = 25;
 
 export class Cancelled extends Error {}
 

@@ -55,6 +55,8 @@ export function parseManifest(json: unknown): Manifest {
   return manifest;
 }
 
+const ROWS_PER_PAUSE = 250;
+
 const page = z.record(z.string(), z.custom<unknown[]>(Array.isArray));
 
 function parseRows(entity: EntityName, lists: Record<string, unknown[]>): Row[] {
@@ -78,11 +80,16 @@ export async function parsePage(
   const ids = data?.id;
   if (!ids || lists.some(([, values]) => values.length !== ids.length)) throw damagedBackup();
   const rows: Row[] = [];
-  await inChunks(ids, pause, ({ length }) => {
-    const part = lists.map(
-      ([name, values]) => [name, values.slice(rows.length, rows.length + length)] as const,
-    );
-    rows.push(...parseRows(entity, Object.fromEntries(part)));
-  });
+  await inChunks(
+    ids,
+    pause,
+    ({ length }) => {
+      const part = lists.map(
+        ([name, values]) => [name, values.slice(rows.length, rows.length + length)] as const,
+      );
+      rows.push(...parseRows(entity, Object.fromEntries(part)));
+    },
+    ROWS_PER_PAUSE,
+  );
   return rows;
 }

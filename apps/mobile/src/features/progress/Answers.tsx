@@ -2,7 +2,7 @@ import type { LoadedProgress } from '@logbook/client/progress/loadProgress';
 import type { ProgressOptions } from '@logbook/client/progress/progressOptions';
 import type { GradeLevel, Gym } from '@logbook/core/entities/entities';
 import { gradeAxes } from '@logbook/core/progress/axes';
-import { levelOf } from '@logbook/core/progress/level/level';
+import { evidenceOf } from '@logbook/core/progress/level/level';
 import { spanOf } from '@logbook/core/progress/range';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ChartBoard } from '@/ui/charts/ChartBoard';
@@ -13,9 +13,7 @@ import { AxisPicker } from './AxisPicker';
 import { BestsLink } from './BestsLink';
 import { Charts } from './Charts';
 import { misdatedNote } from './descriptions';
-import { LevelCard } from './LevelCard';
-import { NoLevelCard } from './NoLevelCard';
-import { Strengths } from './Strengths';
+import { LevelAndStrengths } from './LevelAndStrengths';
 
 interface AnswersProps {
   log: LoadedProgress;
@@ -40,33 +38,26 @@ export function Answers({
   const { gradeScale } = options;
   const axes = useMemo(() => gradeAxes(log.systems, gradeScale), [log.systems, gradeScale]);
   const axis = axes.find(({ id }) => id === axisId) ?? axes[0];
-  const level = useMemo(() => axis && levelOf(log.sessions, axis), [log.sessions, axis]);
+  const evidence = useMemo(() => axis && evidenceOf(log.sessions, axis), [log.sessions, axis]);
   const span = useMemo(() => spanOf(log, log.now, log.scope.firstWeekday), [log]);
   // The first cards fill a phone's screen, and don't wait for the charts.
   const showCharts = useDeferredValue(true, false);
   // Part-way through a pull, attempts can be here before their grades.
-  if (!axis || !level) return <Loading />;
+  if (!axis || !evidence) return <Loading />;
 
   const widen = log.cutAt === null ? undefined : onAllTime;
   return (
     <ChartBoard>
       <AxisPicker axes={axes} axis={axis} onChange={setAxisId} />
       <AxisNote axis={axis} systems={log.systems} />
-      {level.known ? (
-        <LevelCard
-          level={level}
-          axis={axis}
-          systemId={homeGym.systemId}
-          span={span}
-          now={log.now}
-          onAllTime={widen}
-        />
-      ) : (
-        <NoLevelCard level={level} onAllTime={widen} />
-      )}
-      {level.known && (
-        <Strengths log={log} axis={axis} level={level} areas={options.areas} homeGym={homeGym} />
-      )}
+      <LevelAndStrengths
+        log={log}
+        evidence={evidence}
+        span={span}
+        areas={options.areas}
+        homeGym={homeGym}
+        onAllTime={widen}
+      />
       <BestsLink gymId={log.scope.gymId} gradeScale={gradeScale} firstAxisId={axis.id} />
       {showCharts && (
         <Charts log={log} axis={axis} span={span} filter={filter} onFilter={onFilter} />

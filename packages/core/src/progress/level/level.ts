@@ -95,12 +95,27 @@ function hardestRecentSends(sessions: ClimbedSession[], axis: GradeAxis): GradeB
     .slice(0, 3);
 }
 
-/** The climber's level over some sessions, from their new problems on one axis. */
-export function levelOf(sessions: ClimbedSession[], axis: GradeAxis): Level | NoLevel {
+/** What some sessions say of the climber's level on one axis. */
+export interface Evidence extends Pick<Level, 'periods' | 'sendsOnlySessions'> {
+  sessions: ClimbedSession[];
+  axis: GradeAxis;
+  sendsOnly: boolean;
+}
+
+export function evidenceOf(sessions: ClimbedSession[], axis: GradeAxis): Evidence {
   const all = sessionPeriods(sessions, axis);
   const kept = withoutSendsOnly(all);
-  const periods = coarsened(kept);
-  const sendsOnly = all.length > 0 && !all.slice(-LONG_RUN).some(hasUnsent);
+  return {
+    sessions,
+    axis,
+    periods: coarsened(kept),
+    sendsOnly: all.length > 0 && !all.slice(-LONG_RUN).some(hasUnsent),
+    sendsOnlySessions: all.length - kept.length,
+  };
+}
+
+export function levelFrom(evidence: Evidence): Level | NoLevel {
+  const { sessions, axis, periods, sendsOnly, sendsOnlySessions } = evidence;
   const problemsNeeded = Math.max(0, PROBLEMS_FOR_LEVEL - triedIn(periods));
   if (sendsOnly || problemsNeeded > 0) {
     const hardestSends = hardestRecentSends(sessions, axis);
@@ -115,8 +130,13 @@ export function levelOf(sessions: ClimbedSession[], axis: GradeAxis): Level | No
     trend: trendOf(periods, lines, axis),
     periods,
     lines,
-    sendsOnlySessions: all.length - kept.length,
+    sendsOnlySessions,
   };
+}
+
+/** The climber's level over some sessions, from their new problems on one axis. */
+export function levelOf(sessions: ClimbedSession[], axis: GradeAxis): Level | NoLevel {
+  return levelFrom(evidenceOf(sessions, axis));
 }
 
 /** The hardest of some grades that is no harder than a position. */
