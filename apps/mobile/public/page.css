@@ -82,3 +82,69 @@ textarea {
 :focus-visible {
   outline-offset: -1px;
 }
+
+/*
+ * React Native's defaults, for the elements that the app draws without react-native-web. They have
+ * no specificity, so that any style overrides them.
+ */
+:where(.view, .text) {
+  position: relative;
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid black;
+  background-color: transparent;
+}
+
+:where(.view) {
+  display: flex;
+  flex: 0 0 auto;
+  flex-direction: column;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+  z-index: 0;
+}
+
+:where(.text) {
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.one-line) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+:where(.some-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  max-width: 100%;
+  overflow: clip;
+}
+
+.list {
+  flex: 1;
+  overflow: hidden auto;
+  /* A list doesn't follow a row to its new place, which would hide what is added above it. */
+  overflow-anchor: none;
+}
+
+.button {
+  cursor: pointer;
+  touch-action: manipulation;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+.button:active {
+  opacity: 0.6;
+}
+
+.button:disabled {
+  opacity: 0.4;
+  cursor: default;
+}
