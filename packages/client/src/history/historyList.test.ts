@@ -17,7 +17,7 @@ it('lists sessions newest first, with the open one on top, in pages that hold th
   expect(sessions.map(({ id }) => id)).toEqual([openId, ...ended]);
   const pages = [...new Set(sessions.map(({ page }) => page))];
   const rows = (await Promise.all(pages.map((page) => logbook.read(loadHistoryRows, page)))).flat();
-  expect(pages).toHaveLength(3);
+  expect(pages).toHaveLength(4);
   expect(rows.map(({ session, open }) => [session.id, open])).toEqual(
     sessions.map(({ id, open }) => [id, open]),
   );

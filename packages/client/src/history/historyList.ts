@@ -8,7 +8,8 @@ import { findSessions, type FoundSession, type HistoryFilter } from './findSessi
 import { loadMilestones } from './milestones';
 import { loadEntries, type SessionEntry } from './summaries';
 
-const PAGE_SIZE = 10;
+/** As many rows as fill a phone's screen. */
+const PAGE_SIZE = 8;
 
 export const WHOLE_HISTORY: HistoryFilter = { gymId: null, query: '' };
 
@@ -66,6 +67,16 @@ export async function loadHistoryRows(db: Reader, ids: string[]): Promise<Histor
     ...entry,
     milestone: milestones.get(entry.session.id) ?? null,
   }));
+}
+
+/** The list with the rows of its first page, so that History opens with them drawn. */
+export async function loadHistoryStart(
+  db: Reader,
+  limit: number,
+  filter: HistoryFilter,
+): Promise<HistoryList & { firstRows: HistoryRow[] }> {
+  const list = await loadHistoryList(db, limit, filter);
+  return { ...list, firstRows: await loadHistoryRows(db, list.sessions[0]?.page ?? []) };
 }
 
 /** Every session in History's order. It reads all attempts, so it is for reports and not screens. */

@@ -41,7 +41,7 @@ export async function loadMilestones(
   db: Reader,
   summaries: SessionSummary[],
 ): Promise<Map<string, GradeLevel>> {
-  const compare = levelComparer(await db.live('gradeLevels'));
+  const compare = levelComparer(await db.cached('levels', (part) => part.live('gradeLevels')));
   const evidence = distinct(summaries.flatMap(({ goes }) => goes.map(({ history }) => history)));
   const milestones = new Map<string, GradeLevel>();
   // Oldest first, because what is read for one session rules out most of the later ones.

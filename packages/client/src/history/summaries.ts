@@ -6,7 +6,7 @@ import { combinedOver } from '@logbook/core/sessions/mergedSession';
 import { goesBySession, summarise, type SessionSummary } from '@logbook/core/sessions/summary';
 import { loadHistories } from '../problems/histories';
 import { loadOpenSession } from '../sessions/openSession';
-import { loadParts } from '../store/merges';
+import { loadPartIds } from '../store/merges';
 import type { Reader } from '../store/Reader';
 import { IN_LIST } from '../store/sql';
 import { loadMilestones } from './milestones';
@@ -31,11 +31,12 @@ export const partIdsOf = ({ parts }: SessionEntry): string[] => parts.map(({ id 
  */
 export async function loadEntries(db: Reader, ids: string[]): Promise<SessionEntry[]> {
   if (ids.length === 0) return [];
-  const sessions = await loadParts(db, 'sessions', ids);
-  const partIds = JSON.stringify(sessions.flat().map(({ id }) => id));
-  const [attempts, gyms, open] = await Promise.all([
-    db.fields('attempts', ['sessionId', 'problemId'], `sessionId ${IN_LIST}`, [partIds]),
-    db.liveWith('gyms', 'id', distinct(sessions.map(([{ gymId }]) => gymId))).then(byId),
+  const { partIds, merges } = await loadPartIds(db, 'sessions', ids);
+  const list = [JSON.stringify(partIds)];
+  const [sessions, attempts, gyms, open] = await Promise.all([
+    db.liveWith('sessions', 'id', partIds).then((rows) => merges.group(rows)),
+    db.fields('attempts', ['sessionId', 'problemId'], `sessionId ${IN_LIST}`, list),
+    db.live('gyms', `id IN (SELECT gymId FROM sessions WHERE id ${IN_LIST})`, list).then(byId),
     loadOpenSession(db),
   ]);
   const climbedIds = new Set(attempts.map(({ sessionId }) => sessionId));

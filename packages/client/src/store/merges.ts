@@ -6,10 +6,23 @@ import type { SqlValue } from './sql';
 
 type Mergeable = 'problems' | 'sessions';
 
-export async function loadMerges(db: Reader, entity: Mergeable): Promise<Merges> {
+export function loadMerges(db: Reader, entity: Mergeable): Promise<Merges> {
   const isLinkedToLive = `mergedInto IS NOT NULL AND EXISTS (
     SELECT 1 FROM ${entity} AS kept WHERE kept.id = ${entity}.mergedInto AND kept.deleted = 0)`;
-  return new Merges(await db.fields(entity, ['id', 'mergedInto'], isLinkedToLive, []));
+  return db.cached(
+    `merged ${entity}`,
+    async (part) => new Merges(await part.fields(entity, ['id', 'mergedInto'], isLinkedToLive, [])),
+  );
+}
+
+/** The ids of these rows, and of all that count as one with any of them. */
+export async function loadPartIds(
+  db: Reader,
+  entity: Mergeable,
+  ids: readonly string[],
+): Promise<{ partIds: string[]; merges: Merges }> {
+  const merges = await loadMerges(db, entity);
+  return { partIds: distinct(ids.flatMap((id) => merges.partIds(id))), merges };
 }
 
 /** For each of these rows, all that count as one with it. Deleted rows are left out. */
@@ -18,8 +31,7 @@ export async function loadParts<E extends Mergeable>(
   entity: E,
   ids: readonly string[],
 ): Promise<Parts<Row<E>>[]> {
-  const merges = await loadMerges(db, entity);
-  const partIds = distinct(ids.flatMap((id) => merges.partIds(id)));
+  const { partIds, merges } = await loadPartIds(db, entity, ids);
   return merges.group(await db.liveWith(entity, 'id', partIds));
 }
 

@@ -8,7 +8,8 @@ import { MINUTE, SECOND } from '@logbook/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GymHeader } from '@/shared/gyms/GymHeader';
-import { useCommand } from '@/shared/logbook/useCommand';
+import { useLogbook } from '@/shared/logbook/LogbookProvider';
+import { reportFailure } from '@/shared/logbook/useCommand';
 import { Chip } from '@/ui/Chip';
 import { useNow } from '@/ui/useNow';
 
@@ -25,12 +26,13 @@ function progress(session: RunningSession | null, gym: Gym, now: number): string
 }
 
 function EndSessionButton(): ReactNode {
-  const run = useCommand();
+  const logbook = useLogbook();
+  // Unlike `useCommand`, this doesn't wait for the deck to be dealt again behind the summary.
   const end = async (): Promise<void> => {
-    const ended = await run(endSession);
-    if (ended?.result) router.navigate(`/summary/${ended.result}`);
+    const sessionId = await logbook.write(endSession);
+    if (sessionId) router.navigate(`/summary/${sessionId}`);
   };
-  return <Chip label="End session" onPress={() => void end()} />;
+  return <Chip label="End session" onPress={() => void end().catch(reportFailure)} />;
 }
 
 interface ClimbHeaderProps {

@@ -1,8 +1,8 @@
 import { problemLists, type ListKind, type ProblemList } from '@logbook/core/sessions/problemLists';
 import type { SessionSummary } from '@logbook/core/sessions/summary';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Section';
 import { space } from '@/ui/theme';
@@ -16,8 +16,17 @@ const headings: Record<ListKind, { title: string; testID: string }> = {
   repeat: { title: 'Repeats', testID: 'repeats' },
 };
 
-/** The first paint draws only the lists in sight. The rest follow without holding it up. */
-const LISTS_IN_SIGHT = 2;
+/** The least that the overview and the footer take of the window, and that a row does. */
+const ROOM_TAKEN = 400;
+const ROW_HEIGHT = 65;
+
+/** The lists, cut off after so many rows in all. */
+function firstRows(lists: ProblemList[], count: number): ProblemList[] {
+  const [first, ...others] = lists;
+  if (!first || count <= 0) return [];
+  if (first.shown.length > count) return [{ ...first, shown: first.shown.slice(0, count) }];
+  return [first, ...firstRows(others, count - first.shown.length)];
+}
 
 interface Opening {
   onOpen: (problemId: string) => void;
@@ -55,10 +64,12 @@ export function ProblemLists({
   summary,
   onOpen,
 }: Opening & { summary: SessionSummary }): ReactNode {
+  const { height } = useWindowDimensions();
+  const lists = useMemo(() => problemLists(summary), [summary]);
+  // The first paint draws only the rows in sight. The rest follow without holding it up.
   const painted = useDeferredValue(true, false);
-  return problemLists(summary)
-    .slice(0, painted ? undefined : LISTS_IN_SIGHT)
-    .map((list) => <List key={list.kind} list={list} onOpen={onOpen} />);
+  const drawn = painted ? lists : firstRows(lists, Math.ceil((height - ROOM_TAKEN) / ROW_HEIGHT));
+  return drawn.map((list) => <List key={list.kind} list={list} onOpen={onOpen} />);
 }
 
 const styles = StyleSheet.create({

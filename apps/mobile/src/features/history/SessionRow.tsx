@@ -1,4 +1,8 @@
-import { loadHistoryRows, type ListedSession } from '@logbook/client/history/historyList';
+import {
+  loadHistoryRows,
+  type HistoryRow,
+  type ListedSession,
+} from '@logbook/client/history/historyList';
 import type { SessionEntry } from '@logbook/client/history/summaries';
 import { dotted, fullName } from '@logbook/core/problems/naming';
 import { milestoneName } from '@logbook/core/sessions/headline';
@@ -34,10 +38,21 @@ function finding({ goes, session }: SessionEntry, problemId: string | null): str
 }
 
 /** Neighbouring rows share the reading of a page, so only the pages in sight are ever read. */
-export function SessionRow({ listed }: { listed: ListedSession }): ReactNode {
-  const styles = useStyles();
+export function LaterSessionRow({ listed }: { listed: ListedSession }): ReactNode {
   const page = useLogbookQuery(loadHistoryRows, listed.page);
-  const entry = page?.find(({ session }) => session.id === listed.id);
+  return (
+    <SessionRow listed={listed} entry={page?.find(({ session }) => session.id === listed.id)} />
+  );
+}
+
+export function SessionRow({
+  listed,
+  entry,
+}: {
+  listed: ListedSession;
+  entry?: HistoryRow;
+}): ReactNode {
+  const styles = useStyles();
   const remark = entry && finding(entry, listed.foundProblemId);
   return (
     <Touchable

@@ -18,7 +18,7 @@ import { RetimeSheet } from './RetimeSheet';
 import { SessionBody } from './SessionBody';
 import { SessionMissing } from './SessionMissing';
 
-function SessionPage({ review }: { review: SessionReview }): ReactNode {
+function Actions({ review }: { review: SessionReview }): ReactNode {
   const run = useCommand();
   const [retiming, setRetiming] = useState(false);
   const { session, goes, open } = review;
@@ -32,28 +32,19 @@ function SessionPage({ review }: { review: SessionReview }): ReactNode {
     });
     if (agreed) await run(deleteSession, session.id);
   };
-  const add = (): void => router.navigate(`/session/new?addTo=${session.id}`);
 
   return (
-    <Screen
-      title="Session"
-      actions={
-        <>
-          {!open && (
-            <IconButton
-              icon={CalendarClock}
-              label="Change date and time"
-              onPress={() => setRetiming(true)}
-            />
-          )}
-          <IconButton icon={Trash} label="Delete session" onPress={() => void remove()} />
-        </>
-      }
-      footer={<Button large icon={Plus} label="Add attempts" onPress={add} />}
-    >
-      <SessionBody review={review} />
+    <>
+      {!open && (
+        <IconButton
+          icon={CalendarClock}
+          label="Change date and time"
+          onPress={() => setRetiming(true)}
+        />
+      )}
+      <IconButton icon={Trash} label="Delete session" onPress={() => void remove()} />
       {retiming && <RetimeSheet entry={review} onClose={() => setRetiming(false)} />}
-    </Screen>
+    </>
   );
 }
 
@@ -68,10 +59,14 @@ export function SessionScreen(): ReactNode {
     if (review === null && shown.current) goBack();
     shown.current = review !== null;
   }, [review, focused]);
-  if (review) return <SessionPage review={review} />;
+  const add = (): void => router.navigate(`/session/new?addTo=${review?.session.id}`);
   return (
-    <Screen title="Session">
-      <SessionMissing loading={review === undefined} />
+    <Screen
+      title="Session"
+      actions={review && <Actions review={review} />}
+      footer={review && <Button large icon={Plus} label="Add attempts" onPress={add} />}
+    >
+      {review ? <SessionBody review={review} /> : <SessionMissing loading={review === undefined} />}
     </Screen>
   );
 }

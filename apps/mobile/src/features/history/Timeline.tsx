@@ -1,7 +1,7 @@
 import type { Go } from '@logbook/core/sessions/summary';
-import { timeline } from '@logbook/core/sessions/timeline';
+import { timeline, type TimelineBar } from '@logbook/core/sessions/timeline';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { edgeOf } from '@/ui/contrast';
 import { useColors } from '@/ui/theme';
 
@@ -20,25 +20,25 @@ export function Timeline({ goes, small }: { goes: Go[]; small?: boolean }): Reac
   const rise = (tallest - shortest) / Math.ceil(bars.length / BARS_PER_LINE);
   const percent = (share: number): `${number}%` =>
     `${Math.floor((share * 10_000) / perLine) / 100}%`;
-  const shape = {
-    width: percent(0.78),
-    marginRight: percent(0.22),
-    borderRadius: slim ? 2.5 : 5,
-    borderWidth: slim ? 1 : 2,
+  const shape = slim ? styles.slimBar : styles.bar;
+  const across = { width: percent(0.78), marginRight: percent(0.22) };
+  // Bars that look the same share a style, which then has to be worked out only once.
+  const looks = new Map<string, ViewStyle>();
+  const lookOf = ({ colorHex, sent, height }: TimelineBar): ViewStyle => {
+    const key = `${colorHex} ${sent} ${height}`;
+    const known = looks.get(key);
+    if (known) return known;
+    // Filled with its own colour, a black bar on a dark page would look hollow.
+    const borderColor = edgeOf(colorHex, colors);
+    const backgroundColor = sent ? borderColor : undefined;
+    const look = { ...across, height: shortest + rise * height, borderColor, backgroundColor };
+    looks.set(key, look);
+    return look;
   };
   return (
     <View aria-hidden style={[styles.lines, { maxWidth: perLine * widest }]}>
-      {bars.map(({ id, colorHex, sent, height }) => (
-        <View
-          key={id}
-          style={{
-            ...shape,
-            height: shortest + rise * height,
-            borderColor: edgeOf(colorHex, colors),
-            // Filled with its own colour, a black bar on a dark page would look hollow.
-            backgroundColor: sent ? edgeOf(colorHex, colors) : 'transparent',
-          }}
-        />
+      {bars.map((bar) => (
+        <View key={bar.id} style={[shape, lookOf(bar)]} />
       ))}
     </View>
   );
@@ -52,4 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     rowGap: 4,
   },
+  bar: { borderRadius: 5, borderWidth: 2 },
+  slimBar: { borderRadius: 2.5, borderWidth: 1 },
 });
