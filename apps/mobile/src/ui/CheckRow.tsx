@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { spaceKey } from '@/platform/spaceKey';
 import { ListRow, type ListRowProps } from './ListRow';
 import { themedStyles, useColors } from './theme';
 
@@ -27,7 +26,6 @@ export function CheckRow({ checked, onChange, ...props }: CheckRowProps): ReactN
   return (
     <ListRow
       {...props}
-      {...spaceKey(toggle)}
       role="checkbox"
       aria-checked={checked}
       onPress={toggle}

@@ -1,8 +1,9 @@
 import { use, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { BaseText } from '@/platform/BaseText';
 import { fontFamily } from '@/platform/font';
 import { MAX_TEXT_SCALE, TextScaleLimit } from './textScale';
-import { typeScale, useColors } from './theme';
+import { themedStyles, typeScale } from './theme';
 
 type Variant = keyof typeof typeScale;
 
@@ -21,18 +22,23 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const styles = useStyles();
   const ownLimit = maxFontSizeMultiplier ?? growthLimits[variant] ?? MAX_TEXT_SCALE;
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={Math.min(ownLimit, use(TextScaleLimit))}
       {...props}
-      style={[styles.text, typeScale[variant], { color: colors[tone] }, style]}
+      style={[styles.text, styles[variant], styles[tone], style]}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  ...typeScale,
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  onInk: { color: colors.onInk },
+  danger: { color: colors.danger },
   text: {
     fontFamily,
     // A name in a right-to-left script lines up with its neighbours.
@@ -41,4 +47,4 @@ const styles = StyleSheet.create({
     flexShrink: 0,
     minWidth: 0,
   },
-});
+}));

@@ -74,7 +74,6 @@ export function ToastHost(): ReactNode {
     <ToastLayer visible={shown !== null}>
       <View
         role="status"
-        pointerEvents="box-none"
         style={[styles.slot, short && styles.leftHalf, { paddingTop: shown?.top ?? usualTop }]}
       >
         <TextScaleLimit value={BAR_TEXT_SCALE}>
@@ -86,7 +85,7 @@ export function ToastHost(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  slot: { ...column, paddingHorizontal: space.xl },
+  slot: { ...column, paddingHorizontal: space.xl, pointerEvents: 'box-none' },
   // Climb then has its card on the left, and its buttons on the right.
   leftHalf: { maxWidth: column.maxWidth / 2, marginRight: column.maxWidth / 2 },
   toast: {

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/platform/fontScale';
 
 export const MAX_TEXT_SCALE = 2;
 
@@ -11,7 +11,7 @@ export const TextScaleLimit = createContext(MAX_TEXT_SCALE);
 
 /** How much the phone's settings enlarge text. */
 export function useTextScale(): number {
-  return Math.min(use(TextScaleLimit), useWindowDimensions().fontScale);
+  return Math.min(use(TextScaleLimit), useFontScale());
 }
 
 /** Text is so large that what sits side by side should stack. */

@@ -87,7 +87,6 @@ export function RestoreScreen({ backup, preview, onClose }: RestoreScreenProps):
     >
       <LongList
         data={deleted}
-        extraData={picked}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         renderRow={(item) => (

@@ -1,7 +1,7 @@
 import type { HistoryFilter } from '@logbook/client/history/findSessions';
 import {
   WHOLE_HISTORY,
-  loadHistoryList,
+  loadHistoryStart,
   type ListedSession,
 } from '@logbook/client/history/historyList';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -16,10 +16,12 @@ import { EmptyTab } from '@/ui/EmptyTab';
 import { LongList } from '@/ui/LongList';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { SessionRow } from './SessionRow';
+import { LaterSessionRow, SessionRow } from './SessionRow';
 
 /** The list doubles each time its end comes near. */
 const FIRST_LIMIT = 60;
+/** Between that of a session and that of a heading. */
+const USUAL_ROW_HEIGHT = 82;
 
 const headingOf = ({ open, startedAt }: ListedSession): string =>
   open ? 'Now' : formatMonth(startedAt);
@@ -63,24 +65,32 @@ function NothingListed({ filter, onFilter, onEnter }: SessionListProps): ReactNo
 
 export function SessionList(props: SessionListProps): ReactNode {
   const [limit, setLimit] = useState(FIRST_LIMIT);
-  const list = useLogbookQuery(loadHistoryList, limit, props.filter);
+  const list = useLogbookQuery(loadHistoryStart, limit, props.filter);
   if (!list) return <Loading />;
   if (list.sessions.length === 0) return <NothingListed {...props} />;
+  const sessionRow = (listed: ListedSession): ReactNode => {
+    const entry = list.firstRows.find(({ session }) => session.id === listed.id);
+    return entry ? (
+      <SessionRow listed={listed} entry={entry} />
+    ) : (
+      <LaterSessionRow listed={listed} />
+    );
+  };
   return (
     <LongList
       data={withHeadings(list.sessions)}
       orderKey={JSON.stringify(props.filter)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
+      usualRowHeight={USUAL_ROW_HEIGHT}
       onEndReached={() => setLimit(Math.max(limit, 2 * list.rowCount))}
-      onEndReachedThreshold={1}
       renderRow={(item) =>
         typeof item === 'string' ? (
           <Text variant="caption" tone="muted" role="heading" aria-level={2} style={styles.month}>
             {item}
           </Text>
         ) : (
-          <SessionRow listed={item} />
+          sessionRow(item)
         )
       }
     />

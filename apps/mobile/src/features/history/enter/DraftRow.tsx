@@ -7,7 +7,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { announce } from '@/platform/screenReader';
-import { spaceKey } from '@/platform/spaceKey';
 import { ProblemChip } from '@/shared/problems/ProblemChip';
 import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
@@ -87,7 +86,6 @@ export function DraftRow({ row, edit, onOpen }: DraftRowProps): ReactNode {
           onPress={() => step(1)}
         />
         <Touchable
-          {...spaceKey(toggle)}
           role="switch"
           aria-checked={sent}
           onPress={toggle}

@@ -5,7 +5,6 @@ import { plural } from '@logbook/core/text/plural';
 import { statusNames } from '@logbook/core/views/conditions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { spaceKey } from '@/platform/spaceKey';
 import { ProblemRow } from '@/shared/problems/ProblemRow';
 import { CheckBox } from '@/ui/CheckRow';
 import { useLargeText } from '@/ui/textScale';
@@ -27,7 +26,6 @@ export function ListedProblem({ history, now, checked, onToggle }: ListedProblem
   if (checked !== undefined) {
     return (
       <ProblemRow
-        {...spaceKey(onToggle)}
         of={history}
         role="checkbox"
         aria-checked={checked}

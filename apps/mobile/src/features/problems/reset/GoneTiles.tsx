@@ -1,7 +1,6 @@
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { spaceKey } from '@/platform/spaceKey';
 import { Tile, useTileColumns } from '@/shared/wall/Tile';
 import { Button } from '@/ui/Button';
 import { CheckBox } from '@/ui/CheckRow';
@@ -39,7 +38,6 @@ export function GoneTiles({
     const toggle = (): void => onChange([id], !goneIds.has(id));
     return (
       <Tile
-        {...spaceKey(toggle)}
         key={id}
         history={history}
         now={now}
