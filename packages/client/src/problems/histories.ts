@@ -8,27 +8,33 @@ import { combinedProblem } from '@logbook/core/problems/mergedProblem';
 import { ignoreProgress, inChunks } from '@logbook/core/transfer/progress';
 import { pinOn } from '@logbook/core/wall/pins';
 import { loadShownAttempts } from '../attempts/shownAttempts';
-import { loadParts, loadPartsWhere } from '../store/merges';
+import { loadPartIds, loadPartsWhere } from '../store/merges';
 import type { Reader } from '../store/Reader';
 import { IN_LIST, type SqlValue } from '../store/sql';
 
 const byProblem = <T extends { problemId: string }>(rows: T[]): Map<string, T[]> =>
   groupBy(rows, ({ problemId }) => problemId);
 
-async function withHistories(db: Reader, problems: Parts<Problem>[]): Promise<ProblemHistory[]> {
-  const rows = problems.flat();
-  const levelIds = distinct(rows.map(({ gradeLevelId }) => gradeLevelId));
-  const areaIds = distinct(rows.flatMap(({ areaId }) => areaId ?? []));
-  const wallPhotoIds = distinct(rows.flatMap(({ wallPhotoId }) => wallPhotoId ?? []));
-  const partIds = rows.map(({ id }) => id);
-  const [levels, areas, wallPhotos, photos, attemptsOn] = await Promise.all([
+const usedBy = (column: string): string =>
+  `id IN (SELECT ${column} FROM problems WHERE id ${IN_LIST})`;
+
+/** It needs only the ids, so it is read in the same round trip as the problems themselves. */
+async function withHistories(
+  db: Reader,
+  partIds: string[],
+  arriving: Parts<Problem>[] | Promise<Parts<Problem>[]>,
+): Promise<ProblemHistory[]> {
+  const ids = [JSON.stringify(partIds)];
+  const [problems, levels, areas, photos, attemptsOn] = await Promise.all([
+    arriving,
     // Tombstones too: a level deleted on another device must not hide the problems that use it.
-    db.stored('gradeLevels', `id ${IN_LIST}`, [JSON.stringify(levelIds)]).then(byId),
-    db.liveWith('areas', 'id', areaIds).then(byId),
-    db.liveWith('wallPhotos', 'id', wallPhotoIds).then(byId),
+    db.stored('gradeLevels', usedBy('gradeLevelId'), ids).then(byId),
+    db.live('areas', usedBy('areaId'), ids).then(byId),
     db.liveWith('photos', 'problemId', partIds).then(byProblem),
     loadShownAttempts(db, partIds).then(byProblem),
   ]);
+  const wallPhotoIds = distinct(problems.flat().flatMap(({ wallPhotoId }) => wallPhotoId ?? []));
+  const wallPhotos = byId(await db.liveWith('wallPhotos', 'id', wallPhotoIds));
   return problems.flatMap((parts) => {
     const problem = combinedProblem(parts);
     const level = levels.get(problem.gradeLevelId);
@@ -46,7 +52,10 @@ async function withHistories(db: Reader, problems: Parts<Problem>[]): Promise<Pr
 
 /** The histories of these problems. A merged duplicate's id gives the problem it was merged into. */
 export async function loadHistories(db: Reader, problemIds: string[]): Promise<ProblemHistory[]> {
-  return withHistories(db, await loadParts(db, 'problems', problemIds));
+  if (problemIds.length === 0) return [];
+  const { partIds, merges } = await loadPartIds(db, 'problems', problemIds);
+  const problems = db.liveWith('problems', 'id', partIds).then((rows) => merges.group(rows));
+  return withHistories(db, partIds, problems);
 }
 
 export async function loadHistory(db: Reader, problemId: string): Promise<ProblemHistory | null> {
@@ -60,7 +69,9 @@ export async function loadHistoriesWhere(
   condition: string,
   params: SqlValue[],
 ): Promise<ProblemHistory[]> {
-  return withHistories(db, await loadPartsWhere(db, 'problems', condition, params));
+  const problems = await loadPartsWhere(db, 'problems', condition, params);
+  const partIds = problems.flat().map(({ id }) => id);
+  return partIds.length === 0 ? [] : withHistories(db, partIds, problems);
 }
 
 const ROWS_IN_GYM = `SELECT json_group_array(rowid) AS json FROM problems
