@@ -19,7 +19,8 @@ import { blobSource } from '@logbook/core/transfer/files';
 import { ignoreProgress } from '@logbook/core/transfer/progress';
 
 const USAGE = `Usage: npm run -s import-preview -- FILE [--gym NAME]… [--day-first | --month-first]
-  [--year YEAR] [--sheet NAME] [--encoding LABEL] [--column HEADING=FIELD]… [--value HEADING:TEXT=MEANING]…`;
+  [--year YEAR] [--sheet NAME] [--encoding LABEL] [--column HEADING=FIELD]… [--value HEADING:TEXT=MEANING]…
+  [--choice QUESTION=ANSWER]…`;
 const REMARKS_SHOWN = 50;
 
 const options = {
@@ -31,6 +32,7 @@ const options = {
   encoding: { type: 'string' },
   column: { type: 'string', multiple: true },
   value: { type: 'string', multiple: true },
+  choice: { type: 'string', multiple: true },
 } as const;
 
 function optionFor(subject: Subject): string {
@@ -50,7 +52,7 @@ function optionFor(subject: Subject): string {
     case 'column':
       return `--column HEADING=${[...subject.likely, 'none'].join('|')}`;
     case 'choice':
-      return 'the app';
+      return `--choice ${subject.id}=${subject.options.map(([value]) => value).join('|')}`;
     case 'values': {
       const { kind } = subject.list;
       if (kind === 'place') return '--gym NAME, once for each';
@@ -112,6 +114,7 @@ async function read(): Promise<Reading> {
     year: values.year ? Number(values.year) : undefined,
     sheet: values.sheet,
     encoding: values.encoding,
+    choices: Object.fromEntries(new URLSearchParams(values.choice?.join('&'))),
   };
   const table = await readTable(file, general, ignoreProgress);
   const answers = { ...general, ...columnAnswers(table, values.column, values.value) };

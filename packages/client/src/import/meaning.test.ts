@@ -233,12 +233,18 @@ describe('the shapes that climbers keep', () => {
     ]);
   });
 
-  it.each(['"V1, V2, V2"', 'V1 V2 V2', 'V1/V2/V2', 'v1; v2 x2', '"V1?, 2x V2 (soft)"'])(
-    'reads the grades listed as %s',
-    async (cell) => {
-      expect(await told(onOneDay('Grade', cell))).toEqual(['V1 · sent', 'V2 · sent', 'V2 · sent']);
-    },
-  );
+  it.each([
+    '"V1, V2, V2"',
+    'V1 V2 V2',
+    'V1/V2/V2',
+    'V1 / V2 / V2',
+    'V1+V2+V2',
+    'V1|V2|V2',
+    'v1; v2 x2',
+    '"V1?, 2x V2 (soft)"',
+  ])('reads the grades listed as %s', async (cell) => {
+    expect(await told(onOneDay('Grade', cell))).toEqual(['V1 · sent', 'V2 · sent', 'V2 · sent']);
+  });
 
   it('reads an outcome in the grade’s cell or the tries’, and numbered tries', async () => {
     expect(await told(onOneDay('Grade,Tries', 'V1 (flash),', 'V6,project', 'V2,3rd go'))).toEqual([
@@ -250,6 +256,29 @@ describe('the shapes that climbers keep', () => {
       onOneDay('Grade,Attempt,Sent', 'V4,1,no', 'V4,2,yes', 'V4,1,yes'),
     );
     expect(preview.totals).toMatchObject({ problems: 2, attempts: 3, flashes: 1, firstSends: 1 });
+  });
+
+  it('asks once what a number beside a grade is', async () => {
+    const file = onOneDay('Climbs', '"2 V1s, V3 (1)"');
+    expect(await asked(file)).toContain('What is the number beside a grade?');
+    const as = async (numbers) => (await told(file, { choices: { numbers } })).join(', ');
+    expect(await as('problems')).toBe('V1 · sent, V1 · sent, V3 · sent');
+    expect(await as('tries')).toBe('V1 · sent in 2 goes, V3 · flashed');
+    expect(await told(onOneDay('Grade', '6B (4 tries)'))).toEqual(['6B · sent in 4 goes']);
+  });
+
+  it('asks about a remark that hints at a fail, unless a column gives the outcome', async () => {
+    const file = onOneDay('Grade', 'V2 (soft)', 'V8 - fell at the lip');
+    expect(await asked(file)).toContain('“Grade” has “V8 - fell at the lip”');
+    expect(await told(file, { choices: { remarks: 'fail' } })).toEqual([
+      'V2 · sent',
+      'V8 · not sent, 1 go',
+    ]);
+    expect(await told(onOneDay('Grade,Sent', 'V4 (almost V5),yes'))).toEqual(['V4 · sent']);
+  });
+
+  it('takes no load or edge for a grade', async () => {
+    expect(await told(onOneDay('Grade', 'V2', '+10kg', '20 mm'))).toEqual(['V2 · sent']);
   });
 
   it('reads grades that are listed under their outcomes', async () => {

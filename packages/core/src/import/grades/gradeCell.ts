@@ -15,6 +15,9 @@ export interface GradeItem {
   label: string;
   count: number;
   outcome?: (typeof REMARKED_OUTCOMES)[number];
+  tries?: number;
+  /** What else stands beside the grade. */
+  remark?: string;
 }
 
 const LONGEST_CELL = 1000;
@@ -27,6 +30,12 @@ const SCALE_GRADE = new RegExp(
   'gi',
 );
 const TIMES = /^(\d\d?) ?[x×*] ?(?=\S)|(?: [x×*]|(?<=[\d+abc)])[x×*]) ?(\d\d?)\b/i;
+const TRIES = /\b(\d\d?)(?:st|nd|rd|th)? (?:tr(?:y|ies)|go(?:es)?|attempts?)\b/i;
+/** Signs that may also stand within a grade or a range, with how many grades make a list of it. */
+const JOINERS: [RegExp, number][] = [
+  [/\//g, 3],
+  [/\||\+(?=v)/gi, 2],
+];
 
 /** Yosemite and British trad grades. French route grades can't be told from Font. */
 export function isRopeGrade(cell: string): boolean {
@@ -52,15 +61,17 @@ function splitList(cell: string): string[] {
   // A plain number may be a Font grade, but beside a V grade it is something else.
   const isBareList =
     scales.size <= 1 && (scales.has('V scale') ? /^[\s_?]*$/ : /^[\s_?\d+]*$/).test(rest);
-  const isSlashed = /^v\w+(\/v\w+){2,}$/i.test(masked);
-  const separator = isSlashed
-    ? /\//g
-    : isBareList
-      ? /(?<=[\dabc+_?qund級段]-?)\s+(?=[^\s_x×/+–-])(?!kyu|dan)/gi
-      : /(?<!^\d),|,(?!\d$)|[;\n、]| (?:and|&|\+) /gi;
+  const [joiner] =
+    JOINERS.find(([sign, fewest]) => {
+      const parts = masked.split(sign);
+      return scales.size === 1 && parts.length >= fewest && parts.every(isScaleGrade);
+    }) ?? [];
+  const separator = isBareList
+    ? /(?<=[\dabc+_?qund級段]-?)\s+(?=[^\s_x×/+–-])(?!kyu|dan)/gi
+    : /(?<!^\d),|,(?!\d$)|[;\n、]| (?:and|&|\+) /gi;
   const items: string[] = [];
   let start = 0;
-  for (const { index, 0: found } of masked.matchAll(separator)) {
+  for (const { index, 0: found } of masked.matchAll(joiner ?? separator)) {
     items.push(cell.slice(start, index));
     start = index + found.length;
   }
@@ -77,11 +88,15 @@ function readItem(item: string): GradeItem | null {
   const own = grade ?? text.replace(/^~ ?|\s*(\?+|[([].*[)\]])$/g, '');
   // "4x4" is an exercise, and not four problems of grade 4.
   if (!difficulty(own) || (!grade && /^\d+x\d+$/i.test(item))) return null;
-  const word = outcomeWord(text.replace(own, '').trim());
+  const beside = text.replace(own, '');
+  const remark = beside.replace(TRIES, '').trim();
+  const word = outcomeWord(beside.trim()) ?? outcomeWord(remark);
   return {
     label: grade ? tidy(grade) : own.replace(/^(\d+)[.,]0+$/, '$1'),
     count: Number(times?.[1] ?? times?.[2] ?? 1),
     outcome: REMARKED_OUTCOMES.find((outcome) => outcome === word),
+    tries: Number(TRIES.exec(beside)?.[1]) || undefined,
+    remark,
   };
 }
 
@@ -99,8 +114,15 @@ export const readGrades = remembering((cell): GradeItem[] => {
 /** Text that `readGrades` reads back as the same items. */
 export function gradesText(items: GradeItem[]): string {
   return items
-    .map(({ label, count, outcome }) =>
-      [label, count === 1 ? [] : `×${count}`, outcome ? `(${outcome})` : []].flat().join(' '),
+    .map(({ label, count, outcome, tries }) =>
+      [
+        label,
+        count === 1 ? [] : `×${count}`,
+        outcome ? `(${outcome})` : [],
+        tries ? `(${tries} ${tries === 1 ? 'go' : 'goes'})` : [],
+      ]
+        .flat()
+        .join(' '),
     )
     .join(', ');
 }

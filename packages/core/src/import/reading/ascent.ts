@@ -128,6 +128,7 @@ export function ascentReader(
     const named = said.includes('redpoint') ? ordinalTries(sheet.cell(row, 'outcome')) : null;
     const tries =
       (counted ? countOf(row, 'tries') : null) ??
+      item.tries ??
       named ??
       (failCount === null ? null : failCount + sends);
     if (tries === 0 && sends === 0) return new Skip('It has no tries');

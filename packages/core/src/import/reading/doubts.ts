@@ -8,7 +8,7 @@ import { holdsDates, holdsGrades, holdsNumbers, holdsYesAndNo } from './evidence
 import type { Field } from './fields';
 import { fieldOf, sideColumns } from './mapping';
 import { decidesOutcome, gradeColumnsByOutcome } from './outcomes';
-import { isNo, isTick, isYes, outcomeWord } from './outcomeWords';
+import { hintsAtFail, isNo, isTick, isYes, outcomeWord } from './outcomeWords';
 import type { Sheet } from './Sheet';
 
 type Doubt = [cause: string, likely: Field[]];
@@ -17,22 +17,18 @@ const ROWS_CHECKED = 500;
 /** Up to this share of rows may be slips of the pen, which are skipped one by one. */
 const SLIPS = 0.1;
 
-/** Words of the climber's own that hint at a fail. They only ever lead to a question. */
-const FAIL_HINT =
-  /(n[’']?t|\bnot|\bno|never) (quite )?(finish|sen[dt]|top|get|do|complete|make|stick)|\b(almost|nearly|so close|next time|gave up|bailed|dnf|project(ing)?|unsent|failed)\b/i;
 const WEEKDAY_HEADING = /day|^dow$/;
 
 const examples = (column: Column): string => quotedList(column.commonest.map(([value]) => value));
 const isCode = (cell: string): boolean => Array.from(cell).length <= 2;
 
 /** Whether no column tells a send from a fail. */
-function lacksOutcome({ mapping }: Sheet): boolean {
+export function lacksOutcome({ mapping }: Sheet): boolean {
   const isSplit = gradeColumnsByOutcome(mapping.grade ?? []).size > 0;
   return !isSplit && !mapping.tally && !mapping.sends && !mapping.outcome?.some(decidesOutcome);
 }
 
-const hintsAtFails = (column: Column): boolean =>
-  share(column, (cell) => outcomeWord(cell) === 'fail' || FAIL_HINT.test(cell)) > 0;
+const hintsAtFails = (column: Column): boolean => share(column, hintsAtFail) > 0;
 
 function mayBeOutcome(column: Column): boolean {
   const { commonest, hasBlanks } = column;

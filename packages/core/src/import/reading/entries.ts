@@ -80,7 +80,7 @@ export function entryReader(
   const { sheet, calendar, glossary, answers, now, remark } = context;
   const outOfScope = scopeReader(context);
   const readGym = gymReader(sheet, glossary, answers);
-  const readItems = gradeReader(sheet, glossary, remark);
+  const readItems = gradeReader(sheet, glossary, answers, remark);
   const readAscent = ascentReader(sheet, glossary, remark);
   // An export must come back whole, even what a wrong clock once logged.
   const lastDay = sheet.has('rank') && sheet.has('problemId') ? Infinity : localDayNumber(now);

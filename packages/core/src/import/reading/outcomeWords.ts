@@ -59,3 +59,9 @@ export const isYesOrNo = (cell: string): boolean => isYes(cell) || isNo(cell);
 /** A word that says how a boulder went, whatever heading it stands under. */
 export const isTick = (cell: string): boolean =>
   isAmong(cell, 'flash', 'redpoint', 'repeat', 'send', 'fail');
+
+/** Words of the climber's own that hint at a fail. They only ever lead to a question. */
+const FAIL_HINT =
+  /(n[’']?t|\bnot|\bno|never) (quite )?(finish|sen[dt]|top|get|do|complete|make|stick)|\b(almost|nearly|so close|next time|gave up|bailed|dnf|project(ing)?|unsent|failed)\b/i;
+
+export const hintsAtFail = (cell: string): boolean => isAmong(cell, 'fail') || FAIL_HINT.test(cell);

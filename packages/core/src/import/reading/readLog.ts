@@ -17,6 +17,7 @@ import { columnAssumptions, columnQuestions } from './doubts';
 import type { Mapping } from './evidence';
 import { fields, type Field } from './fields';
 import { Glossary, type ValueList } from './Glossary';
+import { remarkQuestions } from './gradeRemarks';
 import { missingFields, recogniseColumns } from './mapping';
 import { NO_GYM } from './places';
 import { Sheet } from './Sheet';
@@ -108,6 +109,7 @@ export async function readLog(
   const questions = [
     ...doubts,
     ...lists.flatMap(valueQuestions),
+    ...remarkQuestions(lists, sheet, answers),
     ...calendar.questions,
     ...(withoutGym ? [gymQuestion(sheet, withoutGym)] : []),
   ];

@@ -1,3 +1,4 @@
+import type { Answers } from '../answers';
 import { gradesText, isRopeGrade, readGrades, type GradeItem } from '../grades/gradeCell';
 import { UNGRADED } from '../grades/scales';
 import type { TableRow } from '../table/Table';
@@ -5,17 +6,21 @@ import { quoted } from '../words';
 import { readCount, type Remark } from './ascent';
 import { columnName, type Column } from './columns';
 import { disciplineTitles, disciplineWord } from './disciplines';
-import { LEFT_OUT, type Glossary } from './Glossary';
+import type { Glossary } from './Glossary';
+import { withRemarkRead } from './gradeRemarks';
 import { gradeColumnsByOutcome } from './outcomes';
 import { outcomeWord } from './outcomeWords';
 import type { Sheet } from './Sheet';
 import { Skip } from './Skip';
 
-function gradeMeaning(column: Column, cell: string): string {
-  if (isRopeGrade(cell) || disciplineWord(cell) === 'other') return LEFT_OUT;
+/** An exercise's load, edge or length. */
+const MEASURE = /^[+-]?\d+([.,]\d+)? ?(kg|lbs?|mm|s|secs?|mins?|reps)$/i;
+
+function boulderGrades(column: Column, cell: string): GradeItem[] {
+  if (isRopeGrade(cell) || MEASURE.test(cell) || disciplineWord(cell) === 'other') return [];
   const isV =
     (column.words.includes('v') || column.key === 'vgrade') && !column.words.includes('font');
-  return gradesText(readGrades(isV && /^(\d\d?(?![a-z])|b$)/i.test(cell) ? `V${cell}` : cell));
+  return readGrades(isV && /^(\d\d?(?![a-z])|b$)/i.test(cell) ? `V${cell}` : cell);
 }
 
 /** A cell of a tally: a number, strokes, or a few words such as "2, tried 3 others". */
@@ -37,12 +42,17 @@ function readTally(cell: string): { sent: number; unsent: number; isExact: boole
 export function gradeReader(
   sheet: Sheet,
   glossary: Glossary,
+  answers: Answers,
   remark: Remark,
 ): (row: TableRow) => GradeItem[] | Skip {
   const readers = new Map(
     sheet.mapping.grade?.map((column) => {
       const read = (cell: string): string =>
-        sheet.has('rank') ? cell || UNGRADED : gradeMeaning(column, cell);
+        sheet.has('rank')
+          ? cell || UNGRADED
+          : gradesText(
+              boulderGrades(column, cell).map((item) => withRemarkRead(item, sheet, answers)),
+            );
       return [column, glossary.reader('grade', column, read)];
     }),
   );
