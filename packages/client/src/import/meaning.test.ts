@@ -172,6 +172,26 @@ describe('checking the result against itself', () => {
     ]);
   });
 
+  it.each([
+    ['begins high', 'Sends', [41, 42, 43]],
+    ['was sorted by another column', 'Sends', [4, 1, 6, 2, 7, 3, 5]],
+    ['begins again each day', 'Count', [1, 2, 3, 1, 2]],
+  ])('asks about a running count that %s', async (_, heading, counts) => {
+    const file = onOneDay(`Grade,${heading}`, ...counts.map((count) => `V1,${count}`));
+    expect(await asked(file)).toContain('running total');
+  });
+
+  it('asks about tries that only rise for each problem', async () => {
+    const on = (...tries) =>
+      onOneDay('Grade,Name,Sent,Tries', ...tries.map((count) => `V6,Fin,no,${count}`));
+    expect(await asked(on(4, 9, 12, 14))).toContain('running total');
+    expect(await asked(on(4, 9, 2, 5))).toBeUndefined();
+  });
+
+  it('doesn’t give a session’s sends its hardest grade', async () => {
+    expect(await asked(onOneDay('Max grade,Sends', 'V5,12'))).toContain('a whole session');
+  });
+
   it('asks whether tries that are 0 for a send count only the fails', async () => {
     const file = onOneDay('Grade,Tries,Sent', 'V1,0,yes', 'V2,0,yes', 'V3,2,yes');
     expect(await asked(file)).toContain('only the fails');

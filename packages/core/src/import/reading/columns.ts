@@ -1,7 +1,7 @@
 import { sorted } from '../../collections';
 import type { ProgressCallback } from '../../transfer/progress';
 import type { Table } from '../table/Table';
-import { isPlaceholder, quoted, readNumber, wordsOf } from '../words';
+import { isPlaceholder, quoted, readNumber, readWholeNumber, wordsOf } from '../words';
 import { headingKey } from './fields';
 
 /** A column's heading, and a sample of its values. */
@@ -64,13 +64,15 @@ export function share({ commonest }: Column, test: (cell: string) => unknown): n
   return total(commonest.filter(([value]) => test(value))) / Math.max(1, total(commonest));
 }
 
-function steps({ first }: Column): number[] {
-  const numbers = first.flatMap((cell) => readNumber(cell) ?? []);
+export function stepsOf(numbers: number[]): number[] {
   return numbers.slice(1).map((number, index) => number - (numbers[index] ?? 0));
 }
 
+const steps = ({ first }: Column): number[] =>
+  stepsOf(first.flatMap((cell) => readNumber(cell) ?? []));
+
 /** Fewer steps than this in one direction may be chance. */
-const TELLING_STEPS = 3;
+export const TELLING_STEPS = 3;
 
 /** Its numbers only ever rise, or only fall, like a running total. */
 export function isMonotonic(column: Column): boolean {
@@ -88,4 +90,12 @@ export function isRowCounter(column: Column): boolean {
     isMonotonic(column) &&
     steps(column).every((step) => Math.abs(step) === 1)
   );
+}
+
+/** Each is 1, or one more than the last. */
+export function countsFromOne({ first }: Column): boolean {
+  const numbers = first.map(readWholeNumber);
+  const follows = (number: number | null, index: number): boolean =>
+    number === 1 || number === (numbers[index - 1] ?? 0) + 1;
+  return numbers.includes(2) && numbers.every(follows);
 }

@@ -3,12 +3,13 @@ import { Question, type Answers } from '../answers';
 import { readGrades } from '../grades/gradeCell';
 import { difficulty } from '../grades/scales';
 import { quotedList, readWholeNumber, wordsOf } from '../words';
-import { columnName, isMonotonic, isRowCounter, share, type Column } from './columns';
+import { columnName, isRowCounter, share, type Column } from './columns';
 import { holdsDates, holdsGrades, holdsNumbers, holdsYesAndNo } from './evidence';
 import type { Field } from './fields';
 import { fieldOf, sideColumns } from './mapping';
-import { decidesOutcome, gradeColumnsByOutcome } from './outcomes';
+import { decidesOutcome, gradeColumnsByOutcome, namesHardest } from './outcomes';
 import { hintsAtFail, isNo, isTick, isYes, outcomeWord } from './outcomeWords';
+import { mayBeRunningCount } from './runningCounts';
 import type { Sheet } from './Sheet';
 
 type Doubt = [cause: string, likely: Field[]];
@@ -19,6 +20,7 @@ const SLIPS = 0.1;
 
 const WEEKDAY_HEADING = /day|^dow$/;
 
+const checkedRows = ({ rows }: Sheet): Sheet['rows'] => rows.slice(0, ROWS_CHECKED);
 const examples = (column: Column): string => quotedList(column.commonest.map(([value]) => value));
 const isCode = (cell: string): boolean => Array.from(cell).length <= 2;
 
@@ -73,7 +75,7 @@ function doubtOfUnused(column: Column, sheet: Sheet): Doubt | null {
 }
 
 function hasMoreSendsThanTries(sheet: Sheet): boolean {
-  const rows = sheet.rows.slice(0, ROWS_CHECKED);
+  const rows = checkedRows(sheet);
   const impossible = rows.filter((row) => {
     const outcome = sheet.cell(row, 'outcome');
     const isSend = lacksOutcome(sheet) || isYes(outcome) || outcomeWord(outcome) === 'send';
@@ -86,9 +88,12 @@ function hasMoreSendsThanTries(sheet: Sheet): boolean {
 function doubtOf(column: Column, sheet: Sheet): Doubt | null {
   const field = fieldOf(sheet.mapping, column);
   const isCount = field === 'sends' || field === 'tries' || field === 'fails' || field === 'count';
-  // A few tries in rising order are a warm-up. A running total soon outgrows them.
-  if (isCount && isMonotonic(column) && (field !== 'tries' || column.commonest.length > 7)) {
-    return ['only ever rises or falls, so it may be a running total', [field]];
+  if (isCount && mayBeRunningCount(column, field, sheet, checkedRows(sheet))) {
+    return ['counts on from row to row, so it may be a running total', [field]];
+  }
+  const [grade] = sheet.mapping.grade ?? [];
+  if ((field === 'sends' || field === 'count') && grade && namesHardest(grade)) {
+    return [`may count a whole session, of which ${columnName(grade)} gives one grade`, [field]];
   }
   switch (field) {
     case undefined:

@@ -2,7 +2,7 @@
 import { swatchHex } from '../../grades/swatches';
 import { hasScaleGrade, isRopeGrade } from '../grades/gradeCell';
 import { readNumber, readWholeNumber, vocabulary } from '../words';
-import { isRowCounter, share, type Column } from './columns';
+import { countsFromOne, isRowCounter, share, type Column } from './columns';
 import { isPlainlyDate, readClock, readStamp } from './dates';
 import { disciplineWord, isSetting } from './disciplines';
 import type { Field } from './fields';
@@ -41,14 +41,6 @@ function holdsTicks(column: Column): boolean {
   return share(column, isTick) > 0 && share(column, ticks) >= 0.3 && !holdsNumbers(column);
 }
 
-/** Each is 1, or one more than the last. */
-function numbersTries({ first }: Column): boolean {
-  const numbers = first.map(readWholeNumber);
-  const follows = (number: number | null, index: number): boolean =>
-    number === 1 || number === (numbers[index - 1] ?? 0) + 1;
-  return numbers.includes(2) && numbers.every(follows);
-}
-
 type Check = (column: Column, mapping: Mapping, keys: string[]) => boolean;
 
 /** A heading may mean several things. These say whether the values below it fit the field. */
@@ -71,7 +63,7 @@ export const fitsField: Partial<Record<Field, Check>> = {
     keys.includes('graderank') ||
     (first.length > 0 && first.every((cell) => /^(p\d+|[\da-f-]{36})$/i.test(cell))),
   label: (column) => !disciplineWord(column.key) || !holdsYesAndNo(column),
-  attemptNumber: (column) => /(number|no)$/.test(column.key) || numbersTries(column),
+  attemptNumber: (column) => /(number|no)$/.test(column.key) || countsFromOne(column),
   tries: (column) => holdsNumbers(column) || !holdsYesAndNo(column),
   fails: holdsNumbers,
   sends: (column) => holdsCounts(column) && !isRowCounter(column),

@@ -89,6 +89,8 @@ export function outcomeReader(column: Column): (cell: string) => OutcomeMeaning 
   };
 }
 
+export const namesHardest = ({ key }: Column): boolean => /max|best|hardest|highest|^top/.test(key);
+
 /** Where grades are listed under several headings such as "Sent" and "Projects", the outcome of each column. */
 export function gradeColumnsByOutcome(columns: Column[]): Map<Column, GradeItem['outcome']> {
   const outcomes = columns.flatMap((column) => {
@@ -96,9 +98,7 @@ export function gradeColumnsByOutcome(columns: Column[]): Map<Column, GradeItem[
     const outcome = (['flash', 'repeat', 'fail', 'send'] as const).find((word) =>
       words.includes(word),
     );
-    return outcome && !/max|best|hardest|highest|^top/.test(column.key)
-      ? [[column, outcome] as const]
-      : [];
+    return outcome && !namesHardest(column) ? [[column, outcome] as const] : [];
   });
   return new Map(outcomes.length > 1 ? outcomes : []);
 }
