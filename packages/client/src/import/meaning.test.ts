@@ -61,6 +61,15 @@ describe('columns', () => {
     );
   });
 
+  it('asks about unknown words that sort a day’s climbs, and numbers that look like tries', async () => {
+    const under = (heading, ...cells) =>
+      asked(onOneDay(`Grade,${heading}`, ...cells.map((cell) => `V2,${cell}`)));
+    expect(await under('Toppi', 'kyllä', 'ei', 'kyllä')).toContain('whether a climb was sent');
+    expect(await under('Yritykset', 1, 5, 1)).toContain('may count tries');
+    expect(await under('Wall type', 'slab', 'roof', 'slab')).toBeUndefined();
+    expect(await under('Fun', 4, 1, 4)).toBeUndefined();
+  });
+
   it('says when every row is a send, and names what it passes over', async () => {
     expect(await assumed(onOneDay('Grade,Mood', 'V1,calm', 'V2,keen'))).toContain(
       'every row is read as a send',

@@ -1,9 +1,10 @@
 // Checks a mapping against the values, for columns that may not be what they were taken for.
+import { distinct, groupBy } from '../../collections';
 import { Question, type Answers } from '../answers';
 import { readGrades } from '../grades/gradeCell';
 import { difficulty } from '../grades/scales';
 import { quotedList, readWholeNumber, wordsOf } from '../words';
-import { columnName, isRowCounter, share, type Column } from './columns';
+import { columnName, isMonotonic, isRowCounter, share, type Column } from './columns';
 import { holdsDates, holdsGrades, holdsNumbers, holdsYesAndNo } from './evidence';
 import type { Field } from './fields';
 import { fieldOf, sideColumns } from './mapping';
@@ -19,6 +20,10 @@ const ROWS_CHECKED = 500;
 const SLIPS = 0.1;
 
 const WEEKDAY_HEADING = /day|^dow$/;
+const DESCRIBING_HEADING =
+  /type|style|hold|grip|wall|terrain|steep|setter|feel|felt|effort|shoe|time/;
+const MEASURING_HEADING =
+  /^(|id|n[or]|index|row|order)$|rating|star|rpe|effort|pitch|week|day|month|hour|duration/;
 
 const checkedRows = ({ rows }: Sheet): Sheet['rows'] => rows.slice(0, ROWS_CHECKED);
 const examples = (column: Column): string => quotedList(column.commonest.map(([value]) => value));
@@ -29,6 +34,11 @@ export function lacksOutcome({ mapping }: Sheet): boolean {
   const isSplit = gradeColumnsByOutcome(mapping.grade ?? []).size > 0;
   return !isSplit && !mapping.tally && !mapping.sends && !mapping.outcome?.some(decidesOutcome);
 }
+
+const lacksCounts = (sheet: Sheet): boolean =>
+  !(['tries', 'fails', 'sends', 'count', 'tally', 'attemptNumber', 'rank'] as const).some((field) =>
+    sheet.has(field),
+  );
 
 const hintsAtFails = (column: Column): boolean => share(column, hintsAtFail) > 0;
 
@@ -52,8 +62,32 @@ function mayBeOutcome(column: Column): boolean {
   );
 }
 
+/** A few words that keep coming back, and that change within a day as a partner or a mood doesn't. */
+function sortsClimbs(column: Column, sheet: Sheet): boolean {
+  const kinds = column.commonest.length;
+  if (kinds < 2 || kinds > 3 || column.filled <= kinds || DESCRIBING_HEADING.test(column.key))
+    return false;
+  if (holdsNumbers(column) || holdsGrades(column) || holdsDates(column)) return false;
+  const rows = checkedRows(sheet).filter((row) => sheet.text(row, column) !== '');
+  return Array.from(groupBy(rows, (row) => sheet.cell(row, 'date')).values()).some(
+    (day) => distinct(day.map((row) => sheet.text(row, column))).length > 1,
+  );
+}
+
+/** Tries and problems most often number one, which a rating or a length rarely does. */
+function mayBeCount(column: Column): boolean {
+  const [[, most] = []] = column.commonest;
+  return (
+    column.commonest.length > 1 &&
+    column.commonest.some(([value, rows]) => value === '1' && rows === most) &&
+    share(column, readWholeNumber) === 1 &&
+    !isMonotonic(column) &&
+    !MEASURING_HEADING.test(column.key)
+  );
+}
+
 function doubtOfUnused(column: Column, sheet: Sheet): Doubt | null {
-  if (lacksOutcome(sheet) && mayBeOutcome(column)) {
+  if (lacksOutcome(sheet) && (mayBeOutcome(column) || sortsClimbs(column, sheet))) {
     return [`has ${examples(column)}, which may say whether a climb was sent`, ['outcome']];
   }
   if (sheet.has('sends') && holdsNumbers(column) && column.words.some(isTick)) {
@@ -69,6 +103,12 @@ function doubtOfUnused(column: Column, sheet: Sheet): Doubt | null {
     return [
       `has the codes ${examples(column)}, which may mark rows that aren’t boulders`,
       ['discipline'],
+    ];
+  }
+  if (lacksCounts(sheet) && mayBeCount(column)) {
+    return [
+      `has the numbers ${examples(column)}, which may count tries or problems`,
+      ['tries', 'count'],
     ];
   }
   return null;
@@ -150,26 +190,4 @@ export async function columnQuestions(
     questions.push(new Question({ topic: 'column', column: column.index, likely }, message));
   }
   return questions;
-}
-
-/** What was decided about the columns without asking, for the preview to say. */
-export function columnAssumptions(sheet: Sheet, { columns: chosen = {} }: Answers): string[] {
-  const unused = sheet.columns.filter(
-    (one) => !fieldOf(sheet.mapping, one) && !(one.index in chosen),
-  );
-  const side = sideColumns(sheet.columns).filter((column) => unused.includes(column));
-  const leftOut = (what: string, some: Column[]): string[] =>
-    some.length === 0 ? [] : [`Not imported: ${some.map(columnName).join(', ')} (${what}).`];
-  const others = unused.filter((column) => !side.includes(column));
-  return [
-    lacksOutcome(sheet)
-      ? 'No column tells a send from a fail, so every row is read as a send.'
-      : [],
-    sheet.has('tally') ? 'Each number under a grade is read as that many problems sent.' : [],
-    leftOut('a second table beside the log', side),
-    leftOut('yes and no', others.filter(holdsYesAndNo)),
-    leftOut('other dates', others.filter(holdsDates)),
-    leftOut('other grades', others.filter(holdsGrades)),
-    leftOut('a running count', others.filter(isRowCounter)),
-  ].flat();
 }

@@ -13,7 +13,7 @@ const KEY_WORDS: [Field, string[]][] = [
   ['date', ['date']],
   ['grade', ['grade', 'grades', 'difficulty']],
   ['gym', ['gym', 'location']],
-  ['tries', ['attempts', 'tries']],
+  ['tries', ['attempts', 'tries', 'goes']],
   ['sends', ['sends', 'sent', 'send', 'completed', 'tops']],
   ['outcome', ['sent', 'send', 'completed', 'topped', 'result', 'outcome']],
 ];
