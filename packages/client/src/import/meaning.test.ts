@@ -95,6 +95,11 @@ describe('columns', () => {
     expect(await told(file)).toEqual(['6A · sent']);
   });
 
+  it('takes no sends from a table that stops before the log does', async () => {
+    const file = onOneDay('Grade,,Month,Sends', 'V1,,March,3', 'V2,,April,0', 'V3,,,');
+    expect(await told(file)).toEqual(['V1 · sent', 'V2 · sent', 'V3 · sent']);
+  });
+
   it('leaves out a summary beside the log', async () => {
     const file = onOneDay('Grade,Tries,,Grade,Sends', 'V1,2,,V1,14', 'V2,1,,V2,9', 'V2,3,,,');
     expect(await told(file)).toEqual([

@@ -18,6 +18,8 @@ export interface Column {
   /** How many of the sampled rows have a value. */
   filled: number;
   hasBlanks: boolean;
+  /** Its values fill the first rows, and then stop. */
+  endsEarly: boolean;
 }
 
 const ROWS_SAMPLED = 3000;
@@ -47,6 +49,7 @@ export async function profileColumns(
       first: values.slice(0, VALUES_KEPT),
       filled: values.length,
       hasBlanks: values.length < sample.length,
+      endsEarly: sample.findIndex(({ cells }) => !cells[index]) === values.length,
     });
   }
   return columns;

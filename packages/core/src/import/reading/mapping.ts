@@ -2,11 +2,18 @@ import type { ProgressCallback } from '../../transfer/progress';
 import type { Answers } from '../answers';
 import { hasScaleGrade, readGrades } from '../grades/gradeCell';
 import { difficulty } from '../grades/scales';
-import type { Column } from './columns';
-import { fitsField, holdsDates, holdsGrades, showsField, type Mapping } from './evidence';
+import { share, type Column } from './columns';
+import {
+  fitsField,
+  holdsDates,
+  holdsGrades,
+  holdsNumbers,
+  showsField,
+  type Mapping,
+} from './evidence';
 import { fieldNames, fields, usualHeadings, type Field } from './fields';
 import { gradeColumnsByOutcome } from './outcomes';
-import { isTick } from './outcomeWords';
+import { isTick, outcomeWord } from './outcomeWords';
 
 /** These matter enough to be found by one word of a longer heading, such as "Gym visited". */
 const KEY_WORDS: [Field, string[]][] = [
@@ -47,9 +54,12 @@ export function sideColumns(columns: Column[]): Column[] {
     block.some(holdsDates) && block.some((one) => namesGrades(one) || hasScaleGrade(one.heading));
   const log = blocks.length > 1 ? blocks.find(isLog) : undefined;
   if (!log) return [];
+  const isShorter = (block: Column[]): boolean =>
+    height(block) < height(log) / 2 ||
+    (height(block) < height(log) &&
+      block.every((one) => one.endsEarly && (holdsNumbers(one) || share(one, outcomeWord) === 0)));
   const isSummary = (block: Column[]): boolean =>
-    block !== log &&
-    (block.some(namesGrades) || (block.length > 1 && height(block) < height(log) / 2));
+    block !== log && (block.some(namesGrades) || (block.length > 1 && isShorter(block)));
   return blocks.filter(isSummary).flat();
 }
 
