@@ -344,6 +344,23 @@ describe('the shapes that climbers keep', () => {
     expect(preview.archivedProblems).toBe(0);
   });
 
+  it('dates a climb by when it was sent, not by when it was begun or typed in', async () => {
+    const projects = [
+      'Started,Gym,Grade,Sent on',
+      '2025-03-01,Dock,V3,2025-03-14',
+      '2025-03-02,Dock,V6,',
+    ];
+    expect(await days(projects, { columns: { 0: 'date' } })).toEqual(['2025-03-02', '2025-03-14']);
+    const form = ['Timestamp,Climbed on,Gym,Grade', '2025-03-20 09:00,2025-03-14,Dock,V1'];
+    expect(await asked(form)).toContain('the date. Which one is it?');
+  });
+
+  it('puts climbs after midnight last, though they stand under the evening’s date', async () => {
+    const file = onOneDay('Time,Grade', '23:20,V1', '23:50,V2', '00:10,V3', '00:30,V4');
+    expect(await told(file)).toEqual(['V1 · sent', 'V2 · sent', 'V3 · sent', 'V4 · sent']);
+    expect((await answered(file)).log.sessions).toHaveLength(1);
+  });
+
   it('keeps an evening together across midnight, and apart from the next', async () => {
     const times = ['21 23:40', '22 00:00', '22 00:20', '22 19:00'];
     const { log } = await answered([

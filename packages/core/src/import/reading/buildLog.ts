@@ -1,7 +1,7 @@
 import { quality as qualitySchema } from '../../entities/fields';
 import { sortInChunks } from '../../transfer/chunked';
 import { forEachInChunks, pauseAt, type ProgressCallback } from '../../transfer/progress';
-import type { ClimbLog, FileClimb, FileProblem } from '../climbLog';
+import type { ClimbLog, FileClimb, FileProblem, When } from '../climbLog';
 import { checkLimit } from '../limits';
 import type { TableRow } from '../table/Table';
 import { matchKey, quoted, readNumber, remembering } from '../words';
@@ -10,23 +10,28 @@ import { ProblemDescriber } from './describeProblem';
 import type { ClimbedEntry, Entry, ReadingContext } from './entries';
 import { isNo } from './outcomeWords';
 import { problemFinder } from './problemFinder';
-import { markUnknownTimes, sessionFinder } from './sessionFinder';
+import { markUnknownTimes, pastMidnight, sessionFinder } from './sessionFinder';
 
 type Contents = Omit<ClimbLog, 'assumptions' | 'skipped' | 'adjusted'>;
 
 const readQuality = remembering((cell) => qualitySchema.safeParse(readNumber(cell)).data ?? null);
 
 /** Rows of the same time keep the file's order, which is backwards if it lists newest first. */
-function inOrder(entries: ClimbedEntry[], pause: ProgressCallback): Promise<ClimbedEntry[]> {
+async function inOrder(
+  entries: ClimbedEntry[],
+  isOurs: boolean,
+  pause: ProgressCallback,
+): Promise<ClimbedEntry[]> {
   const trend = entries.reduce(
     (sum, { when }, index) => sum + Math.sign(when.at - (entries[index - 1]?.when ?? when).at),
     0,
   );
-  return sortInChunks(
-    trend < 0 ? entries.reverse() : entries,
-    pause,
-    (a, b) => a.when.at - b.when.at,
-  );
+  if (trend < 0) entries.reverse();
+  let last: When | undefined;
+  await forEachInChunks(isOurs ? [] : entries, pause, (entry) => {
+    last = entry.when = pastMidnight(entry.when, last);
+  });
+  return sortInChunks(entries, pause, (a, b) => a.when.at - b.when.at);
 }
 
 function noteEarlierClimbing(problem: FileProblem, ascent: Ascent): void {
@@ -69,28 +74,32 @@ export async function buildLog(
     return quality;
   }
 
-  await forEachInChunks(await inOrder(climbed, pauseAt(onProgress, 0)), onProgress, (entry) => {
-    const { row, when, ascent } = entry;
-    const problem = problemOf(entry);
-    const session = sessionOf(entry);
-    noteEarlierClimbing(problem, ascent);
-    session.note = describer.note(row, 'sessionNote', session.note);
-    const climb: FileClimb = {
-      at: when.at,
-      day: when.day,
-      timed: when.timed,
-      written: when.written,
-      row: row.number,
-      problem,
-      fails: ascent.fails,
-      sends: ascent.sends,
-      quality: qualityOf(row),
-      timeKnown: when.timed && !isNo(sheet.cell(row, 'timeKnown')),
-    };
-    problem.climbs.push(climb);
-    session.climbs.push(climb);
-    log.climbs.push(climb);
-  });
+  await forEachInChunks(
+    await inOrder(climbed, isOurs, pauseAt(onProgress, 0)),
+    onProgress,
+    (entry) => {
+      const { row, when, ascent } = entry;
+      const problem = problemOf(entry);
+      const session = sessionOf(entry);
+      noteEarlierClimbing(problem, ascent);
+      session.note = describer.note(row, 'sessionNote', session.note);
+      const climb: FileClimb = {
+        at: when.at,
+        day: when.day,
+        timed: when.timed,
+        written: when.written,
+        row: row.number,
+        problem,
+        fails: ascent.fails,
+        sends: ascent.sends,
+        quality: qualityOf(row),
+        timeKnown: when.timed && !isNo(sheet.cell(row, 'timeKnown')),
+      };
+      problem.climbs.push(climb);
+      session.climbs.push(climb);
+      log.climbs.push(climb);
+    },
+  );
   await forEachInChunks(unclimbed, pauseAt(onProgress, 1), problemOf);
   if (!isOurs) await forEachInChunks(log.sessions, pauseAt(onProgress, 1), markUnknownTimes);
   return log;

@@ -4,9 +4,11 @@ import { Question, type Answers, type DayOrder } from '../answers';
 import type { When } from '../climbLog';
 import type { TableRow } from '../table/Table';
 import { quoted, readWholeNumber, remembering } from '../words';
-import { columnName } from './columns';
+import { columnName, type Column } from './columns';
 import { dayNumber, readClock, readStamp, type Stamp } from './dates';
+import { holdsDates } from './evidence';
 import { fillYears } from './fillYears';
+import { askedBy } from './outcomes';
 import type { Sheet } from './Sheet';
 
 /** Reads one file's dates. What they mean depends on the others in it. */
@@ -57,7 +59,14 @@ function orderDoubt({ dayFirst, monthFirst, either }: Evidence): string | null {
 }
 
 /** A row's date, with the month and the year from their own columns if it has them. */
-function stampOf(sheet: Sheet, row: TableRow, read: typeof readStamp): Stamp | null {
+function stampOf(
+  sheet: Sheet,
+  row: TableRow,
+  read: typeof readStamp,
+  sendDates?: Column,
+): Stamp | null {
+  const sentOn = sendDates && read(sheet.text(row, sendDates));
+  if (sentOn?.year) return sentOn;
   const [date, month] = [sheet.cell(row, 'date'), sheet.cell(row, 'month')];
   const joined = readWholeNumber(month) === null ? `${date} ${month}` : `${month}月${date}`;
   const stamp = read(month === '' ? date : joined);
@@ -75,12 +84,16 @@ export async function readCalendar(
   const readRepeated = remembering(readStamp);
   const daysWithTimes = new Set<number | null>();
   const stamps = new Map<TableRow, Stamp>();
+  const sendDates = sheet.mapping.outcome?.find(
+    (one) => holdsDates(one) && askedBy(one) === 'send',
+  );
   let yearless: TableRow | undefined;
   await forEachInChunks(sheet.rows, onProgress, (row) => {
     const date = sheet.cell(row, 'date');
     const setDate = sheet.cell(row, 'setDate');
     // Our own times leave no doubt, unless a spreadsheet has rewritten them.
-    const stamp = sheet.isOurs && date.endsWith('Z') ? null : stampOf(sheet, row, readRepeated);
+    const stamp =
+      sheet.isOurs && date.endsWith('Z') ? null : stampOf(sheet, row, readRepeated, sendDates);
     if (stamp) stamps.set(row, stamp);
     if (stamp?.year === null) yearless ??= row;
     weigh(evidence, stamp, row, date);
@@ -89,7 +102,9 @@ export async function readCalendar(
   });
 
   const questions: Question[] = [];
-  const assumptions: string[] = [];
+  const assumptions = sendDates
+    ? [`A climb that was sent takes its date from ${columnName(sendDates)}.`]
+    : [];
   const column = sheet.mapping.date?.map(columnName).join() ?? '';
   const order = answers.dayOrder ?? (evidence.monthFirst ? 'monthFirst' : 'dayFirst');
   const doubt = answers.dayOrder ? null : orderDoubt(evidence);

@@ -39,6 +39,10 @@ export function isOurExport(columns: Column[]): boolean {
   return ['problem', 'gradingsystem', 'climbedbefore'].every((key) => keys.includes(key));
 }
 
+const ENTRY_TIME = /timestamp|log|creat|added|enter|updat|modif/;
+const mayDateClimbs = (column: Column): boolean =>
+  holdsDates(column) && !ENTRY_TIME.test(column.key);
+
 const namesGrades = (column: Column): boolean =>
   column.key.includes('grade') || holdsGrades(column);
 
@@ -139,6 +143,11 @@ export async function recogniseColumns(
     // Of two columns of dates or grades that no heading explains, either may be the one.
     if (field === 'outcome' || field === 'discipline') claim(field, shows, true);
     else if (!mapping[field] && free.filter(shows).length === 1) claim(field, shows);
+  }
+  // When a row was typed in stands for when it was climbed only if no other column has dates.
+  const [date] = mapping.date ?? [];
+  if (date && !(date.index in chosen) && ENTRY_TIME.test(date.key) && free.some(mayDateClimbs)) {
+    delete mapping.date;
   }
   // With nothing else for a grade, it is in the problem's name or is its colour.
   const standIn = mapping.label?.some(holdsGrades) ? 'label' : 'holdColor';

@@ -1,5 +1,5 @@
 import { DEFAULT_AUTO_END_MINUTES } from '../../entities/entities';
-import { HOUR, MINUTE } from '../../time';
+import { DAY, HOUR, MINUTE } from '../../time';
 import type { FileSession, When } from '../climbLog';
 import { matchKey } from '../words';
 import type { ClimbedEntry, ReadingContext } from './entries';
@@ -7,6 +7,17 @@ import { isNo } from './outcomeWords';
 
 /** A session's name can come round again ("Evening"), so a break this long starts another. */
 const LONGEST_BREAK = 12 * HOUR;
+const LONGEST_REST = DEFAULT_AUTO_END_MINUTES * MINUTE;
+
+/** A climb after midnight may stand under its evening's date: 23:50, and on the next row 00:10. */
+export function pastMidnight(when: When, last: When | undefined): When {
+  if (!when.timed || !last?.timed) return when;
+  const rest = when.at + DAY - last.at;
+  const hasSameDate = Math.floor(when.written / DAY) === Math.floor(last.written / DAY);
+  return hasSameDate && rest >= 0 && rest <= LONGEST_REST
+    ? { ...when, at: when.at + DAY, day: when.day + 1 }
+    : when;
+}
 
 function continues({ climbs, isWholeDay, startedAt }: FileSession, when: When): boolean {
   const [first, last] = [climbs[0], climbs.at(-1)];
@@ -14,10 +25,7 @@ function continues({ climbs, isWholeDay, startedAt }: FileSession, when: When): 
   const pause = when.at - last.at;
   if (!isWholeDay) return startedAt !== null || pause <= LONGEST_BREAK;
   // An evening goes on past midnight, as it does when it is logged live.
-  return (
-    when.day === first.day ||
-    (when.timed && last.timed && pause <= DEFAULT_AUTO_END_MINUTES * MINUTE)
-  );
+  return when.day === first.day || (when.timed && last.timed && pause <= LONGEST_REST);
 }
 
 /** Returns how to find a row's session, given rows in the order they were climbed. */
