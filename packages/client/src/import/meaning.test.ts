@@ -159,10 +159,17 @@ describe('places', () => {
   it.each([
     at('Crag', 'Dock', 'Tor'),
     at('Location', 'Dock', 'Elk Canyon'),
+    at('Gym', 'Dock', 'Elk Edge (outdoors)'),
     at('Where', 'Dock', ...'abcdefgh'.split('').map((letter) => `Spot ${letter}`)),
   ])('asks which are gyms under %s', async (...file) => {
     expect(await asked(file)).toContain('Which places are gyms?');
     expect(await told(file, { gyms: ['dock'] })).toEqual(['V1 · sent']);
+  });
+
+  it('asks what the other word is in a column that says “gym”', async () => {
+    expect(await asked(at('Place,Setting', 'Dock,Gym', 'Elk Edge,Real rock'))).toContain(
+      '“Real rock”',
+    );
   });
 
   it('takes a gym column at its word, unless the gyms are named like grades', async () => {
@@ -229,6 +236,7 @@ describe('checking the result against itself', () => {
     ['Result', 'flash', 'flash', 2],
     ['Result', 'flash', 'send', 1],
     ['Angle', '40', '45', 2],
+    ['Incline', '40°', '45°', 2],
     ['is_mirror', 'False', 'True', 2],
   ])(
     'makes of one name with the %s %j and %j %i problems',

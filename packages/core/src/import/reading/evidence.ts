@@ -94,7 +94,7 @@ function holdsDisciplines(column: Column): boolean {
   )
     return true;
   const isTelling = (cell: string): boolean =>
-    /^(out|in)(door|side)|^boulder|^top ?rop|^lead$/i.test(cell);
+    /^(out|in)(door|side)|^boulder|^top ?rop|^(lead|gym|crag)$/i.test(cell);
   const hasFewValues = column.commonest.length <= 8;
   const isClimbing = (cell: string): boolean => (disciplineWord(cell) ?? 'other') !== 'other';
   return (
@@ -122,5 +122,6 @@ export const showsField: [Field, (column: Column, mapping: Mapping) => boolean][
   ['grade', holdsGrades],
   ['outcome', holdsOutcomes],
   ['discipline', holdsDisciplines],
+  ['angle', (column) => share(column, (cell) => /^\d?[05] ?(°|deg\w*)$/i.test(cell)) === 1],
   ['holdColor', (column) => mostly(column, swatchHex)],
 ];

@@ -23,7 +23,10 @@ function mayHoldCrags({ mapping, columns }: Sheet, column: Column): boolean {
   const saysWhich = mapping.discipline?.some(
     (one) => isSetting(one.key) || /indoor|outdoor/.test(one.key) || share(one, isSetting) > 0,
   );
-  if (saysWhich || GYM_WORD.test(column.heading.replace(/climb/i, ''))) return false;
+  if (saysWhich) return false;
+  if (share(column, (place) => /\bout(doors?|side)\b/i.test(place) && !isSetting(place)) > 0)
+    return true;
+  if (GYM_WORD.test(column.heading.replace(/climb/i, ''))) return false;
   return (
     column.commonest.length > MANY_PLACES ||
     columns.some(({ key }) => OUTDOOR_HEADING.test(key)) ||
