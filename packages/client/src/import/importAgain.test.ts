@@ -112,6 +112,23 @@ describe('a sheet that came in before', () => {
     expect(await story()).toBe(IMPORTED);
   });
 
+  it('is known in another time zone without its fingerprints, as 0.1.0 left it', async () => {
+    vi.stubEnv('TZ', 'Pacific/Auckland');
+    const sheet = SHEET.replace('\n', '\n2026-07-01 19:00,Anchor,V0,,2,yes\n');
+    const { edit, preview } = await setUp(sheet);
+    await edit('attempts', 'true', { importKey: null });
+    for (const zone of ['Europe/London', 'America/Los_Angeles', 'Asia/Kathmandu']) {
+      vi.stubEnv('TZ', zone);
+      expect(await preview(`${sheet}\n2026-12-09,Anchor,V1,,1,yes`)).toMatchObject({
+        totals: { attempts: 1 },
+        changes: [],
+      });
+    }
+    expect(
+      (await preview('Date,Gym,Grade,Tries\n2026-12-03 20:00,Anchor,V2,1')).totals.attempts,
+    ).toBe(1);
+  });
+
   it('asks when its gym has another name in the file', async () => {
     const { logbook, story } = await setUp();
     const renamed = SHEET.replaceAll('Anchor', 'Anker');

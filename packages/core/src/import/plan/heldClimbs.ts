@@ -16,6 +16,7 @@ import {
   type Fingerprint,
 } from './fingerprint';
 import type { Held } from './NewRows';
+import { zoneShifts } from './zoneShifts';
 
 type Look = Pick<Fingerprint, 'grade' | 'details'>;
 
@@ -67,6 +68,9 @@ export async function heldClimbs(
   await forEachInChunks(filed, pause, ({ climb, time }) =>
     climb.timed ? instants.set(climb.at, time) : days.set(climb.day, time),
   );
+  const gradeOf = ({ problemId }: Attempt): string | undefined => problems.get(problemId)?.grade;
+  const shifts = await zoneShifts(log.isOurs ? [] : attempts, gradeOf, filed, pause);
+  const atOf = ({ at, sessionId }: Attempt): number => at - (shifts.get(sessionId) ?? 0);
   const climbs: HeldClimb[] = [];
   const open = new Map<string, HeldClimb>();
 
@@ -77,14 +81,15 @@ export async function heldClimbs(
     const group = importKey ?? attempt.problemId;
     const earlier = open.get(group)?.attempts;
     const last = earlier?.at(-1);
+    const at = atOf(attempt);
     const follows = (other: Attempt): boolean =>
       !log.listsAttempts &&
       !isSend(other) &&
-      !instants.has(attempt.at) &&
-      localDayNumber(other.at) === localDayNumber(attempt.at);
+      !instants.has(at) &&
+      localDayNumber(atOf(other)) === localDayNumber(at);
     if (last && (importKey || follows(last))) return void earlier?.push(attempt);
 
-    const time = instants.get(attempt.at) ?? days.get(localDayNumber(attempt.at));
+    const time = instants.get(at) ?? days.get(localDayNumber(at));
     if (!importKey && !time) return void open.delete(group);
     const fingerprint = importKey
       ? parseImportKey(importKey)
