@@ -67,7 +67,9 @@ describe('columns', () => {
     expect(await under('Toppi', 'kyllä', 'ei', 'kyllä')).toContain('whether a climb was sent');
     expect(await under('Yritykset', 1, 5, 1)).toContain('may count tries');
     expect(await under('Wall type', 'slab', 'roof', 'slab')).toBeUndefined();
-    expect(await under('Fun', 4, 1, 4)).toBeUndefined();
+    expect(await assumed(onOneDay('Grade,Fun', 'V1,4', 'V2,1', 'V3,4'))).toContain(
+      '“Fun” (other numbers)',
+    );
   });
 
   it('says when every row is a send, and names what it passes over', async () => {
@@ -204,9 +206,10 @@ describe('checking the result against itself', () => {
 
   it('asks about tries that only rise for each problem', async () => {
     const on = (...tries) =>
-      onOneDay('Grade,Name,Sent,Tries', ...tries.map((count) => `V6,Fin,no,${count}`));
+      onOneDay('Grade,Name,Sent,Total attempts', ...tries.map((count) => `V6,Fin,no,${count}`));
     expect(await asked(on(4, 9, 12, 14))).toContain('running total');
     expect(await asked(on(4, 9, 2, 5))).toBeUndefined();
+    expect(await asked(on(2, 3, 4, 5).map((line) => line.replace('Total ', '')))).toBeUndefined();
   });
 
   it('doesn’t give a session’s sends its hardest grade', async () => {

@@ -1,7 +1,7 @@
 import type { Answers } from '../answers';
 import { columnName, isRowCounter, type Column } from './columns';
-import { lacksOutcome } from './doubts';
-import { holdsDates, holdsGrades, holdsYesAndNo } from './evidence';
+import { lacksCounts, lacksOutcome } from './doubts';
+import { holdsCounts, holdsDates, holdsGrades, holdsYesAndNo } from './evidence';
 import { fieldOf, sideColumns } from './mapping';
 import type { Sheet } from './Sheet';
 
@@ -24,5 +24,9 @@ export function columnAssumptions(sheet: Sheet, { columns: chosen = {} }: Answer
     leftOut('other dates', others.filter(holdsDates)),
     leftOut('other grades', others.filter(holdsGrades)),
     leftOut('a running count', others.filter(isRowCounter)),
+    leftOut(
+      'other numbers',
+      lacksCounts(sheet) ? others.filter((one) => holdsCounts(one) && !isRowCounter(one)) : [],
+    ),
   ].flat();
 }

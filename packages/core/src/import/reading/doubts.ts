@@ -23,7 +23,7 @@ const WEEKDAY_HEADING = /day|^dow$/;
 const DESCRIBING_HEADING =
   /type|style|hold|grip|wall|terrain|steep|setter|feel|felt|effort|shoe|time/;
 const MEASURING_HEADING =
-  /^(|id|n[or]|index|row|order)$|rating|star|rpe|effort|pitch|week|day|month|hour|duration/;
+  /^(|id|n[or]|index|row|order)$|rating|star|rpe|effort$|pitch|week|day|month|hour|duration/;
 
 const checkedRows = ({ rows }: Sheet): Sheet['rows'] => rows.slice(0, ROWS_CHECKED);
 const examples = (column: Column): string => quotedList(column.commonest.map(([value]) => value));
@@ -35,7 +35,7 @@ export function lacksOutcome({ mapping }: Sheet): boolean {
   return !isSplit && !mapping.tally && !mapping.sends && !mapping.outcome?.some(decidesOutcome);
 }
 
-const lacksCounts = (sheet: Sheet): boolean =>
+export const lacksCounts = (sheet: Sheet): boolean =>
   !(['tries', 'fails', 'sends', 'count', 'tally', 'attemptNumber', 'rank'] as const).some((field) =>
     sheet.has(field),
   );

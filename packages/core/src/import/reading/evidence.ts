@@ -32,7 +32,7 @@ export const holdsNumbers = (column: Column): boolean =>
   mostly(column, (cell) => readNumber(cell) !== null);
 
 /** Numbers, and not only the 0 and 1 that stand for no and yes. */
-function holdsCounts(column: Column): boolean {
+export function holdsCounts(column: Column): boolean {
   return holdsNumbers(column) && share(column, (cell) => (readWholeNumber(cell) ?? 0) > 1) > 0;
 }
 

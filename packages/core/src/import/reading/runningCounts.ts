@@ -26,7 +26,8 @@ function risesByProblem(column: Column, sheet: Sheet, rows: TableRow[]): boolean
   const steps = Array.from(groupBy(rows.filter(nameOf), nameOf).values()).flatMap((some) =>
     stepsOf(some.flatMap((row) => readWholeNumber(sheet.text(row, column)) ?? [])),
   );
-  return steps.length >= TELLING_STEPS && steps.every((step) => step > 0);
+  const telling = /total|sofar|cum/.test(column.key) ? TELLING_STEPS : SMALL;
+  return steps.length >= telling && steps.every((step) => step > 0);
 }
 
 export function mayBeRunningCount(
