@@ -269,6 +269,10 @@ describe('the shapes that climbers keep', () => {
     expect(await days(['Year,Month,Day,Gym,Grade', '2024,11,30,Dock,V1'])).toEqual([expected[0]]);
   });
 
+  it('asks whether a tally’s flashes are among its sends', async () => {
+    expect(await asked(onOneDay('V1,V1 flashes,V2', '3,2,1'))).toContain('that “V1” counts too');
+  });
+
   it('reads a tally with a column for each grade', async () => {
     expect(await told(onOneDay('v1,v2,v3', 'II,,"1, tried 1 more"'))).toEqual([
       'V1 · sent',

@@ -125,6 +125,19 @@ function hasMoreSendsThanTries(sheet: Sheet): boolean {
   return impossible.length > Math.max(1, rows.length * SLIPS);
 }
 
+function doubtOfTally(column: Column, { mapping }: Sheet): Doubt | null {
+  const [{ label, outcome } = {}] = readGrades(column.heading);
+  if (outcome === 'fail') {
+    return ['may count problems that weren’t sent, or tries that include the sends', ['tally']];
+  }
+  const all = mapping.tally?.find(
+    (other) => other !== column && readGrades(other.heading)[0]?.label === label,
+  );
+  return all && outcome === 'flash'
+    ? [`may count problems that ${columnName(all)} counts too`, ['tally']]
+    : null;
+}
+
 function doubtOf(column: Column, sheet: Sheet): Doubt | null {
   const field = fieldOf(sheet.mapping, column);
   const isCount = field === 'sends' || field === 'tries' || field === 'fails' || field === 'count';
@@ -158,9 +171,7 @@ function doubtOf(column: Column, sheet: Sheet): Doubt | null {
         ? [`has ${examples(column)}, which look more like grades than gyms`, ['gym', 'grade']]
         : null;
     case 'tally':
-      return readGrades(column.heading)[0]?.outcome === 'fail'
-        ? ['may count problems that weren’t sent, or tries that include the sends', ['tally']]
-        : null;
+      return doubtOfTally(column, sheet);
     case 'note':
     case 'tags':
       return lacksOutcome(sheet) && hintsAtFails(column)
