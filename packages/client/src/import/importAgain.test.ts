@@ -51,6 +51,9 @@ describe('a sheet that came in before', () => {
   it.each([
     ['tries', 'V3,,2', 'V3,,3', 'V1 s, V1 s, V3 ffs, V5 fffffs, V2 s, 1, 3'],
     ['outcome', 'V1,,1,yes', 'V1,,1,no', 'V1 s, V1 f, V3 fs, V5 fffffs, V2 s, 1, 3'],
+    ['grade and tries', 'V3,,2', 'V4,,3', 'V1 s, V1 s, V4 ffs, V5 fffffs, V2 s, 1, 3'],
+    ['day', '12-01,Anchor,V3', '11-30,Anchor,V3', 'V3 fs, V1 s, V1 s, V5 fffffs, V2 s, 1, 4'],
+    ['gym', 'Anchor,V2', 'Beacon,V2', 'V1 s, V1 s, V3 fs, V5 fffffs, V2 s, 2, 4'],
     ['grade', 'V3,,2', 'V4,,2', 'V1 s, V1 s, V4 fs, V5 fffffs, V2 s, 1, 3'],
   ])(
     'shows a row with corrected %s as a change, which is applied once and can be undone',
@@ -100,6 +103,12 @@ describe('a sheet that came in before', () => {
       `${SHEET}\n2026-12-09,Anchor,V5,Fin,1,yes\n2026-12-09,Anchor,V1,,1,yes`,
     );
     expect(await story()).toBe('V1 s, V1 s, V3 fs, V6 fffffss, V2 s, V1 s, 1, 4');
+  });
+
+  it('is known after times were added to its dates', async () => {
+    const bare = SHEET.replace(/ 18:\d0/g, '');
+    const { preview } = await setUp(bare);
+    expect((await preview(bare.replaceAll(',Anchor', ' 19:00,Anchor'))).totals.attempts).toBe(0);
   });
 
   it('is known in any other time zone', async () => {

@@ -1,3 +1,4 @@
+import { DAY } from '../../time';
 import type { FileClimb } from '../climbLog';
 import { gradeKey } from '../grades/scales';
 import { matchKey, remembering } from '../words';
@@ -60,4 +61,11 @@ export function fingerprinter(isOurs: boolean): (climb: FileClimb) => FiledClimb
 export function parseImportKey(importKey: string): Fingerprint {
   const [time = '', gym = '', grade = '', details = '', goes = ''] = importKey.split(' ');
   return { time, gym, grade, details, goes };
+}
+
+/** A bare date is written as a number of days, and a time as milliseconds. */
+export const hasClockTime = ({ time }: Fingerprint): boolean => parseInt(time, 36) >= DAY;
+
+export function writtenDay(fingerprint: Fingerprint): number {
+  return Math.floor(parseInt(fingerprint.time, 36) / (hasClockTime(fingerprint) ? DAY : 1));
 }

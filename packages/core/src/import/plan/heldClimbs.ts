@@ -34,6 +34,8 @@ export interface HeldClimb extends Fingerprint {
   attempts: [Attempt, ...Attempt[]];
 }
 
+export const sessionOf = ({ attempts }: HeldClimb): string => attempts[0].sessionId;
+
 /** By id. An export describes merged problems as one, and any other file as they were before. */
 export async function heldProblems(
   held: Held,

@@ -1,15 +1,14 @@
 import { sorted } from '../../collections';
 import type { Gym } from '../../entities/entities';
-import { isAtNoon } from '../../sessions/knownTimes';
 import { groupInChunks } from '../../transfer/chunked';
 import { Pairing } from '../../transfer/Pairing';
 import { forEachInChunks, type ProgressCallback } from '../../transfer/progress';
 import { Question, type Answers } from '../answers';
 import type { FileClimb } from '../climbLog';
-import { agree } from '../reading/problemFinder';
 import { quoted } from '../words';
 import { gymPart, type FiledClimb, type Fingerprint } from './fingerprint';
-import type { HeldClimb } from './heldClimbs';
+import { sessionOf, type HeldClimb } from './heldClimbs';
+import { pairCorrected } from './pairCorrected';
 
 export const correctionChoices = {
   apply: 'Apply',
@@ -24,6 +23,7 @@ export interface Correction {
   climb: FileClimb;
   held: HeldClimb;
   choice: CorrectionChoice;
+  changesGym: boolean;
 }
 
 export interface ClimbMatches {
@@ -44,9 +44,8 @@ interface Comparison {
 }
 
 type Climbs = Pairing<FiledClimb, HeldClimb>;
-type Pair = [FiledClimb, HeldClimb];
 
-const sessionOf = ({ attempts }: HeldClimb): string => attempts[0].sessionId;
+const sameGymId = (gym: string): string => `same gym ${gym}`;
 
 /** The file's value is neither what was imported nor what the logbook has now. */
 export function differs(filed: FiledClimb, held: HeldClimb, part: 'grade' | 'details'): boolean {
@@ -78,7 +77,7 @@ async function findRenamedGyms(
     const gym = gyms.find(({ id }) => id === other.on.problem.gymId);
     const isTaken = Array.from(atGym.keys()).some((part) => gymIds.get(part) === gym?.id);
     if (!gym || isTaken || pairs.length <= (atGym.get(one.gym)?.length ?? 0) / 2) continue;
-    const id = `same gym ${one.gym}`;
+    const id = sameGymId(one.gym);
     const answer = isOurs ? 'same' : pairs.length < 3 ? 'other' : answers.choices?.[id];
     if (answer === 'same') gymIds.set(one.gym, gym.id);
     if (answer) continue;
@@ -94,48 +93,6 @@ async function findRenamedGyms(
       `${pairs.length} climbs at ${quoted(one.climb.problem.gym)} are in your logbook already, at ${quoted(gym.name)}. Is that the same gym?`,
     );
   }
-}
-
-/** Pairs the rows that differ in one part from a climb that the file no longer has. */
-async function pairCorrected(
-  { held, pause }: Comparison,
-  pairing: Climbs,
-  by: (...parts: (keyof Fingerprint)[]) => (item: FiledClimb | HeldClimb) => string,
-): Promise<Pair[]> {
-  const isSameFile = pairing.pairs.size > 0;
-  const isSameRow = ({ climb }: FiledClimb, { importKey, attempts }: HeldClimb): boolean =>
-    climb.timeKnown ||
-    (isSameFile && (climb.timed || importKey !== null || isAtNoon(attempts[0].at)));
-  const isCompatible = ({ climb: { problem } }: FiledClimb, { on }: HeldClimb): boolean =>
-    agree(problem.label, on.problem.label) &&
-    agree(problem.holdColor, on.problem.holdColor) &&
-    agree(problem.area, on.area);
-
-  const found = [
-    await pairing.apply({ key: by('time', 'grade', 'goes'), accepts: isCompatible }),
-    await pairing.apply({ key: by('time', 'grade', 'details') }),
-    await pairing.apply({
-      key: by('time', 'details', 'goes'),
-      accepts: (one, other) => isSameRow(one, other) || one.climb.problem.label !== null,
-    }),
-    await pairing.apply({ key: by('time', 'grade', 'goes'), accepts: isSameRow }),
-    await pairing.apply({
-      key: by('time'),
-      accepts: (one, other) => one.climb.timed && isSameRow(one, other),
-    }),
-  ];
-  if (!isSameFile) return found.flat();
-
-  // Other days have equal rows by chance, so a date counts as corrected only if its whole session moved.
-  const key = by('grade', 'details', 'goes');
-  const moved = await groupInChunks(await pairing.find({ key }), pause, ([, other]) =>
-    sessionOf(other),
-  );
-  const sessions = await groupInChunks(moved.size > 0 ? held : [], pause, sessionOf);
-  const hasMoved = (_: FiledClimb, other: HeldClimb): boolean =>
-    other.importKey !== null &&
-    moved.get(sessionOf(other))?.length === sessions.get(sessionOf(other))?.length;
-  return [...found, await pairing.apply({ key, accepts: hasMoved })].flat();
 }
 
 /** Finds the rows of a file that the logbook has already. */
@@ -165,7 +122,9 @@ export async function matchClimbs(comparison: Comparison): Promise<ClimbMatches>
 
   const unchangedSessions = await groupInChunks(equal, pause, ([, other]) => sessionOf(other));
   const corrections = new Map<FileClimb, Correction>();
-  await forEachInChunks(await pairCorrected(comparison, pairing, by), pause, ([one, other]) => {
+  const mayChangeGym = ({ gym }: FiledClimb): boolean => !answers.choices?.[sameGymId(gym)];
+  const corrected = await pairCorrected({ pairing, held, by, mayChangeGym, pause });
+  await forEachInChunks(corrected, pause, ([one, other]) => {
     // Without a key, other details or another grade at the same instant were edited in the app.
     const isSameClimb = one.climb.timed || one.grade === other.grade;
     if (!other.importKey && one.goes === other.goes && isSameClimb) return;
@@ -175,7 +134,8 @@ export async function matchClimbs(comparison: Comparison): Promise<ClimbMatches>
     const id = `row ${other.attempts[0].id}`;
     const chosen = answers.choices?.[id] as CorrectionChoice | undefined;
     const choice = chosen ?? (other.importKey && isCertain ? 'apply' : 'keep');
-    corrections.set(one.climb, { id, climb: one.climb, held: other, choice });
+    const changesGym = gymIds.get(one.gym) !== other.on.problem.gymId;
+    corrections.set(one.climb, { id, climb: one.climb, held: other, choice, changesGym });
     if (choice === 'add') pairing.pairs.delete(one);
   });
   return { pairs: pairing.pairs, corrections, gymIds };

@@ -28,7 +28,9 @@ async function matchByClimbs(
       const held = pairs.get(one);
       const { problem } = one.climb;
       if (!held || matches.known.has(problem)) return;
-      const applies = corrections.get(one.climb)?.choice === 'apply';
+      const correction = corrections.get(one.climb);
+      const applies = correction?.choice === 'apply';
+      if (applies && correction.changesGym) return;
       const grade = applies && differs(one, held, 'grade');
       const details = applies && differs(one, held, 'details');
       if (corrected ? claimed.has(held.on.problem.id) : grade || details) return;

@@ -55,8 +55,9 @@ export class AttemptPlanner {
     if (at > (this.lastAt.get(id) ?? -1)) this.lastAt.set(id, at);
   }
 
-  /** The attempts that a row stands for, unless its date was corrected. */
+  /** The attempts that a row stands for, unless its date or gym was corrected. */
   private heldAtSameTime(climb: FileClimb): HeldClimb['attempts'] | undefined {
+    if (this.planning.matches.corrections.get(climb)?.changesGym) return undefined;
     const filed = this.planning.filed.get(climb);
     const held = filed && this.planning.matches.pairs.get(filed);
     return held?.time === filed?.time ? held?.attempts : undefined;
