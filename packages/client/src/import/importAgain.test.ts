@@ -105,6 +105,12 @@ describe('a sheet that came in before', () => {
     expect(await story()).toBe('V1 s, V1 s, V3 fs, V6 fffffss, V2 s, V1 s, 1, 4');
   });
 
+  it('shows the holds of a row in which only they have changed', async () => {
+    const sheet = 'Date,Gym,Grade,Colour\n2026-12-01,Anchor,V1,';
+    const { changes } = await (await setUp(sheet)).preview(`${sheet}Red`);
+    expect(changes).toMatchObject([{ inFile: { words: 'Anchor · V1 · Red · sent' } }]);
+  });
+
   it('is known after times were added to its dates', async () => {
     const bare = SHEET.replace(/ 18:\d0/g, '');
     const { preview } = await setUp(bare);

@@ -53,7 +53,7 @@ export async function previewImport(
     changes: plan.corrections.map((one) => ({
       id: one.id,
       row: one.climb.row,
-      inFile: climbSentence(one.climb),
+      inFile: climbSentence(one.climb, { inFull: true }),
       inLogbook: heldSentence(one.held, levels.get(one.held.on.problem.gradeLevelId)),
       choice: one.choice,
     })),

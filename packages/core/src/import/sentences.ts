@@ -22,14 +22,23 @@ function goesWords(fails: number, sends: number): string {
   return fails === 0 ? 'sent' : `sent in ${goes}`;
 }
 
-export function climbSentence(climb: FileClimb): Sentence {
+/** With `inFull`, it also names the area and the holds, which may be all that a correction changes. */
+export function climbSentence(climb: FileClimb, { inFull = false } = {}): Sentence {
   const { at, problem, fails, sends } = climb;
   const isFlash =
     problem.climbs[0] === climb && problem.climbedBefore === 'no' && fails === 0 && sends === 1;
   const goes = isFlash ? 'flashed' : goesWords(fails, sends);
   return {
     at,
-    words: dotted(problem.gym, problem.grade.label, problem.label, ...problem.variant, goes),
+    words: dotted(
+      problem.gym,
+      problem.grade.label,
+      inFull && problem.area,
+      problem.label,
+      inFull && problem.holdColor,
+      ...problem.variant,
+      goes,
+    ),
   };
 }
 
@@ -58,6 +67,6 @@ export function firstRows({ climbs }: ClimbLog): Sentence[] {
     .slice(0, ROWS_SHOWN);
   const fail = first.concat(climbs).find(({ sends }) => sends === 0);
   return (fail && !first.includes(fail) ? [...first.slice(0, ROWS_SHOWN - 1), fail] : first).map(
-    climbSentence,
+    (climb) => climbSentence(climb),
   );
 }
