@@ -3,7 +3,9 @@ import type { ProblemHistory } from '@logbook/core/problems/history';
 import type { Go } from '@logbook/core/sessions/summary';
 import { localDay } from '@logbook/core/time';
 import { loadHistories } from '../problems/histories';
+import { loadMerges } from '../store/merges';
 import type { Reader } from '../store/Reader';
+import { IN_LIST } from '../store/sql';
 import { loadEntry, type SessionEntry } from './summaries';
 
 export interface AttemptInSession extends Go {
@@ -27,11 +29,12 @@ export async function loadProblemsAround(
   db: Reader,
   { gymId, levelId, at, limit }: { gymId: string; levelId: string; at: number; limit: number },
 ): Promise<{ problems: ProblemHistory[]; more: boolean }> {
+  const { duplicateIds } = await loadMerges(db, 'problems');
   const rows = await db.live(
     'problems',
-    `gradeLevelId = ? AND gymId = ? AND mergedInto IS NULL
+    `gradeLevelId = ? AND gymId = ? AND id NOT ${IN_LIST}
      ORDER BY abs(julianday(setDate) - julianday(?)), id DESC LIMIT ?`,
-    [levelId, gymId, localDay(at), limit + 1],
+    [levelId, gymId, JSON.stringify(duplicateIds), localDay(at), limit + 1],
   );
   const ids = rows.slice(0, limit).map(({ id }) => id);
   const problems = sorted(

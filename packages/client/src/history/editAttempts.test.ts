@@ -155,3 +155,15 @@ it('offers a level’s problems, archived too, by how near the day they were set
   expect(problems.map(({ problem }) => problem.id)).toEqual([may.id, fail.problemId]);
   expect(more).toBe(true);
 });
+
+it('offers two problems that two devices merged into each other, as one', async () => {
+  const { logbook, gym, draft, fail } = await setUp();
+  const other = await logbook.write(addProblem, draft);
+  await logbook.write(async (tx) =>
+    tx.update('problems', await tx.live('problems'), ({ id }) => ({
+      mergedInto: id === other.id ? fail.problemId : other.id,
+    })),
+  );
+  const around = { gymId: gym.id, levelId: draft.gradeLevelId, at: fail.at, limit: 2 };
+  expect((await logbook.read(loadProblemsAround, around)).problems).toHaveLength(1);
+});

@@ -1,6 +1,8 @@
 import { groupBy } from '@logbook/core/collections';
 import type { Reader } from '../store/Reader';
 import { mapLevels } from '../grading/mapLevels';
+import { loadMerges } from '../store/merges';
+import { IN_LIST } from '../store/sql';
 import type { Writer } from '../store/Writer';
 import { formerLevelsOf } from './formerLevels';
 import { loadProblems, updateProblems } from './mergedProblems';
@@ -19,8 +21,11 @@ export function confirmProblems(tx: Writer, ids: string[]): Promise<void> {
 }
 
 export async function hasArchivedProblems(db: Reader, gymId: string): Promise<boolean> {
-  const first = `gymId = ? AND status = 'archived' AND mergedInto IS NULL LIMIT 1`;
-  return (await db.fields('problems', ['id'], first, [gymId])).length > 0;
+  const { duplicateIds } = await loadMerges(db, 'problems');
+  const first = `gymId = ? AND status = 'archived' AND id NOT ${IN_LIST} LIMIT 1`;
+  return (
+    (await db.fields('problems', ['id'], first, [gymId, JSON.stringify(duplicateIds)])).length > 0
+  );
 }
 
 /**
