@@ -1,7 +1,7 @@
 import type { Answers } from '../answers';
 import { columnName, isRowCounter, type Column } from './columns';
-import { lacksCounts, lacksOutcome } from './doubts';
 import { holdsCounts, holdsDates, holdsGrades, holdsYesAndNo } from './evidence';
+import { lacksCounts, lacksOutcome } from './hints';
 import { fieldOf, sideColumns } from './mapping';
 import type { Sheet } from './Sheet';
 

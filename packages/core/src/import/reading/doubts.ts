@@ -1,90 +1,33 @@
 // Checks a mapping against the values, for columns that may not be what they were taken for.
-import { distinct, groupBy } from '../../collections';
 import { Question, type Answers } from '../answers';
 import { readGrades } from '../grades/gradeCell';
 import { difficulty } from '../grades/scales';
-import { quotedList, readWholeNumber, wordsOf } from '../words';
-import { columnName, isMonotonic, isRowCounter, share, type Column } from './columns';
-import { holdsDates, holdsGrades, holdsNumbers, holdsYesAndNo } from './evidence';
+import { quotedList, readWholeNumber } from '../words';
+import { columnName, share, type Column } from './columns';
+import { holdsGrades, holdsNumbers, holdsYesAndNo } from './evidence';
 import type { Field } from './fields';
+import {
+  checkedRows,
+  hintsAtFails,
+  isCode,
+  lacksCounts,
+  lacksOutcome,
+  mayBeCount,
+  mayBeOutcome,
+  sortsClimbs,
+} from './hints';
 import { fieldOf, sideColumns } from './mapping';
-import { decidesOutcome, gradeColumnsByOutcome, namesHardest } from './outcomes';
-import { hintsAtFail, isNo, isTick, isYes, outcomeWord } from './outcomeWords';
+import { namesHardest } from './outcomes';
+import { isTick, isYes, outcomeWord } from './outcomeWords';
 import { mayBeRunningCount } from './runningCounts';
 import type { Sheet } from './Sheet';
 
 type Doubt = [cause: string, likely: Field[]];
 
-const ROWS_CHECKED = 500;
 /** Up to this share of rows may be slips of the pen, which are skipped one by one. */
 const SLIPS = 0.1;
 
-const WEEKDAY_HEADING = /day|^dow$/;
-const DESCRIBING_HEADING =
-  /type|style|hold|grip|wall|terrain|steep|setter|feel|felt|effort|shoe|time/;
-const MEASURING_HEADING =
-  /^(|id|n[or]|index|row|order)$|rating|star|rpe|effort$|pitch|week|day|month|hour|duration/;
-
-const checkedRows = ({ rows }: Sheet): Sheet['rows'] => rows.slice(0, ROWS_CHECKED);
 const examples = (column: Column): string => quotedList(column.commonest.map(([value]) => value));
-const isCode = (cell: string): boolean => Array.from(cell).length <= 2;
-
-/** Whether no column tells a send from a fail. */
-export function lacksOutcome({ mapping }: Sheet): boolean {
-  const isSplit = gradeColumnsByOutcome(mapping.grade ?? []).size > 0;
-  return !isSplit && !mapping.tally && !mapping.sends && !mapping.outcome?.some(decidesOutcome);
-}
-
-export const lacksCounts = (sheet: Sheet): boolean =>
-  !(['tries', 'fails', 'sends', 'count', 'tally', 'attemptNumber', 'rank'] as const).some((field) =>
-    sheet.has(field),
-  );
-
-const hintsAtFails = (column: Column): boolean => share(column, hintsAtFail) > 0;
-
-function mayBeOutcome(column: Column): boolean {
-  const { commonest, hasBlanks } = column;
-  if (holdsYesAndNo(column)) {
-    const isUniform = commonest.length === 1 && !hasBlanks;
-    return !isUniform || (!holdsNumbers(column) && share(column, isYes) === 0);
-  }
-  if (column.filled === 0 || WEEKDAY_HEADING.test(column.key)) return false;
-  if (/status|progress|went|verdict|^tick|^did|^got/.test(column.key) || hintsAtFails(column))
-    return true;
-  if (column.words.some((word) => outcomeWord(word) === 'send')) return !isRowCounter(column);
-  if (commonest.length > 12 || holdsNumbers(column) || holdsGrades(column)) return false;
-  const hasOutcomeWord = (cell: string): boolean => isNo(cell) || wordsOf(cell).some(isTick);
-  const isMarks = commonest.length <= 4 && share(column, isCode) === 1;
-  return (
-    isMarks ||
-    share(column, hasOutcomeWord) > 0 ||
-    share(column, (cell) => cell.endsWith('%')) > 0.5
-  );
-}
-
-/** A few words that keep coming back, and that change within a day as a partner or a mood doesn't. */
-function sortsClimbs(column: Column, sheet: Sheet): boolean {
-  const kinds = column.commonest.length;
-  if (kinds < 2 || kinds > 3 || column.filled <= kinds || DESCRIBING_HEADING.test(column.key))
-    return false;
-  if (holdsNumbers(column) || holdsGrades(column) || holdsDates(column)) return false;
-  const rows = checkedRows(sheet).filter((row) => sheet.text(row, column) !== '');
-  return Array.from(groupBy(rows, (row) => sheet.cell(row, 'date')).values()).some(
-    (day) => distinct(day.map((row) => sheet.text(row, column))).length > 1,
-  );
-}
-
-/** Tries and problems most often number one, which a rating or a length rarely does. */
-function mayBeCount(column: Column): boolean {
-  const [[, most] = []] = column.commonest;
-  return (
-    column.commonest.length > 1 &&
-    column.commonest.some(([value, rows]) => value === '1' && rows === most) &&
-    share(column, readWholeNumber) === 1 &&
-    !isMonotonic(column) &&
-    !MEASURING_HEADING.test(column.key)
-  );
-}
 
 function doubtOfUnused(column: Column, sheet: Sheet): Doubt | null {
   if (lacksOutcome(sheet) && (mayBeOutcome(column) || sortsClimbs(column, sheet))) {

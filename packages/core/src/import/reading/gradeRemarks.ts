@@ -3,8 +3,8 @@ import { Question, type Answers, type Option } from '../answers';
 import { readGrades, type GradeItem } from '../grades/gradeCell';
 import { quotedList, wordsOf } from '../words';
 import { columnName } from './columns';
-import { lacksOutcome } from './doubts';
 import type { ValueList } from './Glossary';
+import { lacksOutcome } from './hints';
 import { hintsAtFail } from './outcomeWords';
 import type { Sheet } from './Sheet';
 
