@@ -51,9 +51,6 @@ describe('a sheet that came in before', () => {
   it.each([
     ['tries', 'V3,,2', 'V3,,3', 'V1 s, V1 s, V3 ffs, V5 fffffs, V2 s, 1, 3'],
     ['outcome', 'V1,,1,yes', 'V1,,1,no', 'V1 s, V1 f, V3 fs, V5 fffffs, V2 s, 1, 3'],
-    ['grade and tries', 'V3,,2', 'V4,,3', 'V1 s, V1 s, V4 ffs, V5 fffffs, V2 s, 1, 3'],
-    ['day', '12-01,Anchor,V3', '11-30,Anchor,V3', 'V3 fs, V1 s, V1 s, V5 fffffs, V2 s, 1, 4'],
-    ['gym', 'Anchor,V2', 'Beacon,V2', 'V1 s, V1 s, V3 fs, V5 fffffs, V2 s, 2, 4'],
     ['grade', 'V3,,2', 'V4,,2', 'V1 s, V1 s, V4 fs, V5 fffffs, V2 s, 1, 3'],
   ])(
     'shows a row with corrected %s as a change, which is applied once and can be undone',
@@ -85,6 +82,23 @@ describe('a sheet that came in before', () => {
     await importInto(logbook, corrected, { choices: { [id]: choice } });
     expect(await story()).toBe(expected);
   });
+
+  it.each([
+    ['grade and tries', 'V3,,2', 'V4,,3', 'V1 s, V1 s, V4 ffs, V5 fffffs, V2 s, 1, 3'],
+    ['day', '12-01,Anchor,V3', '11-30,Anchor,V3', 'V3 fs, V1 s, V1 s, V5 fffffs, V2 s, 1, 4'],
+    ['gym', 'Anchor,V2', 'Beacon,V2', 'V1 s, V1 s, V3 fs, V5 fffffs, V2 s, 2, 4'],
+  ])(
+    'offers a row with corrected %s as a change, and applies it only if told to',
+    async (_, from, to, expected) => {
+      const { logbook, story, preview } = await setUp();
+      const corrected = SHEET.replace(from, to);
+      const { totals, changes } = await preview(corrected);
+      expect([totals.attempts, changes]).toMatchObject([0, [{ choice: 'keep' }]]);
+      await importInto(logbook, corrected, { choices: { [changes[0].id]: 'apply' } });
+      expect(await story()).toBe(expected);
+      expect((await preview(corrected)).changes).toEqual([]);
+    },
+  );
 
   it('is known after regrading, relabelling and renaming, and its new rows follow', async () => {
     const { logbook, live, edit, story, preview } = await setUp();

@@ -52,6 +52,14 @@ export function differs(filed: FiledClimb, held: HeldClimb, part: 'grade' | 'det
   return filed[part] !== held[part] && filed[part] !== held.on[part];
 }
 
+/** A row that differs by more could be another climb, so it replaces nothing unless the climber says so. */
+function isClose(filed: FiledClimb, held: HeldClimb): boolean {
+  const changed = (['grade', 'details', 'goes'] as const).filter(
+    (part) => filed[part] !== held[part],
+  );
+  return filed.time === held.time && (filed.climb.timed || changed.length <= 1);
+}
+
 /** Finds gyms that the logbook has under another name, by the climbs that they share. */
 async function findRenamedGyms(
   comparison: Comparison,
@@ -131,10 +139,12 @@ export async function matchClimbs(comparison: Comparison): Promise<ClimbMatches>
     const isCertain =
       unchangedSessions.has(sessionOf(other)) ||
       (one.goes !== other.goes && (equal.length > 0 || one.climb.problem.label !== null));
+    const changesGym = gymIds.get(one.gym) !== other.on.problem.gymId;
     const id = `row ${other.attempts[0].id}`;
     const chosen = answers.choices?.[id] as CorrectionChoice | undefined;
-    const choice = chosen ?? (other.importKey && isCertain ? 'apply' : 'keep');
-    const changesGym = gymIds.get(one.gym) !== other.on.problem.gymId;
+    const choice =
+      chosen ??
+      (other.importKey && isCertain && !changesGym && isClose(one, other) ? 'apply' : 'keep');
     corrections.set(one.climb, { id, climb: one.climb, held: other, choice, changesGym });
     if (choice === 'add') pairing.pairs.delete(one);
   });
