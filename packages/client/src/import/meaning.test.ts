@@ -72,6 +72,20 @@ describe('columns', () => {
     );
   });
 
+  it('asks nothing about a partner’s initials or the number of a visit, and reads on past a gap', async () => {
+    const file = [
+      'Visit,Date,Gym,Partner,Grade',
+      '1,2025-03-14,Dock,AB,V1',
+      '1,2025-03-14,Dock,AB,V2',
+      '2,2025-03-21,Dock,CD,V2',
+    ];
+    expect(await asked(file)).toBeUndefined();
+    expect(await told(onOneDay('Grade,,Tries,Notes', 'V1,,1,fun', 'V2,,,'))).toEqual([
+      'V1 · flashed',
+      'V2 · sent',
+    ]);
+  });
+
   it('says when every row is a send, and names what it passes over', async () => {
     expect(await assumed(onOneDay('Grade,Mood', 'V1,calm', 'V2,keen'))).toContain(
       'every row is read as a send',

@@ -48,7 +48,7 @@ function doubtOfUnused(column: Column, sheet: Sheet): Doubt | null {
       ['discipline'],
     ];
   }
-  if (lacksCounts(sheet) && mayBeCount(column)) {
+  if (lacksCounts(sheet) && mayBeCount(column, sheet)) {
     return [
       `has the numbers ${examples(column)}, which may count tries or problems`,
       ['tries', 'count'],

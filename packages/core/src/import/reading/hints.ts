@@ -8,7 +8,8 @@ import { hintsAtFail, isNo, isTick, isYes, outcomeWord } from './outcomeWords';
 import type { Sheet } from './Sheet';
 
 const ROWS_CHECKED = 500;
-const WEEKDAY_HEADING = /day|^dow$/;
+/** Their short values are weekdays or initials. */
+const ABBREVIATING_HEADING = /day|^dow$|partner|setter/;
 const DESCRIBING_HEADING =
   /type|style|hold|grip|wall|terrain|steep|setter|feel|felt|effort|shoe|time/;
 const MEASURING_HEADING =
@@ -36,7 +37,7 @@ export function mayBeOutcome(column: Column): boolean {
     const isUniform = commonest.length === 1 && !hasBlanks;
     return !isUniform || (!holdsNumbers(column) && share(column, isYes) === 0);
   }
-  if (column.filled === 0 || WEEKDAY_HEADING.test(column.key)) return false;
+  if (column.filled === 0 || ABBREVIATING_HEADING.test(column.key)) return false;
   if (/status|progress|went|verdict|^tick|^did|^got/.test(column.key) || hintsAtFails(column))
     return true;
   if (column.words.some((word) => outcomeWord(word) === 'send')) return !isRowCounter(column);
@@ -50,26 +51,35 @@ export function mayBeOutcome(column: Column): boolean {
   );
 }
 
+/** A column's cells, for each day that has several. */
+function cellsByDay(column: Column, sheet: Sheet): string[][] {
+  const rows = checkedRows(sheet).filter((row) => sheet.text(row, column) !== '');
+  return Array.from(groupBy(rows, (row) => sheet.cell(row, 'date')).values())
+    .filter((day) => day.length > 1)
+    .map((day) => day.map((row) => sheet.text(row, column)));
+}
+
+const varies = (cells: string[]): boolean => distinct(cells).length > 1;
+
 /** A few words that keep coming back, and that change within a day as a partner or a mood doesn't. */
 export function sortsClimbs(column: Column, sheet: Sheet): boolean {
   const kinds = column.commonest.length;
   if (kinds < 2 || kinds > 3 || column.filled <= kinds || DESCRIBING_HEADING.test(column.key))
     return false;
   if (holdsNumbers(column) || holdsGrades(column) || holdsDates(column)) return false;
-  const rows = checkedRows(sheet).filter((row) => sheet.text(row, column) !== '');
-  return Array.from(groupBy(rows, (row) => sheet.cell(row, 'date')).values()).some(
-    (day) => distinct(day.map((row) => sheet.text(row, column))).length > 1,
-  );
+  return cellsByDay(column, sheet).some(varies);
 }
 
 /** Tries and problems most often number one, which a rating or a length rarely does. */
-export function mayBeCount(column: Column): boolean {
+export function mayBeCount(column: Column, sheet: Sheet): boolean {
+  const days = cellsByDay(column, sheet);
   const [[, most] = []] = column.commonest;
   return (
     column.commonest.length > 1 &&
     column.commonest.some(([value, rows]) => value === '1' && rows === most) &&
     share(column, readWholeNumber) === 1 &&
     !isMonotonic(column) &&
+    (days.length === 0 || days.some(varies)) &&
     !MEASURING_HEADING.test(column.key)
   );
 }

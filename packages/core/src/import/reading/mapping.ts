@@ -46,6 +46,9 @@ const mayDateClimbs = (column: Column): boolean =>
 const namesGrades = (column: Column): boolean =>
   column.key.includes('grade') || holdsGrades(column);
 
+const namesRows = (column: Column): boolean =>
+  column.commonest.length === column.filled && !holdsNumbers(column);
+
 /** The columns of a summary that stands beside the log, beyond an empty column. */
 export function sideColumns(columns: Column[]): Column[] {
   const blocks: Column[][] = [[]];
@@ -61,6 +64,7 @@ export function sideColumns(columns: Column[]): Column[] {
   const isShorter = (block: Column[]): boolean =>
     height(block) < height(log) / 2 ||
     (height(block) < height(log) &&
+      block.slice(0, 1).every(namesRows) &&
       block.every((one) => one.endsEarly && (holdsNumbers(one) || share(one, outcomeWord) === 0)));
   const isSummary = (block: Column[]): boolean =>
     block !== log && (block.some(namesGrades) || (block.length > 1 && isShorter(block)));
