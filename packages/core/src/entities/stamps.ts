@@ -9,6 +9,8 @@ export interface FieldGroup {
   columns: Column[];
   /** The climber types it, so its stamp also lists the versions that it was written over. */
   isTypedText: boolean;
+  /** All of its columns have defaults. */
+  isOptional: boolean;
 }
 
 /** When a field was written and then, for typed text, when the versions before it were. */
@@ -29,7 +31,8 @@ export const fieldGroupsOf = perEntity((entity): FieldGroup[] => {
   return fields.flatMap(({ name }) => {
     const names = joint.find((group) => group.includes(name)) ?? [name];
     const columns = fields.filter((column) => names.includes(column.name));
-    return names[0] === name ? [{ name, columns, isTypedText: TYPED_TEXT.includes(name) }] : [];
+    const [isTypedText, isOptional] = [TYPED_TEXT.includes(name), columns.every(hasDefault)];
+    return names[0] === name ? [{ name, columns, isTypedText, isOptional }] : [];
   });
 });
 
@@ -43,10 +46,9 @@ export function baseTime(row: Row): number {
 }
 
 // A default that nobody chose loses to any edit, so a row from an older app erases nothing newer.
-function impliedStamp(row: Values, { columns }: FieldGroup, base: number): Stamp {
-  const unset = (column: Column): boolean =>
-    hasDefault(column) && isSameValue(row[column.name], column.default);
-  return columns.every(unset) ? NEVER_WRITTEN : [base];
+function impliedStamp(row: Values, { columns, isOptional }: FieldGroup, base: number): Stamp {
+  const isUnset = isOptional && columns.every((one) => isSameValue(row[one.name], one.default));
+  return isUnset ? NEVER_WRITTEN : [base];
 }
 
 export function stampOf(row: Row, group: FieldGroup): Stamp {

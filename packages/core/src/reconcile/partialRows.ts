@@ -1,5 +1,5 @@
 import { isSameValue } from '../changes';
-import { defaultsOf, hasDefault } from '../entities/columns';
+import { defaultsOf } from '../entities/columns';
 import type { EntityName, Row } from '../entities/entities';
 import { NEVER_WRITTEN, baseTime, fieldGroupsOf, stampOf, withStamps } from '../entities/stamps';
 import { tombstone } from '../entities/tombstone';
@@ -9,13 +9,14 @@ export type PartialRow = Pick<Row, 'id' | 'updatedAt' | 'deleted'> & Record<stri
 
 /** Leaves out what was never written, so that a row costs no more for the fields it doesn't use. */
 export function withoutUnwritten(entity: EntityName, row: Row): PartialRow {
-  const unwritten = fieldGroupsOf(entity)
-    .filter((group) => group.columns.every(hasDefault))
-    .filter((group) => isSameValue(stampOf(row, group), NEVER_WRITTEN))
-    .flatMap(({ columns }) => columns.map(({ name }) => name));
-  if (row.stamps === null) unwritten.push('stamps');
-  const written = Object.entries(row).filter(([name]) => !unwritten.includes(name));
-  return Object.fromEntries(written) as PartialRow;
+  const unwritten = row.stamps === null ? ['stamps'] : [];
+  for (const group of fieldGroupsOf(entity)) {
+    if (!group.isOptional || !isSameValue(stampOf(row, group), NEVER_WRITTEN)) continue;
+    for (const { name } of group.columns) unwritten.push(name);
+  }
+  const written: Record<string, unknown> = {};
+  for (const name in row) if (!unwritten.includes(name)) written[name] = row[name as keyof Row];
+  return written as PartialRow;
 }
 
 /**
