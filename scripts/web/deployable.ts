@@ -12,7 +12,7 @@ export async function copyApp(out: string, base: string): Promise<void> {
   );
   // Expo prefixes only the addresses that it adds to the page, and not those written in it.
   editFiles(out, '**/*.html', (html) =>
-    html.replaceAll(BASE_PLACEHOLDER, '').replaceAll(/(?<=\b(?:href|src)=")\/(?!\/)/g, base),
+    html.replaceAll(BASE_PLACEHOLDER, '').replaceAll(/(?<=\b(?:href|src)="|url\(')\/(?!\/)/g, base),
   );
 }
 

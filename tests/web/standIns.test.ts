@@ -1,16 +1,16 @@
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { transformSync } from 'esbuild';
 import { expect, test } from 'vitest';
 import { matchRoute, withQuery } from '../../apps/mobile/src/platform/standIns/router/matchRoute';
+import { z } from '../../apps/mobile/src/platform/standIns/zod.subset.web';
 
 const cwd = join(import.meta.dirname, '../../apps/mobile/src');
 const read = (file: string) => readFileSync(join(cwd, file), 'utf8');
 const libraries: Record<string, string> = JSON.parse(read('platform/standIns/libraries.json'));
 
-const source = globSync('**/*.{ts,tsx}', { cwd })
-  .filter((file) => !file.includes('.test.'))
-  .map(read)
-  .join('\n');
+const isSource = (file: string) => !file.includes('.test.');
+const source = globSync('**/*.{ts,tsx}', { cwd }).filter(isSource).map(read).join('\n');
 
 // Screens are checked against the libraries' own types, which have far more.
 test.each(Object.entries(libraries))(
@@ -25,6 +25,16 @@ test.each(Object.entries(libraries))(
     expect(names(exported)).toEqual(expect.arrayContaining(names(imported)));
   },
 );
+
+test('the web has all that the app uses of zod', () => {
+  const shared = globSync('../../../packages/*/src/**/*.ts', { cwd }).filter(isSource).map(read);
+  const withoutTypes = shared
+    .filter((code) => code.includes("'zod'"))
+    .map((code) => transformSync(code, { loader: 'ts' }).code)
+    .join('');
+  const used = Array.from(withoutTypes.matchAll(/\bz\.(\w+)/g), ([, member]) => member);
+  expect(new Set(Object.keys(z))).toEqual(new Set(used));
+});
 
 test.each([
   ['/', '(tabs)/index', {}],

@@ -2,7 +2,7 @@
   font-family: Inter;
   font-weight: 100 900;
   font-display: swap;
-  src: url('inter.woff2') format('woff2');
+  src: url('/inter.woff2') format('woff2');
 }
 
 html,
@@ -32,7 +32,7 @@ body {
 
 /* A first visit on a slow connection shows the icon until the script has come. */
 .first-visit #root:empty {
-  background: url('icon.svg') center / 72px no-repeat;
+  background: url('/icon.svg') center / 72px no-repeat;
   animation: appear 0.3s 0.5s backwards;
 }
 

@@ -15,7 +15,7 @@ export interface GymLayout {
   areas: Area[];
 }
 
-export async function loadGymLayout(db: Reader, gymId: string): Promise<GymLayout | null> {
+async function readGymLayout(db: Reader, gymId: string): Promise<GymLayout | null> {
   const [gym, levels, areas] = await Promise.all([
     db.find('gyms', gymId),
     db.live('gradeLevels', 'systemId = (SELECT systemId FROM gyms WHERE id = ?)', [gymId]),
@@ -29,10 +29,16 @@ export async function loadGymLayout(db: Reader, gymId: string): Promise<GymLayou
   };
 }
 
+export function loadGymLayout(db: Reader, gymId: string): Promise<GymLayout | null> {
+  return db.cached(`gym layout ${gymId}`, (part) => readGymLayout(part, gymId));
+}
+
 /** The selected gym or, if that is gone or archived, the one climbed at last. */
 export async function loadCurrentGym(db: Reader): Promise<GymLayout | null> {
-  const selectedId = await db.recall(currentGymSlot);
-  const gyms = await db.live('gyms', 'archived = 0 ORDER BY createdAt, id');
+  const [selectedId, gyms] = await Promise.all([
+    db.recall(currentGymSlot),
+    db.live('gyms', 'archived = 0 ORDER BY createdAt, id'),
+  ]);
   if (selectedId !== null && gyms.some((gym) => gym.id === selectedId)) {
     return loadGymLayout(db, selectedId);
   }
