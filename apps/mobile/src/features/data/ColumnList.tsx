@@ -6,8 +6,8 @@ import type { Interpretation } from '@logbook/core/import/reading/readLog';
 import { dotted } from '@logbook/core/problems/naming';
 import { useState, type ReactNode } from 'react';
 import { ListRow } from '@/ui/ListRow';
+import { OptionSheet } from '@/ui/OptionSheet';
 import { Fold } from './Fold';
-import { OptionSheet } from './OptionSheet';
 
 interface ColumnListProps {
   interpretation: Interpretation;

@@ -12,9 +12,9 @@ import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
 import { CheckRow } from '@/ui/CheckRow';
 import { ListRow } from '@/ui/ListRow';
+import { OptionSheet } from '@/ui/OptionSheet';
 import { TextField } from '@/ui/TextField';
 import { Fold } from './Fold';
-import { OptionSheet } from './OptionSheet';
 import { ShortList } from './ShortList';
 import {
   isTicked,

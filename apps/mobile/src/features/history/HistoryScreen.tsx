@@ -12,6 +12,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GymHeader } from '@/shared/gyms/GymHeader';
+import { ALL_GYMS, GymScopeSheet } from '@/shared/gyms/GymScopeSheet';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { formatDay } from '@/ui/dates';
 import { IconButton } from '@/ui/IconButton';
@@ -21,7 +22,6 @@ import { SearchField } from '@/ui/SearchField';
 import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { useDebounced } from '@/ui/useDebounced';
-import { GymSheet } from './GymSheet';
 import { SessionList } from './SessionList';
 
 /** A search may read every problem, so it waits for a pause in the typing. */
@@ -54,8 +54,7 @@ export function HistoryScreen(): ReactNode {
   const [narrowing, setNarrowing] = useState(false);
   const query = useDebounced(filter.query, TYPING_PAUSE);
   const sessionCount = gyms.reduce((sum, gym) => sum + gym.sessionCount, 0);
-  const all = { id: null, name: 'All gyms', sessionCount };
-  const scope = gyms.find(({ id }) => id === filter.gymId) ?? all;
+  const scope = gyms.find(({ id }) => id === filter.gymId) ?? { ...ALL_GYMS, sessionCount };
   const toggleSearch = (): void => {
     setSearching(!searching);
     setFilter({ ...filter, query: '' });
@@ -93,11 +92,11 @@ export function HistoryScreen(): ReactNode {
         onEnter={enterSession}
       />
       {narrowing && (
-        <GymSheet<string | null>
+        <GymScopeSheet
           title="Sessions at"
-          choices={[all, ...gyms]}
-          chosenId={scope.id}
-          onPick={(gymId) => setFilter({ ...filter, gymId })}
+          gyms={gyms}
+          value={scope.id}
+          onChange={(gymId) => setFilter({ ...filter, gymId })}
           onClose={() => setNarrowing(false)}
         />
       )}

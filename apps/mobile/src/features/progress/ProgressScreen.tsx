@@ -8,11 +8,11 @@ import { plural } from '@logbook/core/text/plural';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useFirstWeekday } from '@/platform/firstWeekday';
 import { GymHeader } from '@/shared/gyms/GymHeader';
+import { ALL_GYMS, GymScopeSheet } from '@/shared/gyms/GymScopeSheet';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Loading } from '@/ui/EmptyState';
 import { TabScreen } from '@/ui/Screen';
 import { Answers } from './Answers';
-import { ALL_GYMS, GymScopeSheet } from './GymScopeSheet';
 import { NoSessions } from './NoSessions';
 import { RangePicker } from './RangePicker';
 
@@ -54,8 +54,9 @@ export function ProgressScreen({ layout }: { layout: GymLayout }): ReactNode {
       )}
       {choosingGym && options && (
         <GymScopeSheet
+          title="Show progress at"
           gyms={options.gyms}
-          gymId={gymId}
+          value={gymId}
           onChange={setGymId}
           onClose={() => setChoosingGym(false)}
         />

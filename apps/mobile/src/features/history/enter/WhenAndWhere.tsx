@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Chip } from '@/ui/Chip';
 import { formatDay, formatTime } from '@/ui/dates';
+import { OptionSheet } from '@/ui/OptionSheet';
 import { Text } from '@/ui/Text';
 import { BAR_TEXT_SCALE, TextScaleLimit } from '@/ui/textScale';
 import { space } from '@/ui/theme';
-import { GymSheet } from '../GymSheet';
 import { shortLength } from '../sessionWords';
 import { TimeSheet } from './TimeSheet';
 import type { EditDraft } from './useDraft';
@@ -57,11 +57,11 @@ export function WhenAndWhere({
         ) : null}
       </TextScaleLimit>
       {asking === 'gym' && (
-        <GymSheet
+        <OptionSheet
           title="Where was it?"
-          choices={gyms}
-          chosenId={gymId}
-          onPick={(id) => edit((draft) => ({ ...draft, gymId: id }))}
+          options={gyms.map(({ id, name }) => [id, name])}
+          value={gymId}
+          onChange={(id) => edit((draft) => ({ ...draft, gymId: id }))}
           onClose={close}
         />
       )}

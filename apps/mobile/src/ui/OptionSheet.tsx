@@ -1,14 +1,13 @@
-import type { Option } from '@logbook/core/import/answers';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListRow } from '@/ui/ListRow';
-import { Sheet } from '@/ui/Sheet';
-import { useColors } from '@/ui/theme';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { useColors } from './theme';
 
 interface OptionSheetProps<Value> {
   title: string;
-  options: Option<Value>[];
+  options: (readonly [value: Value, label: string])[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   onClose: () => void;
