@@ -1,12 +1,12 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { NewAreaSheet } from '@/shared/gyms/NewAreaSheet';
 import { useShortWindow } from '@/ui/shortWindow';
 import { Text } from '@/ui/Text';
 import { BAR_TEXT_SCALE, useTextScale } from '@/ui/textScale';
 import { TARGET, column, radius, space, themedStyles } from '@/ui/theme';
 import { Touchable, type TouchableProps } from '@/ui/Touchable';
-import { AreaSheet } from './AreaSheet';
 
 const GUTTER = 3;
 const MARGIN = space.lg - GUTTER;
@@ -99,7 +99,7 @@ export function AreaGrid({
         />
       </ScrollView>
       {adding && (
-        <AreaSheet
+        <NewAreaSheet
           gymId={gym.id}
           onAdded={(id) => id !== selectedId && onSelect(id)}
           onClose={() => setAdding(false)}

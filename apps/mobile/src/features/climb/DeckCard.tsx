@@ -1,12 +1,14 @@
 import type { Card, Deck } from '@logbook/client/deck/deck';
+import { editProblem } from '@logbook/client/problems/editProblem';
 import type { Gym } from '@logbook/core/entities/entities';
-import { appearance, dotted } from '@logbook/core/problems/naming';
+import { appearance, dotted, problemName } from '@logbook/core/problems/naming';
 import { MINUTE } from '@logbook/core/time';
 import { upNextReason } from '@logbook/core/views/upNext';
 import { isProbablyGone } from '@logbook/core/wall/presence';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
+import { TextSheet } from '@/shared/forms/TextSheet';
 import type { OptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
 import { ProblemPhotoSheet } from '@/shared/photos/ProblemPhotoSheet';
 import { textOn } from '@/ui/contrast';
@@ -16,7 +18,6 @@ import { CardBand } from './CardBand';
 import { CardFoot } from './CardFoot';
 import { CardMenu } from './CardMenu';
 import { CardPicture } from './CardPicture';
-import { NoteSheet } from './NoteSheet';
 
 type SheetName = 'menu' | 'note' | 'photo';
 
@@ -70,7 +71,17 @@ export function DeckCard({ gym, deck, card, play }: DeckCardProps): ReactNode {
           onClose={close}
         />
       )}
-      {opened?.name === 'note' && <NoteSheet of={card} onClose={close} />}
+      {opened?.name === 'note' && (
+        <TextSheet
+          multiline
+          title={problemName(card)}
+          label="Note"
+          placeholder="Your beta, or what to try next"
+          stored={note ?? ''}
+          save={(write, text) => write(editProblem, id, { note: text })}
+          onClose={close}
+        />
+      )}
       {opened?.name === 'photo' && <ProblemPhotoSheet of={card} onClose={close} />}
     </>
   );

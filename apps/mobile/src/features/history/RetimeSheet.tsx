@@ -4,11 +4,10 @@ import { changedFields } from '@logbook/core/changes';
 import { timesOf, type SessionTimes } from '@logbook/core/sessions/sessionTimes';
 import { ValidationError } from '@logbook/core/validation';
 import { useState, type ReactNode } from 'react';
-import { confirmDiscard } from '@/shared/forms/useDiscardGuard';
+import { FormSheet } from '@/shared/forms/FormSheet';
 import { reportFailure, useWrite } from '@/shared/logbook/useCommand';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
-import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { DayField, LengthField, StartField } from './TimeFields';
 
@@ -37,15 +36,13 @@ export function RetimeSheet({ entry, onClose }: RetimeSheetProps): ReactNode {
       else reportFailure(failure);
     });
   };
-  const close = async (): Promise<void> => {
-    if (Object.keys(changes).length === 0 || (await confirmDiscard())) onClose();
-  };
 
   return (
-    <Sheet
+    <FormSheet
       title="When was it?"
-      onClose={() => void close()}
-      footer={<Button large kind="primary" label="Save" onPress={save} />}
+      unsaved={Object.keys(changes).length > 0}
+      onSave={save}
+      onClose={onClose}
     >
       <DayField
         times={times}
@@ -62,6 +59,6 @@ export function RetimeSheet({ entry, onClose }: RetimeSheetProps): ReactNode {
       <Text variant="caption" tone="muted">
         The session’s attempts move with its date and start.
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

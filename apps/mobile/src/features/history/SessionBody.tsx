@@ -1,14 +1,15 @@
+import { setSessionNote } from '@logbook/client/history/editSessions';
 import type { SessionReview } from '@logbook/client/history/summaries';
 import { sessionProblems } from '@logbook/core/sessions/problemLists';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { TextSheet } from '@/shared/forms/TextSheet';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { Joining } from './Joining';
-import { NoteSheet } from './NoteSheet';
 import { Overview } from './Overview';
 import { ProblemAttemptsSheet } from './ProblemAttemptsSheet';
 import { ProblemLists } from './ProblemLists';
@@ -39,7 +40,16 @@ export function SessionBody({ review }: { review: SessionReview }): ReactNode {
       {opened && (
         <ProblemAttemptsSheet entry={review} of={opened} onClose={() => setOpenedId(null)} />
       )}
-      {noting && <NoteSheet session={session} onClose={() => setNoting(false)} />}
+      {noting && (
+        <TextSheet
+          multiline
+          title="How did it go?"
+          label="Note"
+          stored={session.note ?? ''}
+          save={(write, note) => write(setSessionNote, session.id, note)}
+          onClose={() => setNoting(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,13 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
-import { addArea } from '@logbook/client/gyms/areas';
 import type { GradeLevel } from '@logbook/core/entities/entities';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { LevelChips } from '@/shared/grading/LevelChips';
+import { NewAreaSheet } from '@/shared/gyms/NewAreaSheet';
 import { Chip } from '@/ui/Chip';
 import { ChipGrid } from '@/ui/ChipRow';
 import { Field } from '@/ui/Field';
-import { NameSheet } from '../NameSheet';
 import type { InForm } from './problemValues';
 
 export function GradeField({ form, levels }: InForm & { levels: GradeLevel[] }): ReactNode {
@@ -44,13 +43,9 @@ export function AreaField({ form, layout }: InForm & { layout: GymLayout }): Rea
         <Chip icon={Plus} label="New area" onPress={() => setAdding(true)} />
       </ChipGrid>
       {adding && (
-        <NameSheet
-          title="New area"
-          label="Area name"
-          action="Add area"
-          save={async (write, name) =>
-            field.onChange((await write(addArea, layout.gym.id, name)).id)
-          }
+        <NewAreaSheet
+          gymId={layout.gym.id}
+          onAdded={field.onChange}
           onClose={() => setAdding(false)}
         />
       )}

@@ -3,11 +3,9 @@ import type { Problem } from '@logbook/core/entities/entities';
 import { distinctTags, parseTags, tagsOnAll, withoutTag } from '@logbook/core/problems/tags';
 import { plural } from '@logbook/core/text/plural';
 import { useState, type ReactNode } from 'react';
-import { confirmDiscard } from '@/shared/forms/useDiscardGuard';
+import { FormSheet } from '@/shared/forms/FormSheet';
 import { failureMessage } from '@/shared/logbook/failureMessage';
 import { useWrite } from '@/shared/logbook/useCommand';
-import { Button } from '@/ui/Button';
-import { Sheet } from '@/ui/Sheet';
 import { TagsField } from '../TagsField';
 
 /** Adds tags to several problems, and removes those that they share. Only Save writes. */
@@ -45,15 +43,12 @@ export function TagSheet({
       for (const tag of removed) await untagProblems(tx, ids, tag);
       await tagProblems(tx, ids, ...added, ...parseTags(typed));
     }).then(onClose, showFailure);
-  const close = async (): Promise<void> => {
-    const unsaved = added.length + removed.length > 0 || typed.trim() !== '';
-    if (!unsaved || (await confirmDiscard())) onClose();
-  };
   return (
-    <Sheet
+    <FormSheet
       title={`Tag ${plural(problems.length, 'problem')}`}
-      onClose={() => void close()}
-      footer={<Button large kind="primary" label="Save" onPress={save} />}
+      unsaved={added.length + removed.length > 0 || typed.trim() !== ''}
+      onSave={save}
+      onClose={onClose}
     >
       <TagsField
         tags={tags}
@@ -63,6 +58,6 @@ export function TagSheet({
         onAdd={add}
         onRemove={(tag) => setTags(withoutTag(tags, tag))}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,11 +5,11 @@ import { describeView } from '@logbook/core/views/conditions';
 import type { View } from '@logbook/core/views/view';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactNode } from 'react';
+import { TextSheet } from '@/shared/forms/TextSheet';
 import { useLogbook } from '@/shared/logbook/LogbookProvider';
 import { reportFailure, useCommand } from '@/shared/logbook/useCommand';
 import { Button } from '@/ui/Button';
 import { ask } from '@/ui/confirm';
-import { NameSheet } from '../NameSheet';
 
 /** Keeps unsaved changes: in the saved view that they started from, or as a new one. */
 export function SaveViewButtons({ view, layout }: { view: View; layout: GymLayout }): ReactNode {
@@ -46,7 +46,7 @@ export function SaveViewButtons({ view, layout }: { view: View; layout: GymLayou
         onPress={() => setNaming(true)}
       />
       {naming && (
-        <NameSheet
+        <TextSheet
           title="New view"
           label="View name"
           hint={describeView(view, layout)}

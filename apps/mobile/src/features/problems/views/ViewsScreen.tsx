@@ -13,6 +13,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { TextSheet } from '@/shared/forms/TextSheet';
 import { withGym } from '@/shared/gyms/currentGym';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
@@ -23,7 +24,6 @@ import { Section } from '@/ui/Section';
 import { SortableList } from '@/ui/SortableList';
 import { Text } from '@/ui/Text';
 import { space, useColors } from '@/ui/theme';
-import { NameSheet } from '../NameSheet';
 import { ViewMenu } from './ViewMenu';
 import { OtherGymViewRow, ViewRow } from './ViewRow';
 
@@ -98,10 +98,10 @@ function Views({ layout }: { layout: GymLayout }): ReactNode {
         />
       )}
       {renaming && (
-        <NameSheet
+        <TextSheet
           title="Rename view"
           label="View name"
-          initial={renaming.name}
+          stored={renaming.name}
           save={(write, name) => write(renameView, renaming.id, name)}
           onClose={() => setRenaming(null)}
         />
