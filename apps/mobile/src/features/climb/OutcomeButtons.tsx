@@ -2,12 +2,12 @@ import type { Outcome } from '@logbook/core/entities/entities';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { tick } from '@/platform/haptics';
 import { Button } from '@/ui/Button';
 import { space } from '@/ui/theme';
-import { useStableCallback } from '@/ui/useStableCallback';
 import { useCooldown } from './useCooldown';
+import { useOnePerRender } from './useOnePerRender';
 
 /** Two taps closer together than this are one tap of a shaking finger. */
 const BOUNCE_MS = 150;
@@ -24,15 +24,13 @@ export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProp
   const { active: bouncing, start } = useCooldown(BOUNCE_MS);
   const lastTapAt = useRef(-Infinity);
   // By the time of the touch, because a busy phone handles taps in bursts.
-  const press = useStableCallback(
-    (outcome: Outcome, { timeStamp }: GestureResponderEvent): void => {
-      const bounced = bouncing && timeStamp - lastTapAt.current < BOUNCE_MS;
-      if (bounced || !onLog(outcome)) return;
-      lastTapAt.current = timeStamp;
-      start();
-      tick();
-    },
-  );
+  const press = useOnePerRender((outcome: Outcome, timeStamp: number): void => {
+    const bounced = bouncing && timeStamp - lastTapAt.current < BOUNCE_MS;
+    if (bounced || !onLog(outcome)) return;
+    lastTapAt.current = timeStamp;
+    start();
+    tick();
+  });
   // The group is marked and not the buttons: a disabled button would lose the keyboard's focus.
   return (
     <View role="group" aria-disabled={settling || bouncing} style={styles.row}>
@@ -41,7 +39,7 @@ export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProp
         label="Fail"
         icon={X}
         disabled={disabled}
-        onPress={(event) => press('fail', event)}
+        onPress={({ timeStamp }) => press('fail', timeStamp)}
         style={styles.button}
       />
       <Button
@@ -51,7 +49,7 @@ export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProp
         icon={Check}
         iconAfter
         disabled={disabled}
-        onPress={(event) => press('send', event)}
+        onPress={({ timeStamp }) => press('send', timeStamp)}
         style={styles.button}
       />
     </View>
