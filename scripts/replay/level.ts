@@ -1,8 +1,8 @@
+import { interpolate } from '@logbook/core/numbers';
 import { rankedOnly, type GradeAxis } from '@logbook/core/progress/axes';
 import { levelOf, type Band, type LevelTrend } from '@logbook/core/progress/level/level';
 import { strengthsOf, type Strength } from '@logbook/core/progress/level/strengths';
 import type { ProgressLog } from '@logbook/core/progress/log';
-import { interpolate } from '@logbook/core/progress/numbers';
 
 export interface LevelReport {
   /** The rank that is flashed half the time, and the one sent in a session. Null with no level. */

@@ -5,16 +5,15 @@ import type { LevelInUse } from '../grading/systems';
 import { countProblemsByLevel } from '../problems/mergedProblems';
 import type { Reader } from '../store/Reader';
 import type { Writer } from '../store/Writer';
-
-const ON_THE_WALL = `gymId = ? AND status = 'active'`;
+import { ACTIVE_IN_GYM } from '../wall/problemsUp';
 
 export async function loadIdsOnTheWall(db: Reader, gymId: string): Promise<string[]> {
-  return (await db.fields('problems', ['id'], ON_THE_WALL, [gymId])).map(({ id }) => id);
+  return (await db.fields('problems', ['id'], ACTIVE_IN_GYM, [gymId])).map(({ id }) => id);
 }
 
 /** The levels of a gym's active problems: a change of system asks what each one becomes. */
 export async function loadLevelsOnTheWall(db: Reader, gymId: string): Promise<LevelInUse[]> {
-  const counts = await countProblemsByLevel(db, ON_THE_WALL, [gymId]);
+  const counts = await countProblemsByLevel(db, ACTIVE_IN_GYM, [gymId]);
   const levels = await db.liveWith('gradeLevels', 'id', Array.from(counts.keys()));
   return levels
     .sort(compareLevels)
@@ -39,7 +38,7 @@ export async function regradeActiveProblems(
   }
   const newLevels = (await tx.live('gradeLevels', 'systemId = ?', [systemId])).sort(compareLevels);
   const newLevelIds = await mapLevels(tx, { inUse, newLevels }, labelByOldLevel);
-  await tx.update('problems', await tx.live('problems', ON_THE_WALL, [gymId]), (problem) => ({
+  await tx.update('problems', await tx.live('problems', ACTIVE_IN_GYM, [gymId]), (problem) => ({
     gradeLevelId: newLevelIds.get(problem.gradeLevelId) ?? problem.gradeLevelId,
   }));
 }

@@ -1,6 +1,6 @@
 import { compareLevels } from '@logbook/core/grades/order';
+import { sumOf } from '@logbook/core/numbers';
 import type { ClimbedSystem } from '@logbook/core/progress/log';
-import { sumOf } from '@logbook/core/progress/numbers';
 import type { Reader } from '../store/Reader';
 
 /** The grading systems of the levels that have attempts, the most used first. */

@@ -9,9 +9,9 @@ import {
 } from '../grades/equivalents';
 import { preset } from '../grades/presets';
 import { swatches } from '../grades/swatches';
+import { sumOf } from '../numbers';
 import { nameKey } from '../text/names';
 import type { ClimbedSystem } from './log';
-import { sumOf } from './numbers';
 
 export interface Grade extends Pick<GradeLevel, 'id' | 'label' | 'colorHex' | 'unranked'> {
   /** How hard a ranked grade is, compared with others on the same axis. */

@@ -1,3 +1,4 @@
+import { sumOf } from '../numbers';
 import type { Grade, GradeAxis } from './axes';
 import { climbedDays, type ClimbedDay } from './days';
 import {
@@ -9,7 +10,6 @@ import {
   type GradePoint,
 } from './grades';
 import type { ClimbedSession } from './log';
-import { sumOf } from './numbers';
 import {
   attemptsPerSendReading,
   daysReading,

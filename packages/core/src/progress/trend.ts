@@ -1,4 +1,4 @@
-import { sumOf } from './numbers';
+import { sumOf } from '../numbers';
 import type { Ratio, RatioPoint } from './series';
 
 export const MIN_TREND_POINTS = 6;

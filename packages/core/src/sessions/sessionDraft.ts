@@ -7,6 +7,7 @@ import {
   type Problem,
 } from '../entities/entities';
 import { id } from '../entities/fields';
+import { sumOf } from '../numbers';
 import type { PlacedProblem } from '../problems/history';
 import { newProblem, type ProblemDraft } from '../problems/newProblem';
 import { likelyDay, sessionTimes } from './sessionTimes';
@@ -133,5 +134,5 @@ export function outcomesOf({ goes, sent }: DraftRow): Outcome[] {
 }
 
 export function countGoes(rows: DraftRow[]): number {
-  return rows.reduce((sum, { goes }) => sum + goes, 0);
+  return sumOf(rows, ({ goes }) => goes);
 }

@@ -1,4 +1,5 @@
 import { PIN_SCALE, type Problem, type WallPhoto } from '../entities/entities';
+import { clamp } from '../numbers';
 
 export interface Point {
   x: number;
@@ -18,9 +19,6 @@ export interface Pin extends Point {
 export type PinFields = Pick<Problem, 'wallPhotoId' | 'pinX' | 'pinY'>;
 
 export const NO_PIN: PinFields = { wallPhotoId: null, pinX: null, pinY: null };
-
-const clamp = (value: number, min: number, max: number): number =>
-  Math.max(min, Math.min(max, value));
 
 /** A problem's pin, if it is on this photo and the photo is of the problem's area. */
 export function pinOn(

@@ -1,5 +1,6 @@
 import type { LevelInUse } from '@logbook/client/grading/systems';
 import type { GradeLevel } from '@logbook/core/entities/entities';
+import { sumOf } from '@logbook/core/numbers';
 import { plural } from '@logbook/core/text/plural';
 import type { ReactNode } from 'react';
 import { LevelMappingSheet } from '@/shared/grading/LevelMappingSheet';
@@ -25,7 +26,7 @@ export function ChangeSystemSheet({
   onConfirm,
   onClose,
 }: ChangeSystemSheetProps): ReactNode {
-  const count = onTheWall.reduce((sum, { problemCount }) => sum + problemCount, 0);
+  const count = sumOf(onTheWall, ({ problemCount }) => problemCount);
   const problems = plural(count, 'problem');
   return (
     <LevelMappingSheet

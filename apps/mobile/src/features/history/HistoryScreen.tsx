@@ -1,5 +1,6 @@
 import { loadSessionDraft } from '@logbook/client/history/enterSession';
 import { WHOLE_HISTORY, loadVisitedGyms } from '@logbook/client/history/historyList';
+import { sumOf } from '@logbook/core/numbers';
 import { dotted } from '@logbook/core/problems/naming';
 import { SEARCH_MAX } from '@logbook/core/sessions/searchTerms';
 import { countGoes } from '@logbook/core/sessions/sessionDraft';
@@ -53,7 +54,7 @@ export function HistoryScreen(): ReactNode {
   const [searching, setSearching] = useState(false);
   const [narrowing, setNarrowing] = useState(false);
   const query = useDebounced(filter.query, TYPING_PAUSE);
-  const sessionCount = gyms.reduce((sum, gym) => sum + gym.sessionCount, 0);
+  const sessionCount = sumOf(gyms, (gym) => gym.sessionCount);
   const scope = gyms.find(({ id }) => id === filter.gymId) ?? { ...ALL_GYMS, sessionCount };
   const toggleSearch = (): void => {
     setSearching(!searching);

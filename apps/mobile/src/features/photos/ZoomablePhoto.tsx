@@ -1,3 +1,4 @@
+import type { Size } from '@logbook/core/wall/pins';
 import { Image } from 'expo-image';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
@@ -12,7 +13,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { IconButton } from '@/ui/IconButton';
 import { radius, space, themedStyles } from '@/ui/theme';
-import { WHOLE, keptInFrame, zoomedAt, type Size } from './zoom';
+import { WHOLE, keptInFrame, zoomedAt } from './zoom';
 
 const STEP = 2.5;
 

@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@logbook/core/wall/pins';
 
 /** A scale, and how far the picture's centre is from the frame's. */
 export interface Zoom {

@@ -1,4 +1,4 @@
-import { sumOf } from '../numbers';
+import { sumOf } from '../../numbers';
 import type { Line } from './fitLine';
 import { pooledTrials, type Feat, type Period, type Trials } from './periods';
 

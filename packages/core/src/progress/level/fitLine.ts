@@ -1,5 +1,5 @@
+import { clamp, sumOf } from '../../numbers';
 import { DAY } from '../../time';
-import { clamp, sumOf } from '../numbers';
 import { pooledTrials, type Feat, type Period } from './periods';
 import { smooth, type Estimate, type Reading } from './smooth';
 

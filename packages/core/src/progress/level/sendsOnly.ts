@@ -1,4 +1,4 @@
-import { sumOf } from '../numbers';
+import { sumOf } from '../../numbers';
 import { pooledTrials, type Period, type Trials } from './periods';
 
 // Many logbooks list only what was sent. Read as complete, they would show a climber with no limit.

@@ -1,4 +1,4 @@
-import { sumOf } from '../numbers';
+import { sumOf } from '../../numbers';
 
 export interface Estimate {
   mean: number;

@@ -1,4 +1,4 @@
-import { sumOf } from '../numbers';
+import { sumOf } from '../../numbers';
 
 /** How far some problems' results lie above what was predicted, and the variance of that. */
 export interface Residual {

@@ -1,8 +1,8 @@
+import { sumOf } from '../../numbers';
 import { nameKey } from '../../text/names';
 import type { GradeAxis } from '../axes';
 import type { FirstMeeting } from '../counts';
 import type { ProgressLog } from '../log';
-import { sumOf } from '../numbers';
 import { chanceAt } from './fitLine';
 import type { Level } from './level';
 import type { Feat } from './periods';
