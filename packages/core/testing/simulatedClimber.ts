@@ -58,10 +58,16 @@ export function simulatedLog(seed: number, habits: Partial<typeof usual> = {}): 
     spread && spread * Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
 
   const systems = [{ id: 'levels', name: 'Levels', levels, attempts: 1 }];
-  const log: ProgressLog = { sessions: [], systems, meetings: new Map(), areaNames, cutAt: null };
+  const log: ProgressLog = {
+    sessions: [],
+    systems,
+    newProblemResults: new Map(),
+    areaNames,
+    cutAt: null,
+  };
   for (let index = 0, startedAt = START; index < climber.sessions; index++) {
     const [id, time] = [String(index), index / Math.max(1, climber.sessions - 1)];
-    const counts: SessionCounts = { byLevel: new Map(), meetings: [] };
+    const counts: SessionCounts = { byLevel: new Map(), newProblemResults: [] };
     const bySession = new Map([[id, counts]]);
     const today = climber.level(time) + normal(climber.form);
     const firstArea = below(8);
@@ -86,7 +92,7 @@ export function simulatedLog(seed: number, habits: Partial<typeof usual> = {}): 
       countProblem({ id, gradeLevelId, climbedBefore: 'no', areaId, tags, attempts }, bySession);
     }
     log.sessions.push({ id, gymName: 'Harbour', startedAt, ended: true, byLevel: counts.byLevel });
-    log.meetings.set(id, counts.meetings);
+    log.newProblemResults.set(id, counts.newProblemResults);
     startedAt += (1 + below(climber.maxRestDays)) * DAY;
   }
   return log;

@@ -1,5 +1,5 @@
-import { misfits } from '@logbook/core/deck/misfits';
 import { keeping, redealt, withJoiners, withinReach } from '@logbook/core/deck/position';
+import { unmetConditions } from '@logbook/core/deck/unmetConditions';
 import type { Gym } from '@logbook/core/entities/entities';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import type { GymParts } from '@logbook/core/views/gymParts';
@@ -52,7 +52,9 @@ function stillHeld(
     histories.flatMap((history) => {
       const allowed = held[idOf(history)];
       if (!allowed) return [];
-      const fits = misfits(history, view, parts.levels).every((name) => allowed.includes(name));
+      const fits = unmetConditions(history, view, parts.levels).every((name) =>
+        allowed.includes(name),
+      );
       return fits ? [[idOf(history), allowed]] : [];
     }),
   );

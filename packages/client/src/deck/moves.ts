@@ -1,5 +1,5 @@
-import { misfits } from '@logbook/core/deck/misfits';
 import { keeping, withOnTop } from '@logbook/core/deck/position';
+import { unmetConditions } from '@logbook/core/deck/unmetConditions';
 import { archiveProblems, unarchiveProblems } from '../problems/archive';
 import { setDismissed } from '../problems/editProblem';
 import type { Writer } from '../store/Writer';
@@ -20,7 +20,11 @@ export interface UndoableMove<Result = unknown> extends Move<Result> {
 export function placeWithOnTop({ place, view, levels }: Deck, card: Card): DeckPlace {
   const { id } = card.problem;
   const position = withOnTop({ order: place.order, index: place.frozen ? place.index : 0 }, id);
-  return { ...place, ...position, held: { ...place.held, [id]: misfits(card, view, levels) } };
+  return {
+    ...place,
+    ...position,
+    held: { ...place.held, [id]: unmetConditions(card, view, levels) },
+  };
 }
 
 function moveTo(place: DeckPlace, cards: Card[], edit?: (tx: Writer) => Promise<unknown>): Move {

@@ -43,7 +43,7 @@ export async function loadProgress(db: Reader, scope: ProgressScope): Promise<Lo
 
   const bySession = new Map<string, SessionCounts>();
   for (const { partIds } of joined) {
-    const counts: SessionCounts = { byLevel: new Map(), meetings: [] };
+    const counts: SessionCounts = { byLevel: new Map(), newProblemResults: [] };
     for (const id of partIds) bySession.set(id, counts);
   }
   await forEachClimbedProblem(db, Array.from(bySession.keys()), (problem) =>
@@ -51,14 +51,14 @@ export async function loadProgress(db: Reader, scope: ProgressScope): Promise<Lo
   );
 
   const sessions: ProgressLog['sessions'] = [];
-  const meetings: ProgressLog['meetings'] = new Map();
+  const newProblemResults: ProgressLog['newProblemResults'] = new Map();
   const attemptsByLevel = new Map<string, number>();
   for (const { id, partIds, gymName, startedAt } of joined) {
     const counts = bySession.get(id);
     if (!counts?.byLevel.size) continue;
     const ended = !open || !partIds.includes(open.session.id);
     sessions.push({ id, gymName, startedAt, ended, byLevel: counts.byLevel });
-    meetings.set(id, counts.meetings);
+    newProblemResults.set(id, counts.newProblemResults);
     counts.byLevel.forEach(({ attempts }, levelId) =>
       attemptsByLevel.set(levelId, attempts + (attemptsByLevel.get(levelId) ?? 0)),
     );
@@ -67,7 +67,7 @@ export async function loadProgress(db: Reader, scope: ProgressScope): Promise<Lo
     scope,
     now: db.now,
     sessions,
-    meetings,
+    newProblemResults,
     systems: await loadClimbedSystems(db, attemptsByLevel),
     areaNames: new Map(areas.map(({ id, name }) => [id, name])),
     cutAt: earlier ? start : null,

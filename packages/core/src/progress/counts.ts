@@ -28,14 +28,14 @@ export interface ClimbedProblem extends Pick<
 }
 
 /** How the first session on a new problem went. */
-export interface FirstMeeting extends Pick<Problem, 'gradeLevelId' | 'areaId' | 'tags'> {
+export interface NewProblemResult extends Pick<Problem, 'gradeLevelId' | 'areaId' | 'tags'> {
   flashed: boolean;
   sent: boolean;
 }
 
 export interface SessionCounts {
   byLevel: CountsByLevel;
-  meetings: FirstMeeting[];
+  newProblemResults: NewProblemResult[];
 }
 
 function noCounts(): Counts {
@@ -89,7 +89,13 @@ export function countProblem(
       const sent = first !== null && bySession.get(first.attempt.sessionId) === session;
       counts.newProblems += 1;
       if (sent) counts.newProblemsSent += 1;
-      session.meetings.push({ gradeLevelId, areaId, tags, flashed: first?.kind === 'flash', sent });
+      session.newProblemResults.push({
+        gradeLevelId,
+        areaId,
+        tags,
+        flashed: first?.kind === 'flash',
+        sent,
+      });
     }
     if (!isSend(attempt)) continue;
     counts.sends += 1;

@@ -1,5 +1,11 @@
 import type { GradeLevel } from '../entities/entities';
-import { addCounts, sumCounts, type Counts, type CountsByLevel, type FirstMeeting } from './counts';
+import {
+  addCounts,
+  sumCounts,
+  type Counts,
+  type CountsByLevel,
+  type NewProblemResult,
+} from './counts';
 
 /** A session counts whole on the day and in the week of its start, even if it passed midnight. */
 export interface ClimbedSession {
@@ -25,7 +31,7 @@ export interface ProgressLog {
   /** The grading systems climbed in those sessions, the most used first. */
   systems: ClimbedSystem[];
   /** Each session's new problems, by its id. */
-  meetings: Map<string, FirstMeeting[]>;
+  newProblemResults: Map<string, NewProblemResult[]>;
   areaNames: Map<string, string>;
   /** Where the range cuts off earlier sessions. Null if there are none. */
   cutAt: number | null;

@@ -21,7 +21,7 @@ function chartsOf(visits, filter = []) {
       startedAt: (at += rest * DAY),
       ended: true,
       byLevel: new Map(),
-      meetings: [],
+      newProblemResults: [],
     };
     for (const { level = 'Blue', outcome, quality = null } of goes) {
       const attempts = [{ sessionId: id, outcome, quality }];

@@ -17,7 +17,7 @@ import { reportFailure, useCommand } from '@/shared/logbook/useCommand';
 import type { OptimisticWrite } from '@/shared/logbook/useOptimisticWrite';
 import { toast } from '@/ui/toast';
 import { DISMISS_AFTER_MS } from '@/ui/useAutoDismiss';
-import { askToEndSession, endingSessionFirst } from './sessionElsewhere';
+import { askToEndSession, endingSessionFirst } from './endOtherSession';
 import { useCooldown } from './useCooldown';
 import { idleWall, type OpenWall, type WallChoices } from './useWall';
 

@@ -9,12 +9,12 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { TARGET, radius } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { PinMark } from './PinMark';
-import type { ProblemChoice } from './ProblemTiles';
+import type { WallProblemsProps } from './ProblemTiles';
 import { MATCHING, pinName } from './tileWords';
 
 const CENTRE = { x: TARGET / 2, y: TARGET / 2 };
 
-interface PinsProps extends ProblemChoice {
+interface PinsProps extends WallProblemsProps {
   /** The size of the photo on screen. */
   size: Size;
   /** Pins of other grades are drawn smaller. */

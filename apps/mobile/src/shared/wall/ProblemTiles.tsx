@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tile } from './Tile';
 
-export interface ProblemChoice {
+export interface WallProblemsProps {
   problems: ProblemHistory[];
   now: number;
   /** The problem that looks like the new one. */
@@ -22,7 +22,7 @@ export function ProblemTiles({
   selectedId,
   onPick,
   onHold,
-}: ProblemChoice): ReactNode {
+}: WallProblemsProps): ReactNode {
   return (
     <View style={styles.grid}>
       {problems.map((history) => (

@@ -1,7 +1,7 @@
 import { sumOf } from '../../numbers';
 import { nameKey } from '../../text/names';
 import type { GradeAxis } from '../axes';
-import type { FirstMeeting } from '../counts';
+import type { NewProblemResult } from '../counts';
 import type { ProgressLog } from '../log';
 import { chanceAt } from './fitLine';
 import type { Level } from './level';
@@ -23,7 +23,7 @@ export interface Strength {
 interface Kind
   extends
     Residual,
-    Pick<FirstMeeting, 'areaId' | 'tags'>,
+    Pick<NewProblemResult, 'areaId' | 'tags'>,
     Pick<Strength, 'tried' | 'sent' | 'expected'> {}
 
 interface Group {
@@ -78,23 +78,25 @@ function kindsOf(log: ProgressLog, sessions: SessionForecast[]): Kind[] {
   const byArea = new Map<string | null, Map<string | undefined, Kind>>();
   for (const session of sessions) {
     const form = (scatter * session.surplus) / (1 + scatter * session.variance);
-    log.meetings.get(session.id)?.forEach(({ gradeLevelId, areaId, tags, flashed, sent }) => {
-      const forecast = session.byLevel.get(gradeLevelId);
-      if (!forecast) return;
-      let byTags = byArea.get(areaId);
-      if (!byTags) byArea.set(areaId, (byTags = new Map<string | undefined, Kind>()));
-      const key = tags.length > 1 ? tags.join('\n') : tags[0];
-      let kind = byTags.get(key);
-      if (!kind) {
-        kind = { areaId, tags, tried: 0, sent: 0, expected: 0, surplus: 0, variance: 0 };
-        byTags.set(key, kind);
-      }
-      kind.tried += 1;
-      if (sent) kind.sent += 1;
-      kind.expected += forecast.sent;
-      kind.surplus += (flashed ? 2 : sent ? 1 : 0) - forecast.score - form * forecast.variance;
-      kind.variance += forecast.variance;
-    });
+    log.newProblemResults
+      .get(session.id)
+      ?.forEach(({ gradeLevelId, areaId, tags, flashed, sent }) => {
+        const forecast = session.byLevel.get(gradeLevelId);
+        if (!forecast) return;
+        let byTags = byArea.get(areaId);
+        if (!byTags) byArea.set(areaId, (byTags = new Map<string | undefined, Kind>()));
+        const key = tags.length > 1 ? tags.join('\n') : tags[0];
+        let kind = byTags.get(key);
+        if (!kind) {
+          kind = { areaId, tags, tried: 0, sent: 0, expected: 0, surplus: 0, variance: 0 };
+          byTags.set(key, kind);
+        }
+        kind.tried += 1;
+        if (sent) kind.sent += 1;
+        kind.expected += forecast.sent;
+        kind.surplus += (flashed ? 2 : sent ? 1 : 0) - forecast.score - form * forecast.variance;
+        kind.variance += forecast.variance;
+      });
   }
   return Array.from(byArea.values()).flatMap((byTags) => Array.from(byTags.values()));
 }

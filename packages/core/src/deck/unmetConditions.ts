@@ -8,7 +8,11 @@ import type { View } from '../views/view';
  * The conditions of a view that a problem fails, of those that only an edit can change. A card that
  * was climbed or put on top stays in the deck, in the view or not, until an edit adds to these.
  */
-export function misfits(history: ProblemHistory, view: View, levels: GradeLevel[]): string[] {
+export function unmetConditions(
+  history: ProblemHistory,
+  view: View,
+  levels: GradeLevel[],
+): string[] {
   const { problem } = history;
   const { gradeMinId, gradeMaxId, areaIds, tags, status } = view.filter;
   const asActive: ProblemHistory = { ...history, problem: { ...problem, status: 'active' } };
