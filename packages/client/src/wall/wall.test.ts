@@ -1,6 +1,7 @@
 import { isFromBefore, resetTimes } from '@logbook/core/problems/wallReset';
 import { DAY } from '@logbook/core/time';
 import { pinFields } from '@logbook/core/wall/pins';
+import { absenceReason } from '@logbook/core/wall/presence';
 import { matchingProblem, wallOrder } from '@logbook/core/wall/wall';
 import { describe, expect, it } from 'vitest';
 import { openDevice, seedGym } from '../../testing/device';
@@ -96,6 +97,17 @@ describe('a wall', () => {
 
     await logbook.write((tx) => tx.update('gyms', [gym], { stayUpWeeks: null }));
     expect(await up()).toEqual(['a', 'b', 'c', 'd', 'e']);
+  });
+
+  it('says why a problem isn’t up', async () => {
+    const { logbook, clock, gym, add, wait } = await openCave();
+    const id = await add('a');
+    const reason = async () => absenceReason(await logbook.read(loadHistory, id), gym, clock.now);
+    expect(await reason()).toBeNull();
+    wait(50);
+    expect(await reason()).toBe('Probably gone');
+    await logbook.write(archiveProblems, [id]);
+    expect(await reason()).toBe('Archived');
   });
 
   it('keeps a problem up whose merged duplicate was confirmed', async () => {

@@ -32,6 +32,12 @@ export function isProbablyGone(
   );
 }
 
+/** Why a problem isn't up, in a word or two. Null if it is. */
+export function absenceReason(history: ProblemHistory, gym: Turnover, now: number): string | null {
+  if (history.problem.status === 'archived') return 'Archived';
+  return isProbablyGone(history, gym, now) ? 'Probably gone' : null;
+}
+
 export function isLikelyToGoSoon(problem: Problem, gym: Turnover, now: number): boolean {
   return problem.status === 'active' && now - setAt(problem) > NEARLY_OVER * stayUpTime(gym);
 }

@@ -4,7 +4,7 @@ import type { Gym } from '@logbook/core/entities/entities';
 import { appearance, dotted, problemName } from '@logbook/core/problems/naming';
 import { MINUTE } from '@logbook/core/time';
 import { upNextReason } from '@logbook/core/views/upNext';
-import { isProbablyGone } from '@logbook/core/wall/presence';
+import { absenceReason } from '@logbook/core/wall/presence';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
@@ -20,11 +20,6 @@ import { CardMenu } from './CardMenu';
 import { CardPicture } from './CardPicture';
 
 type SheetName = 'menu' | 'note' | 'photo';
-
-function reasonFor(card: Card, gym: Gym, now: number): string {
-  if (card.problem.status === 'archived') return 'Archived';
-  return isProbablyGone(card, gym, now) ? 'Probably gone' : upNextReason(card, now, gym);
-}
 
 interface DeckCardProps {
   gym: Gym;
@@ -46,7 +41,10 @@ export function DeckCard({ gym, deck, card, play }: DeckCardProps): ReactNode {
   const ink = textOn(level.colorHex);
   return (
     <>
-      <CardPicture card={card} reason={reasonFor(card, gym, now)} />
+      <CardPicture
+        card={card}
+        reason={absenceReason(card, gym, now) ?? upNextReason(card, now, gym)}
+      />
       <CardBand
         color={level.colorHex}
         title={dotted(level.label, area?.name)}

@@ -1,8 +1,10 @@
+import type { Gym } from '@logbook/core/entities/entities';
 import type { ProblemHistory } from '@logbook/core/problems/history';
 import { appearance, dotted } from '@logbook/core/problems/naming';
 import { hashTag } from '@logbook/core/problems/tags';
 import { plural } from '@logbook/core/text/plural';
-import { setAt } from '@logbook/core/wall/presence';
+import { MINUTE } from '@logbook/core/time';
+import { absenceReason, setAt } from '@logbook/core/wall/presence';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
@@ -17,25 +19,20 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { radius, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useNow } from '@/ui/useNow';
 import { SendStatus } from '../SendStatus';
 
 const before = { no: null, tried: 'Tried before this logbook', sent: 'Sent before this logbook' };
 
-export function ProblemCard({
-  history,
-  gymName,
-}: {
-  history: ProblemHistory;
-  gymName: string;
-}): ReactNode {
+export function ProblemCard({ history, gym }: { history: ProblemHistory; gym: Gym }): ReactNode {
   const styles = useStyles();
   const { problem, level, area, stats } = history;
   const [addingPhoto, setAddingPhoto] = useState(false);
   const borderColor = edgeOf(level.colorHex, useColors());
   const onColor = { color: textOn(level.colorHex) };
   const subtitle = dotted(appearance(problem), problem.label);
-  const state =
-    problem.status === 'archived' ? 'Archived' : problem.dismissed && 'Left out of Up next';
+  const now = useNow(MINUTE);
+  const state = absenceReason(history, gym, now) ?? (problem.dismissed && 'Left out of Up next');
   return (
     <View testID="problem-card" style={styles.card}>
       <View style={[styles.face, { backgroundColor: level.colorHex, borderColor }]}>
@@ -103,7 +100,7 @@ export function ProblemCard({
           </Text>
         )}
         <Text variant="caption" tone="muted">
-          {dotted(gymName, `Set ${formatDay(setAt(problem))}`, before[problem.climbedBefore])}
+          {dotted(gym.name, `Set ${formatDay(setAt(problem))}`, before[problem.climbedBefore])}
         </Text>
       </View>
       {addingPhoto && <ProblemPhotoSheet of={history} onClose={() => setAddingPhoto(false)} />}

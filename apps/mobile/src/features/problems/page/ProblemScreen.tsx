@@ -43,7 +43,7 @@ function ProblemPage(details: ProblemDetails): ReactNode {
         </>
       }
     >
-      <ProblemCard history={history} gymName={layout.gym.name} />
+      <ProblemCard history={history} gym={layout.gym} />
       <AttemptsBySession attempts={history.attempts} />
       {question}
     </Screen>
