@@ -1,3 +1,4 @@
+import { effortWords } from '../attempts/effort';
 import { groupBy, sorted } from '../collections';
 import type { GradeLevel } from '../entities/entities';
 import type { PlacedProblem } from '../problems/history';
@@ -41,16 +42,6 @@ function problemsUpTo(problems: PlacedProblem[]): string {
   return comparable ? `${count}, up to ${gradeName(top)}` : count;
 }
 
-/** "15 goes in 3 sessions". Null if some of them came before this logbook. */
-function effort(highlight: Highlight): string | null {
-  if (highlight.kind !== 'firstSend' || highlight.history.problem.climbedBefore !== 'no') {
-    return null;
-  }
-  const goes = plural(highlight.attemptsTaken, 'go', 'goes');
-  const { sessionsTaken } = highlight;
-  return sessionsTaken > 1 ? `${goes} in ${sessionsTaken} sessions` : goes;
-}
-
 function aboutHighlight(best: Highlight, all: Highlight[], newGrade: boolean): string {
   const grade = gradeName(best.history.level);
   if (best.kind === 'improvedSend') {
@@ -61,7 +52,7 @@ function aboutHighlight(best: Highlight, all: Highlight[], newGrade: boolean): s
     const flashed = all.filter(({ kind }) => kind === 'flash').map(({ history }) => history);
     return `You flashed ${flashed.length > 1 ? problemsUpTo(flashed) : grade}.`;
   }
-  const taken = effort(best);
+  const taken = effortWords(best.history.problem, best.attemptsTaken, best.sessionsTaken);
   const opening = newGrade ? `Your first ${grade}` : `You sent ${grade}`;
   return `${opening}, ${taken ? `after ${taken}` : 'on a problem you had tried before'}.`;
 }

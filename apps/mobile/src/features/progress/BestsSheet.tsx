@@ -1,10 +1,10 @@
 import { loadBests, type BestSend } from '@logbook/client/progress/loadBests';
+import { effortWords } from '@logbook/core/attempts/effort';
 import { distinct } from '@logbook/core/collections';
 import type { GradeScale } from '@logbook/core/grades/equivalents';
 import { dotted } from '@logbook/core/problems/naming';
 import { gradeAxes } from '@logbook/core/progress/axes';
 import { bestsOf } from '@logbook/core/progress/bests';
-import { plural } from '@logbook/core/text/plural';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
@@ -27,10 +27,8 @@ export interface BestsScope {
 
 type BestsProps = BestsScope & { onClose: () => void };
 
-function effortOf({ flashed, attempts, sessions }: BestSend): string {
-  if (flashed) return 'Flashed';
-  const goes = plural(attempts, 'go', 'goes');
-  return sessions > 1 ? `${goes} in ${sessions} sessions` : goes;
+function effortOf({ flashed, history, attempts, sessions }: BestSend): string | null {
+  return flashed ? 'Flashed' : effortWords(history.problem, attempts, sessions);
 }
 
 function BestsList({ gymId, gradeScale, firstAxisId, onClose }: BestsProps): ReactNode {
