@@ -30,7 +30,12 @@ async function draftAt(tx, choose, gymId) {
   return { ...draft, rows: draft.rows.map((row) => ({ ...row, ...result() })) };
 }
 
-const anyJoined = (choose) => choose.anyId('sessions', 'mergedInto IS NOT NULL');
+async function joinNeighbours(tx, choose) {
+  const id = await choose.anyId('sessions');
+  const neighbour = choose.pick(await loadJoinable(tx, id));
+  await joinSessions(tx, id, neighbour?.entry.session.id ?? id);
+  return id;
+}
 
 export const history = [
   command('add attempt', 1, async (tx, choose) => {
@@ -59,14 +64,14 @@ export const history = [
   command('note session', 1, async (tx, choose) =>
     setSessionNote(tx, await choose.anyId('sessions'), choose.pick(['', choose.name()])),
   ),
-  command('join sessions', 3, async (tx, choose) => {
-    const id = await choose.anyId('sessions');
-    const neighbour = choose.pick(await loadJoinable(tx, id));
-    await joinSessions(tx, id, neighbour?.entry.session.id ?? id);
+  command('join sessions', 3, joinNeighbours),
+  command('separate sessions', 2, async (tx, choose) => {
+    const joined = choose.pick(await choose.all('sessions', 'mergedInto NOT NULL'));
+    await choose.pick([separateSessions, undoJoin])(
+      tx,
+      joined?.id ?? (await joinNeighbours(tx, choose)),
+    );
   }),
-  command('separate sessions', 1, async (tx, choose) =>
-    choose.pick([separateSessions, undoJoin])(tx, await anyJoined(choose)),
-  ),
   deletion('delete attempt', 2, async (tx, choose) =>
     deleteAttempt(tx, await choose.anyId('attempts')),
   ),

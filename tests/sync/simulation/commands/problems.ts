@@ -55,8 +55,9 @@ export const problems = [
   ),
   command('pin', 2, async (tx, choose) => {
     const photo = await choose.any('wallPhotos');
-    const id = await choose.anyId('problems', 'areaId = ?', photo.areaId);
-    await editProblem(tx, id, pinFields({ photo, x: choose.below(10) / 10, y: 0.5 }));
+    const { id: areaId, gymId } = await tx.get('areas', photo.areaId);
+    const pin = pinFields({ photo, x: choose.below(10) / 10, y: 0.5 });
+    await editProblem(tx, await choose.anyId('problems', 'gymId = ?', gymId), { areaId, ...pin });
   }),
   command('reset wall', 1, async (tx, choose, memory) => {
     const areaId = await choose.anyId('areas');
@@ -83,15 +84,15 @@ export const problems = [
 ];
 
 export const savedViews = [
-  command('save view', 2, async (tx, choose) => {
+  command('save view', 3, async (tx, choose) => {
     const gymId = await choose.anyId('gyms');
     await views.saveView(tx, gymId, choose.name(), await choose.view(gymId));
   }),
-  command('edit view', 1, async (tx, choose) => {
+  command('edit view', 2, async (tx, choose) => {
     const gymId = await choose.anyId('gyms');
     await views.updateView(tx, gymId, await choose.anyId('savedViews'), await choose.view(gymId));
   }),
-  command('rename view', 1, async (tx, choose) =>
+  command('rename view', 2, async (tx, choose) =>
     views.renameView(tx, await choose.anyId('savedViews'), choose.name()),
   ),
   command('reorder views', 1, async (tx, choose) =>
