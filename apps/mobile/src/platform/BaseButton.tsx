@@ -7,6 +7,8 @@ type OtherProp = 'role' | 'testID' | 'disabled' | 'onPress' | 'onAccessibilityAc
 export interface BaseButtonProps extends Pick<PressableProps, AccessibilityProp | OtherProp> {
   style?: StyleProp<ViewStyle>;
   selected?: boolean;
+  /** In a browser, a finger presses it on lifting. For a button that is in nothing that scrolls. */
+  immediate?: boolean;
   onLongPress?: () => void;
   children?: ReactNode;
 }

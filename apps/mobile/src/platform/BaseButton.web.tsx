@@ -1,9 +1,9 @@
 import {
   createElement,
   type DOMAttributes,
-  type MouseEvent,
   type PointerEvent,
   type ReactNode,
+  type SyntheticEvent,
 } from 'react';
 import type { BaseButtonProps } from './BaseButton';
 import { domProps } from './domProps.web';
@@ -12,7 +12,7 @@ const LONG_PRESS_MS = 500;
 /** A finger that moves further is dragging. */
 const LONG_PRESS_SLACK = 10;
 
-type OnClick = ((event: MouseEvent) => void) | undefined;
+type OnClick = ((event: SyntheticEvent) => void) | undefined;
 
 /** The latest press on a button that can be held. */
 let press: { down: PointerEvent; timer: number; held: boolean } | undefined;
@@ -51,13 +51,43 @@ function longPressHandlers(onClick: OnClick, onLongPress: () => void): DOMAttrib
   };
 }
 
+/** The browser has taken the latest touch for a pan or a zoom. */
+let panning = false;
+
+/** A tap's click comes only after a round trip to the browser's process and five mouse events. */
+function immediateHandlers(onClick: OnClick): DOMAttributes<HTMLElement> {
+  return {
+    onClick,
+    onPointerDown: () => (panning = false),
+    onPointerCancel: () => (panning = true),
+    onTouchEnd(event) {
+      const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
+      const { clientX: x = -1, clientY: y = -1 } = event.changedTouches[0] ?? {};
+      if (panning || !event.cancelable || x < left || x > right || y < top || y > bottom) return;
+      event.preventDefault();
+      onClick?.(event);
+    },
+  };
+}
+
+function handlers({
+  disabled,
+  immediate,
+  onPress,
+  onLongPress,
+}: BaseButtonProps): DOMAttributes<HTMLElement> {
+  const onClick = onPress as unknown as OnClick;
+  if (disabled) return {};
+  if (onLongPress) return longPressHandlers(onClick, onLongPress);
+  return immediate ? immediateHandlers(onClick) : { onClick };
+}
+
 /**
  * The browser's own button, which page.css dims while it is pressed. A `Pressable` would render
  * again for each hover, focus, press and release, all before the tap has done anything.
  */
 export function BaseButton(props: BaseButtonProps): ReactNode {
-  const { style, selected, disabled, onLongPress } = props;
-  const onClick = props.onPress as unknown as OnClick;
+  const { style, selected, disabled } = props;
   return createElement('button', {
     type: 'button',
     role: 'button',
@@ -67,6 +97,6 @@ export function BaseButton(props: BaseButtonProps): ReactNode {
     // ARIA allows `aria-selected` on tabs and options only.
     'aria-pressed': selected,
     ...domProps('view button', props, style),
-    ...(onLongPress && !disabled ? longPressHandlers(onClick, onLongPress) : { onClick }),
+    ...handlers(props),
   });
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { space, useColors } from './theme';
@@ -31,11 +31,19 @@ export function EmptyState({ icon: Icon, title, detail, children }: EmptyStatePr
   );
 }
 
+/** Most reads are over sooner, and a spinner would only flicker and hold them up. */
+const SPINNER_AFTER_MS = 300;
+
 export function Loading(): ReactNode {
   const colors = useColors();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View style={styles.centred}>
-      <ActivityIndicator aria-label="Loading" color={colors.muted} />
+      {slow && <ActivityIndicator aria-label="Loading" color={colors.muted} />}
     </View>
   );
 }

@@ -4,7 +4,15 @@ import { seedGym } from '../../testing/device';
 import { openHistory } from '../../testing/openHistory';
 import { loadOpenSession } from '../sessions/openSession';
 import { setSessionNote } from './editSessions';
-import { loadHistoryList, loadHistoryRows, loadVisitedGyms } from './historyList';
+import {
+  loadHistoryList,
+  loadHistoryRows,
+  loadHistoryStart,
+  loadVisitedGyms,
+  summaryOfRow,
+  WHOLE_HISTORY,
+} from './historyList';
+import { loadSummary } from './summaries';
 
 it('lists sessions newest first, with the open one on top, in pages that hold them', async () => {
   const { logbook, clock, log, climb, edit } = await openHistory();
@@ -34,6 +42,10 @@ it('marks the first of a grade, whichever sessions are read with it', async () =
   const expected = [null, 'Blue', null, 'Red', null];
   expect(await milestones(ids)).toEqual(expected);
   expect((await Promise.all(ids.map((id) => milestones([id])))).flat()).toEqual(expected);
+
+  const { firstRows } = await logbook.read(loadHistoryStart, 60, WHOLE_HISTORY);
+  const summaries = await Promise.all(ids.map((id) => logbook.read(loadSummary, id)));
+  expect(firstRows.map(summaryOfRow).reverse()).toEqual(summaries);
 });
 
 describe('a search', () => {

@@ -1,12 +1,13 @@
 import { byId, groupBy } from '@logbook/core/collections';
 import type { GradeLevel, Gym } from '@logbook/core/entities/entities';
+import { headline } from '@logbook/core/sessions/headline';
 import { loadOpenSession } from '../sessions/openSession';
 import { loadMerges } from '../store/merges';
 import type { Reader } from '../store/Reader';
 import { IN_LIST } from '../store/sql';
 import { findSessions, type FoundSession, type HistoryFilter } from './findSessions';
 import { loadMilestones } from './milestones';
-import { loadEntries, type SessionEntry } from './summaries';
+import { loadEntries, type SessionEntry, type SessionReview } from './summaries';
 
 /** As many rows as fill a phone's screen. */
 const PAGE_SIZE = 8;
@@ -67,6 +68,11 @@ export async function loadHistoryRows(db: Reader, ids: string[]): Promise<Histor
     ...entry,
     milestone: milestones.get(entry.session.id) ?? null,
   }));
+}
+
+/** What `loadSummary` would give for a row's session. */
+export function summaryOfRow({ milestone, ...entry }: HistoryRow): SessionReview {
+  return { ...entry, headline: headline(entry, milestone !== null) };
 }
 
 /** The list with the rows of its first page, so that History opens with them drawn. */

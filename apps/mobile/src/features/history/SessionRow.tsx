@@ -1,16 +1,17 @@
 import {
   loadHistoryRows,
+  summaryOfRow,
   type HistoryRow,
   type ListedSession,
 } from '@logbook/client/history/historyList';
-import type { SessionEntry } from '@logbook/client/history/summaries';
+import { loadSummary, type SessionEntry } from '@logbook/client/history/summaries';
 import { dotted, fullName } from '@logbook/core/problems/naming';
 import { milestoneName } from '@logbook/core/sessions/headline';
 import { plural } from '@logbook/core/text/plural';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
+import { useLogbookQuery, usePrimeQuery } from '@/shared/logbook/useLogbookQuery';
 import { formatDay } from '@/ui/dates';
 import { Dot } from '@/ui/Dot';
 import { Text } from '@/ui/Text';
@@ -54,12 +55,13 @@ export function SessionRow({
 }): ReactNode {
   const styles = useStyles();
   const remark = entry && finding(entry, listed.foundProblemId);
+  const prime = usePrimeQuery();
+  const open = (): void => {
+    if (entry) prime(loadSummary, [listed.id], summaryOfRow(entry));
+    router.navigate(`/session/${listed.id}`);
+  };
   return (
-    <Touchable
-      testID={entry && 'session-row'}
-      onPress={() => router.navigate(`/session/${listed.id}`)}
-      style={styles.row}
-    >
+    <Touchable testID={entry && 'session-row'} onPress={open} style={styles.row}>
       <View style={styles.line}>
         <Text variant="heading" style={styles.shrinking}>
           {dotted(formatDay((entry ?? listed).startedAt), entry?.gymName)}

@@ -17,36 +17,52 @@ export const tabs = [
   { name: 'history', label: 'History', icon: History },
 ];
 
-export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
+interface TabProps {
+  tab: (typeof tabs)[number];
+  routeKey: string | undefined;
+  selected: boolean;
+  onSelect: (routeKey: string) => void;
+}
+
+function Tab({ tab: { label, icon: Icon }, routeKey, selected, onSelect }: TabProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const tone = selected ? 'ink' : 'muted';
+  return (
+    <Touchable
+      immediate
+      role="tab"
+      aria-selected={selected}
+      onPress={() => routeKey !== undefined && onSelect(routeKey)}
+      style={styles.tab}
+    >
+      <Icon aria-hidden size={22} strokeWidth={selected ? 2.2 : 1.7} color={colors[tone]} />
+      <Text
+        variant="tiny"
+        tone={tone}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        style={selected && styles.selected}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon: Icon }) => {
-          const route = state.routes.find((candidate) => candidate.name === name);
-          const selected = route === state.routes[state.index];
-          const tone = selected ? 'ink' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => route && navigateToTab(route.key)}
-              style={styles.tab}
-            >
-              <Icon aria-hidden size={22} strokeWidth={selected ? 2.2 : 1.7} color={colors[tone]} />
-              <Text
-                variant="tiny"
-                tone={tone}
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                style={selected && styles.selected}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Tab
+            key={tab.name}
+            tab={tab}
+            routeKey={state.routes.find(({ name }) => name === tab.name)?.key}
+            selected={tab.name === state.routes[state.index]?.name}
+            onSelect={navigateToTab}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { Query } from '@logbook/client/store/Logbook';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { readsByQuery, useLogbook } from './LogbookProvider';
 
@@ -32,4 +32,20 @@ export function useLogbookQuery<Args extends unknown[], Result>(
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
   }).data;
+}
+
+type Prime = <Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  args: Args,
+  result: Result,
+) => void;
+
+/** Hands a result that is on screen to the screen about to open, which shows it while it reads. */
+export function usePrimeQuery(): Prime {
+  const queryClient = useQueryClient();
+  return (query, args, result) => {
+    const queryKey = [numberOf(query), ...args];
+    queryClient.setQueryData(queryKey, result);
+    void queryClient.invalidateQueries({ queryKey });
+  };
 }
