@@ -4,9 +4,9 @@ import { readAhead } from './readAhead';
 import { markHandled, type Round } from './round';
 import { encodePage, storePage, type Page } from './storePage';
 
-/** A swipe may have to wait for one page to commit, so pages are smaller once the app is in use. */
+/** A frame may have to wait for one page to be parsed, so pages are smaller once the app is in use. */
 const FIRST_PAGE_ROWS = 2500;
-const BACKGROUND_PAGE_ROWS = 1000;
+const BACKGROUND_PAGE_ROWS = 500;
 const WEAK_SIGNAL_PAGE_ROWS = 200;
 
 export interface PullOptions {
