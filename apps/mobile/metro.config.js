@@ -4,7 +4,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 const libraries = require('./src/platform/standIns/libraries.json');
 const treeShake = require('./treeShake');
 
-/** Libraries that would slow a browser's launch, and what stands in for each of them there. */
+/**
+ * Libraries that would slow a browser's launch, and the file that stands in for each of them there.
+ * A subset is the library itself, with only the exports that it names.
+ */
 const WEB_STAND_INS = new Map(
   Object.entries(libraries).map(([library, name]) => {
     const file = require.resolve(`./src/platform/standIns/${name}`);
@@ -23,8 +26,8 @@ const platformFile = (name) => ({
 });
 
 const config = getDefaultConfig(__dirname);
-// Running a module at its first use makes a start about a sixth less work. It also changes the
-// order of side effects, so it is on only where the tests run the real bundle.
+// Running a module at its first use spares a launch half of the modules that it loads. It also
+// changes the order of side effects, so it is on only where the tests run the real bundle.
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: {
     experimentalImportSupport: true,
