@@ -16,7 +16,13 @@ const WEB_STAND_INS = new Map(
 );
 
 /** These modules run their imports at once, so that `preloadScreens` readies a whole screen. */
-const PRELOADED = ['features/history', 'features/problems/list', 'features/progress', 'ui/charts']
+const PRELOADED = [
+  'features/history',
+  'features/problems/list',
+  'features/progress',
+  'shared/problems',
+  'ui/charts',
+]
   .map((folder) => path.join(__dirname, 'src', folder))
   .flatMap((folder) => fs.readdirSync(folder).map((name) => path.join(folder, name)));
 

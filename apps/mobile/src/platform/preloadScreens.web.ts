@@ -12,6 +12,18 @@ function idle(): Promise<unknown> {
   });
 }
 
+/** A browser is idle between the frames of a drag too, and a step would make the card stutter. */
+const QUIET_MS = 600;
+let touchedAt = -Infinity;
+for (const type of ['pointerdown', 'touchmove', 'pointerup']) {
+  addEventListener(type, () => (touchedAt = performance.now()), { capture: true, passive: true });
+}
+
+async function leftAlone(): Promise<void> {
+  do await idle();
+  while (performance.now() - touchedAt < QUIET_MS);
+}
+
 const OFTEN_OPENED = [
   '(tabs)/problems',
   '(tabs)/progress',
@@ -29,7 +41,7 @@ const steps: (() => unknown)[] = [
 ];
 
 async function preload(): Promise<void> {
-  for (const step of steps) await idle().then(step);
+  for (const step of steps) await leftAlone().then(step);
 }
 
 /** Fetches the code that the launch left out, and runs the part that the next tap may need. */

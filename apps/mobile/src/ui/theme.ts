@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Appearance, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 
@@ -57,14 +58,21 @@ export const typeScale = {
 
 // On the web, `useColorScheme` keeps a copy in each component and asks the browser at every render.
 // A render during a change of theme then swallows the change's event, and half the screen misses it.
-const useIsDark = create(() => Appearance.getColorScheme() === 'dark');
-Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark'));
+export const useSystemColors = create(() =>
+  Appearance.getColorScheme() === 'dark' ? dark : light,
+);
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemColors.setState(colorScheme === 'dark' ? dark : light, true),
+);
+
+/** Nearly every component reads the colours, and a context costs it no subscription. */
+export const ColorsContext = createContext(useSystemColors.getState());
 
 export function useColors(): Colors {
-  return useIsDark() ? dark : light;
+  return use(ColorsContext);
 }
 
-/** Returns a hook that gives the current theme's style sheet, built when it is first needed. */
+/** Returns a hook that gives the current theme's style sheet. The other is built if it is needed. */
 export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => T,
 ): () => T {
@@ -74,6 +82,7 @@ export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(
     sheets.set(colors, sheet);
     return sheet;
   }
+  sheetFor(useSystemColors.getState());
   return function useStyles() {
     return sheetFor(useColors());
   };
