@@ -11,7 +11,7 @@ const placeSchema = z.object({
   index: z.int(),
   /** A session is open at this gym, so the cards keep their order. */
   frozen: z.boolean().default(true),
-  /** The cards that were climbed or put on top, each with its `misfits` at the time. */
+  /** The cards that were climbed or put on top, each with its `unmetConditions` at the time. */
   held: z.record(z.string(), z.array(z.string())).default({}),
   /** The card that was picked or added on the wall. After a send on it, the wall comes back. */
   fromWall: z.string().nullable().default(null),

@@ -1,8 +1,8 @@
+import { clamp, interpolate, sumOf } from '../../numbers';
 import { DAY } from '../../time';
 import { rankedOnly, type Grade, type GradeAxis } from '../axes';
 import { sendsPerGrade, type GradeBar } from '../grades';
 import type { ClimbedSession } from '../log';
-import { clamp, interpolate, sumOf } from '../numbers';
 import type { TimePoint } from '../series';
 import { changeOf } from './change';
 import { fitLine, type Line } from './fitLine';
