@@ -36,6 +36,7 @@ export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProp
     <View role="group" aria-disabled={settling || bouncing} style={styles.row}>
       <Button
         large
+        immediate
         label="Fail"
         icon={X}
         disabled={disabled}
@@ -44,6 +45,7 @@ export function OutcomeButtons({ disabled, settling, onLog }: OutcomeButtonsProp
       />
       <Button
         large
+        immediate
         kind="primary"
         label="Send"
         icon={Check}
