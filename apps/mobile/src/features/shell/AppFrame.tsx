@@ -4,22 +4,25 @@ import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { GestureRoot } from '@/platform/GestureRoot';
 import { ConfirmHost } from '@/ui/confirm';
-import { useColors } from '@/ui/theme';
+import { ColorsContext, useSystemColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/ToastHost';
 import { StorageGate } from './StorageGate';
 
 /** What every screen sits in, whether or not a logbook is open. */
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
-  const { background } = useColors();
+  const colors = useSystemColors();
+  const { background } = colors;
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: background }}>
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
         <StatusBar style="auto" />
         {/* In a browser, the router's own provider always gives zero insets. */}
         <SafeAreaProvider>
-          <ConfirmHost />
-          <StorageGate>{children}</StorageGate>
-          <ToastHost />
+          <ColorsContext value={colors}>
+            <ConfirmHost />
+            <StorageGate>{children}</StorageGate>
+            <ToastHost />
+          </ColorsContext>
         </SafeAreaProvider>
       </ThemeProvider>
     </GestureRoot>
