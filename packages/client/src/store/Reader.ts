@@ -35,7 +35,7 @@ export class Reader {
   async cached<T>(key: string, part: (db: Reader) => Promise<T>): Promise<T> {
     const { cache } = this;
     if (!cache) return part(this);
-    const db = new Reader(this.sql, this.now);
+    const db = new Reader(this.sql, this.now, cache);
     const entry = cache.get(key) ?? { result: part(db), reads: db.touched.reads };
     cache.set(key, entry);
     try {
