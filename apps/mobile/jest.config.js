@@ -23,7 +23,7 @@ function project(platform) {
     ...options,
     caller: { ...options.caller, supportsReactCompiler: true },
     // Metro handles `import()` itself, so Expo's preset leaves it.
-    plugins: ['@babel/plugin-transform-dynamic-import'],
+    plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
   };
   return {
     ...preset,
