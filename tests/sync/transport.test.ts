@@ -155,6 +155,7 @@ describe('every row arrives', () => {
     const written = [];
     for (const { logbook } of [phone, tablet])
       logbook.subscribe(({ writes }) => written.push(...writes));
+    phone.clock.now += 1;
     await phone.sync();
     expect(written).toEqual(['lastSyncedAt']);
     await tablet.sync();
