@@ -13,6 +13,7 @@ import {
   type WallPhoto,
 } from '@logbook/core/entities/entities';
 import { mergesAmong } from '@logbook/core/entities/merges';
+import { filterInChunks } from '@logbook/core/transfer/chunked';
 import {
   forEachInChunks,
   inChunks,
@@ -90,7 +91,8 @@ async function loadCopies(
   places: Map<string, Place>,
   pause: ProgressCallback,
 ): Promise<Map<string, Row>> {
-  const shared = rows.problems.filter(({ id }) => places.get(id)?.live).length;
+  const isLive = ({ id }: Row): boolean => Boolean(places.get(id)?.live);
+  const shared = (await filterInChunks(rows.problems, pause, isLive)).length;
   if (shared === rows.problems.length || shared === (await db.count('problems'))) return new Map();
   const liveIds = new Set<string>();
   await forEachInChunks(

@@ -62,6 +62,18 @@ describe('the order', () => {
     expect(await shown()).toMatchObject({ order: [ids[1], ids[2], ids[0]], index: 0 });
   });
 
+  it('is taken up from a place that version 0.1.0 stored', async () => {
+    const { ids, write, deck, shown, log } = await deckOfThree();
+    await write(logAttempt, ids[0], 'fail');
+    const order = ids.toReversed();
+    const { viewKey } = (await deck()).place;
+    await write((tx) =>
+      tx.remember({ key: 'deck' }, { viewKey, order, index: 1, afterSessionId: null }),
+    );
+    await log('send');
+    expect(await shown()).toMatchObject({ order, index: 2 });
+  });
+
   it('keeps the card on top when rows change under it', async () => {
     const { ids, write, add, shown, log } = await deckOfThree();
     await log('send');
