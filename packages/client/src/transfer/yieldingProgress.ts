@@ -7,15 +7,16 @@ export class Cancelled extends Error {}
 
 /** Makes long work take turns with the screen, and stop with `Cancelled` once the signal aborts. */
 export function yieldingProgress(
+  clock: () => number,
   signal: AbortSignal,
   report?: (done: number) => void,
 ): ProgressCallback {
-  let turnStart = Date.now();
+  let turnStart = clock();
   return async (done) => {
-    if (Date.now() - turnStart >= TURN) {
+    if (clock() - turnStart >= TURN) {
       report?.(done);
       await new Promise((resolve) => setTimeout(resolve));
-      turnStart = Date.now();
+      turnStart = clock();
     }
     if (signal.aborted) throw new Cancelled();
   };

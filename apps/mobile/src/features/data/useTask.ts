@@ -40,7 +40,7 @@ export function useTask(): Task {
     const { signal } = (current.current = new AbortController());
     setFailure(null);
     setRunning({ label, done: 0 });
-    void work(yieldingProgress(signal, (done) => setRunning({ label, done })))
+    void work(yieldingProgress(Date.now, signal, (done) => setRunning({ label, done })))
       .catch((error: unknown) => {
         if (error instanceof Cancelled) return;
         if (!(error instanceof ValidationError)) console.error(error);

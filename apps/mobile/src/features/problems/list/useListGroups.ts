@@ -23,7 +23,7 @@ function useFinished(work: ListGroups | LongWork | null): ListGroups | null {
   useEffect(() => {
     if (typeof work !== 'function') return;
     const running = new AbortController();
-    work(yieldingProgress(running.signal)).then(setFinished, (error: unknown) => {
+    work(yieldingProgress(Date.now, running.signal)).then(setFinished, (error: unknown) => {
       if (!(error instanceof Cancelled)) throw error;
     });
     return () => running.abort();
