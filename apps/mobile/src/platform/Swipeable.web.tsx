@@ -1,6 +1,6 @@
 import type { Outcome } from '@logbook/core/entities/entities';
 import { useEffect, useEffectEvent, useRef, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { tick } from './haptics';
 import { onSidewaysDrag } from './sidewaysDrag.web';
 import {
@@ -88,8 +88,8 @@ export function Swipeable({
 
 const styles = StyleSheet.create({
   // Without a layer of its own, the element would be painted anew for each frame of a drag.
-  moving: { willChange: 'transform, opacity', userSelect: 'none' } as ViewStyle,
-  noScroll: { touchAction: 'none' } as ViewStyle,
-  verticalScroll: { touchAction: 'pan-y' } as ViewStyle,
+  moving: { willChange: 'transform, opacity', userSelect: 'none' },
+  noScroll: { touchAction: 'none' },
+  verticalScroll: { touchAction: 'pan-y' },
   stamp: { opacity: 0 },
 });

@@ -71,7 +71,12 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
   useLayoutEffect(() => void scroller.current?.scrollTo(0, 0), [orderKey]);
 
   return (
-    <div ref={scroller} className="view list" onScroll={follow} onTouchMove={Keyboard.dismiss}>
+    <div
+      ref={scroller}
+      className="view list"
+      onScroll={follow}
+      onTouchMove={() => Keyboard.dismiss()}
+    >
       <View style={props.contentStyle}>
         {props.ListHeaderComponent}
         <div ref={rows} style={{ paddingTop: above, paddingBottom: below }}>

@@ -16,7 +16,7 @@ const cssCache: CssCache = {};
 
 function entryFor(cache: CssCache, style: unknown): CssCache {
   if (!style) return cache;
-  if (Array.isArray(style)) return style.reduce(entryFor, cache) as CssCache;
+  if (Array.isArray(style)) return style.reduce<CssCache>(entryFor, cache);
   cache.next ??= new WeakMap();
   let entry = cache.next.get(style);
   if (!entry) cache.next.set(style, (entry = {}));
