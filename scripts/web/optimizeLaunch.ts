@@ -23,6 +23,8 @@ export function optimizeLaunch(out: string): void {
   editFiles(out, '_expo/**/entry-*.js', (code) =>
     [COMPILE_HINT, take('_expo/**/__expo-metro-runtime-*.js'), code].join('\n'),
   );
+  // Or a screen's first opening would compile it, on the main thread.
+  editFiles(out, '_expo/**/allRoutes-*.js', (code) => `${COMPILE_HINT}\n${code}`);
   editFiles(out, 'index.html', (html) =>
     html
       .replace(/<script [^>]*__expo-metro-runtime[^>]*><\/script>/, '')
