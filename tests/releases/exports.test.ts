@@ -2,6 +2,7 @@ import { globSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { openDevice } from '@logbook/client/testing/device';
 import { exportOf, importInto, restoreInto } from '@logbook/client/testing/transfers';
+import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
 const FIXTURES = join(import.meta.dirname, 'fixtures');
@@ -16,15 +17,20 @@ describe.each(globSync('*/export.csv', { cwd: FIXTURES }).map(dirname))(
     test('imports whole: today’s export of it only has more columns', async () => {
       const { logbook } = await openDevice();
       await importInto(logbook, csv);
-      // Problems are numbered afresh, and a level's rank counts only the levels that came along.
-      const lines = (file) =>
-        file
-          .toString()
-          .replace(/,p\d+,(\w+),\d+,/g, ',$1,')
-          .trimEnd()
-          .split('\r\n');
-      const [then, now] = [lines(csv), lines(await exportOf(logbook))];
-      expect(now.map((line, index) => line.slice(0, then[index]?.length))).toEqual(then);
+      const parse = (file) => Papa.parse(file.toString().trim(), { header: true });
+      const [then, now] = [parse(csv), parse(await exportOf(logbook))];
+      expect(now.meta.fields.slice(0, then.meta.fields.length)).toEqual(then.meta.fields);
+      const filled = expect.stringMatching(/./);
+      // Problems are numbered afresh, a level's rank counts only the levels that came along, and a
+      // session that was open comes in ended.
+      expect(now.data).toMatchObject(
+        then.data.map((row) => ({
+          ...row,
+          problem: filled,
+          grade_rank: filled,
+          session_end: row.session_end || filled,
+        })),
+      );
     });
 
     test('adds nothing to the logbook that it came from', async () => {

@@ -3,16 +3,18 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { logAttempt, rateAttempt, undoAttempt } from '@logbook/client/attempts/logAttempt';
 import { selectGym } from '@logbook/client/gyms/currentGym';
+import { setSessionNote } from '@logbook/client/history/editSessions';
 import { setPhoto } from '@logbook/client/photos/problemPhoto';
 import { archiveProblems } from '@logbook/client/problems/archive';
 import { addProblem } from '@logbook/client/problems/editProblem';
 import { mergeProblems } from '@logbook/client/problems/mergeProblems';
 import { endSession } from '@logbook/client/sessions/endSession';
-import { setAutoEndMinutes } from '@logbook/client/settings/settings';
+import { saveSettings } from '@logbook/client/settings/settings';
 import type { Writer } from '@logbook/client/store/Writer';
 import { seedGym } from '@logbook/client/testing/device';
 import { backupOf, exportOf } from '@logbook/client/testing/transfers';
 import { saveView } from '@logbook/client/views/savedViews';
+import { setWallPhoto } from '@logbook/client/wall/wallPhoto';
 import { UP_NEXT } from '@logbook/core/views/definition';
 import { startTestServer } from '@logbook/server/testing/server';
 import { encode } from 'jpeg-js';
@@ -30,7 +32,10 @@ async function fill(tx: Writer) {
   await seedGym(tx, 'Harbour');
   const { gym, blue, red, cave } = await seedGym(tx, '東京の壁');
   await selectGym(tx, gym.id);
-  await setAutoEndMinutes(tx, 90);
+  await saveSettings(tx, { autoEndMinutes: 90, gradeScale: 'Font' });
+  await tx.update('gyms', [gym], { holdsShowGrade: true, stayUpWeeks: null });
+  await tx.update('gradeLevels', [red], { equivalent: 'V4' });
+  const wall = await setWallPhoto(tx, cave.id, { full: picture(48), thumbnail: picture(8) });
   const add = (fields = {}) => addProblem(tx, { gymId: gym.id, gradeLevelId: blue.id, ...fields });
   const project = await add({
     gradeLevelId: red.id,
@@ -40,13 +45,18 @@ async function fill(tx: Writer) {
     tags: ['dyno', 'سقف'],
     note: 'Left heel,\nthen "bump"',
     climbedBefore: 'tried',
+    secondHoldColor: 'White',
+    position: 'left',
+    wallPhotoId: wall.id,
+    pinX: 2500,
+    pinY: 6000,
   });
   const [duplicate, stripped] = [await add(), await add()];
   await setPhoto(tx, project.id, { full: picture(32), thumbnail: picture(8) });
   await logAttempt(tx, duplicate.id, 'fail');
   await rateAttempt(tx, (await logAttempt(tx, stripped.id, 'send')).attempt.id, 4);
   await undoAttempt(tx, await logAttempt(tx, project.id, 'send'));
-  await endSession(tx);
+  await setSessionNote(tx, await endSession(tx), 'Tired, but the heel held');
   await mergeProblems(tx, duplicate.id, project.id);
   await archiveProblems(tx, [stripped.id]);
   const filter = { ...UP_NEXT.filter, areaIds: [cave.id], attemptsMin: 1 };
