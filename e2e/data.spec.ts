@@ -42,6 +42,8 @@ test('import: a spreadsheet is asked about, corrected, previewed, imported and u
   const sheet =
     'My log\r\nDate;Grade;Pokusy;Sent\r\n3/4/25;Grün;3;yes\r\n3/4/25;Red;1;no\r\n3/4/25;5.10a;1;yes\r\n;;;\r\n';
   await chooseFile(page, 'Choose a file', 'sheet.csv', Buffer.from(sheet, 'latin1'));
+  await expectShown(page, '“Pokusy” has the numbers');
+  await tap(page, 'Not imported');
   await expectShown(page, 'Does the day or the month come first?');
   await page.getByText('Day first').click();
   await page.getByLabel('New gym’s name').fill('Anchor');
