@@ -1,3 +1,5 @@
+// First, so that every schema gets a compiled parser. Checking rows is much of a push's work.
+import 'zod/compile';
 import { parseArgs } from 'node:util';
 import { commands, type Flags } from './commands';
 import { withConnection } from './database/open';

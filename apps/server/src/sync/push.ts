@@ -4,7 +4,7 @@ import { photoEntities, type EntityName, type Row } from '@logbook/core/entities
 import { unpackRows, type PackedRow } from '@logbook/core/protocol/packedRows';
 import { checkPush, mergePush, rowKey, type CheckedPush } from '@logbook/core/protocol/pushedRows';
 import { servedVersion } from '@logbook/core/protocol/schemaVersion';
-import type { PushedRow, PushReply } from '@logbook/core/protocol/sync';
+import type { PushReply } from '@logbook/core/protocol/sync';
 import { lockUser } from '../auth/lockUser';
 import type { Account } from '../auth/tokens';
 import { ROOM_TO_STORE, type Disk } from '../database/Disk';
@@ -64,27 +64,25 @@ export async function push(
   const user = await lockUser(tx, userId);
   const held = await heldRows(tx, userId, checked.valid);
   const { asSent, combined, refused } = mergePush(checked, held, version);
-  const stored = [...asSent, ...combined].map((one, index) => ({
-    ...one,
+  const stored = [...asSent, ...combined].map(({ entity, row }, index) => ({
+    entity,
+    row,
+    json: JSON.stringify(row),
+    held: held.get(rowKey(entity, row.id)),
     rev: user.rev + index + 1,
   }));
   const revisions = { before: user.rev, after: user.rev + asSent.length };
   const reply = { schemaVersion: request.schemaVersion, previousTag: user.tag, revisions, refused };
   if (stored.length === 0) return { ...reply, tag: user.tag };
 
-  const isNew = ({ entity, row }: PushedRow): boolean => !held.has(rowKey(entity, row.id));
-  const changes = stored.map(({ entity, row }) => ({
-    row,
-    held: held.get(rowKey(entity, row.id)),
-  }));
-  const usage = usageAfter(user, changes, quota);
+  const usage = usageAfter(user, stored, quota);
   disk?.requireRoom(ROOM_TO_STORE);
 
   for (const [entity, rows] of groupBy(stored, (one) => one.entity)) {
-    const records = rows.map(({ row, rev }) => ({ ...row, rev }));
+    const records = rows.map(({ json, rev }) => `{"rev":${rev},${json.slice(1)}`);
     // Under the lock a new row stays new, and looking for a conflict is a fifth of the work.
-    const store = storesOf(entity)[rows.every(isNew) ? 'insert' : 'upsert'];
-    await store(tx, userId, JSON.stringify(records));
+    const store = storesOf(entity)[rows.some((one) => one.held) ? 'upsert' : 'insert'];
+    await store(tx, userId, `[${records.join()}]`);
   }
   const deletedPhotos = stored.flatMap(({ entity, row }) =>
     row.deleted && photoEntities.some((name) => name === entity) ? [row.id] : [],

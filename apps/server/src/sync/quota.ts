@@ -10,7 +10,15 @@ interface Usage {
   row_bytes: number;
 }
 
-const bytesOf = (row?: Row): number => (row ? Buffer.byteLength(JSON.stringify(row)) : 0);
+interface Change {
+  held: Row | undefined;
+  row: Row;
+  /** The row as it goes to the database. */
+  json: string;
+}
+
+const growth = ({ held, json }: Change): number =>
+  Buffer.byteLength(json) - (held ? Buffer.byteLength(JSON.stringify(held)) : 0);
 
 function exceeded(limit: number, unit: string): ServiceError {
   return new ServiceError('quota_exceeded', {
@@ -21,11 +29,11 @@ function exceeded(limit: number, unit: string): ServiceError {
 /** An account's usage after some changes. Only growth is refused, so a full one can still delete. */
 export function usageAfter(
   before: Usage,
-  changes: { held: Row | undefined; row: Row }[],
+  changes: Change[],
   { MAX_ROWS, MAX_LOGBOOK_MB }: Quota,
 ): Usage {
   const rows = changes.filter(({ held }) => !held).length;
-  const bytes = changes.reduce((sum, { held, row }) => sum + bytesOf(row) - bytesOf(held), 0);
+  const bytes = changes.reduce((sum, change) => sum + growth(change), 0);
   // Rows from before bytes were counted would take the total below zero when they shrink.
   const after = {
     row_count: before.row_count + rows,

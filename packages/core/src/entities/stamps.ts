@@ -62,12 +62,12 @@ export function withStamps<R extends Row>(
   base: number,
   stampFor: (group: FieldGroup) => Stamp,
 ): R {
-  const entries: [string, Stamp][] = base === row.updatedAt ? [] : [[OTHER_FIELDS, [base]]];
+  let stamps: Row['stamps'] = base === row.updatedAt ? null : { [OTHER_FIELDS]: [base] };
   for (const group of fieldGroupsOf(entity)) {
     const stamp = stampFor(group);
-    if (!isSameValue(stamp, impliedStamp(row, group, base))) entries.push([group.name, stamp]);
+    if (!isSameValue(stamp, impliedStamp(row, group, base))) (stamps ??= {})[group.name] = stamp;
   }
-  return { ...row, stamps: entries.length > 0 ? Object.fromEntries(entries) : null };
+  return { ...row, stamps };
 }
 
 /** An edit beats the version that it was made from, even on a slow clock. */
