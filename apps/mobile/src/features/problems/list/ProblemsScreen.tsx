@@ -80,7 +80,10 @@ function Problems({ layout }: { layout: GymLayout }): ReactNode {
 
   return (
     <TabScreen>
-      <GymHeader title={layout.gym.name} detail={listed.loading ? 'Reading the archive…' : count}>
+      <GymHeader
+        title={layout.gym.name}
+        detail={listed.loading ? 'Reading older problems…' : count}
+      >
         <IconButton
           icon={typed === null ? Search : X}
           label={typed === null ? 'Search' : 'Close search'}

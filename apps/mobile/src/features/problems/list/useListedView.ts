@@ -1,7 +1,5 @@
 import type { GymLayout } from '@logbook/client/gyms/currentGym';
-import { hasArchivedProblems } from '@logbook/client/problems/archive';
-import type { Reader } from '@logbook/client/store/Reader';
-import { changeList, loadViewProblems } from '@logbook/client/views/currentView';
+import { changeList } from '@logbook/client/views/currentView';
 import { loadViewChoices } from '@logbook/client/views/savedViews';
 import type { SavedView } from '@logbook/core/entities/entities';
 import type { ProblemHistory } from '@logbook/core/problems/history';
@@ -11,15 +9,8 @@ import { resolveView, type View } from '@logbook/core/views/view';
 import { useMemo, useState } from 'react';
 import { useCommand } from '@/shared/logbook/useCommand';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
-import { MOST_AT_ONCE, useListGroups } from './useListGroups';
-
-interface Loaded {
-  all: ProblemHistory[];
-  /** The result says what it holds, because the previous one stays until it arrives. */
-  withArchived: boolean;
-  /** The gym has archived problems that weren't read. */
-  hidesArchived: boolean;
-}
+import { loadListed, type Loaded } from './loadListed';
+import { useListGroups } from './useListGroups';
 
 export interface ListedView extends Pick<Loaded, 'all' | 'hidesArchived'> {
   view: View;
@@ -27,7 +18,7 @@ export interface ListedView extends Pick<Loaded, 'all' | 'hidesArchived'> {
   matching: ProblemHistory[];
   /** What the list shows, given the search. */
   found: ListGroups;
-  /** The view asks for archived problems, and they are still being read. */
+  /** Older or archived problems of the view are still being read. */
   loading: boolean;
   /** The list's changes, while the deck doesn't follow them. */
   undealt: ViewChanges | null;
@@ -35,18 +26,6 @@ export interface ListedView extends Pick<Loaded, 'all' | 'hidesArchived'> {
   preview: (changes: ViewChanges) => void;
   /** Also stores it, with all that was previewed. */
   apply: (changes?: ViewChanges) => void;
-}
-
-/** React Query compares each result with the last, value by value, unless it is of a class. */
-class TooLongToCompare {}
-
-async function loadProblems(db: Reader, gymId: string, withArchived: boolean): Promise<Loaded> {
-  const [all, hasArchived] = await Promise.all([
-    loadViewProblems(db, gymId, withArchived),
-    hasArchivedProblems(db, gymId),
-  ]);
-  const loaded = { all, withArchived, hidesArchived: hasArchived && !withArchived };
-  return all.length > MOST_AT_ONCE ? Object.assign(new TooLongToCompare(), loaded) : loaded;
 }
 
 export function useListedView(layout: GymLayout, now: number, query: string): ListedView | null {
@@ -60,9 +39,14 @@ export function useListedView(layout: GymLayout, now: number, query: string): Li
     [choices, changes, layout],
   );
   const withArchived = view?.filter.status.includes('archived') ?? false;
-  const loaded = useLogbookQuery(loadProblems, gymId, withArchived);
+  // A climber who never archives sees what is up while years of older problems are being read.
+  const [firstShown, setFirstShown] = useState<ProblemHistory[]>();
+  const wanted = withArchived ? 'all' : firstShown ? 'active' : 'up';
+  const loaded = useLogbookQuery(loadListed, gymId, wanted);
+  if (loaded?.extent === 'up' && !firstShown) setFirstShown(loaded.all);
   const { groups, found } = useListGroups(view, loaded?.all, layout, now, query);
-  if (!choices || !view || !loaded || (!found && !loaded.withArchived)) return null;
+  const early = useListGroups(view, found ? undefined : firstShown, layout, now, query);
+  if (!choices || !view || !loaded) return null;
 
   const store = async (next: ViewChanges): Promise<void> => {
     setDraft(next);
@@ -75,8 +59,8 @@ export function useListedView(layout: GymLayout, now: number, query: string): Li
     all: loaded.all,
     hidesArchived: loaded.hidesArchived,
     matching: groups ? dealtOf(view, groups) : [],
-    found: found ?? emptyGroups(),
-    loading: !found || (withArchived && !loaded.withArchived),
+    found: found ?? early.found ?? emptyGroups(),
+    loading: !found || loaded.extent === 'up' || (withArchived && loaded.extent !== 'all'),
     undealt: definitionKey(view) === definitionKey(choices.selected) ? null : changes,
     preview: (more) => setDraft(addChanges(changes, more)),
     apply(more) {
