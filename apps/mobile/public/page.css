@@ -11,6 +11,11 @@ body,
   height: 100%;
 }
 
+html {
+  -webkit-text-size-adjust: 100%;
+  -webkit-tap-highlight-color: transparent;
+}
+
 body {
   margin: 0;
   overflow: hidden;
@@ -74,6 +79,12 @@ svg {
   flex-shrink: 0;
 }
 
+.icon {
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
 textarea {
   field-sizing: content;
 }
@@ -105,6 +116,35 @@ textarea {
   min-width: 0;
   min-height: 0;
   z-index: 0;
+}
+
+:where(.scroller) {
+  flex: 1 1 auto;
+  overflow: hidden auto;
+}
+
+:where(.sideways) {
+  flex-direction: row;
+}
+
+:where(.scroller.sideways) {
+  overflow: auto hidden;
+}
+
+.no-scrollbar {
+  scrollbar-width: none;
+}
+
+.no-scrollbar::-webkit-scrollbar {
+  display: none;
+}
+
+.box-none {
+  pointer-events: none;
+}
+
+:where(.box-none > *) {
+  pointer-events: auto;
 }
 
 :where(.text) {

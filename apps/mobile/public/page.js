@@ -1,8 +1,6 @@
 // The content security policy forbids eval, which zod would otherwise try.
 globalThis.__zod_globalConfig = { jitless: true };
 
-if (!navigator.serviceWorker?.controller) document.documentElement.className = 'first-visit';
-
 /** By address, the workers that are running before the app has asked for them. */
 const startedEarly = new Map();
 
@@ -29,9 +27,13 @@ if (sqlitePath) {
 }
 
 const serviceWorkerUrl = new URL('sw.js', document.currentScript.src);
-addEventListener('load', () =>
-  navigator.serviceWorker?.register(serviceWorkerUrl).catch(console.warn),
-);
+// Once it is installed, the browser looks for a new version at every launch.
+if (!navigator.serviceWorker?.controller) {
+  document.documentElement.className = 'first-visit';
+  addEventListener('load', () =>
+    navigator.serviceWorker?.register(serviceWorkerUrl).catch(console.warn),
+  );
+}
 
 // A new version waits for the next launch, so it never interrupts logging. Left to the browser,
 // a reload wouldn't count as one, and a tab that is never closed would stay old for good.

@@ -87,7 +87,7 @@ function handlers({
  * again for each hover, focus, press and release, all before the tap has done anything.
  */
 export function BaseButton(props: BaseButtonProps): ReactNode {
-  const { style, selected, disabled } = props;
+  const { selected, disabled } = props;
   return createElement('button', {
     type: 'button',
     role: 'button',
@@ -96,7 +96,7 @@ export function BaseButton(props: BaseButtonProps): ReactNode {
     disabled,
     // ARIA allows `aria-selected` on tabs and options only.
     'aria-pressed': selected,
-    ...domProps('view button', props, style),
+    ...domProps('view button', props),
     ...handlers(props),
   });
 }

@@ -68,7 +68,11 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
     setShownOrder(orderKey);
     setShown(firstScreen(usualRowHeight));
   }
-  useLayoutEffect(() => void scroller.current?.scrollTo(0, 0), [orderKey]);
+  // On leaving an order and not on entering one, which at the start would force a layout.
+  useLayoutEffect(() => {
+    const { current } = scroller;
+    return () => current?.scrollTo(0, 0);
+  }, [orderKey]);
 
   return (
     <div

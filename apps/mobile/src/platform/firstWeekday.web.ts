@@ -2,8 +2,11 @@ import type { Weekday } from '@logbook/core/progress/weeks';
 
 type LocaleWithWeeks = { getWeekInfo?: () => { firstDay: number } };
 
-/** expo-localization finds no first weekday in a browser. Intl counts from Monday as 1. */
+const locale = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);
+// Intl counts from Monday as 1.
+const firstWeekday = ((locale as LocaleWithWeeks).getWeekInfo?.().firstDay ?? 1) % 7;
+
+/** expo-localization finds no first weekday in a browser. */
 export function useFirstWeekday(): Weekday {
-  const locale = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);
-  return (((locale as LocaleWithWeeks).getWeekInfo?.().firstDay ?? 1) % 7) as Weekday;
+  return firstWeekday as Weekday;
 }

@@ -9,11 +9,13 @@ import { FormTextField } from '@/shared/forms/FormTextField';
 import { useListErrors } from '@/shared/forms/useListErrors';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
+import { deferred } from '@/ui/deferred';
 import { Field } from '@/ui/Field';
 import { IconButton } from '@/ui/IconButton';
 import { space, useColors } from '@/ui/theme';
-import { AreaOrderSheet } from './AreaOrderSheet';
 import type { GymValues } from './gymValues';
+
+const AreaOrderSheet = deferred(async () => (await import('./AreaOrderSheet')).AreaOrderSheet);
 
 export function AreaFields({ form }: { form: UseFormReturn<GymValues> }): ReactNode {
   const { control } = form;

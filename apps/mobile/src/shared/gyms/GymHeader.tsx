@@ -36,7 +36,7 @@ export function GymHeader({ title, detail, onPressTitle, children }: GymHeaderPr
               <Text variant="title" numberOfLines={1} style={styles.name}>
                 {title}
               </Text>
-              <ChevronDown aria-hidden size={18} color={colors.ink} style={styles.chevron} />
+              <ChevronDown aria-hidden size={18} color={colors.ink} />
             </Touchable>
           </View>
           <SyncBadge />
@@ -71,7 +71,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  chevron: { flexShrink: 0 },
   name: { flexShrink: 1 },
   // It tucks under the buttons, and must not take their taps.
   detail: { marginTop: -3, pointerEvents: 'none' },

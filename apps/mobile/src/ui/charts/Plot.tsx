@@ -1,7 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type HostInstance } from 'react-native';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 import Svg from 'react-native-svg';
+import { trackPress, type PressPoint } from '@/platform/trackPress';
+import { verticalScrollOnly } from '@/platform/verticalScrollOnly';
 import { radius, space } from '../theme';
+import { useStableCallback } from '../useStableCallback';
 import { nearest, type Spot } from './geometry';
 import { Labels, type Label } from './labels';
 
@@ -59,9 +62,15 @@ export function Plot({
     select(selected === null && !jump ? entry : Math.max(0, Math.min(last, (selected ?? 0) + by)));
   }
 
-  function selectTouched({ nativeEvent }: GestureResponderEvent): void {
-    select(nearest(spots, { x: nativeEvent.locationX, y: nativeEvent.locationY }, verticalWeight));
-  }
+  const selectAt = (point: PressPoint): void => select(nearest(spots, point, verticalWeight));
+  const onStart = useStableCallback(({ pageX, pageY }: PressPoint) => {
+    touchDown.current = { x: pageX, y: pageY };
+  });
+  const onMove = useStableCallback((point: PressPoint) => {
+    const across = Math.abs(point.pageX - touchDown.current.x);
+    const along = Math.abs(point.pageY - touchDown.current.y);
+    if (across > Math.max(along, SCRUB_DISTANCE)) selectAt(point);
+  });
 
   const page = Math.ceil(spots.length / 20);
   const stepsByKey: Record<string, number> = {
@@ -100,17 +109,8 @@ export function Plot({
         event.preventDefault();
         step(by);
       }}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={({ nativeEvent }) => {
-        touchDown.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
-      }}
-      onResponderMove={(event) => {
-        const across = Math.abs(event.nativeEvent.pageX - touchDown.current.x);
-        const along = Math.abs(event.nativeEvent.pageY - touchDown.current.y);
-        if (across > Math.max(along, SCRUB_DISTANCE)) selectTouched(event);
-      }}
-      onResponderRelease={selectTouched}
-      style={[styles.plot, { height }]}
+      {...trackPress({ onStart, onMove, onLift: selectAt })}
+      style={[styles.plot, verticalScrollOnly, { height }]}
     >
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
         <Svg width={frame.width} height={height}>
