@@ -1,6 +1,8 @@
 import type { Outcome } from '@logbook/core/entities/entities';
-import { useEffect, useEffectEvent, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { afterPaint } from './afterPaint.web';
+import { domProps } from './domProps.web';
 import { tick } from './haptics';
 import { onSidewaysDrag } from './sidewaysDrag.web';
 import {
@@ -14,12 +16,19 @@ import {
 
 const OUTCOMES: Outcome[] = ['fail', 'send'];
 
-/** Takes an element back to rest. The browser animates it without the main thread. */
-function settle(element: HTMLElement, from: Keyframe | null): void {
-  element.style.transform = element.style.opacity = '';
+/** A frame in, so that the first one after a lift already moves. */
+const TIMING = { duration: SETTLE_MS, delay: -16, easing: 'cubic-bezier(0.2, 0.9, 0.3, 1)' };
+/** The share at which a card has left the screen. */
+const GONE = 1.3;
+
+const transformAt = (share: number): string =>
+  `translateX(${100 * share}%) rotate(${tiltAt(share)})`;
+
+/** Takes an element to a transform, or to rest. The browser animates it without the main thread. */
+function glide(element: HTMLElement, from: Keyframe | null, transform = ''): void {
+  Object.assign(element.style, { transform, opacity: '' });
   if (!from || matchMedia('(prefers-reduced-motion)').matches) return;
-  const timing = { duration: SETTLE_MS, easing: 'cubic-bezier(0.2, 0.9, 0.3, 1)' };
-  element.animate([{ ...from, offset: 0 }], timing);
+  element.animate([{ ...from, offset: 0 }], TIMING);
 }
 
 function followSwipes(card: HTMLElement, onSwipe: SwipeableProps['onSwipe']): () => void {
@@ -27,10 +36,16 @@ function followSwipes(card: HTMLElement, onSwipe: SwipeableProps['onSwipe']): ()
     outcome,
     element: card.querySelector(`[data-testid=stamp-${outcome}]`) as HTMLElement,
   }));
+  const hideStamps = (fading: boolean): void => {
+    for (const { element } of stamps) {
+      const { opacity } = element.style;
+      glide(element, fading && opacity !== '0' ? { opacity } : null);
+    }
+  };
   let reached: Outcome | null = null;
   return onSidewaysDrag(card, {
     onMove(share) {
-      card.style.transform = `translateX(${100 * share}%) rotate(${tiltAt(share)})`;
+      card.style.transform = transformAt(share);
       for (const { outcome, element } of stamps) {
         const { opacity, scale } = stampAt(share, outcome);
         element.style.opacity = String(opacity);
@@ -40,13 +55,19 @@ function followSwipes(card: HTMLElement, onSwipe: SwipeableProps['onSwipe']): ()
       reached = outcomeAt(share);
     },
     onEnd(cancelled) {
-      const nextCard = !cancelled && reached !== null && onSwipe(reached);
+      const outcome = cancelled ? null : reached;
       reached = null;
-      settle(card, { transform: nextCard ? `scale(${NEXT_CARD_SCALE})` : card.style.transform });
-      for (const { element } of stamps) {
-        const { opacity } = element.style;
-        settle(element, nextCard || opacity === '0' ? null : { opacity });
-      }
+      const leaving = outcome === 'send';
+      glide(card, { transform: card.style.transform }, leaving ? transformAt(GONE) : '');
+      if (!leaving) hideStamps(true);
+      if (outcome === null) return;
+      // So the card is already moving while the attempt is rendered.
+      afterPaint(() => {
+        const nextCard = onSwipe(outcome);
+        if (!leaving) return;
+        hideStamps(false);
+        glide(card, { transform: nextCard ? `scale(${NEXT_CARD_SCALE})` : transformAt(GONE) });
+      });
     },
   });
 }
@@ -62,15 +83,12 @@ export function Swipeable({
   onSwipe,
   children,
 }: SwipeableProps): ReactNode {
-  const card = useRef<ComponentRef<typeof View> & HTMLElement>(null);
+  const card = useRef<HTMLDivElement>(null);
   const swiped = useEffectEvent(onSwipe);
   useEffect(() => (card.current ? followSwipes(card.current, swiped) : undefined), []);
+  const cardStyle = [style, styles.moving, scrolls ? styles.verticalScroll : styles.noScroll];
   return (
-    <View
-      ref={card}
-      testID="deck-card"
-      style={[style, styles.moving, scrolls ? styles.verticalScroll : styles.noScroll]}
-    >
+    <div ref={card} {...domProps('view', { testID: 'deck-card', style: cardStyle })}>
       {children}
       {OUTCOMES.map((outcome) => (
         <View
@@ -82,7 +100,7 @@ export function Swipeable({
           {stamps[outcome].content}
         </View>
       ))}
-    </View>
+    </div>
   );
 }
 

@@ -1,6 +1,7 @@
-import { formatDay } from '@/ui/dates';
+import { formatDay, formatMonth, formatShortDay, formatTime } from '@/ui/dates';
 import { newId } from './ports';
 import { loadAllRoutes, routeModule } from './standIns/router/routes';
+import { untouched } from './untouched';
 
 /** Safari has no idle callback. */
 const PAUSE_MS = 50;
@@ -10,18 +11,6 @@ function idle(): Promise<unknown> {
     if ('requestIdleCallback' in window) requestIdleCallback(resolve);
     else setTimeout(resolve, PAUSE_MS);
   });
-}
-
-/** A browser is idle between the frames of a drag too, and a step would make the card stutter. */
-const QUIET_MS = 600;
-let touchedAt = -Infinity;
-for (const type of ['pointerdown', 'touchmove', 'pointerup']) {
-  addEventListener(type, () => (touchedAt = performance.now()), { capture: true, passive: true });
-}
-
-async function leftAlone(): Promise<void> {
-  do await idle();
-  while (performance.now() - touchedAt < QUIET_MS);
 }
 
 const OFTEN_OPENED = [
@@ -36,12 +25,13 @@ const OFTEN_OPENED = [
 const steps: (() => unknown)[] = [
   loadAllRoutes,
   () => newId(),
-  () => formatDay(Date.now()),
+  ...[formatDay, formatShortDay, formatMonth, formatTime].map((format) => () => format(Date.now())),
   ...OFTEN_OPENED.map((name) => () => routeModule(name).default),
 ];
 
 async function preload(): Promise<void> {
-  for (const step of steps) await leftAlone().then(step);
+  // A browser is idle between the frames of a drag too.
+  for (const step of steps) await idle().then(untouched).then(step);
 }
 
 /** Fetches the code that the launch left out, and runs the part that the next tap may need. */

@@ -43,7 +43,11 @@ export function onSidewaysDrag(element: HTMLElement, { onMove, onEnd }: DragHand
   const listening = new AbortController();
   const { signal } = listening;
   element.addEventListener('pointerdown', down, { signal });
-  addEventListener('pointermove', move, { signal });
+  addEventListener('pointermove', move, { signal, capture: true });
+  // React would look for handlers of each move, which is a good part of a frame on a slow phone.
+  for (const type of ['pointermove', 'touchmove']) {
+    addEventListener(type, (event) => dragging && swallow(event), { signal, capture: true });
+  }
   addEventListener('pointerup', lift, { signal });
   addEventListener('pointercancel', lift, { signal });
   return () => listening.abort();

@@ -8,6 +8,7 @@ import { discardSavedFiles } from '@/platform/files';
 import { homeServer } from '@/platform/network';
 import { openSql } from '@/platform/openSql';
 import { clock, newId, sha256 } from '@/platform/ports';
+import { untouched } from '@/platform/untouched';
 import { vault } from '@/platform/vault';
 import { allowPlainHttp } from './allowPlainHttp';
 
@@ -23,7 +24,8 @@ function backendAt(server: string): Backend {
     const local = require('@logbook/client/services/local/localBackend') as typeof Local;
     return (inMemory ??= local.localBackend(newId));
   }
-  return httpBackend(server);
+  // Reading and storing a page of rows would make a drag stutter.
+  return httpBackend(server, (url, init) => fetch(url, init).finally(untouched));
 }
 
 export const accounts = new Accounts({
