@@ -28,6 +28,14 @@ export const storesOf = perEntity((entity): { insert: Store; upsert: Store } => 
   return { insert: prepared(insert), upsert: prepared(upsert) };
 });
 
+/** One lookup an id. Given `id = any(…)`, Postgres reads the whole of an account it takes for small. */
+export const finderOf = perEntity((entity) =>
+  prepared<[userId: string, ids: string[]], { packed: string }>(`
+    select ${packedRow(entity)} as packed from unnest($2::uuid[]) as wanted_id, lateral (
+      select * from ${sqlName(entity)} where user_id = $1 and id = wanted_id limit 1
+    ) as held`),
+);
+
 /** SQL for a row as the JSON text of a `PackedRow`, in the shape of a schema version. */
 export function packedRow(entity: EntityName, version = SCHEMA_VERSION): string {
   const columns = columnsAt(entity, version);

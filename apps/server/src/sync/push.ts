@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import { groupBy } from '@logbook/core/collections';
-import { photoEntities, type EntityName, type Row } from '@logbook/core/entities/entities';
+import { photoEntities, type Row } from '@logbook/core/entities/entities';
 import { unpackRows, type PackedRow } from '@logbook/core/protocol/packedRows';
 import { checkPush, mergePush, rowKey, type CheckedPush } from '@logbook/core/protocol/pushedRows';
 import { servedVersion } from '@logbook/core/protocol/schemaVersion';
@@ -8,11 +7,10 @@ import type { PushReply } from '@logbook/core/protocol/sync';
 import { lockUser } from '../auth/lockUser';
 import type { Account } from '../auth/tokens';
 import { ROOM_TO_STORE, type Disk } from '../database/Disk';
-import { sqlName } from '../database/entityColumns';
 import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { removePhotoFiles } from '../photos/photoFiles';
-import { packedRow, storesOf } from './entityTables';
+import { finderOf, storesOf } from './entityTables';
 import { usageAfter, type Quota } from './quota';
 import { checkTag, leaveTag } from './tags';
 
@@ -22,26 +20,14 @@ async function heldRows(
   userId: string,
   pushed: CheckedPush['valid'],
 ): Promise<Map<string, Row>> {
-  if (pushed.length === 0) return new Map();
-  // One lookup an id. Given `id = any(…)`, Postgres reads the whole of an account it takes for small.
-  const selects = Array.from(
-    groupBy(pushed, ({ entity }) => entity),
-    ([entity, rows]) => sql`
-      select ${sql.lit(entity)} as entity, ${sql.raw(packedRow(entity))} as packed
-      from unnest(${rows.map(({ row }) => row.id)}::uuid[]) as pushed_id, lateral (
-        select * from ${sql.id(sqlName(entity))} where user_id = ${userId} and id = pushed_id limit 1
-      ) as held`,
-  );
-  const { rows } = await sql<{ entity: EntityName; packed: string }>`
-    ${sql.join(selects, sql` union all `)}`.execute(tx);
-  return new Map(
-    rows.flatMap(({ entity, packed }) =>
-      unpackRows(entity, [JSON.parse(packed) as PackedRow]).map((row) => [
-        rowKey(entity, row.id),
-        row,
-      ]),
-    ),
-  );
+  const held = new Map<string, Row>();
+  for (const [entity, some] of groupBy(pushed, (one) => one.entity)) {
+    const ids = some.map(({ row }) => row.id);
+    const found = await finderOf(entity)(tx, userId, ids);
+    const packedRows = found.map(({ packed }) => JSON.parse(packed) as PackedRow);
+    for (const row of unpackRows(entity, packedRows)) held.set(rowKey(entity, row.id), row);
+  }
+  return held;
 }
 
 const countPush = prepared<
