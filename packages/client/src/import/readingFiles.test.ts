@@ -281,7 +281,7 @@ describe('what a row means', () => {
     expect(await order('v10', 'Ungraded', '7a+', 'V6-V7', 'v 6', '5+', 'VB', '6B')).toBe(
       'VB 5+ 6B V6 V6-V7 7A+ V10',
     );
-    expect(await order('Black', 'Green', 'Mint', 'Red')).toBe('Green Red Black Mint');
+    expect(await order('Black', 'Green', 'Mint', 'Red')).toBe('Mint Green Red Black');
   });
 });
 

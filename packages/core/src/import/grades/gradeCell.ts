@@ -1,3 +1,4 @@
+import { swatchHex } from '../../grades/swatches';
 import { outcomeWord, type OutcomeWord } from '../reading/outcomeWords';
 import { matchKey, remembering } from '../words';
 import { difficulty, isScaleGrade } from './scales';
@@ -30,6 +31,8 @@ const SCALE_GRADE = new RegExp(
   'gi',
 );
 const TIMES = /^(\d\d?) ?[x×*] ?(?=\S)|(?: [x×*]|(?<=[\d+abc)])[x×*]) ?(\d\d?)\b/i;
+/** "2 blues". */
+const COUNTED_WORD = /^\d\d? ([a-z ]+?)s?$/i;
 const TRIES = /\b(\d\d?)(?:st|nd|rd|th)? (?:tr(?:y|ies)|go(?:es)?|attempts?)\b/i;
 /** Signs that may also stand within a grade or a range, with how many grades make a list of it. */
 const JOINERS: [RegExp, number][] = [
@@ -79,15 +82,19 @@ function splitList(cell: string): string[] {
 }
 
 /** Null if the text has no grade that is known. Of two ("6a/V3"), the first counts. */
-function readItem(item: string): GradeItem | null {
+function readItem(item: string, amongColours = false): GradeItem | null {
   const times = TIMES.exec(item);
   const text = item.replace(TIMES, '');
   const grade = [hideBrackets(text).replaceAll('_', ' '), text]
     .flatMap((part) => part.match(SCALE_GRADE) ?? [])
     .find(isScaleGrade);
-  const own = grade ?? text.replace(/^~ ?|\s*(\?+|[([].*[)\]])$/g, '');
+  const plain = text.replace(/^~ ?|\s*(\?+|[([].*[)\]])$/g, '');
+  const counted = TRIES.test(plain) ? undefined : COUNTED_WORD.exec(plain)?.[1];
+  const own = grade ?? counted ?? plain;
+  // A gym has colours that we don't know, such as the last of "2 blue, 1 mint".
+  const isGrade = difficulty(own) ?? (amongColours && (counted ?? times) && !outcomeWord(own));
   // "4x4" is an exercise, and not four problems of grade 4.
-  if (!difficulty(own) || (!grade && /^\d+x\d+$/i.test(item))) return null;
+  if (!isGrade || (!grade && /^\d+x\d+$/i.test(item))) return null;
   const beside = text.replace(own, '');
   const remark = beside.replace(TRIES, '').trim();
   const word = outcomeWord(beside.trim()) ?? outcomeWord(remark);
@@ -105,7 +112,8 @@ export const readGrades = remembering((cell): GradeItem[] => {
   if (cell === '') return [];
   const text = cell.normalize('NFKC').replace(/\bv[- ]?(easy|intro|basic)\b/gi, 'VB');
   const parts = text.length > LONGEST_CELL ? [] : splitList(text);
-  const items = parts.flatMap((part) => readItem(part) ?? []);
+  const hasColour = parts.some((part) => swatchHex(readItem(part)?.label ?? null));
+  const items = parts.flatMap((part) => readItem(part, hasColour) ?? []);
   // In "V4, flash" the second part is a remark on the first.
   if (items.length === 1 && parts.length > 1) return [readItem(text) ?? items].flat();
   return items.length > 0 ? items : [{ label: cell, count: 1 }];
@@ -117,7 +125,7 @@ export function gradesText(items: GradeItem[]): string {
     .map(({ label, count, outcome, tries }) =>
       [
         label,
-        count === 1 ? [] : `×${count}`,
+        count === 1 && (items.length === 1 || difficulty(label)) ? [] : `×${count}`,
         outcome ? `(${outcome})` : [],
         tries ? `(${tries} ${tries === 1 ? 'go' : 'goes'})` : [],
       ]

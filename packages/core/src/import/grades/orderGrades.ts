@@ -2,7 +2,7 @@ import { sorted } from '../../collections';
 import type { FileGrade } from '../climbLog';
 import { axisOf, difficulties, type Difficulty } from './scales';
 
-const AXES = ['Colours', 'Words', 'Numbers', 'public', undefined];
+const AXES = [undefined, 'Colours', 'Words', 'Numbers', 'public'];
 
 function compareDifficulties(a?: Difficulty | null, b?: Difficulty | null): number {
   const place = (one?: Difficulty | null): number => AXES.indexOf(axisOf(one?.scale));
@@ -11,7 +11,8 @@ function compareDifficulties(a?: Difficulty | null, b?: Difficulty | null): numb
 
 /**
  * The ranked labels of a system, easiest first, with new grades put among those it has. The file's
- * ranks decide, or else what the labels say. A label that says nothing goes last.
+ * ranks decide, or else what the labels say. A label that says nothing goes first, where it can't
+ * pass for a highest grade.
  */
 export function orderGrades(
   existing: string[],
