@@ -126,6 +126,21 @@ test('logging at another gym asks to end the open session first', async ({ page 
   await expect(page.getByTestId('count-attempts')).toHaveText('1');
 });
 
+test('a problem that was added after that question goes with its only attempt', async ({
+  page,
+}) => {
+  await withOneProblem(page);
+  await tap(page, 'Fail', 'Skip', 'Harbour, change gym', 'Add gym');
+  await page.getByRole('textbox', { name: 'Gym name' }).fill('Quarry');
+  await tap(page, 'Save', 'New Red', 'Fail');
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await tap(page, 'End it and log', 'Skip');
+  await card(page).getByText('1 go in 1 session').click();
+  await tap(page, /^Failed/, 'Delete attempt', 'Delete');
+  await page.getByRole('tab', { name: 'Problems' }).click();
+  await expect(page.getByText('No problems yet')).toBeVisible();
+});
+
 test('quick taps: each shows before it is written, and a failed write takes its own back', async ({
   page,
 }) => {

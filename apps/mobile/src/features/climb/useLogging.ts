@@ -117,9 +117,11 @@ export function useLogging(
   };
 
   const log = (outcome: Outcome): boolean => {
-    const card = wall ? cardOfWall(wall, logbook.ports) : deck.top;
+    const shownCard = (): Card | null => (wall ? cardOfWall(wall, logbook.ports) : deck.top);
+    const card = shownCard();
     if (!card || nextCard.active) return false;
-    const move = (): AttemptMove => logCard(deck, card, outcome, logbook.ports);
+    // Made after any question: their ids show that a problem was added by logging on it.
+    const move = (): AttemptMove => logCard(deck, shownCard() ?? card, outcome, logbook.ports);
     const session = sessionAt(deck, logbook.ports.clock());
     if (session && session.gymId !== card.problem.gymId) {
       void askToEndSession(logbook, session, () => begin(endingSessionFirst(move())));
