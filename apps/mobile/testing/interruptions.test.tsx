@@ -76,7 +76,7 @@ if (Platform.OS === 'android') {
     await startInGym();
     await act(() => router.navigate('/problem/new'));
     await type('Label', 'Big sloper');
-    await press('Add photo');
+    await press('Add a photo');
     await killBehindCamera(async () =>
       getPendingResultAsync.mockResolvedValueOnce(await takePicture()),
     );

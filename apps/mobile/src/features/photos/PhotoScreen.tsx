@@ -47,7 +47,7 @@ export function PhotoScreen(): ReactNode {
   }
   const { photoId } = history;
   const name = problemName(history);
-  const label = photoId ? 'Change photo' : 'Add photo';
+  const label = photoId ? 'Change photo' : 'Add a photo';
   return (
     <Screen
       title={name}

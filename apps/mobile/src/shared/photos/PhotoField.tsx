@@ -29,7 +29,7 @@ export function PhotoField({ value, purpose, onChange }: PhotoFieldProps): React
         )}
         <Button
           icon={Camera}
-          label={value === null ? 'Add photo' : 'Change photo'}
+          label={value === null ? 'Add a photo' : 'Change photo'}
           onPress={() => setOpen(true)}
         />
       </View>

@@ -60,7 +60,7 @@ export function ProblemCard({ history, gym }: { history: ProblemHistory; gym: Gy
             <ProblemPicture of={history} variant="full" />
             <IconButton
               icon={Camera}
-              label="Add photo"
+              label="Add a photo"
               color={onColor.color}
               onPress={() => setAddingPhoto(true)}
               style={[
