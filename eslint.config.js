@@ -94,6 +94,19 @@ export default defineConfig(
     },
   },
   {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.object.name="vi"][callee.property.name=/^wait/][arguments.length=1]',
+          message: 'Give it a long time limit. A busy machine misses the default of one second.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/src/**'],
     ignores: [...TESTS, 'apps/mobile/src/platform/**'],
     rules: {

@@ -61,6 +61,7 @@ describe('signing out', () => {
     ]);
     const proof = await vi.waitUntil(
       () => phone.requests.find(({ url }) => url.endsWith(paths.signOut))?.token,
+      { timeout: 60_000 },
     );
     expect([await isRevoked(token), await isRevoked(proof)]).toEqual([false, true]);
 

@@ -81,12 +81,14 @@ describe('syncing photos', () => {
     };
     await addPhoto(phone);
     const first = phone.sync();
-    await vi.waitFor(() => expect(transfers(phone)).toBe(1));
+    await vi.waitFor(() => expect(transfers(phone)).toBe(1), 60_000);
     await phone.log('Meanwhile');
     await first;
     const second = phone.sync();
-    await vi.waitFor(async () =>
-      expect(await read(phone, loadSyncDetails)).toMatchObject({ waiting: ['1 photo'] }),
+    await vi.waitFor(
+      async () =>
+        expect(await read(phone, loadSyncDetails)).toMatchObject({ waiting: ['1 photo'] }),
+      60_000,
     );
     upload.resolve();
     await second;

@@ -20,7 +20,8 @@ test.each(Object.entries(libraries))(
       new RegExp(`import (?!type)[^;]*?{([^}]*)} from '${name}'`, 'g'),
     );
     const imported = Array.from(clauses, ([, list]) => list!.replace(/\b(type|as) \w+/g, ''));
-    const exported = read(`platform/standIns/${file}`).match(/^export ({[^}]*|\w+ \w+)/gm) ?? [];
+    const exported =
+      read(`platform/standIns/${file}`).match(/^export ({[^}]*|(async )?\w+ \w+)/gm) ?? [];
     const names = (parts: string[]) => parts.join().match(/\w+/g) ?? [];
     expect(names(exported)).toEqual(expect.arrayContaining(names(imported)));
   },
