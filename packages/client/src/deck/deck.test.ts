@@ -83,6 +83,17 @@ describe('the order', () => {
     expect(await shown()).toMatchObject({ order: [ids[1], ids[2], joined], index: 0 });
   });
 
+  it('stays frozen when an earlier session arrives from another device', async () => {
+    const { log, write, shown, cave } = await deckOfThree();
+    await log('send');
+    const before = await shown();
+    await write((tx) => {
+      const times = { startedAt: tx.now - DAY, endedAt: tx.now - DAY + MINUTE };
+      return tx.insert('sessions', { gymId: cave.gymId, state: 'ended', ...times });
+    });
+    expect(await shown()).toEqual(before);
+  });
+
   it('deals new problems ahead of sent ones, between sessions and during one', async () => {
     const { ids, write, add, shown, play, log } = await deckOfThree();
     await log('send');

@@ -1,3 +1,4 @@
+import type { Session } from '@logbook/core/entities/entities';
 import { DAY } from '@logbook/core/time';
 import { z } from 'zod';
 import type { DeviceSlot } from '../store/deviceSlot';
@@ -27,33 +28,37 @@ export type DeckPlace = z.infer<typeof placeSchema>;
 const storedPlace = placeSchema.extend({
   order: placeSchema.shape.order.optional(),
   afterSessionId: z.string().nullable(),
+  storedAt: z.int().default(0),
 });
 const deckSlot: DeviceSlot<z.infer<typeof storedPlace>> = { key: 'deck', schema: storedPlace };
 
 /** Kept apart, because it can hold thousands of cards and many swipes leave it as it is. */
 const orderSlot: DeviceSlot<string[]> = { key: 'deckOrder', schema: placeSchema.shape.order };
 
-async function loadLastEndedId(db: Reader): Promise<string | null> {
+async function loadLastEnded(db: Reader): Promise<Session | null> {
   const [session] = await db.live('sessions', `state = 'ended' ORDER BY startedAt DESC LIMIT 1`);
-  return session?.id ?? null;
+  return session ?? null;
 }
 
 /** The stored place, unless a session has ended since, or it was left for a day with none. */
 export async function recallPlace(db: Reader): Promise<DeckPlace | null> {
-  const [stored, order, lastEndedId] = await Promise.all([
+  const [stored, order, lastEnded] = await Promise.all([
     db.recall(deckSlot),
     db.cached('deck order', (part) => part.recall(orderSlot)),
-    db.cached('last ended session', loadLastEndedId),
+    db.cached('last ended session', loadLastEnded),
   ]);
   if (!stored) return null;
-  const { afterSessionId, ...place } = stored;
+  const { afterSessionId, storedAt, ...place } = stored;
   const current = place.frozen || db.now - place.dealtAt < DAY;
-  return current && afterSessionId === lastEndedId
+  // An earlier session that arrives by sync, or is entered afterwards, leaves a frozen deck alone.
+  const endedEarlier = place.frozen && (lastEnded?.endedAt ?? 0) < storedAt;
+  return current && (afterSessionId === (lastEnded?.id ?? null) || endedEarlier)
     ? { ...place, order: place.order ?? order ?? [] }
     : null;
 }
 
 export async function storePlace(tx: Writer, { order, ...place }: DeckPlace): Promise<void> {
   await tx.remember(orderSlot, order);
-  await tx.remember(deckSlot, { ...place, afterSessionId: await loadLastEndedId(tx) });
+  const afterSessionId = (await loadLastEnded(tx))?.id ?? null;
+  await tx.remember(deckSlot, { ...place, afterSessionId, storedAt: tx.now });
 }
