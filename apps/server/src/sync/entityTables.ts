@@ -10,19 +10,20 @@ import type { EntityName } from '@logbook/core/entities/entities';
 import { defaultLiteral, sqlName, sqlType } from '../database/entityColumns';
 import { prepared, type Prepared } from '../database/prepared';
 
-/** Takes a JSON list of rows, each with its `rev`. */
-type Store = Prepared<[userId: string, rows: string]>;
+/** Takes a JSON list of rows, and the revision of each. */
+type Store = Prepared<[userId: string, rows: string, revs: number[]]>;
 
 /** The statements that write an entity's rows, derived from its fields. */
 export const storesOf = perEntity((entity): { insert: Store; upsert: Store } => {
   const columns = columnsOf(entity);
   const names = ['rev', ...columns.map(({ name }) => sqlName(name))];
-  const fields = ['rev bigint', ...columns.map((column) => `"${column.name}" ${sqlType(column)}`)];
+  const fields = columns.map((column) => `"${column.name}" ${sqlType(column)}`);
   const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
   // Without `users`, Citus would send the rows by COPY, which row-level security forbids.
   const insert = `
     insert into ${sqlName(entity)} (user_id, ${names.join()})
-    select user_id, pushed.* from users, json_to_recordset($2::json) as pushed (${fields.join()})
+    select user_id, pushed.* from users,
+      rows from (unnest($3::bigint[]), json_to_recordset($2::json) as (${fields.join()})) as pushed
     where user_id = $1`;
   const upsert = `${insert} on conflict (user_id, id) do update set ${updates.join()}`;
   return { insert: prepared(insert), upsert: prepared(upsert) };

@@ -1,5 +1,6 @@
 import { groupBy } from '@logbook/core/collections';
 import { photoEntities, type Row } from '@logbook/core/entities/entities';
+import { sumOf } from '@logbook/core/numbers';
 import { unpackRows, type PackedRow } from '@logbook/core/protocol/packedRows';
 import { checkPush, mergePush, rowKey, type CheckedPush } from '@logbook/core/protocol/pushedRows';
 import { servedVersion } from '@logbook/core/protocol/schemaVersion';
@@ -11,7 +12,7 @@ import { prepared } from '../database/prepared';
 import type { Tx } from '../database/tables';
 import { removePhotoFiles } from '../photos/photoFiles';
 import { finderOf, storesOf } from './entityTables';
-import { usageAfter, type Quota } from './quota';
+import { bytesOf, usageAfter, type Quota } from './quota';
 import { checkTag, leaveTag } from './tags';
 
 /** Read and merged here, so that the merge is one function and not also SQL. */
@@ -53,7 +54,6 @@ export async function push(
   const stored = [...asSent, ...combined].map(({ entity, row }, index) => ({
     entity,
     row,
-    json: JSON.stringify(row),
     held: held.get(rowKey(entity, row.id)),
     rev: user.rev + index + 1,
   }));
@@ -61,14 +61,23 @@ export async function push(
   const reply = { schemaVersion: request.schemaVersion, previousTag: user.tag, revisions, refused };
   if (stored.length === 0) return { ...reply, tag: user.tag };
 
-  const usage = usageAfter(user, stored, quota);
+  const groups = Array.from(
+    groupBy(stored, (one) => one.entity),
+    ([entity, rows]) => ({
+      entity,
+      rows,
+      json: JSON.stringify(rows.map(({ row }) => row)),
+    }),
+  );
+  const bytes = sumOf(groups, ({ json, rows }) => bytesOf(json, rows.length));
+  const usage = usageAfter(user, stored, bytes, quota);
   disk?.requireRoom(ROOM_TO_STORE);
 
-  for (const [entity, rows] of groupBy(stored, (one) => one.entity)) {
-    const records = rows.map(({ json, rev }) => `{"rev":${rev},${json.slice(1)}`);
+  for (const { entity, rows, json } of groups) {
     // Under the lock a new row stays new, and looking for a conflict is a fifth of the work.
     const store = storesOf(entity)[rows.some((one) => one.held) ? 'upsert' : 'insert'];
-    await store(tx, userId, `[${records.join()}]`);
+    const revs = rows.map(({ rev }) => rev);
+    await store(tx, userId, json, revs);
   }
   const deletedPhotos = stored.flatMap(({ entity, row }) =>
     row.deleted && photoEntities.some((name) => name === entity) ? [row.id] : [],

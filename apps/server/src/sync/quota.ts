@@ -13,12 +13,11 @@ interface Usage {
 interface Change {
   held: Row | undefined;
   row: Row;
-  /** The row as it goes to the database. */
-  json: string;
 }
 
-const growth = ({ held, json }: Change): number =>
-  Buffer.byteLength(json) - (held ? Buffer.byteLength(JSON.stringify(held)) : 0);
+/** What rows count for, given as a JSON list: its bytes without the brackets and commas. */
+export const bytesOf = (json: string, count: number): number =>
+  Buffer.byteLength(json) - Math.max(count, 1) - 1;
 
 function exceeded(limit: number, unit: string): ServiceError {
   return new ServiceError('quota_exceeded', {
@@ -30,10 +29,12 @@ function exceeded(limit: number, unit: string): ServiceError {
 export function usageAfter(
   before: Usage,
   changes: Change[],
+  bytesStored: number,
   { MAX_ROWS, MAX_LOGBOOK_MB }: Quota,
 ): Usage {
-  const rows = changes.filter(({ held }) => !held).length;
-  const bytes = changes.reduce((sum, change) => sum + growth(change), 0);
+  const replaced = changes.flatMap(({ held }) => held ?? []);
+  const rows = changes.length - replaced.length;
+  const bytes = bytesStored - bytesOf(JSON.stringify(replaced), replaced.length);
   // Rows from before bytes were counted would take the total below zero when they shrink.
   const after = {
     row_count: before.row_count + rows,
