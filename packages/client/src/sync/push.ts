@@ -12,7 +12,7 @@ import { BATCHES_TOGETHER, sendBatches, type Receipt } from './sendBatches';
 import { UNSYNCED, loadUnsyncedEntities } from './unsynced';
 
 /** Several batches are read and marked at once. If the app dies first, they are only sent again. */
-const ROWS_AT_ONCE = 2 * BATCHES_TOGETHER * PUSH_MAX_ROWS;
+const ROWS_AT_ONCE = 3 * BATCHES_TOGETHER * PUSH_MAX_ROWS;
 
 interface Selection {
   onlyDeletions?: boolean;

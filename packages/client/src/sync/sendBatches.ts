@@ -38,14 +38,19 @@ async function sendTogether(
   service: SyncService,
   batches: PushedRow[][],
   receipt: Receipt,
+  together: number,
 ): Promise<PushedRow[][]> {
+  const replies: { batch: PushedRow[]; reply: PushReply }[] = [];
+  async function sendInTurn(): Promise<void> {
+    for (let batch = batches.shift(); batch; batch = batches.shift()) {
+      replies.push({ batch, reply: await service.push(batch, receipt.cursor.tag) });
+    }
+  }
   const results = await Promise.allSettled(
-    batches.map(async (batch) => ({ batch, reply: await service.push(batch, receipt.cursor.tag) })),
+    // After a failure, no more are sent.
+    Array.from({ length: together }, () => sendInTurn().finally(() => batches.splice(0))),
   );
-  const answered = sorted(
-    results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : [])),
-    (a, b) => a.reply.revisions.before - b.reply.revisions.before,
-  );
+  const answered = sorted(replies, (a, b) => a.reply.revisions.before - b.reply.revisions.before);
   const unproven: PushedRow[][] = [];
   for (const [index, { batch, reply }] of answered.entries()) {
     // The device keeps one tag, which vouches only for the pushes that led up to it.
@@ -67,7 +72,7 @@ export async function sendBatches(
     rows.slice(index * PUSH_MAX_ROWS, (index + 1) * PUSH_MAX_ROWS),
   );
   while (waiting.length > 0) {
-    const batches = waiting.splice(0, countAlike(waiting.slice(0, together)));
-    waiting.unshift(...(await sendTogether(service, batches, receipt)));
+    const batches = waiting.splice(0, countAlike(waiting));
+    waiting.unshift(...(await sendTogether(service, batches, receipt, together)));
   }
 }
