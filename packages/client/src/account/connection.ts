@@ -26,6 +26,7 @@ export function connect(
     logbook,
     service: client.sync,
     setTimer: ports.setTimer,
+    giveWay: ports.giveWay,
     afterRows: (signal) => photos.run(signal),
   });
   sync.start();

@@ -21,6 +21,7 @@ export interface AccountPorts {
   /** In hex. */
   sha256: (text: string) => Promise<string>;
   setTimer: SchedulerPorts['setTimer'];
+  giveWay?: SchedulerPorts['giveWay'];
   clock: () => number;
   newId: () => string;
 }

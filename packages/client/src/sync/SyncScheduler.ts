@@ -2,7 +2,7 @@ import type { SyncService } from '@logbook/core/protocol/sync';
 import { MINUTE, SECOND } from '@logbook/core/time';
 import type { Logbook } from '../store/Logbook';
 import { describeFailure, retryDelay, type SyncFailure } from './failures';
-import { syncOnce } from './syncOnce';
+import { syncOnce, type SyncOptions } from './syncOnce';
 
 const AFTER_WRITE = SECOND;
 const PULL_EVERY = MINUTE;
@@ -19,7 +19,7 @@ export interface SyncStatus {
   progress: number | null;
 }
 
-export interface SchedulerPorts {
+export interface SchedulerPorts extends Pick<SyncOptions, 'giveWay'> {
   logbook: Logbook;
   service: SyncService;
   /** Calls back after a delay in milliseconds. Returns how to cancel. */
@@ -104,7 +104,7 @@ export class SyncScheduler {
   }
 
   private async runRound(): Promise<void> {
-    const { logbook, service, afterRows } = this.ports;
+    const { logbook, service, giveWay, afterRows } = this.ports;
     const { signal } = this.stopping;
     const { retryRefused } = this;
     this.cancelTimer?.();
@@ -115,7 +115,7 @@ export class SyncScheduler {
     try {
       const onProgress = (progress: number): void => this.report({ progress });
       const weakSignal = this.current.failure?.code === 'timeout';
-      await syncOnce(logbook, service, { signal, retryRefused, onProgress, weakSignal });
+      await syncOnce(logbook, service, { signal, retryRefused, onProgress, giveWay, weakSignal });
       this.report({ state: 'finishing', progress: null });
       if (!signal.aborted) await afterRows?.(signal);
     } catch (error) {

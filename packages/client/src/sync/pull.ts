@@ -12,6 +12,8 @@ const WEAK_SIGNAL_PAGE_ROWS = 200;
 export interface PullOptions {
   /** Called with the share done, from 0 to 1, during a pull of more than one page. */
   onProgress?: (share: number) => void;
+  /** Awaited between pages, for the app's more pressing work. */
+  giveWay?: () => Promise<void>;
   /** Move little at a time: a call that always takes longer than the timeout would never arrive. */
   weakSignal?: boolean;
 }
@@ -23,7 +25,7 @@ function isSameCursor(a: Cursor, b: Cursor): boolean {
 /** Pulls until the device has all that the server has, fetching each page as the last is stored. */
 export async function pullAll(
   round: Round,
-  { onProgress, weakSignal }: PullOptions,
+  { onProgress, giveWay, weakSignal }: PullOptions,
 ): Promise<void> {
   const usual = (await round.read(loadHasPulled)) ? BACKGROUND_PAGE_ROWS : FIRST_PAGE_ROWS;
   const limit = weakSignal ? WEAK_SIGNAL_PAGE_ROWS : usual;
@@ -37,6 +39,7 @@ export async function pullAll(
     await round.write(storePage, page);
     onProgress?.(page.cursor.revision / page.latest);
     page = await next;
+    await giveWay?.();
   }
   await round.write(storePage, page);
 }

@@ -24,8 +24,7 @@ function backendAt(server: string): Backend {
     const local = require('@logbook/client/services/local/localBackend') as typeof Local;
     return (inMemory ??= local.localBackend(newId));
   }
-  // Reading and storing a page of rows would make a drag stutter.
-  return httpBackend(server, (url, init) => fetch(url, init).finally(untouched));
+  return httpBackend(server);
 }
 
 export const accounts = new Accounts({
@@ -37,6 +36,7 @@ export const accounts = new Accounts({
   clock,
   newId,
   sha256,
+  giveWay: untouched,
   setTimer(callback, delay) {
     const timer = setTimeout(callback, delay);
     return () => clearTimeout(timer);
