@@ -28,7 +28,7 @@ if (sqlitePath) {
 
 const serviceWorkerUrl = new URL('sw.js', document.currentScript.src);
 // Once it is installed, the browser looks for a new version at every launch.
-if (!navigator.serviceWorker?.controller) {
+if (navigator.serviceWorker?.controller?.scriptURL !== serviceWorkerUrl.href) {
   document.documentElement.className = 'first-visit';
   addEventListener('load', () =>
     navigator.serviceWorker?.register(serviceWorkerUrl).catch(console.warn),

@@ -7,9 +7,11 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentGym } from '@/shared/gyms/currentGym';
 import { useLogbookQuery } from '@/shared/logbook/useLogbookQuery';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { Loading } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 import { LoadingScreen } from '@/ui/LoadingScreen';
 import { Screen } from '@/ui/Screen';
@@ -49,7 +51,8 @@ function GradingSystems({ systems }: { systems: SystemLayout[] }): ReactNode {
 
 export function GymListScreen(): ReactNode {
   const list = useLogbookQuery(loadGymList);
-  if (!list) return <LoadingScreen title="Gyms" />;
+  const hasGym = useCurrentGym() !== null;
+  if (!list) return hasGym ? <LoadingScreen title="Gyms" /> : <Loading />;
   const { gyms, systems, currentGymId } = list;
   if (gyms.length === 0) return <GymForm first layout={null} onTheWall={[]} systems={systems} />;
   const inUse = gyms.filter(({ archived }) => !archived);

@@ -81,8 +81,14 @@ export function GoneTiles({
 
 const useStyles = themedStyles((colors) => ({
   header: { paddingHorizontal: space.lg, gap: space.md },
-  hint: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  hintText: { flex: 1 },
+  hint: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  hintText: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
   row: { flexDirection: 'row', paddingVertical: space.xs + 2 },
   tick: {
     position: 'absolute',
