@@ -15,15 +15,25 @@ export interface LoggedAttempt {
   createdProblem: boolean;
 }
 
+/** A screen may still show a session that has just ended or been deleted, and its id is taken. */
+async function ifUnused(tx: Writer, sessionId?: string): Promise<string | undefined> {
+  const isUnused = sessionId && (await tx.stored('sessions', 'id = ?', [sessionId])).length === 0;
+  return isUnused ? sessionId : undefined;
+}
+
 async function sessionAt(
   tx: Writer,
   stored: OpenSession[],
   gymId: string,
   at: number,
+  shownId?: string,
 ): Promise<Session> {
   await endLapsed(tx, stored);
   const [open] = stillOpen(stored, tx.now);
-  if (!open) return tx.insert('sessions', { gymId, startedAt: at, endedAt: null, state: 'open' });
+  if (!open) {
+    const fields = { gymId, startedAt: at, endedAt: null, state: 'open' } as const;
+    return tx.insert('sessions', fields, await ifUnused(tx, shownId));
+  }
   if (open.session.gymId === gymId) return open.session;
   const gym = await tx.find('gyms', open.session.gymId);
   throw new ValidationError(`End your session at ${gym?.name ?? 'another gym'} first.`);
@@ -37,7 +47,7 @@ export async function logAttempt(
   tx: Writer,
   target: string | ProblemDraft,
   outcome: Outcome,
-  ids?: Pick<Attempt, 'id' | 'problemId'>,
+  ids?: Pick<Attempt, 'id' | 'problemId' | 'sessionId'>,
 ): Promise<LoggedAttempt> {
   const createdProblem = typeof target !== 'string';
   const [problem, at, stored] = await Promise.all([
@@ -45,7 +55,7 @@ export async function logAttempt(
     loadAttemptTime(tx),
     loadStoredOpenSessions(tx),
   ]);
-  const session = await sessionAt(tx, stored, problem.gymId, at);
+  const session = await sessionAt(tx, stored, problem.gymId, at, ids?.sessionId);
   await claimSession(tx, session.id, at);
   const fields = { sessionId: session.id, problemId: problem.id, outcome, quality: null, at };
   const attempt = await tx.insert('attempts', fields, ids?.id);

@@ -19,6 +19,7 @@ const asShown = ({ place, top, session }) => ({
   index: place.index,
   top: top?.problem.id,
   goes: top?.attempts.map(({ id }) => id),
+  sessionId: session?.id,
   attemptCount: session?.attemptCount,
 });
 
@@ -92,6 +93,26 @@ describe('the order', () => {
       return tx.insert('sessions', { gymId: cave.gymId, state: 'ended', ...times });
     });
     expect(await shown()).toEqual(before);
+  });
+
+  it('is dealt afresh by a swipe that ends a timed-out session', async () => {
+    const { log, write, deck, shown, clock, logbook } = await deckOfThree();
+    await log('send');
+    const stale = await deck();
+    const [sent, ...unsent] = stale.place.order;
+    clock.now += DAY;
+    await write(logCard(stale, stale.top, 'fail', logbook.ports).command);
+    expect(await shown()).toMatchObject({ order: [...unsent, sent], index: 0 });
+  });
+
+  it('starts a new session if the one on screen has just been ended', async () => {
+    const { log, write, deck, shown, logbook } = await deckOfThree();
+    await log('fail');
+    const stale = await deck();
+    await write(endSession);
+    await write(logCard(stale, stale.top, 'fail', logbook.ports).command);
+    expect(await shown()).toMatchObject({ attemptCount: 1 });
+    expect(await logbook.read((db) => db.count('sessions'))).toBe(2);
   });
 
   it('deals new problems ahead of sent ones, between sessions and during one', async () => {

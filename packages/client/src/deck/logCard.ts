@@ -23,9 +23,22 @@ export function sessionAt({ session }: Deck, now: number): RunningSession | null
   return session && now < session.deadline ? session : null;
 }
 
+/** Of a session that has timed out, only the top card and the next stay. The rest is dealt afresh. */
+function placeInSession(deck: Deck, now: number): DeckPlace {
+  const place = { ...deck.place, frozen: true };
+  if (deck.session === sessionAt(deck, now)) return place;
+  const order = place.order.slice(place.index, place.index + 2);
+  return { ...place, order, index: 0, held: {}, checksum: '' };
+}
+
 /** A fail keeps the card on top, and a send moves on. */
-function placeAfter(deck: Deck, card: Card, outcome: Outcome, fromWall: string | null): DeckPlace {
-  const place = placeWithOnTop({ ...deck, place: { ...deck.place, frozen: true } }, card);
+function placeAfter(
+  deck: Deck,
+  card: Card,
+  { outcome, at }: Attempt,
+  fromWall: string | null,
+): DeckPlace {
+  const place = placeWithOnTop({ ...deck, place: placeInSession(deck, at) }, card);
   return outcome === 'send'
     ? { ...place, index: place.index + 1, fromWall: null }
     : { ...place, fromWall };
@@ -62,7 +75,7 @@ function attemptMove(
   fromWall: string | null,
   store: (tx: Writer) => Promise<void>,
 ): AttemptMove {
-  const place = placeAfter(before, card, attempt.outcome, fromWall);
+  const place = placeAfter(before, card, attempt, fromWall);
   return {
     attempt,
     card,
