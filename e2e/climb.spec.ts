@@ -6,6 +6,7 @@ import { startInGym } from './support/firstRun';
 import { enlargeText } from './support/largeText';
 import { field } from './support/screen';
 import { failStatementsWith, holdStatements, watchSqlite, written } from './support/sqlite';
+import { touchDrag } from './support/touchDrag';
 
 const question = (page) => page.getByText('How close was it?');
 
@@ -115,6 +116,21 @@ test('closing the page with the sheet open keeps the attempt, and a second tab w
   await expect(card(second)).toContainText('1 go in 1 session');
 });
 
+test('a swipe is kept if the page is reloaded before its next frame', async ({ page }) => {
+  await withOneProblem(page);
+  await page.evaluate(() =>
+    addEventListener('pointerup', () => (window.requestAnimationFrame = () => 0), true),
+  );
+  const { x, y, width } = (await card(page).boundingBox())!;
+  await touchDrag(
+    page,
+    [0.8, 0.1].map((share) => ({ x: x + share * width, y: y + 120 })),
+  );
+  await expect(card(page)).toContainText('Not tried yet');
+  await page.reload();
+  await running(page, 1);
+});
+
 test('logging at another gym asks to end the open session first', async ({ page }) => {
   await withOneProblem(page);
   await tap(page, 'Fail', 'Skip', 'Harbour, change gym', 'Add gym');
@@ -136,7 +152,7 @@ test('a problem that was added after that question goes with its only attempt', 
   await page.clock.setSystemTime(Date.now() + 60_000);
   await tap(page, 'End it and log', 'Skip');
   await card(page).getByText('1 go in 1 session').click();
-  await tap(page, /^Failed/, 'Delete attempt', 'Delete');
+  await tap(page, /^Failed/, 'Delete attempt', 'Delete', 'Done');
   await page.getByRole('tab', { name: 'Problems' }).click();
   await expect(page.getByText('No problems yet')).toBeVisible();
 });

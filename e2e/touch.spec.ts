@@ -41,6 +41,26 @@ test('touch: a tap acts once, a hold selects, and a long list draws what is in s
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   });
 
+  await test.step('a drag across a chart picks a point, and one along the page does not', async () => {
+    await page.getByRole('tab', { name: 'Progress' }).tap();
+    const chart = page.getByRole('slider', { name: 'Fail rate per session' });
+    await chart.scrollIntoViewIfNeeded();
+    const latest = Number(await chart.getAttribute('aria-valuemax'));
+    const dragBy = async (right, down) => {
+      await chart.click({ trial: true });
+      const { x, y } = await centreOf(chart);
+      await touchDrag(page, [
+        { x, y },
+        { x: x + right, y: y + down },
+      ]);
+    };
+    const picked = async () => Number(await chart.getAttribute('aria-valuenow'));
+    await dragBy(0, -60);
+    expect(await picked()).toBe(latest);
+    await dragBy(-100, 0);
+    await expect.poll(picked).toBeLessThan(latest / 3);
+  });
+
   await test.step('History scrolls to its oldest session, and holds only those nearby', async () => {
     await page.getByRole('tab', { name: 'History' }).tap();
     const rows = page.getByTestId('session-row');

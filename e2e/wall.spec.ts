@@ -121,3 +121,22 @@ test('wall: a tile stands out for its like, is folded away with age, and is aske
   await openTab(page, 'Problems');
   await expectRows(page, ['Blue']);
 });
+
+test('wall: Problems lists hundreds of older ones after those that are up', async ({ page }) => {
+  const longAgo = Date.now() - 100 * DAY;
+  await page.clock.setSystemTime(longAgo);
+  await page.goto('/');
+  await tap(page, 'Start without an account', 'Import a logbook');
+  const day = new Date(longAgo - DAY).toISOString().slice(0, 10);
+  const lines = Array.from({ length: 250 }, (_, number) => `${day},Harbour,V3,Line ${number},send`);
+  const csv = ['date,gym,grade,problem,outcome', ...lines].join('\n');
+  await chooseFile(page, 'Choose a file', 'log.csv', csv);
+  await tap(page, 'Import 250 attempts', 'Done');
+
+  await page.clock.setSystemTime(Date.now());
+  await page.reload();
+  await tap(page, 'New V4', 'Fail', 'Skip');
+  await openTab(page, 'Problems');
+  await expect(shown(page, '1 on the wall · 250 older')).toBeVisible();
+  await expect(page.getByTestId('problem-row').first()).toContainText('V4');
+});

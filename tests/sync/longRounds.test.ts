@@ -49,6 +49,15 @@ it('a long pull asks for each page once', async () => {
   expect(await tablet.read(loadEverything)).toEqual(await phone.read(loadEverything));
 });
 
+it('a long pull stores no page while it gives way', async () => {
+  await logMany(phone, logNew, 500);
+  await phone.sync();
+  const stored = [];
+  const giveWay = async () => void stored.push((await tablet.live('attempts')).length);
+  await tablet.sync({}, { weakSignal: true, giveWay });
+  expect(stored).toEqual([198, 398]);
+});
+
 it('a page that was read early is dropped if a push came before the page that it follows', async () => {
   await logMany(phone, logNew, 500);
   await phone.sync();
