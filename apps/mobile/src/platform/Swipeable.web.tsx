@@ -24,11 +24,14 @@ const GONE = 1.3;
 const transformAt = (share: number): string =>
   `translateX(${100 * share}%) rotate(${tiltAt(share)})`;
 
+const gliding = new WeakMap<HTMLElement, Animation>();
+
 /** Takes an element to a transform, or to rest. The browser animates it without the main thread. */
 function glide(element: HTMLElement, from: Keyframe | null, transform = ''): void {
+  gliding.get(element)?.cancel();
   Object.assign(element.style, { transform, opacity: '' });
   if (!from || matchMedia('(prefers-reduced-motion)').matches) return;
-  element.animate([{ ...from, offset: 0 }], TIMING);
+  gliding.set(element, element.animate([{ ...from, offset: 0 }], TIMING));
 }
 
 function followSwipes(card: HTMLElement, onSwipe: SwipeableProps['onSwipe']): () => void {
