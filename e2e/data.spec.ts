@@ -55,10 +55,10 @@ test('import: a spreadsheet is asked about, corrected, previewed, imported and u
   await tap(page, /^Columns/, /Pokusy/);
   await page.getByRole('dialog').getByText('Number of tries').click();
   await button(page, 'Import 4 attempts').waitFor();
-  await tap(page, 'Make Grün easier');
-  await expect(button(page, 'Make Grün easier')).toBeDisabled();
+  await tap(page, 'Make Red easier');
+  await expect(button(page, 'Make Red easier')).toBeDisabled();
   await tap(page, 'Import 4 attempts', 'Done');
-  await expect(button(page, /^New (Grün|Red)$/).first()).toHaveAccessibleName('New Grün');
+  await expect(button(page, /^New (Grün|Red)$/).first()).toHaveAccessibleName('New Red');
 
   await page.goto('/import');
   await undoImport(page);
