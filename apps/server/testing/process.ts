@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 export const BUILT_CLI = fileURLToPath(new URL('../../../dist/server/cli.js', import.meta.url));
 
+const { PATH, NODE_COMPILE_CACHE } = process.env;
+
 /** Runs the built command with exactly these settings. */
 export function runCommand(
   env: Record<string, string>,
@@ -11,7 +13,7 @@ export function runCommand(
   [program, ...programArgs]: [string, ...string[]] = [process.execPath, BUILT_CLI],
 ) {
   const child = spawn(program, [...programArgs, ...args], {
-    env: { PATH: process.env.PATH, PORT: '0', ...env },
+    env: { PATH, NODE_COMPILE_CACHE, PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let output = '';
