@@ -1,5 +1,5 @@
 import { byId } from '@logbook/core/collections';
-import { entityNames } from '@logbook/core/entities/entities';
+import { DEFAULT_AUTO_END_MINUTES, entityNames } from '@logbook/core/entities/entities';
 import { fieldGroupsOf, stampOf, valuesIn } from '@logbook/core/entities/stamps';
 import { expect } from 'vitest';
 
@@ -13,6 +13,9 @@ const isRepairable = (entity, { name, columns }) =>
 /** A row that comes back is given the text that other devices last saw. */
 const isRevived = ({ id }) => id[14] === '5';
 
+/** Every device starts from these, so its first setting is an edit too. */
+const DEFAULT_SETTINGS = { autoEndMinutes: DEFAULT_AUTO_END_MINUTES, gradeScale: null };
+
 /** The latest edit of each field, on any device. */
 export class LastEdits {
   edits = new Map();
@@ -24,7 +27,7 @@ export class LastEdits {
     for (const entity of entityNames) {
       const previous = byId(before[entity]);
       for (const row of after[entity]) {
-        const old = previous.get(row.id);
+        const old = previous.get(row.id) ?? (entity === 'settings' ? DEFAULT_SETTINGS : undefined);
         if (!old || row.deleted || old.updatedAt === row.updatedAt) continue;
         for (const group of fieldGroupsOf(entity)) {
           if (valueOf(old, group) !== valueOf(row, group)) this.add(entity, row, group);
