@@ -20,6 +20,9 @@ interface Change {
   pending: boolean;
 }
 
+/** A browser reads the whole write-ahead log at every launch, so a long one is emptied at once. */
+const ROWS_OF_LONG_LOG = 5000;
+
 /** One owner's logbook on this device. Queries and commands are plain functions passed to it. */
 export class Logbook {
   readonly ports: LogbookPorts;
@@ -71,6 +74,10 @@ export class Logbook {
         await tx.storeRemembered();
         return returned;
       });
+      if (tx.rowsStored > ROWS_OF_LONG_LOG) {
+        // The commit stands even if this fails.
+        await ports.sql.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+      }
       const change = { writes: tx.touched.writes, pending: tx.hasPending };
       for (const [key, { reads }] of this.cache) {
         if (Array.from(reads).some((name) => change.writes.has(name))) this.cache.delete(key);

@@ -26,6 +26,7 @@ const ROWS_PER_STATEMENT = 5000;
 export class Writer extends Reader {
   /** It has left something to push. */
   hasPending = false;
+  rowsStored = 0;
   readonly newId: () => string;
   readonly userId: string;
   private readonly remembered = new Map<string, string>();
@@ -85,6 +86,7 @@ export class Writer extends Reader {
     syncState: SyncState = 'pending',
   ): Promise<void> {
     const table = tables[entity];
+    this.rowsStored += rows.length;
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
       const encoded = table.encode(rows.slice(start, start + ROWS_PER_STATEMENT));
       await this.sql.execute(table.upsert, [this.userId, syncState, encoded]);

@@ -55,6 +55,16 @@ it('leaves the file as it was when a migration fails half-way', async () => {
   expect(readFileSync(file).equals(before)).toBe(true);
 });
 
+it('empties the write-ahead log after a command that stored thousands of rows', async () => {
+  const { logbook } = await openDevice({ sql: nodeSql(file) });
+  await logbook.write((tx) => {
+    const system = () => tx.build('gradingSystems', { name: 'Colours', createdAt: tx.now });
+    return tx.put('gradingSystems', Array.from({ length: 6000 }, system));
+  });
+  expect(statSync(`${file}-wal`).size).toBe(0);
+  await logbook.close();
+});
+
 it('shrinks the write-ahead log at the first commit after a large one', async () => {
   const sql = nodeSql(file);
   await migrate(sql);
