@@ -14,6 +14,7 @@ import { lockDirectory } from './directoryLock';
 import { openEmbedded } from './embedded';
 import { cachedEmptyDatabase } from './emptyDatabase';
 import { prepare } from './open';
+import { startPglite } from './pglite';
 
 const root = fs.mkdtempSync(path.join(tmpdir(), 'embedded-'));
 afterAll(() => fs.rmSync(root, { recursive: true }));
@@ -40,6 +41,17 @@ test('every commit is flushed to disk, even after a first start that died half-w
   const reopened = await openEmbedded(directory);
   expect((await sql`select from marks`.execute(reopened.admin)).rows).toHaveLength(3);
   await reopened.close();
+});
+
+test('a database starts while its tarball is being replaced', async () => {
+  const [tarball, next] = ['empty.tgz', 'next.tgz'].map((name) => path.join(root, name));
+  for (const copy of [tarball, next]) fs.copyFileSync(await cachedEmptyDatabase(), copy);
+  fs.utimesSync(next, 0, 0);
+  const starting = startPglite({ tarball });
+  fs.renameSync(next, tarball);
+  const { admin, close } = await starting;
+  expect((await sql`select 1`.execute(admin)).rows).toHaveLength(1);
+  await close();
 });
 
 test('of several that lock a directory together at most one gets it, however long its path', async () => {
